@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { Launch } from '@/shell/Launch';
+
+registerRootComponent(Launch);

@@ -1,0 +1,14 @@
+const { defineConfig } = require('@playwright/test');
+const { PHONE } = require('./e2e/support/phone');
+const { launchOptions } = require('./scripts/lib/browser');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { ...PHONE, launchOptions: launchOptions() },
+});

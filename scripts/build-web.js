@@ -1,0 +1,3 @@
+const { runOrExit } = require('./lib/run');
+
+runOrExit('npx', ['expo', 'export', '--platform', 'web', '--output-dir', 'dist']);

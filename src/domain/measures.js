@@ -1,0 +1,15 @@
+export const METRES_IN = { m: 1, km: 1000, mi: 1609.344, yd: 0.9144, ft: 0.3048 };
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+
+/**
+ * A Date whose UTC fields read as the clock on the wall did.
+ * @param {number | null} [utcOffsetMin] A workout's own zone; the device's if there is none
+ */
+export function wallClock(instant, utcOffsetMin) {
+  return new Date(instant + (utcOffsetMin ?? -new Date(instant).getTimezoneOffset()) * MINUTE_MS);
+}

@@ -1,0 +1,13 @@
+import charts from './charts.json';
+import common from './common.json';
+import files from './files.json';
+import list from './list.json';
+import logbook from './logbook.json';
+import onboarding from './onboarding.json';
+import plans from './plans.json';
+import records from './records.json';
+import summary from './summary.json';
+import today from './today.json';
+import units from './units.json';
+
+export default { charts, common, files, list, logbook, onboarding, plans, records, summary, today, units };

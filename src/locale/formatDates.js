@@ -1,0 +1,43 @@
+import { wallClock } from '@/domain/measures';
+
+export const twoDigits = (number) => String(number).padStart(2, '0');
+
+/** Each function takes an instant and, for a workout, its own zone's offset. */
+export function createDateFormat({ tag, clock24 }, t) {
+  function dateStyle(options) {
+    let formatter;
+    return (instant, utcOffsetMin) => {
+      formatter ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
+      return formatter.format(wallClock(instant, utcOffsetMin));
+    };
+  }
+
+  function time24(instant, utcOffsetMin) {
+    const clock = wallClock(instant, utcOffsetMin);
+    return `${twoDigits(clock.getUTCHours())}:${twoDigits(clock.getUTCMinutes())}`;
+  }
+
+  const time = clock24 ? time24 : dateStyle({ hour: 'numeric', minute: '2-digit', hour12: true });
+  const wholeHour = clock24
+    ? (instant) => time24(instant).slice(0, 2)
+    : dateStyle({ hour: 'numeric', hour12: true });
+
+  return {
+    /** 08:12, or 8:12 AM */
+    time,
+    /** 08, or 8 AM; with minutes in a zone where the forecast's hours start on the half hour */
+    hour: (instant) => (wallClock(instant).getUTCMinutes() === 0 ? wholeHour(instant) : time(instant)),
+    /** 17:00–19:00 */
+    timeRange: (start, end) => t('units:range', { from: time(start), to: time(end) }),
+    /** Sunday 3 January */
+    day: dateStyle({ weekday: 'long', day: 'numeric', month: 'long' }),
+    /** Sunday 3 January 2027 */
+    dayInYear: dateStyle({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
+    /** Sun 3 Jan */
+    shortDay: dateStyle({ weekday: 'short', day: 'numeric', month: 'short' }),
+    /** 3 Jan 2027 */
+    date: dateStyle({ day: 'numeric', month: 'short', year: 'numeric' }),
+    /** January 2027 */
+    month: dateStyle({ month: 'long', year: 'numeric' }),
+  };
+}

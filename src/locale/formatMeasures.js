@@ -1,0 +1,160 @@
+import { METRES_IN } from '@/domain/measures';
+import { twoDigits } from './formatDates';
+
+/**
+ * @typedef {object} Figure A measure in the user's units. An unknown one is a dash.
+ * @property {string} value 4:58
+ * @property {string} unit /km
+ * @property {string} text 4:58 /km
+ * @property {string} spoken 4 minutes 58 per kilometre
+ */
+
+const DASH = '–';
+const MINUS = '−';
+const NO_BREAK = '\u00a0';
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
+const MM_IN_INCH = 25.4;
+
+/** 4:58, or 1:02:03. It rounds first, so there is never a 4:60. */
+function clockOf(seconds) {
+  const whole = Math.round(seconds);
+  const minutes = Math.floor(whole / 60);
+  const lead = whole < 3600 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+  return `${lead}:${twoDigits(whole % 60)}`;
+}
+
+export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark }, t) {
+  const inMiles = distanceUnit === 'mi';
+  const unitM = METRES_IN[distanceUnit];
+  const heightUnit = inMiles ? 'ft' : 'm';
+  const poolUnit = inMiles ? 'yd' : 'm';
+  const symbols = t('units:symbol', { returnObjects: true });
+
+  function number(value, digits = 0) {
+    if (!Number.isFinite(value)) return DASH;
+    const text = Math.abs(value).toFixed(digits);
+    return (value < 0 && Number(text) > 0 ? MINUS : '') + text.replace('.', decimalMark);
+  }
+
+  /** Up to `digits` decimals, without trailing zeros. */
+  const shortNumber = (value, digits = 2) =>
+    number(value, digits).replace(/[^\d]0+$|([^\d]\d*[1-9])0+$/, '$1');
+
+  /** Speech is worded only when it is asked for, since most figures are only shown. */
+  function figure(known, value, unit, speak) {
+    return {
+      value: known ? value : DASH,
+      unit,
+      text: known ? [value, unit].filter(Boolean).join(NO_BREAK) : DASH,
+      get spoken() {
+        return known ? speak() : t('units:unknown');
+      },
+    };
+  }
+
+  function amount(value, unit, digits = 0, write = number) {
+    const known = Number.isFinite(value);
+    const text = known ? write(value, digits) : DASH;
+    return figure(known, text, symbols[unit], () =>
+      t(`units:spoken.${unit}`, { count: Math.abs(Number(value.toFixed(digits))), value: text }),
+    );
+  }
+
+  const inUnit = (metres, unit, ...style) => amount((metres ?? NaN) / METRES_IN[unit], unit, ...style);
+
+  function spokenDuration(seconds) {
+    const whole = Math.round(seconds);
+    const parts = { h: Math.floor(whole / 3600), min: Math.floor(whole / 60) % 60, s: whole % 60 };
+    const said = Object.entries(parts).filter(([unit, count]) => count > 0 || (unit === 's' && whole === 0));
+    return said.map(([unit, count]) => amount(count, unit).spoken).join(' ');
+  }
+
+  function timePer(seconds, per) {
+    return figure(Number.isFinite(seconds) && seconds > 0, clockOf(seconds), symbols[per], () => {
+      const whole = Math.round(seconds);
+      const time =
+        whole > 60 && whole < 3600 && whole % 60 > 0
+          ? t('units:minutesAndSeconds', { count: Math.floor(whole / 60), seconds: whole % 60 })
+          : spokenDuration(whole);
+      return t(`units:spokenPace.${per}`, { time });
+    });
+  }
+
+  const pace = (secondsPerKm) => timePer((secondsPerKm * unitM) / METRES_IN.km, inMiles ? 'perMi' : 'perKm');
+  const speed = (metresPerSecond) =>
+    amount(((metresPerSecond ?? NaN) * 3600) / unitM, inMiles ? 'mph' : 'kmh', 1);
+  const height = (metres) => inUnit(metres, heightUnit);
+
+  /** Runs and walks show pace, swims the time per 100 m or yd, and the rest speed. */
+  function tempo(metresPerSecond, sport) {
+    if (sport === 'swim')
+      return timePer((100 * METRES_IN[poolUnit]) / metresPerSecond, inMiles ? 'per100yd' : 'per100m');
+    return showsPace(sport) ? pace(METRES_IN.km / metresPerSecond) : speed(metresPerSecond);
+  }
+
+  const byMetric = {
+    speed: tempo,
+    hr: (value) => amount(value, 'bpm'),
+    cadence: (value, sport) => amount(value, sport === 'swim' ? 'strokes' : 'spm'),
+    runPower: (value) => amount(value, 'w'),
+    stride: (value) => inUnit(value, heightUnit, 2),
+    gct: (value) => amount(value, 'ms'),
+    vertOsc: (value) => amount(value, 'cm', 1),
+    altitude: height,
+    cyclePower: (value) => amount(value, 'w'),
+    cycleCadence: (value) => amount(value, 'rpm'),
+  };
+
+  function temperature(celsius) {
+    const degrees = Math.round(temperatureUnit === 'F' ? (celsius ?? NaN) * 1.8 + 32 : (celsius ?? NaN));
+    const shown = amount(degrees, temperatureUnit === 'F' ? 'fahrenheit' : 'celsius');
+    // The scale is the device's own, so a bare degree sign says enough.
+    return Object.assign(shown, Number.isFinite(degrees) && { text: `${shown.value}°` });
+  }
+
+  function percent(share) {
+    const shown = amount((share ?? NaN) * 100, 'percent');
+    return Object.assign(
+      shown,
+      Number.isFinite(share) && { text: t('units:percent', { value: shown.value }) },
+    );
+  }
+
+  function compass(degrees) {
+    const point = COMPASS[Math.round((((degrees % 360) + 360) % 360) / 45) % 8];
+    return { point, text: t(`units:compass.${point}`), spoken: t(`units:spokenCompass.${point}`) };
+  }
+
+  return {
+    /** The length of a split, in metres */
+    unitM,
+    number,
+    shortNumber,
+    /** A value that is already in `unit`, a key of `units:symbol` */
+    amount,
+    /** 12.04 km; a swim in metres or yards */
+    distance: (metres, sport) =>
+      sport === 'swim' ? inUnit(metres, poolUnit) : inUnit(metres, distanceUnit, 2),
+    /** 800 m or 1.5 km: a round distance, in the unit given or else the device's */
+    roundDistance: (metres, unit = distanceUnit, digits = 2) => inUnit(metres, unit, digits, shortNumber),
+    /** 59:48 */
+    duration: (seconds) =>
+      figure(Number.isFinite(seconds), clockOf(seconds), '', () => spokenDuration(seconds)),
+    pace,
+    speed,
+    tempo,
+    height,
+    heartRate: byMetric.hr,
+    /** @param {import('@/domain/workout/shapes').Metric} metric */
+    metric: (metric, value, sport) => byMetric[metric](value, sport),
+    temperature,
+    wind: (metresPerSecond) => amount(metresPerSecond, 'mps', 1),
+    rain: (mm) => (inMiles ? amount((mm ?? NaN) / MM_IN_INCH, 'in', 2) : amount(mm, 'mm', 1)),
+    /** Takes a share from 0 to 1 */
+    percent,
+    compass,
+  };
+}
+
+/** Whether a sport's tempo is a time per distance, where less is faster. */
+export const showsPace = (sport) => sport === 'run' || sport === 'walk' || sport === 'swim';

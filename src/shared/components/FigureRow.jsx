@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { useTextRoom } from '../hooks/useTextRoom';
+import { ground, space } from '../theme';
+import { AppText } from './AppText';
+import { Spoken } from './Spoken';
+
+const CARD_MARGINS = 40;
+const widthOf = ({ value, label }) => Math.max(value.length * 12.2, longestWord(label) * 7.6) + 12;
+const longestWord = (text) => Math.max(...text.split(' ').map((word) => word.length));
+
+/**
+ * A divided row of figures, which folds into two columns, or one, where it would not fit.
+ * @param {{figures: {label: string, value: string, spoken: string}[]}} props `spoken` names the figure too
+ */
+export function FigureRow({ figures }) {
+  const { width, textScale } = useTextRoom();
+  const room = (width - CARD_MARGINS) / Math.min(textScale, 1.6);
+  const widths = figures.map(widthOf);
+  const fitsOneRow = widths.reduce((sum, each) => sum + each, 0) <= room;
+  const columns = fitsOneRow ? figures.length : Math.max(...widths) * 2 <= room ? 2 : 1;
+
+  return (
+    <View style={[styles.row, !fitsOneRow && styles.folded]}>
+      {figures.map((figure, index) => (
+        <Spoken
+          key={figure.label}
+          label={figure.spoken}
+          style={[
+            styles.cell,
+            fitsOneRow ? { flexBasis: widths[index] } : { width: `${100 / columns}%` },
+            index % columns > 0 && styles.divided,
+          ]}
+        >
+          <AppText variant="bigFigure">{figure.value}</AppText>
+          <AppText variant="tinyLabel" style={styles.label}>
+            {figure.label}
+          </AppText>
+        </Spoken>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  folded: { flexWrap: 'wrap', rowGap: space.md },
+  cell: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2 },
+  divided: { borderLeftWidth: 1, borderColor: ground.rule },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH_TARGET } from '../theme';
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+
+/** A screen's large title, with its children at the far end. With `onBack` it is smaller, behind a back button. */
+export function TitleRow({ title, onBack, style, children }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.row, !onBack && styles.wrapping, style]}>
+      {onBack && <RoundButton glyph="left" label={t('common:back')} onPress={onBack} />}
+      <AppText variant={onBack ? 'heading' : 'title'} role="heading" aria-level={1} style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    marginBottom: space.xs,
+  },
+  wrapping: { flexWrap: 'wrap', marginTop: space.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

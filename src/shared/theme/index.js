@@ -1,0 +1,3 @@
+export * from './panels';
+export * from './textPresets';
+export * from './tokens';

@@ -1,0 +1,32 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ground, COLUMN_WIDTH } from '@/shared/theme';
+import { useOnReturn } from '@/shared/hooks/useOnReturn';
+import { AppProviders } from './AppProviders';
+import { afterFirstPage, onReturnToApp } from './lifecycle';
+import { NoticeBar } from './NoticeBar';
+import { TabNavigator } from './TabNavigator';
+
+/** The whole app on the given services, as a phone-width column. */
+export function AppFrame({ services }) {
+  useEffect(() => afterFirstPage(services), [services]);
+  useOnReturn(() => onReturnToApp(services));
+
+  return (
+    <AppProviders services={services}>
+      <StatusBar style="dark" />
+      <View style={styles.window}>
+        <View style={styles.column}>
+          <TabNavigator />
+          <NoticeBar />
+        </View>
+      </View>
+    </AppProviders>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: ground.paper },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+});

@@ -1,0 +1,38 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { I18nextProvider } from 'react-i18next';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { i18n, t } from '@/locale/i18n';
+import { Glyph } from '@/shared/components/Glyph';
+import { amber, ground, ink } from '@/shared/theme';
+import { CONTROL_THEME } from '@/shared/theme/controlTheme';
+import { ServicesContext } from '@/state/slice';
+
+const PAPER_SETTINGS = { icon: Glyph };
+const DOCUMENT_TITLE = { formatter: () => t('common:appName') };
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: ground.paper,
+    card: ground.card,
+    text: ink.full,
+    primary: amber.deep,
+  },
+};
+
+export function AppProviders({ services, children }) {
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider>
+          <PaperProvider theme={CONTROL_THEME} settings={PAPER_SETTINGS}>
+            <NavigationContainer theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
+              {children}
+            </NavigationContainer>
+          </PaperProvider>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Suspense } from 'react';
+import { FaultFence } from '@/shared/components/FaultFence';
+import { Waiting } from '@/shared/components/Waiting';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const tabBar = (props) => <TabBar {...props} />;
+const fenced = ({ children }) => (
+  <FaultFence>
+    <Suspense fallback={<Waiting />}>{children}</Suspense>
+  </FaultFence>
+);
+
+/** Every tab but the first is loaded when it is first opened. */
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={fenced}
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Summary" component={Waiting} />
+
+      <Tab.Screen name="List" component={Waiting} />
+
+      <Tab.Screen name="Records" component={Waiting} />
+
+      <Tab.Screen name="Today" component={Waiting} />
+
+      <Tab.Screen name="Plans" component={Waiting} />
+    </Tab.Navigator>
+  );
+}

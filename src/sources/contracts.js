@@ -1,0 +1,57 @@
+/**
+ * What the app needs from outside. Each has a real form and a stand-in; the shell picks, once.
+ *
+ * @typedef {import('@/domain/workout/shapes').WorkoutHeader} WorkoutHeader
+ * @typedef {import('@/domain/workout/shapes').Samples} Samples
+ * @typedef {import('@/domain/workout/shapes').Route} Route
+ * @typedef {import('@/domain/score/shapes').WeatherHour} WeatherHour
+ *
+ * @typedef {'unasked' | 'granted' | 'denied' | 'unknown' | 'unavailable'} HealthAccess iOS hides the answer
+ * @typedef {{status: 'ready', route: Route} | {status: 'none' | 'consent'}} RouteAnswer
+ *
+ * @typedef {object} WorkoutBatch
+ * @property {WorkoutHeader[]} workouts New or changed ones; a first read goes from the newest to the oldest
+ * @property {string[]} deletedIds
+ * @property {string | null} cursor Opaque; the next call takes it
+ * @property {boolean} hasMore
+ *
+ * @typedef {object} HealthSource Read-only. A call rejects with SourceBusy when the store cannot be read for now.
+ * @property {'sample' | 'healthKit' | 'healthConnect'} kind
+ * @property {() => Promise<HealthAccess>} getAccess
+ * @property {() => Promise<HealthAccess>} requestAccess
+ * @property {() => Promise<void>} openSettings Where the user can allow access, or install the store
+ * @property {(since: string | null) => Promise<WorkoutBatch>} listWorkouts
+ * @property {(id: string) => Promise<Samples>} getSamples
+ * @property {(id: string) => Promise<RouteAnswer>} getRoute
+ * @property {(id: string) => Promise<RouteAnswer>} [requestRoute] Asks for consent, where getRoute needs it
+ *
+ * @typedef {{markUrl: string, legalUrl: string}} WeatherAttribution
+ *
+ * @typedef {object} WeatherSource
+ * @property {'sample' | 'system' | 'none'} kind With 'none', the platform has no service and nothing calls it
+ * @property {number} historyStart The earliest instant that history covers
+ * @property {(lat: number, lon: number, hourStart: number, hours: number) => Promise<WeatherHour[]>} history
+ * @property {(lat: number, lon: number) => Promise<WeatherHour[]>} forecast From this hour through tomorrow
+ * @property {() => Promise<WeatherAttribution | null>} getAttribution
+ *
+ * @typedef {{status: 'found', lat: number, lon: number} | {status: 'refused' | 'off' | 'timedOut'}} PlaceAnswer
+ *
+ * @typedef {object} LocationSource
+ * @property {() => Promise<PlaceAnswer>} locate Asks for permission, if the system still allows asking
+ *
+ * @typedef {object} WatchLink
+ * @property {'sample' | 'appleWatch' | 'none'} kind With 'none', no watch can pair and nothing calls it
+ * @property {(plan: {id: string, revision: number}) => Promise<void>} send Takes the plan's message. Resolves
+ *   when the watch acknowledges that revision, stays open while it is queued, rejects if it is unreachable
+ * @property {(id: string) => Promise<void>} remove Settles as `send` does
+ * @property {(listener: (ack: {id: string, revision: number | null}) => Promise<void>) => () => void} onAcknowledged
+ *   Every acknowledgement, late ones and those from before start-up too. A removal's has no revision
+ * @property {(context: object) => Promise<void>} shareContext The hourly scores and units; the latest wins
+ * @property {(listener: (file: {name: string, bytes: Uint8Array}) => Promise<void>) => () => void} onRecording
+ *   A run that the watch guided. It is offered again until the listener resolves
+ */
+
+/** The source is locked or rate limited: keep what is known, and try again later. */
+export class SourceBusy extends Error {
+  name = 'SourceBusy';
+}
