@@ -1,0 +1,76 @@
+import { targetOf } from '@/domain/plan/shapes';
+import { speedBandOf, totalsOf } from '@/domain/plan/totals';
+import { t } from '@/locale/i18n';
+
+/** @typedef {{text: string, spoken: string}} Phrase */
+
+const NO_BREAK = '\u00a0';
+const MOST_LISTED = 7;
+
+/** Words a phrase for the eye and, only when asked, for the ear. */
+const phrase = (word) => ({
+  text: word('text'),
+  get spoken() {
+    return word('spoken');
+  },
+});
+
+/** Words the parts of a plan, for the screens and the watch alike. */
+export function planWords(format) {
+  /** @returns {Phrase} 800 m, 5 min, 30 s or 1:30 */
+  function amount({ measure, amount: size, unit }) {
+    if (measure === 'distance') return format.roundDistance(size, unit, 3);
+    if (size < 60) return format.amount(size, 's');
+    return size % 60 === 0 ? format.amount(size / 60, 'min') : format.duration(size);
+  }
+
+  function endsOf(band) {
+    const { targetKind, targetLow, targetHigh } = band;
+    if (targetKind === 'pace') return [targetLow, targetHigh].map(format.pace);
+    if (targetKind === 'hr') return [targetLow, targetHigh].map((bpm) => format.heartRate(bpm));
+    const { low, high } = speedBandOf(band);
+    return [low, high].map(format.speed);
+  }
+
+  /** @returns {Phrase} 3:50–4:00 /km */
+  function target(band) {
+    if (!band.targetKind) return phrase(() => t('plans:target.none'));
+    const [from, to] = endsOf(band);
+    return phrase((voice) =>
+      voice === 'text'
+        ? t('units:range', { from: from.value, to: to.value }) + NO_BREAK + to.unit
+        : t('plans:line.spokenRange', { from: from.spoken, to: to.spoken }),
+    );
+  }
+
+  function repeated(block, voice) {
+    const values = { repeats: block.repeats, amount: amount(block)[voice] };
+    if (block.repeats === 1) return values.amount;
+    return voice === 'text' ? t('plans:line.repeated', values) : t('plans:line.spokenRepeated', values);
+  }
+
+  /** @returns {Phrase} The plan in one line: 6 × 800 m at 3:50–4:00 /km */
+  function line(plan) {
+    const work = plan.blocks.filter((block) => block.kind === 'work');
+    return phrase((voice) => {
+      if (plan.type !== 'interval') {
+        const values = { target: target(targetOf(plan))[voice] };
+        return plan.indoor ? t('plans:line.indoor', values) : t(`plans:line.${plan.type}`, values);
+      }
+      if (work.length > MOST_LISTED) return t('plans:line.efforts', { count: totalsOf(work).steps });
+      const efforts = work.map((block) => repeated(block, voice)).join(voice === 'text' ? ' + ' : ', ');
+      const targets = new Set(work.map((block) => target(block).text));
+      return targets.size === 1 && work[0].targetKind
+        ? t('plans:line.atTarget', { efforts, target: target(work[0])[voice] })
+        : efforts;
+    });
+  }
+
+  return {
+    type: (type) => t(`plans:type.${type}`),
+    kind: (kind) => t(`plans:kind.${kind}`),
+    amount,
+    target,
+    line,
+  };
+}

@@ -1,0 +1,70 @@
+import { blocksOf } from '@/domain/plan/sets';
+import { NO_TARGET } from '@/domain/plan/shapes';
+
+export const paceTarget = (targetLow, targetHigh) => ({ targetKind: 'pace', targetLow, targetHigh });
+
+export const timed = (kind, amount, target = NO_TARGET) => ({
+  kind,
+  measure: 'time',
+  amount,
+  unit: null,
+  ...target,
+});
+export const measured = (kind, amount, target = NO_TARGET) => ({
+  kind,
+  measure: 'distance',
+  amount,
+  unit: 'm',
+  ...target,
+});
+export const times = (repeats, ...blocks) => ({ repeats, blocks });
+
+export const steadyPlan = (changes) => ({
+  id: 'steady',
+  name: 'Steady',
+  type: 'pace',
+  sport: 'run',
+  indoor: false,
+  targetLow: 230,
+  targetHigh: 240,
+  blocks: [],
+  ...changes,
+});
+
+export const intervalPlan = (sets, changes) =>
+  steadyPlan({
+    id: 'intervals',
+    name: 'Tuesday 800s',
+    type: 'interval',
+    targetLow: null,
+    targetHigh: null,
+    blocks: blocksOf(sets),
+    ...changes,
+  });
+
+/** A 15 min warm-up, 6 × (800 m at 3:50–4:00 + 2 min) and a 10 min cool-down. */
+export const eightHundreds = (changes) =>
+  intervalPlan(
+    [
+      times(1, timed('warmup', 900)),
+      times(6, measured('work', 800, paceTarget(230, 240)), timed('recovery', 120)),
+      times(1, timed('cooldown', 600)),
+    ],
+    changes,
+  );
+
+/** 50 sets of 50 repeats, with the longest name and the longest numbers. */
+export const largestPlan = (changes) =>
+  intervalPlan(
+    Array.from({ length: 50 }, (_, index) =>
+      times(50, {
+        ...measured(
+          index < 7 ? 'work' : 'recovery',
+          199_999.123456789 - index,
+          paceTarget(1190.123456, 1199.87654),
+        ),
+        unit: 'mi',
+      }),
+    ),
+    { id: '3b241101-e2bb-4255-8caf-4136c566a962', name: '👩🏽‍❤️‍💋‍👨🏿'.repeat(40), ...changes },
+  );
