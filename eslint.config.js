@@ -48,7 +48,11 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
-    rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], 'prefer-const': 'error' },
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: ['src/**'],

@@ -13,7 +13,7 @@ import { LANGUAGES } from './languages';
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM', 'PR', 'GU', 'VI', 'AS', 'MP', 'IM', 'JE', 'GG'];
 
 const usesClock24 = (tag) =>
-  new Intl.DateTimeFormat(tag, { hour: 'numeric', timeZone: 'UTC' })
+  new Intl.DateTimeFormat(tag, { hour: 'numeric', timeZone: 'UTC', numberingSystem: 'latn' })
     .format(Date.UTC(2000, 0, 1, 23))
     .includes('23');
 

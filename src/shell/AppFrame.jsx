@@ -1,7 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ground, COLUMN_WIDTH } from '@/shared/theme';
+import { useFormat } from '@/shared/hooks/useFormat';
 import { useOnReturn } from '@/shared/hooks/useOnReturn';
 import { AppProviders } from './AppProviders';
 import { afterFirstPage, onReturnToApp } from './lifecycle';
@@ -13,11 +14,16 @@ export function AppFrame({ services }) {
   useEffect(() => afterFirstPage(services), [services]);
   useOnReturn(() => onReturnToApp(services));
 
+  const { language } = useFormat().conventions;
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
   return (
     <AppProviders services={services}>
       <StatusBar style="dark" />
       <View style={styles.window}>
-        <View style={styles.column}>
+        <View role="main" style={styles.column}>
           <TabNavigator />
           <NoticeBar />
         </View>

@@ -1,5 +1,5 @@
 import { conventionsFrom } from '@/locale/conventions';
-import { applyConventions, currentFormat } from '@/locale/i18n';
+import { applyConventions, currentFormat, i18n } from '@/locale/i18n';
 
 /** What expo-localization reports for a device set to `tag`, with the region's usual units. */
 export function deviceLocale(tag, overrides) {
@@ -11,5 +11,8 @@ export function deviceLocale(tag, overrides) {
 /** Sets the app's language and units, and gives its formatters. */
 export async function speak(tag = 'en-IE', overrides) {
   await applyConventions(conventionsFrom([deviceLocale(tag, overrides)]));
+  i18n.options.parseMissingKeyHandler = (key) => {
+    throw new Error(`No catalogue has ${key}`);
+  };
   return currentFormat();
 }

@@ -1,0 +1,54 @@
+import { deviceLocale } from '@test/locales';
+import { conventionsFrom } from './conventions';
+
+const conventionsOf = (...tags) => conventionsFrom(tags.map((tag) => deviceLocale(tag)));
+
+test.each([
+  [['es-MX'], 'es'],
+  [['nl-BE'], 'nl'],
+  [['de-CH'], 'de'],
+  [['fr-CA'], 'fr'],
+  [['it-IT', 'fr-FR', 'en-GB'], 'fr'],
+  [['ja-JP'], 'en'],
+])('a device set to %j reads %s', (tags, language) => {
+  expect(conventionsOf(...tags).language).toBe(language);
+});
+
+test('en-GB has miles and °C', () => {
+  const expected = { distanceUnit: 'mi', temperatureUnit: 'C' };
+  expect(conventionsOf('en-GB')).toMatchObject(expected);
+  expect(conventionsFrom([deviceLocale('en-GB', { measurementSystem: 'uk' })])).toMatchObject(expected);
+});
+
+test('a German phone in the United States has German text, miles and °F', () => {
+  expect(conventionsOf('de-US')).toMatchObject({ language: 'de', distanceUnit: 'mi', temperatureUnit: 'F' });
+});
+
+test('each of the device’s own settings beats its region', () => {
+  const device = deviceLocale('en-US', {
+    measurementSystem: 'metric',
+    temperatureUnit: 'celsius',
+    decimalSeparator: ',',
+  });
+  expect(conventionsFrom([device], { uses24hourClock: true })).toEqual({
+    language: 'en',
+    tag: 'en-US',
+    distanceUnit: 'km',
+    temperatureUnit: 'C',
+    clock24: true,
+    decimalMark: ',',
+  });
+});
+
+test('a browser that names a plain language first takes its units from the region after it', () => {
+  const locales = [deviceLocale('en', { temperatureUnit: null }), deviceLocale('en-US')];
+  expect(conventionsFrom(locales)).toMatchObject({ distanceUnit: 'mi', temperatureUnit: 'F' });
+});
+
+test('a region writes decimals and the time its own way', () => {
+  expect(conventionsOf('de-CH').decimalMark).toBe('.');
+  expect(conventionsOf('de-DE')).toMatchObject({ decimalMark: ',', clock24: true });
+  expect(conventionsOf('en-US').clock24).toBe(false);
+  expect(conventionsOf('ar-EG').clock24).toBe(false);
+  expect(conventionsOf('fa-IR').clock24).toBe(true);
+});
