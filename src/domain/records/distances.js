@@ -1,0 +1,20 @@
+export const RECORD_SPORTS = ['run', 'cycle'];
+
+/** Metres by distance key. */
+export const RECORD_METRES = {
+  '1k': 1000,
+  '2k': 2000,
+  '5k': 5000,
+  '10k': 10_000,
+  '15k': 15_000,
+  '20k': 20_000,
+  half: 21_097.5,
+  '25k': 25_000,
+  '30k': 30_000,
+  '40k': 40_000,
+  marathon: 42_195,
+  '50k': 50_000,
+};
+
+/** From the shortest to the longest. */
+export const DISTANCE_KEYS = Object.keys(RECORD_METRES);
