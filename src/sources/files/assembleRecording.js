@@ -1,0 +1,124 @@
+import { DAY_MS } from '@/domain/measures';
+import { withSport } from './sports';
+
+/** Route planners, and devices whose clock is not set, write the year 1, 1970 or 9999. */
+const [EARLIEST, LATEST] = [Date.UTC(1980, 0), Date.UTC(2200, 0)];
+/** A time this far from the middle of a workout is a clock's slip. */
+const REACH_MS = 30 * DAY_MS;
+/** In these columns, as for a heart, 0 means that the sensor gave nothing. */
+const NEVER_ZERO = ['hr', 'stride', 'gct', 'vertOsc'];
+
+const isInstant = (time) => time >= EARLIEST && time <= LATEST;
+const positiveOrNull = (value) => (value > 0 && value < Infinity ? value : null);
+
+function middleInstant({ points, start }) {
+  for (const { time } of points) {
+    const sorted = time.slice().sort();
+    const first = sorted.findIndex(isInstant);
+    if (first < 0) continue;
+    let last = sorted.length - 1;
+    while (!isInstant(sorted[last])) last--;
+    return sorted[(first + last) >> 1];
+  }
+  return isInstant(start) ? start : NaN;
+}
+
+/** The rows of a table whose time lies in a span, with the first and last of those times. */
+function rowsWithin(points, from, to) {
+  const { time } = points;
+  let [first, last, count] = [Infinity, -Infinity, 0];
+  for (let i = 0; i < time.length; i++) {
+    const instant = time[i];
+    if (!(instant >= from && instant <= to)) continue;
+    if (instant < first) first = instant;
+    if (instant > last) last = instant;
+    count++;
+  }
+  if (count === time.length) return { points, first, last };
+  const keep = (column) => column.filter((_, i) => time[i] >= from && time[i] <= to);
+  const columns = Object.entries(points).map(([name, column]) => [name, keep(column)]);
+  return { points: Object.fromEntries(columns), first, last };
+}
+
+/** Blanks what stands for "no reading", and says whether anything but zeros is left. */
+function tidyColumn(name, values) {
+  const lowest = name === 'altitude' ? -1000 : NEVER_ZERO.includes(name) ? Number.MIN_VALUE : 0;
+  let hasReading = false;
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i];
+    if (!(value >= lowest && value < Infinity)) values[i] = NaN;
+    else if (value !== 0) hasReading = true;
+  }
+  return hasReading;
+}
+
+function routeOf(t, lat, lon) {
+  let hasFix = false;
+  for (let i = 0; i < t.length; i++) {
+    const north = lat[i];
+    const east = lon[i];
+    // Devices without a fix write 0, 0.
+    if (north >= -90 && north <= 90 && east >= -180 && east <= 180 && (north || east)) hasFix = true;
+    else lat[i] = lon[i] = NaN;
+  }
+  return hasFix ? { t, lat, lon } : null;
+}
+
+function lapsOf(laps, start, end) {
+  const inOrder = laps
+    .filter((lap) => lap.start >= start && lap.start <= end)
+    .sort((a, b) => a.start - b.start);
+  return inOrder.map((lap, index) => ({
+    startS: (lap.start - start) / 1000,
+    endS: (Math.min(inOrder[index + 1]?.start ?? end, lap.end >= lap.start ? lap.end : end) - start) / 1000,
+    activeSeconds: positiveOrNull(lap.activeSeconds),
+    distanceM: lap.distanceM === 0 ? 0 : positiveOrNull(lap.distanceM),
+    rest: lap.rest,
+  }));
+}
+
+/**
+ * @param {import('./activity').Activity} activity
+ * @returns A recording that still lacks its ids, or null if nothing in the activity takes any time
+ */
+export function assembleRecording(activity) {
+  const middle = middleInstant(activity);
+  const [from, to] = [middle - REACH_MS, middle + REACH_MS];
+  const tables = activity.points.map((points) => rowsWithin(points, from, to));
+  const stated = [activity.start, activity.end].filter((time) => time >= from && time <= to);
+  const start = Math.min(...stated, ...tables.map(({ first }) => first));
+  const end = Math.max(...stated, ...tables.map(({ last }) => last));
+  if (!(end > start)) return null;
+
+  const secondsIn = (instant) => (instant - start) / 1000;
+  const series = {};
+  let route = null;
+  for (const { points } of tables) {
+    const { time, lat, lon, ...columns } = points;
+    const t = time.map(secondsIn);
+    if (lat && lon) route = routeOf(t, lat, lon);
+    for (const [name, v] of Object.entries(columns)) if (tidyColumn(name, v)) series[name] = { t, v };
+  }
+
+  const { sport, indoor, sourceName, fromWatch, utcOffsetMin, pauses = [], breaks = [] } = activity;
+  const recording = {
+    sport: null,
+    indoor,
+    sourceName,
+    fromWatch,
+    start,
+    end,
+    utcOffsetMin,
+    activeSeconds: positiveOrNull(activity.activeSeconds),
+    distanceM: positiveOrNull(activity.distanceM),
+    avgHr: positiveOrNull(activity.avgHr),
+    series,
+    route,
+    pauses: pauses
+      .map(([pause, resume]) => [secondsIn(Math.max(pause, start)), secondsIn(Math.min(resume, end))])
+      .filter(([pause, resume]) => resume > pause),
+    breaks: breaks.filter((time) => time > start && time <= end).map(secondsIn),
+    laps: lapsOf(activity.laps, start, end),
+  };
+  return withSport(recording, sport);
+}

@@ -1,0 +1,43 @@
+import { assembleRecording } from './assembleRecording';
+import { FileRefusal, refuseIfTooLarge } from './FileRefusal';
+import { sha256 } from './sha256';
+
+const MAX_SOURCE_NAME = 80;
+
+const isFit = (bytes) => String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
+
+/** The content decides the format, since names are often wrong. Each parser loads on first use. */
+async function readActivities(bytes) {
+  if (isFit(bytes)) return (await import('./fit/readFit')).readFit(bytes);
+  return (await import('./xml/readXml')).readXml(bytes);
+}
+
+/** The same for the same bytes, under any name and on any device. */
+export async function sourceIdOf(bytes) {
+  const hash = new Uint8Array(await sha256(bytes), 0, 10);
+  return `file-${Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/**
+ * Reads a TCX, GPX or FIT file. Rejects with a FileRefusal.
+ * @param {{name: string, bytes: Uint8Array}} file
+ * @returns {Promise<import('@/domain/workout/shapes').Recording[]>} At least one, in the file's order.
+ *   Give one whose sport is null its answer through `withSport`
+ */
+export async function readWorkoutFile({ name, bytes }) {
+  if (bytes.length === 0) throw new FileRefusal('empty');
+  refuseIfTooLarge(bytes.length);
+
+  const activities = await readActivities(bytes);
+  if (activities.length === 0) throw new FileRefusal('notWorkout');
+  const recordings = activities.map(assembleRecording).filter(Boolean);
+  if (recordings.length === 0) throw new FileRefusal('noTimes');
+
+  const sourceId = await sourceIdOf(bytes);
+  return recordings.map((recording, index) => ({
+    ...recording,
+    id: `${sourceId}-${index}`,
+    sourceId,
+    sourceName: [...(recording.sourceName || name)].slice(0, MAX_SOURCE_NAME).join(''),
+  }));
+}

@@ -1,0 +1,1 @@
+export const sha256 = (bytes) => crypto.subtle.digest('SHA-256', bytes);

@@ -1,0 +1,109 @@
+import { FileRefusal, MAX_XML_DEPTH } from '../FileRefusal';
+import { localName } from './nodes';
+
+const POINT_NAMES = new Set(['trackpoint', 'trkpt', 'rtept', 'wpt']);
+/** Points are parsed about this many characters at a time, so memory holds their numbers and no tree. */
+const RUN_LENGTH = 32_000;
+/** Elements in one tree. Real files have a few thousand outside their points. */
+const MAX_ELEMENTS = 300_000;
+
+const [SLASH, BANG, QUESTION] = [...'/!?'].map((sign) => sign.charCodeAt(0));
+const NAME = /[^\s/<>]*/y;
+const EMPTY_ELEMENT = /<[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*){0,200}\/>/y;
+
+function nameAt(text, at) {
+  NAME.lastIndex = at + 1;
+  return NAME.exec(text)[0];
+}
+
+function isEmptyElement(text, at) {
+  EMPTY_ELEMENT.lastIndex = at;
+  return EMPTY_ELEMENT.test(text);
+}
+
+function after(text, mark, from) {
+  const at = text.indexOf(mark, from);
+  if (at < 0) throw new FileRefusal('cutOff');
+  return at + mark.length;
+}
+
+/** Where a comment, CDATA section, instruction or doctype ends. A doctype's entities are never read. */
+function afterAside(text, at) {
+  if (text.startsWith('<!--', at)) return after(text, '-->', at);
+  if (text.startsWith('<![CDATA[', at)) return after(text, ']]>', at);
+  const end = after(text, '>', at);
+  return text[at + 1] === '!' && text.slice(at, end).includes('[') ? after(text, ']', at) : end;
+}
+
+/** Finds the outermost element. Null if the text is not XML. */
+export function findRoot(text) {
+  let at = text.search(/\S/);
+  if (text[at] !== '<') return null;
+  while (text[at + 1] === '!' || text[at + 1] === '?') at = after(text, '<', afterAside(text, at)) - 1;
+  return { at, name: nameAt(text, at) };
+}
+
+/**
+ * One quick walk over the tags, for what txml does not do: it refuses a file that is cut off or nested too
+ * deeply before any tree is built, and lifts the points out.
+ * @returns The document with each run of points as one empty element, `<trkpt run="3"/>`, and those runs
+ */
+export function outlineOf(text, root) {
+  const runs = [];
+  let outline = '';
+  let copiedTo = root.at;
+  let run = null;
+  let depth = 0;
+  let pointDepth = -1;
+  let elements = 0;
+  let elementsBeforePoint = 0;
+  let emptyEnd = text.indexOf('/>');
+
+  function enterElement(at) {
+    const name = nameAt(text, at);
+    if (!POINT_NAMES.has(localName(name))) return void (run = null);
+    if (run?.name !== name || at - run.from > RUN_LENGTH) {
+      outline += `${text.slice(copiedTo, at)}<${name} run="${runs.length}"/>`;
+      run = { name, from: at, to: at, count: 0 };
+      runs.push(run);
+      elements++;
+    }
+    run.count++;
+    pointDepth = depth;
+    elementsBeforePoint = elements;
+  }
+
+  let at = root.at;
+  do {
+    if (at < 0) throw new FileRefusal(text.trimEnd().endsWith(`</${root.name}>`) ? 'damaged' : 'cutOff');
+    const sign = text.charCodeAt(at + 1);
+    if (sign === BANG || sign === QUESTION) {
+      at = text.indexOf('<', afterAside(text, at));
+      continue;
+    }
+    const next = text.indexOf('<', at + 1);
+    if (sign === SLASH) {
+      depth--;
+      if (pointDepth < 0) run = null;
+    } else {
+      if (depth === MAX_XML_DEPTH) throw new FileRefusal('tooDeep');
+      if (pointDepth < 0) enterElement(at);
+      if (++elements > MAX_ELEMENTS) throw new FileRefusal('notWorkout');
+      if (emptyEnd >= 0 && emptyEnd < at) emptyEnd = text.indexOf('/>', at);
+      if (emptyEnd < 0 || (next >= 0 && next < emptyEnd) || !isEmptyElement(text, at)) depth++;
+    }
+    if (depth === pointDepth) {
+      copiedTo = run.to = next;
+      pointDepth = -1;
+      elements = elementsBeforePoint;
+    }
+    if (depth === 0) outline += text.slice(copiedTo, after(text, '>', at));
+    at = next;
+  } while (depth > 0);
+
+  while (at >= 0) {
+    if (text[at + 1] !== '!' && text[at + 1] !== '?') throw new FileRefusal('damaged');
+    at = text.indexOf('<', afterAside(text, at));
+  }
+  return { outline, runs };
+}

@@ -1,0 +1,87 @@
+import { HOUR_MS } from '@/domain/measures';
+import { unknownColumn } from '../activity';
+import { FileRefusal } from '../FileRefusal';
+import { soundsIndoor, sportNamed } from '../sports';
+import { isWatchName } from '../watches';
+import { attributeOf, childAt, childrenNamed, descendantsNamed, textAt } from './nodes';
+import { readPoints } from './readPoints';
+import { instantFrom, numberFrom } from './values';
+
+/** Some apps start a new track at each pause; others keep a month of workouts in one file. */
+const LONGEST_PAUSE_MS = HOUR_MS;
+
+/** Some apps write each step's length where others write the distance so far. */
+function isCumulative(distance) {
+  let [falls, previous] = [0, 0];
+  for (let i = 0; i < distance.length; i++) {
+    if (distance[i] < previous) falls++;
+    if (distance[i] >= 0) previous = distance[i];
+  }
+  return falls <= distance.length / 20;
+}
+
+function joinPoints(tables) {
+  if (tables.length === 1) return tables[0];
+  const length = tables.reduce((sum, { time }) => sum + time.length, 0);
+  const joined = {};
+  let row = 0;
+  for (const table of tables) {
+    for (const name of Object.keys(table)) (joined[name] ??= unknownColumn(length)).set(table[name], row);
+    row += table.time.length;
+  }
+  return joined;
+}
+
+function readTrack(track, fileKind, runsIn) {
+  const segments = childrenNamed(track, 'trkseg').map((segment) => runsIn(segment, 'trkpt'));
+  const { points, starts, utcOffsetMin } = readPoints(segments);
+  const kind = textAt(track, 'type') || textAt(descendantsNamed(track, 'activity')[0]) || fileKind;
+  const timedStarts = starts.filter((start) => start > 0);
+  const end = points.time.reduce((latest, time) => (time > latest ? time : latest), 0);
+  return { points, starts: timedStarts, end, utcOffsetMin, kind, sport: sportNamed(kind) };
+}
+
+function groupIntoWorkouts(tracks) {
+  const groups = [];
+  for (const track of tracks.sort((a, b) => (a.starts[0] ?? 0) - (b.starts[0] ?? 0))) {
+    const previous = groups.at(-1)?.at(-1);
+    const gap = track.starts[0] - previous?.end;
+    if (gap >= 0 && gap <= LONGEST_PAUSE_MS && track.sport === previous.sport) groups.at(-1).push(track);
+    else groups.push([track]);
+  }
+  return groups;
+}
+
+/** GPX has no laps of its own; Suunto and others use Cluetrust's extension. */
+const readLap = (lap) => ({
+  start: instantFrom(textAt(lap, 'starttime')),
+  activeSeconds: numberFrom(textAt(lap, 'elapsedtime')),
+  distanceM: numberFrom(textAt(lap, 'distance')),
+  rest: /rest/i.test(textAt(lap, 'intensity')),
+});
+
+/** @returns {import('../activity').Activity[]} */
+export function readGpx(gpx, runsIn) {
+  const fileKind = textAt(descendantsNamed(childAt(gpx, 'metadata'), 'activity')[0]);
+  const tracks = childrenNamed(gpx, 'trk')
+    .map((track) => readTrack(track, fileKind, runsIn))
+    .filter(({ points }) => points.time.length > 0);
+  if (tracks.length === 0 && childAt(gpx, 'rte')) throw new FileRefusal('planned');
+
+  const sourceName = attributeOf(gpx, 'creator').trim();
+  const laps = childrenNamed(childAt(gpx, 'extensions'), 'lap').map(readLap);
+  return groupIntoWorkouts(tracks).map((group) => {
+    const [{ sport, kind, utcOffsetMin }] = group;
+    const { distance, ...points } = joinPoints(group.map((track) => track.points));
+    return {
+      sport,
+      indoor: soundsIndoor(`${kind} ${sourceName}`),
+      sourceName,
+      fromWatch: isWatchName(sourceName),
+      utcOffsetMin,
+      points: [distance && isCumulative(distance) ? { ...points, distance } : points],
+      breaks: group.flatMap((track) => track.starts).slice(1),
+      laps,
+    };
+  });
+}

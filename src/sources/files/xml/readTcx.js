@@ -1,0 +1,67 @@
+import { FileRefusal } from '../FileRefusal';
+import { soundsIndoor, sportNamed } from '../sports';
+import { isWatchName } from '../watches';
+import { attributeOf, childAt, childrenNamed, descendantsNamed, textAt } from './nodes';
+import { readPoints } from './readPoints';
+import { instantFrom, numberFrom, utcOffsetFrom } from './values';
+
+const total = (laps, valueOf) => laps.reduce((sum, lap) => sum + valueOf(lap), 0);
+
+const readLap = (lap) => ({
+  start: instantFrom(attributeOf(lap, 'starttime')),
+  activeSeconds: numberFrom(textAt(lap, 'totaltimeseconds')),
+  distanceM: numberFrom(textAt(lap, 'distancemeters')),
+  avgHr: numberFrom(textAt(lap, 'averageheartratebpm')) || NaN,
+  rest: /rest/i.test(textAt(lap, 'intensity')),
+});
+
+/** The totals of the laps. One lap that leaves a figure out makes its total unknown. */
+function totalsOf(laps) {
+  const activeSeconds = total(laps, (lap) => lap.activeSeconds);
+  const beats = total(laps, (lap) => (lap.activeSeconds === 0 ? 0 : lap.avgHr * lap.activeSeconds));
+  const last = laps.at(-1);
+  return {
+    end: last && last.start + Math.round(last.activeSeconds * 1000),
+    activeSeconds,
+    distanceM: total(laps, (lap) => lap.distanceM),
+    avgHr: beats / activeSeconds,
+  };
+}
+
+function readActivity(activity, author, runsIn) {
+  const lapNodes = childrenNamed(activity, 'lap');
+  const laps = lapNodes.map(readLap);
+  // Every lap opens a Track of its own, so only a further one in the same lap is a break.
+  const tracks = [...lapNodes, activity].flatMap((parent) =>
+    childrenNamed(parent, 'track').map((track, index) => ({ track, isBreak: index > 0 })),
+  );
+  const { points, starts, utcOffsetMin } = readPoints(tracks.map(({ track }) => runsIn(track, 'trackpoint')));
+
+  const kind = attributeOf(activity, 'sport');
+  const sourceName = textAt(activity, 'creator', 'name') || author;
+  return {
+    sport: sportNamed(kind),
+    indoor: soundsIndoor(`${kind} ${sourceName}`),
+    sourceName,
+    fromWatch: isWatchName(sourceName),
+    utcOffsetMin: utcOffsetMin ?? utcOffsetFrom(attributeOf(lapNodes[0], 'starttime')),
+    start: laps[0]?.start,
+    ...totalsOf(laps),
+    points: [points],
+    breaks: starts.filter((_, index) => tracks[index].isBreak),
+    laps,
+  };
+}
+
+/** @returns {import('../activity').Activity[]} */
+export function readTcx(database, runsIn) {
+  // A multisport session holds its activities deeper down, and its transitions outside them.
+  const activities = childrenNamed(database, 'activities').flatMap((list) =>
+    descendantsNamed(list, 'activity'),
+  );
+  if (activities.length === 0 && (childAt(database, 'courses') || childAt(database, 'workouts'))) {
+    throw new FileRefusal('planned');
+  }
+  const author = textAt(database, 'author', 'name');
+  return activities.map((activity) => readActivity(activity, author, runsIn));
+}

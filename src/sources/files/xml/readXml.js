@@ -1,0 +1,36 @@
+import { FileRefusal } from '../FileRefusal';
+import { childrenNamed, localName, parseNodes } from './nodes';
+import { findRoot, outlineOf } from './outline';
+import { readGpx } from './readGpx';
+import { readTcx } from './readTcx';
+
+const READERS = new Map([
+  ['gpx', readGpx],
+  ['trainingcenterdatabase', readTcx],
+]);
+
+const isUtf16 = ([first, second]) => first + second === 0xfe + 0xff;
+
+/** txml reads these two as HTML does, and loops for ever if their end tag is not spelled exactly so. */
+const withoutHtmlNames = (text) =>
+  text.includes('<script') || text.includes('<style')
+    ? text.replace(/<(\/?)(script|style)/g, '<$1html-$2')
+    : text;
+
+/** @returns {import('../activity').Activity[]} */
+export function readXml(bytes) {
+  if (isUtf16(bytes)) throw new FileRefusal('utf16');
+  const text = withoutHtmlNames(new TextDecoder().decode(bytes));
+  const root = findRoot(text);
+  const read = root && READERS.get(localName(root.name));
+  if (!read) return [];
+
+  const { outline, runs } = outlineOf(text, root);
+  const runsIn = (segment, pointName) =>
+    childrenNamed(segment, pointName).map(({ attributes }) => {
+      const run = runs[attributes.run];
+      if (!run) throw new FileRefusal('damaged');
+      return { count: run.count, parse: () => parseNodes(text.slice(run.from, run.to)) };
+    });
+  return read(parseNodes(outline)[0], runsIn);
+}
