@@ -64,6 +64,44 @@
  *   never fall, and end at the summary's totals.
  * @property {ArrayLike<number>} activeS
  * @property {ArrayLike<number>} distanceM
+ *
+ * @typedef {object} Progress Distance by elapsed time, pauses included. It starts at 0 and never falls.
+ * @property {Float64Array} t
+ * @property {Float64Array} distanceM
+ * @property {boolean} [isCounted] The device's own count, not a GPS path
+ *
+ * @typedef {Progress & {lat: Float64Array, lon: Float64Array}} Path The fixes that are no GPS faults.
+ *   `lon` runs on past ±180°, so that the line stays whole.
+ *
+ * @typedef {Series & {activeS: Float64Array, heldS: Float64Array}} TimedSeries With each sample's active
+ *   time, and the active seconds that it stands for.
+ *
+ * @typedef {{activeS: Float64Array, heightM: Float64Array, gainM: number}} Relief
+ *
+ * @typedef {object} Analysis
+ * @property {Summary} summary
+ * @property {Track | null} track
+ * @property {import('./clock').Clock} clock
+ * @property {Path | null} path
+ * @property {Partial<Record<Metric, TimedSeries>>} series In time order
+ * @property {Relief | null} relief
+ * @property {Lap[]} laps
+ *
+ * @typedef {[fromM: number | null, toM: number | null, distanceM: number, seconds: number, pausedS: number,
+ *   hrAvg: number | null, rest: 0 | 1]} PackedLap
+ *
+ * @typedef {object} Page What a summary page is drawn from: small, free of units, and safe as JSON.
+ * @property {Sport} sport
+ * @property {number} movingStart The instant at which active time begins
+ * @property {number} activeSeconds
+ * @property {number | null} distanceM
+ * @property {import('./geo').Place | null} place Where the route starts
+ * @property {object | null} profile Packed; null without a track
+ * @property {PackedLap[]} laps
+ * @property {object | null} route Packed
+ * @property {Partial<Record<Metric, {average: number, values: (number | null)[]}>>} overviews
+ *
+ * @typedef {{fromM: number, toM: number}} Selection The part of a workout that its page points out.
  */
 
 export const SPORTS = ['run', 'cycle', 'walk', 'swim', 'other'];

@@ -1,0 +1,66 @@
+/** The values of `ys` where the rising column `xs` first reaches each rising target. Its ends hold beyond it. */
+export function valuesAt(xs, ys, targets) {
+  const count = targets.length;
+  const values = new Float64Array(count);
+  const last = xs.length - 1;
+  for (let k = 0, i = 0; k < count; k++) {
+    const x = targets[k];
+    while (i + 16 < last && xs[i + 16] < x) i += 16;
+    while (i < last && xs[i] < x) i++;
+    values[k] =
+      i === 0 || xs[i] <= x
+        ? ys[i]
+        : ys[i - 1] + ((ys[i] - ys[i - 1]) * (x - xs[i - 1])) / (xs[i] - xs[i - 1]);
+  }
+  return values;
+}
+
+export const lastOf = (column) => column[column.length - 1];
+
+/** The edges of `parts` equal parts of 0 to `total`. */
+export function evenEdges(total, parts) {
+  const edges = new Float64Array(parts + 1);
+  for (let k = 0; k < parts; k++) edges[k] = (total * k) / parts;
+  edges[parts] = total;
+  return edges;
+}
+
+export function medianOf(values) {
+  const sorted = Float64Array.from(values).sort();
+  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+}
+
+const STEPS_SAMPLED = 63;
+
+/** The median step of a column of times, judged from a spread of its steps. */
+export function typicalStep(t) {
+  const stride = Math.ceil(t.length / STEPS_SAMPLED);
+  const steps = [];
+  for (let i = 1; i < t.length; i += stride) if (t[i] > t[i - 1]) steps.push(t[i] - t[i - 1]);
+  return steps.length ? medianOf(steps) : Infinity;
+}
+
+/** Rounds to `1 / per` and keeps only each change, which is short in JSON. */
+export function packColumn(column, per) {
+  const changes = [];
+  for (let i = 0, count = column.length, before = 0; i < count; i++) {
+    const value = Math.round(column[i] * per);
+    changes.push(value - before || 0);
+    before = value;
+  }
+  return changes;
+}
+
+export function unpackColumn(changes, per) {
+  let value = 0;
+  return changes.map((change) => (value += change) / per);
+}
+
+/** Works something out once for each column or page that it is given. */
+export function oncePer(work) {
+  const known = new WeakMap();
+  return (subject) => {
+    if (!known.has(subject)) known.set(subject, work(subject));
+    return known.get(subject);
+  };
+}

@@ -1,0 +1,66 @@
+import { METRIC_RULES } from './metrics';
+
+const ACCEPTED_STEP_M = 1;
+/** An altimeter that moves by more than this, plus the same for each second, has been set anew. */
+const RESET_M = 10;
+
+/** Whether a series holds any altitude. Devices without an altimeter write zeros. */
+export function hasAltitude(series) {
+  const { low, high } = METRIC_RULES.altitude;
+  const v = series?.v ?? [];
+  for (let i = 0; i < v.length; i++)
+    if (v[i] >= low && v[i] <= high && v[i] !== 0 && v[i] !== null) return true;
+  return false;
+}
+
+/** The heights as they were climbed: what changed during a pause or in one leap is taken out. */
+function levelledHeights({ t, v, activeS: times }) {
+  const { low, high } = METRIC_RULES.altitude;
+  const rows = t.length;
+  const activeS = new Float64Array(rows);
+  const heightM = new Float64Array(rows);
+  let [count, offset, before, beforeT, beforeActive] = [0, 0, 0, 0, 0];
+  for (let i = 0; i < rows; i++) {
+    const value = v[i];
+    if (!(value >= low && value <= high)) continue;
+    const time = t[i];
+    const active = times[i];
+    const step = value - before;
+    const seconds = active - beforeActive;
+    const limit = RESET_M + RESET_M * seconds;
+    if (count > 0 && (seconds * 2 < time - beforeT || step > limit || step < -limit)) offset += step;
+    before = value;
+    beforeT = time;
+    activeS[count] = beforeActive = active;
+    heightM[count++] = value - offset;
+  }
+  return { activeS: activeS.subarray(0, count), heightM: heightM.subarray(0, count) };
+}
+
+/**
+ * The ground's shape after a 5-point moving average, and the climb along it.
+ * @returns {import('./shapes').Relief}
+ */
+export function reliefOf(altitude) {
+  const { activeS, heightM: raw } = levelledHeights(altitude);
+  const count = raw.length;
+  const heightM = new Float64Array(count);
+  const last = count - 1;
+  let [a, b, c, d] = [raw[0], raw[0], raw[0], raw[Math.min(1, last)]];
+  let [gainM, accepted] = [0, 0];
+  for (let i = 0; i < count; i++) {
+    const e = raw[i + 2 < last ? i + 2 : last];
+    const height = (heightM[i] = (a + b + c + d + e) / 5);
+    const step = height - accepted;
+    if (i === 0 || step <= -ACCEPTED_STEP_M) accepted = height;
+    else if (step >= ACCEPTED_STEP_M) {
+      gainM += step;
+      accepted = height;
+    }
+    a = b;
+    b = c;
+    c = d;
+    d = e;
+  }
+  return { activeS, heightM, gainM };
+}

@@ -1,0 +1,19 @@
+/** @typedef {{lat: number, lon: number}} Place */
+
+export const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = 6_371_008.8 * RADIANS;
+
+/** Brings a longitude, or a difference of angles, into -180 to 180. */
+export const wrapDegrees = (degrees) => degrees - 360 * Math.round(degrees / 360);
+
+export const compassDegrees = (degrees) => ((degrees % 360) + 360) % 360;
+
+/** The straight line between two places that are near enough for the earth to count as flat. */
+export function lineBetween(from, to) {
+  const north = to.lat - from.lat;
+  const east = wrapDegrees(to.lon - from.lon) * Math.cos(((from.lat + to.lat) / 2) * RADIANS);
+  return {
+    lengthM: Math.hypot(north, east) * METRES_PER_DEGREE,
+    bearingDeg: compassDegrees(Math.atan2(east, north) / RADIANS),
+  };
+}

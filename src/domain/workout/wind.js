@@ -1,0 +1,43 @@
+import { HOUR_MS } from '../measures';
+import { compassDegrees, RADIANS } from './geo';
+
+/**
+ * @typedef {object} Wind As the runner met it.
+ * @property {'head' | 'tail' | 'calm'} kind
+ * @property {number} componentMs Along the way; a headwind is positive
+ * @property {number} crossMs Across the way
+ * @property {boolean} isCrosswind Enough of it came from the side to say so
+ * @property {number} arrowDeg Where it blows, clockwise, with the runner heading up the screen
+ */
+
+const CALM_UNDER_MS = 0.5;
+const CROSSWIND_MS = 3;
+/** Keeps a cosine's last digit from tipping a value that is exactly on a limit. */
+const HAIR = 1e-9;
+
+export const hasWind = (hour) => Number.isFinite(hour?.windMs) && Number.isFinite(hour.windFromDeg);
+
+/** @returns {Wind} */
+export function windOnBearing({ windMs, windFromDeg }, bearingDeg) {
+  const angle = (windFromDeg - bearingDeg) * RADIANS;
+  const componentMs = windMs * Math.cos(angle);
+  const crossMs = Math.abs(windMs * Math.sin(angle));
+  const along = componentMs > 0 ? 'head' : 'tail';
+  return {
+    kind: Math.abs(componentMs) + HAIR < CALM_UNDER_MS ? 'calm' : along,
+    componentMs,
+    crossMs,
+    isCrosswind: crossMs + HAIR >= CROSSWIND_MS,
+    arrowDeg: compassDegrees(windFromDeg + 180 - bearingDeg),
+  };
+}
+
+/** The hour that holds an instant, or else the nearest. */
+export function hourAt(hours, instant) {
+  let [nearest, least] = [null, Infinity];
+  for (const hour of hours ?? []) {
+    const away = Math.abs(Date.parse(hour.hour) + HOUR_MS / 2 - instant);
+    if (away <= least) [nearest, least] = [hour, away];
+  }
+  return nearest;
+}
