@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createSampleWeather } from './sampleWeather';
 
 const NOW = Date.parse('2027-01-06T13:10:00+01:00');
