@@ -37,7 +37,8 @@
  * @typedef {{status: 'found', lat: number, lon: number} | {status: 'refused' | 'off' | 'timedOut'}} PlaceAnswer
  *
  * @typedef {object} LocationSource
- * @property {() => Promise<PlaceAnswer>} locate Asks for permission, if the system still allows asking
+ * @property {(options: {mayAsk: boolean}) => Promise<PlaceAnswer>} locate Never rejects. With `mayAsk` it asks for
+ *   permission, if the system still allows asking
  *
  * @typedef {object} WatchLink
  * @property {'sample' | 'appleWatch' | 'none'} kind With 'none', no watch can pair and nothing calls it

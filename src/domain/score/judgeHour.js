@@ -21,7 +21,7 @@ const UV_STEPS = [6, 8, 11];
 
 /** A value outside what weather can be is as unknown as a missing one. */
 const within = (value, low, high) => (Number.isFinite(value) && value >= low && value <= high ? value : null);
-const ifKnown = (value, use) => (value === null ? null : use(value));
+const ifKnown = (value, derive) => (value === null ? null : derive(value));
 const roundedTo = (parts, value) => ifKnown(value, () => Math.round(value * parts) / parts);
 const flag = (value) => (typeof value === 'boolean' ? value : null);
 const stepsOver = (value, easy, step) => Math.max(0, Math.ceil((value - easy) / step));

@@ -101,7 +101,9 @@ describe('for any weather', () => {
         const { score, reason, penalties } = judge(weather, activity);
         expect([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]).toContain(score);
         expect(Math.min(...Object.values(penalties))).toBeGreaterThanOrEqual(0);
-        expect(score).toBe(Math.max(1, 10 - penalties.heat - penalties.wind - penalties.rain - penalties.sun));
+        expect(score).toBe(
+          Math.max(1, 10 - penalties.heat - penalties.wind - penalties.rain - penalties.sun),
+        );
         expect(reason === 'none').toBe(score === 10);
       }),
       { numRuns: 500 },
@@ -111,7 +113,9 @@ describe('for any weather', () => {
   test('worse weather never raises the score', () => {
     fc.assert(
       fc.property(weathers, weathers, activities, (one, other, activity) => {
-        const worst = Object.fromEntries(Object.keys(one).map((key) => [key, Math.max(one[key], other[key])]));
+        const worst = Object.fromEntries(
+          Object.keys(one).map((key) => [key, Math.max(one[key], other[key])]),
+        );
         expect(judge(worst, activity).score).toBeLessThanOrEqual(judge(one, activity).score);
       }),
       { numRuns: 500 },

@@ -9,7 +9,8 @@ const CLEARLY_BETTER = 2;
 const deviceZone = () => null;
 
 /** Numbers the calendar days. Counting this way, and not in 24 hours, holds through clock changes. */
-export const dayNumber = (instant, zone = deviceZone) => Math.floor(wallClock(instant, zone(instant)) / DAY_MS);
+export const dayNumber = (instant, zone = deviceZone) =>
+  Math.floor(wallClock(instant, zone(instant)) / DAY_MS);
 
 function lightOf(hours) {
   const daylight = new Set(hours.map((hour) => hour.weather.daylight));
@@ -85,7 +86,8 @@ export function outlookFor(forecast, activity, now, zone = deviceZone) {
   }
 
   const soon = now + TOO_LITTLE_MS;
-  const left = dayNumber(soon, zone) > thisDay ? [] : todayHours.filter((hour) => hour.start + HOUR_MS > soon);
+  const left =
+    dayNumber(soon, zone) > thisDay ? [] : todayHours.filter((hour) => hour.start + HOUR_MS > soon);
   const today = dayOutlook(todayHours, left, false);
   const tomorrow = dayOutlook(tomorrowHours, tomorrowHours, true);
   const best = today.best ?? tomorrow.best;
