@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildRecording, weatherHours } from '@test/recordings';
 import { METRES_IN } from '../measures';
 import { analyse } from './analyse';
