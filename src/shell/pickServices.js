@@ -1,5 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
 import { deviceServices } from './deviceServices';
+import { phoneSources } from './phoneSources';
 
 /** Expo Go lacks our native modules. A phone build never falls back to stand-ins. */
 export async function pickServices() {
@@ -7,5 +8,5 @@ export async function pickServices() {
     const { standInSources } = await import('./standIns/standInServices');
     return { ...deviceServices(), ...standInSources(Date.now) };
   }
-  return deviceServices();
+  return { ...deviceServices(), ...(await phoneSources(Date.now)) };
 }

@@ -1,0 +1,102 @@
+import { routeAnswer, secondsInto, totalSeconds } from '../readings';
+
+// Reads react-native-health-connect's records as its Kotlin writes them, which its typings do not always say.
+
+const EXERCISE_TYPES = {
+  8: { sport: 'cycle' },
+  9: { sport: 'cycle', indoor: true },
+  37: { sport: 'walk' },
+  56: { sport: 'run' },
+  57: { sport: 'run', indoor: true },
+  73: { sport: 'swim' },
+  74: { sport: 'swim', indoor: true },
+  79: { sport: 'walk' },
+};
+const PAUSE_SEGMENT = 39;
+/** A watch and a fitness band. */
+const WRIST_DEVICES = [1, 6];
+
+const hr = { recordType: 'HeartRate', valueOf: (sample) => sample.beatsPerMinute };
+const power = { recordType: 'Power', valueOf: (sample) => sample.power.inWatts };
+const cadence = { recordType: 'StepsCadence', valueOf: (sample) => sample.rate };
+const speed = { recordType: 'Speed', valueOf: (sample) => sample.speed.inMetersPerSecond };
+const cycleCadence = {
+  recordType: 'CyclingPedalingCadence',
+  valueOf: (sample) => sample.revolutionsPerMinute,
+};
+
+/** Each sport's series, and the record that it comes from. */
+export const SAMPLED_RECORDS = {
+  run: { hr, speed, cadence, runPower: power },
+  walk: { hr, speed, cadence },
+  cycle: { hr, speed, cycleCadence, cyclePower: power },
+  swim: { hr },
+  other: { hr },
+};
+
+export const spanOf = (record) => ({ start: Date.parse(record.startTime), end: Date.parse(record.endTime) });
+
+export const sportOf = (session) => EXERCISE_TYPES[session.exerciseType]?.sport ?? 'other';
+
+function secondsOf(part, session) {
+  const { start, end } = spanOf(part);
+  return [start, end].map((instant) => secondsInto(spanOf(session), instant));
+}
+
+export const pausesOf = (session) =>
+  session.segments
+    .filter(({ segmentType }) => segmentType === PAUSE_SEGMENT)
+    .map((segment) => secondsOf(segment, session));
+
+export const lapsOf = (session) =>
+  session.laps.map((lap) => {
+    const [startS, endS] = secondsOf(lap, session);
+    return { startS, endS, activeSeconds: null, distanceM: lap.length.inMeters || null };
+  });
+
+/**
+ * @param {import('@/domain/workout/shapes').Series | null} distance A session has no total of its own
+ * @returns {import('@/domain/workout/shapes').WorkoutHeader}
+ */
+export function headerOf(session, distance) {
+  const { id, dataOrigin, device } = session.metadata;
+  const { start, end } = spanOf(session);
+  const pauses = pausesOf(session);
+  return {
+    id,
+    sourceId: dataOrigin,
+    sourceName: device?.model || device?.manufacturer || dataOrigin,
+    sport: sportOf(session),
+    indoor: EXERCISE_TYPES[session.exerciseType]?.indoor ?? false,
+    fromWatch: WRIST_DEVICES.includes(device?.type),
+    start,
+    end,
+    utcOffsetMin: session.startZoneOffset ? session.startZoneOffset.totalSeconds / 60 : null,
+    // Many apps write no pauses, so without any the active time is unknown, and the analysis finds it.
+    activeSeconds: pauses.length > 0 ? (end - start) / 1000 - totalSeconds(pauses) : null,
+    distanceM: distance?.v[distance.v.length - 1] || null,
+    avgHr: null,
+  };
+}
+
+export const sampledReadings = (records, valueOf) =>
+  records.flatMap(({ samples }) =>
+    samples.map((sample) => {
+      const time = Date.parse(sample.time);
+      return { start: time, end: time, value: valueOf(sample) };
+    }),
+  );
+
+export const distanceReadings = (records) =>
+  records.map((record) => ({ ...spanOf(record), value: record.distance.inMeters }));
+
+/** An absent altitude arrives as exactly 0. */
+export function routeOf(locations, session) {
+  const fixes = locations.map(({ time, latitude, longitude, altitude }) => ({
+    time: Date.parse(time),
+    lat: latitude,
+    lon: longitude,
+    alt: altitude.inMeters || NaN,
+  }));
+  return routeAnswer(fixes, spanOf(session));
+}

@@ -1,0 +1,97 @@
+import { openSettings, openURL } from 'expo-linking';
+import { SourceBusy } from '../../contracts';
+import { presentSeries, routeAnswer } from '../readings';
+import { PAGE_SIZE, workoutFeed } from '../workoutFeed';
+import { QUANTITIES, QUANTITY_TYPES, readingsOfOneSource } from './quantities';
+import { headerOf, lapsOf, pausesOf } from './workoutFields';
+
+/**
+ * @typedef {import('./workoutFields').WorkoutFields} WorkoutFields
+ *
+ * @typedef {object} HealthStoreModule modules/health-store. A read rejects with ERR_HEALTH_LOCKED on a locked phone.
+ * @property {() => boolean} isAvailable
+ * @property {(types: string[]) => Promise<boolean>} needsPrompt
+ * @property {(types: string[]) => Promise<void>} prompt Resolves whatever the user chose
+ * @property {() => Promise<string>} readAnchor
+ * @property {(anchor: string, limit: number) => Promise<{workouts: WorkoutFields[], deletedIds: string[], anchor: string}>} readChanges
+ * @property {(before: number, limit: number) => Promise<WorkoutFields[]>} readOlder Newest first
+ * @property {(id: string) => Promise<import('./workoutFields').WorkoutDetails>} readWorkout
+ * @property {(id: string, type: string, unit: string, linked: boolean) => Promise<import('./quantities').QuantityColumns[]>} readQuantity
+ *   The samples linked to the workout, or else all in its time span
+ * @property {(id: string) => Promise<Record<'time' | 'lat' | 'lon' | 'alt' | 'horizontalAccuracy' | 'verticalAccuracy', number[]>>} readRoute
+ *   A negative accuracy marks an invalid value
+ */
+
+const busyWhenLocked = (read) => (argument) =>
+  read(argument).catch((cause) => {
+    throw cause.code === 'ERR_HEALTH_LOCKED' ? new SourceBusy('The phone is locked', { cause }) : cause;
+  });
+
+/**
+ * @param {HealthStoreModule} store
+ * @returns {import('../../contracts').HealthSource}
+ */
+export function createHealthKit(store) {
+  async function getAccess() {
+    if (!store.isAvailable()) return 'unavailable';
+    return (await store.needsPrompt(QUANTITY_TYPES)) ? 'unasked' : 'unknown';
+  }
+
+  const listWorkouts = workoutFeed({
+    markNow: () => store.readAnchor(),
+    async readChanges(mark) {
+      const { workouts, deletedIds, anchor } = await store.readChanges(mark, PAGE_SIZE);
+      const hasMore = workouts.length + deletedIds.length >= PAGE_SIZE;
+      return { workouts: workouts.map(headerOf), deletedIds, mark: anchor, hasMore };
+    },
+    async readOlder(before, limit) {
+      const workouts = await store.readOlder(before, limit);
+      return { workouts: workouts.map(headerOf), hasMore: workouts.length >= limit };
+    },
+  });
+
+  async function readSeries(workout, { type, unit, toSeries }) {
+    let sources = await store.readQuantity(workout.id, type, unit, true);
+    // Other apps often leave the watch's samples unlinked.
+    if (sources.length === 0) sources = await store.readQuantity(workout.id, type, unit, false);
+    return toSeries(readingsOfOneSource(sources, workout.sourceId), workout);
+  }
+
+  async function getSamples(id) {
+    const workout = await store.readWorkout(id);
+    const series = await Promise.all(
+      Object.entries(QUANTITIES[headerOf(workout).sport]).map(async ([name, quantity]) => [
+        name,
+        await readSeries(workout, quantity),
+      ]),
+    );
+    return { series: presentSeries(series), pauses: pausesOf(workout), breaks: [], laps: lapsOf(workout) };
+  }
+
+  async function getRoute(id) {
+    const [workout, route] = await Promise.all([store.readWorkout(id), store.readRoute(id)]);
+    const fixes = route.time
+      .map((time, i) => ({
+        time,
+        lat: route.lat[i],
+        lon: route.lon[i],
+        alt: route.verticalAccuracy[i] < 0 ? NaN : route.alt[i],
+      }))
+      .filter((_, i) => route.horizontalAccuracy[i] >= 0);
+    return routeAnswer(fixes, workout);
+  }
+
+  return {
+    kind: 'healthKit',
+    getAccess,
+    async requestAccess() {
+      if (store.isAvailable()) await store.prompt(QUANTITY_TYPES);
+      return getAccess();
+    },
+    // The switches are in the Health app; the app's own page in Settings lacks them.
+    openSettings: () => openURL('x-apple-health://').then(() => {}, openSettings),
+    listWorkouts: busyWhenLocked(listWorkouts),
+    getSamples: busyWhenLocked(getSamples),
+    getRoute: busyWhenLocked(getRoute),
+  };
+}

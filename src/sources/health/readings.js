@@ -1,0 +1,96 @@
+/**
+ * @typedef {{start: number, end: number}} Span In epoch milliseconds
+ * @typedef {Span & {value: number}} Reading A value at an instant, or an amount over a span
+ * @typedef {import('@/domain/workout/shapes').Series} Series
+ */
+
+const OVERLAP_ALLOWED_MS = 1000;
+/** Steps come in whole numbers every few seconds, which is too coarse a count for a rate. */
+const RATE_WINDOW_MS = 10_000;
+
+const inOrder = (readings) => [...readings].sort((a, b) => a.start - b.start || a.end - b.end);
+
+/** Seconds since a workout's start, held within the workout. */
+export const secondsInto = (workout, instant) =>
+  (Math.min(Math.max(instant, workout.start), workout.end) - workout.start) / 1000;
+
+const seriesOf = (points) =>
+  points.length > 0 ? { t: points.map(([t]) => t), v: points.map(([, v]) => v) } : null;
+
+/** @returns {Series | null} */
+export function levelSeries(readings, workout) {
+  const inside = readings.filter(({ start, end }) => end >= workout.start && start <= workout.end);
+  return seriesOf(inOrder(inside).map(({ start, value }) => [secondsInto(workout, start), value]));
+}
+
+/**
+ * The amounts that lie mostly inside the workout, cut to it. One that overlaps an earlier one is left out:
+ * some apps write a total beside its parts.
+ */
+function amountsInside(readings, workout) {
+  const amounts = [];
+  let nextFrom = -Infinity;
+  for (const reading of inOrder(readings)) {
+    const start = Math.max(reading.start, workout.start);
+    const end = Math.min(reading.end, workout.end);
+    const share =
+      start === reading.start && end === reading.end ? 1 : (end - start) / (reading.end - reading.start);
+    if (share < 0.5 || start < nextFrom) continue;
+    amounts.push({ start, end, value: reading.value * share });
+    nextFrom = end - Math.min(OVERLAP_ALLOWED_MS, (end - start) / 2);
+  }
+  return amounts;
+}
+
+/** @returns {Series | null} The running total, which stands still wherever no amount was counted */
+export function cumulativeSeries(readings, workout) {
+  const points = [];
+  let total = 0;
+  let reached = -Infinity;
+  for (const { start, end, value } of amountsInside(readings, workout)) {
+    if (start > reached) points.push([secondsInto(workout, start), total]);
+    total += value;
+    reached = Math.max(reached, end);
+    points.push([secondsInto(workout, reached), total]);
+  }
+  return seriesOf(points);
+}
+
+/** @returns {Series | null} Counts as a rate a minute */
+export function rateSeries(readings, workout) {
+  const points = [];
+  let count = 0;
+  let countedMs = 0;
+  for (const { start, end, value } of amountsInside(readings, workout)) {
+    if (end === start) continue;
+    count += value;
+    countedMs += end - start;
+    if (countedMs < RATE_WINDOW_MS) continue;
+    points.push([secondsInto(workout, end), (count / countedMs) * 60_000]);
+    count = countedMs = 0;
+  }
+  return seriesOf(points);
+}
+
+/** @param {[string, Series | null][]} entries */
+export const presentSeries = (entries) => Object.fromEntries(entries.filter(([, series]) => series));
+
+/**
+ * @param {{time: number, lat: number, lon: number, alt: number}[]} fixes
+ * @returns {import('../contracts').RouteAnswer}
+ */
+export function routeAnswer(fixes, workout) {
+  const inside = fixes
+    .filter(({ time }) => time >= workout.start && time <= workout.end)
+    .sort((a, b) => a.time - b.time);
+  if (inside.length === 0) return { status: 'none' };
+  const route = {
+    t: inside.map(({ time }) => secondsInto(workout, time)),
+    lat: inside.map(({ lat }) => lat),
+    lon: inside.map(({ lon }) => lon),
+    alt: inside.map(({ alt }) => alt),
+  };
+  return { status: 'ready', route };
+}
+
+export const totalSeconds = (spans) => spans.reduce((sum, [fromS, toS]) => sum + toS - fromS, 0);

@@ -1,0 +1,57 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { HOUR_MS } from '@/domain/measures';
+
+/**
+ * @typedef {object} SystemWeatherModule modules/system-weather
+ * @property {(lat: number, lon: number, start: number, end: number) => Promise<object[]>} readHours The end is
+ *   exclusive. An hour has WeatherHour's measures, its `start` as an instant and WeatherKit's `condition`
+ * @property {() => Promise<import('../contracts').WeatherAttribution>} readAttribution
+ */
+
+export const WEATHER_TIMEOUT_MS = 15_000;
+const MOST_HOURS_A_CALL = 240;
+const THUNDER = ['thunderstorms', 'isolatedThunderstorms', 'scatteredThunderstorms', 'strongStorms'];
+
+/** To about a kilometre. Every coordinate that leaves the app passes here. */
+const blurred = (degrees) => Math.round(degrees * 100) / 100;
+
+function inTime(call) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The weather service timed out')), WEATHER_TIMEOUT_MS);
+    call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+const weatherHour = ({ start, condition, gustMs = null, ...measures }) => ({
+  hour: new Date(start).toISOString(),
+  ...measures,
+  gustMs,
+  thunder: THUNDER.includes(condition),
+});
+
+/**
+ * @param {SystemWeatherModule} service
+ * @returns {import('../contracts').WeatherSource}
+ */
+export function createSystemWeather(service, now) {
+  let attribution = null;
+
+  /** The hours that overlap a span. Asking from an hour earlier finds the one under way in any zone. */
+  async function readHours(lat, lon, from, to) {
+    const start = from - HOUR_MS;
+    const end = Math.min(to, start + MOST_HOURS_A_CALL * HOUR_MS);
+    const answer = await inTime(service.readHours(blurred(lat), blurred(lon), start, end));
+    const hours = answer.filter((hour) => hour.start > start);
+    if (hours.length === 0) throw new Error('The weather service has no such hours');
+    return hours.map(weatherHour);
+  }
+
+  return {
+    kind: 'system',
+    historyStart: Date.UTC(2021, 7, 1, 1),
+    history: (lat, lon, hourStart, hours) => readHours(lat, lon, hourStart, hourStart + hours * HOUR_MS),
+    forecast: (lat, lon) => readHours(lat, lon, now(), +addDays(startOfDay(now()), 2)),
+    getAttribution: async () => (attribution ??= await inTime(service.readAttribution())),
+  };
+}
