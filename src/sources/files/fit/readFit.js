@@ -1,5 +1,6 @@
 import FitParser, { getFitGarminProductDisplayName } from 'fit-file-parser';
 import { MINUTE_MS } from '@/domain/measures';
+import { zoneOrNull } from '../activity';
 import { FileRefusal } from '../FileRefusal';
 import { soundsIndoor, sportNamed } from '../sports';
 import { isWatchName } from '../watches';
@@ -48,7 +49,7 @@ function utcOffsetOf({ activity: [activity] = [{}] }, maker) {
   const minutes = Math.round((activity.local_timestamp - activity.timestamp) / MINUTE_MS / 15) * 15;
   // Other makers fill in UTC where they do not know the zone.
   if (minutes === 0) return maker === 'garmin' ? 0 : null;
-  return Math.abs(minutes) <= 14 * 60 ? minutes : null;
+  return zoneOrNull(minutes);
 }
 
 function sportOf({ sport, sub_sport: detail }) {

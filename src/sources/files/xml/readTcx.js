@@ -1,3 +1,4 @@
+import { zoneOrNull } from '../activity';
 import { FileRefusal } from '../FileRefusal';
 import { soundsIndoor, sportNamed } from '../sports';
 import { isWatchName } from '../watches';
@@ -37,14 +38,18 @@ function readActivity(activity, author, runsIn) {
   );
   const { points, starts, utcOffsetMin } = readPoints(tracks.map(({ track }) => runsIn(track, 'trackpoint')));
 
-  const kind = attributeOf(activity, 'sport');
-  const sourceName = textAt(activity, 'creator', 'name') || author;
+  // This app's own export adds what TCX has no place for.
+  const exported = (name) => textAt(activity, 'extensions', 'workout', name);
+  const kind = exported('sport') || attributeOf(activity, 'sport');
+  const device = textAt(activity, 'creator', 'name') || author;
+  const exportedOffset = numberFrom(exported('utcoffsetminutes'));
   return {
     sport: sportNamed(kind),
-    indoor: soundsIndoor(`${kind} ${sourceName}`),
-    sourceName,
-    fromWatch: isWatchName(sourceName),
-    utcOffsetMin: utcOffsetMin ?? utcOffsetFrom(attributeOf(lapNodes[0], 'starttime')),
+    indoor: exported('indoor') === 'true' || soundsIndoor(`${kind} ${device}`),
+    sourceName: device || exported('source'),
+    fromWatch: isWatchName(device),
+    utcOffsetMin:
+      zoneOrNull(exportedOffset) ?? utcOffsetMin ?? utcOffsetFrom(attributeOf(lapNodes[0], 'starttime')),
     start: laps[0]?.start,
     ...totalsOf(laps),
     points: [points],

@@ -1,3 +1,5 @@
+import { zoneOrNull } from '../activity';
+
 const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
 
 /** NaN where there is no number. Some apps write their language's decimal comma. */
@@ -24,6 +26,5 @@ export function instantFrom(text) {
 /** The zone that a time is written in. Null for UTC, which says nothing of where the workout was. */
 export function utcOffsetFrom(text) {
   const parts = INSTANT.exec(text.trim());
-  const minutes = parts ? offsetMinutes(parts) : 0;
-  return minutes !== 0 && Math.abs(minutes) <= 14 * 60 ? minutes : null;
+  return (parts && zoneOrNull(offsetMinutes(parts))) || null;
 }

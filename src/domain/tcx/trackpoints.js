@@ -1,0 +1,76 @@
+import { valuesAt } from '../workout/columns';
+import { wrapDegrees } from '../workout/geo';
+import { METRIC_RULES } from '../workout/metrics';
+
+/** A sample this near to a trackpoint shares it. */
+const SHARED_S = 0.5;
+/** A sensor's reading is repeated in later trackpoints for this long at most. */
+const HELD_S = 15;
+
+/** Adds to rising times those of `others` that are further than `apartS` from all of them. */
+function mergeTimes(times, others, apartS) {
+  const merged = [];
+  let i = 0;
+  for (let k = 0; k < others.length; k++) {
+    const time = others[k];
+    while (i < times.length && times[i] <= time) merged.push(times[i++]);
+    if (!(time - merged[merged.length - 1] <= apartS || times[i] - time <= apartS)) merged.push(time);
+  }
+  while (i < times.length) merged.push(times[i++]);
+  return merged;
+}
+
+/** One time for each fix, then for what else was sampled between them, and for each stop and restart. */
+function timesOf({ summary, clock, path, series }, distanceTimes) {
+  const spanS = (summary.end - summary.start) / 1000;
+  const columns = new Set([distanceTimes, ...Object.values(series).map(({ t }) => t)]);
+  let times = path ? mergeTimes([], path.t, 0) : [];
+  for (const column of columns) times = mergeTimes(times, column, SHARED_S);
+  if (times.length === 0) return [];
+
+  times = mergeTimes(times, [0, ...clock.pauses.flat(), spanS], 0.001);
+  let pause = 0;
+  return times.filter((time) => {
+    while (time > clock.pauses[pause]?.[1]) pause++;
+    const [from, to] = clock.pauses[pause] ?? [];
+    // A pause at either end of the workout needs no point on its outer side.
+    const isPaused = (time > from || from === 0) && (time < to || to >= spanS);
+    return time <= spanS + 0.001 && !isPaused;
+  });
+}
+
+/** For each time, the value of the latest row up to `aheadS` after it, or NaN if that is over `heldS` old. */
+function valuesHeld(t, v, times, { aheadS, heldS }) {
+  let row = -1;
+  return times.map((time) => {
+    while (t[row + 1] <= time + aheadS && t[row] !== time) row++;
+    return time - t[row] <= heldS ? v[row] : NaN;
+  });
+}
+
+function readings(metric, { t, v }, times) {
+  const { low, high } = METRIC_RULES[metric];
+  const values = valuesHeld(t, v, times, { aheadS: SHARED_S, heldS: HELD_S });
+  return values.map((value) => (value >= low && value <= high ? value : NaN));
+}
+
+/**
+ * A workout as one table, without what was sampled during pauses and without GPS faults.
+ * @param {import('../workout/shapes').Analysis} analysis
+ * @param {ArrayLike<number>} distanceTimes When the device counted its distance, rising
+ * @returns {Record<string, ArrayLike<number>>} Columns `t` and `activeS`, and those that the workout has
+ *   of `lat`, `lon`, `distance` and the metrics
+ */
+export function trackpointsOf(analysis, distanceTimes) {
+  const { track, clock, path, series } = analysis;
+  const t = timesOf(analysis, track ? distanceTimes : []);
+  const activeS = clock.activeTimes(t);
+  const fixes = (column) => valuesHeld(path.t, column, t, { aheadS: 0, heldS: 0 });
+  return {
+    t,
+    activeS,
+    ...(path && { lat: fixes(path.lat), lon: fixes(path.lon).map(wrapDegrees) }),
+    ...(track && { distance: valuesAt(track.activeS, track.distanceM, activeS) }),
+    ...Object.fromEntries(Object.entries(series).map(([name, table]) => [name, readings(name, table, t)])),
+  };
+}

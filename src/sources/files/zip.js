@@ -1,0 +1,92 @@
+import { Unzip, UnzipInflate, unzipSync, Zip, ZipDeflate } from 'fflate/browser';
+import { FileRefusal, MAX_FILE_BYTES, refuseIfTooLarge } from './FileRefusal';
+
+/** Deflate packs a thousandfold at most, so one step can overshoot the limit by only some megabytes. */
+const STEP_BYTES = 8192;
+/** Room for one file's entry in the archive's directory, and for the directory's end. */
+const DIRECTORY_BYTES = 256;
+
+/** macOS adds a hidden `._` twin of each file. */
+const isWorkoutName = (path) => /(^|\/)[^./][^/]*\.(tcx|gpx|fit)$/i.test(path);
+
+const sizeOf = (chunks) => chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+
+function joinBytes(chunks) {
+  const bytes = new Uint8Array(sizeOf(chunks));
+  chunks.reduce((at, chunk) => (bytes.set(chunk, at), at + chunk.length), 0);
+  return bytes;
+}
+
+const asRefusal = (cause, code) => (cause instanceof FileRefusal ? cause : new FileRefusal(code, { cause }));
+
+/** Reads only the directory, which is at the end, and so is the first thing that a cut-off archive lacks. */
+export function countWorkoutFiles(bytes) {
+  refuseIfTooLarge(bytes.length);
+  let [count, entries] = [0, 0];
+  function note({ name, originalSize }) {
+    if (++entries > bytes.length) throw new FileRefusal('damaged');
+    if (!isWorkoutName(name)) return false;
+    refuseIfTooLarge(originalSize);
+    count++;
+    return false;
+  }
+  try {
+    unzipSync(bytes, { filter: note });
+  } catch (cause) {
+    throw asRefusal(cause, 'cutOff');
+  }
+  return count;
+}
+
+/** Unpacks in steps, so that memory holds one file at a time, and a size that was misstated is caught. */
+export function* workoutFilesIn(bytes) {
+  const ready = [];
+  const unzip = new Unzip((entry) => {
+    if (!isWorkoutName(entry.name)) return;
+    const chunks = [];
+    let size = 0;
+    entry.ondata = (error, chunk, isLast) => {
+      if (error) throw error;
+      refuseIfTooLarge((size += chunk.length));
+      chunks.push(chunk);
+      if (isLast) ready.push({ name: entry.name.split('/').pop(), bytes: joinBytes(chunks.splice(0)) });
+    };
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
+
+  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+    try {
+      unzip.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
+    } catch (cause) {
+      throw asRefusal(cause, 'damaged');
+    }
+    yield* ready.splice(0);
+  }
+}
+
+/** Collects files in a ZIP, packing each as it comes. */
+export function startZip(limitBytes = MAX_FILE_BYTES) {
+  const chunks = [];
+  let count = 0;
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  return {
+    /** Whether the app could still open the archive with this file in it. TCX packs to well under a quarter. */
+    hasRoomFor: ({ bytes }) =>
+      count === 0 || sizeOf(chunks) + bytes.length / 4 + (count + 2) * DIRECTORY_BYTES <= limitBytes,
+    add({ name, bytes }) {
+      // On TCX the quickest level packs almost as well as the rest.
+      const entry = new ZipDeflate(name, { level: 1 });
+      zip.add(entry);
+      entry.push(bytes, true);
+      count++;
+    },
+    finish() {
+      zip.end();
+      return joinBytes(chunks);
+    },
+  };
+}
