@@ -68,12 +68,13 @@ const lapHead = (lap, timeAt) =>
   wrap('TriggerMethod', lap.trigger);
 
 /** What TCX has no place for. Other services pass over it, and this app reads it back. */
-const ownExtension = ({ sport, indoor, utcOffsetMin, sourceName }) =>
+const ownExtension = ({ sport, indoor, utcOffsetMin, avgHr, sourceName }) =>
   wrap(
     'log:Workout',
     wrap('log:Sport', sport) +
       wrap('log:Indoor', Boolean(indoor)) +
       figure('log:UtcOffsetMinutes', utcOffsetMin) +
+      figure('log:AverageBpm', avgHr, 100) +
       wrap('log:Source', escaped(sourceName ?? '')),
   );
 

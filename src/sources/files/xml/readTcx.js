@@ -43,6 +43,7 @@ function readActivity(activity, author, runsIn) {
   const kind = exported('sport') || attributeOf(activity, 'sport');
   const device = textAt(activity, 'creator', 'name') || author;
   const exportedOffset = numberFrom(exported('utcoffsetminutes'));
+  const totals = totalsOf(laps);
   return {
     sport: sportNamed(kind),
     indoor: exported('indoor') === 'true' || soundsIndoor(`${kind} ${device}`),
@@ -51,7 +52,8 @@ function readActivity(activity, author, runsIn) {
     utcOffsetMin:
       zoneOrNull(exportedOffset) ?? utcOffsetMin ?? utcOffsetFrom(attributeOf(lapNodes[0], 'starttime')),
     start: laps[0]?.start,
-    ...totalsOf(laps),
+    ...totals,
+    avgHr: numberFrom(exported('averagebpm')) || totals.avgHr,
     points: [points],
     breaks: starts.filter((_, index) => tracks[index].isBreak),
     laps,
