@@ -14,7 +14,9 @@ export async function prepareState(services) {
 }
 
 /** Starts what can wait until the first page shows. */
-export function afterFirstPage() {}
+export function afterFirstPage(services) {
+  import('@/state/plans/plans').then(({ plansOf }) => plansOf(services).getState().open());
+}
 
 export function onReturnToApp() {
   followDevice();

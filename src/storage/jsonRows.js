@@ -73,11 +73,28 @@ export function openJsonRows(backend, space) {
     return {
       read: () => withLock(name, readValue),
       update: (change) => withLock(name, () => changeValue(change)),
-      watch: (listener) => watchOtherWindows(name, listener),
+      watch: (listener) => watchOtherWindows((written) => written === name && listener()),
     };
   }
 
-  return { space, row, onSetAside: (listener) => setAsideListeners.add(listener) };
+  /**
+   * The rows that differ only by an id, found by their names, so that no index can fall out of step.
+   * @param {(id: string) => import('./keys').StorageKey} keyOf
+   */
+  function family(keyOf) {
+    const prefix = `${space}/${keyOf('').name}`;
+    const idsIn = (names) =>
+      names.filter((name) => name.startsWith(prefix)).map((name) => name.slice(prefix.length));
+    return {
+      ids: () =>
+        backend.getAllKeys().then(idsIn, (cause) => {
+          throw new StorageFault('unreadable', cause);
+        }),
+      watch: (listener) => watchOtherWindows((written) => idsIn([written]).forEach((id) => listener(id))),
+    };
+  }
+
+  return { space, row, family, onSetAside: (listener) => setAsideListeners.add(listener) };
 }
 
 function parseOrNull(text) {

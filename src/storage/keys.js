@@ -12,7 +12,7 @@ export const PAGE_PREFIX = 'page/';
 /** Every row that the app stores. */
 export const STORAGE_KEYS = {
   settings: { name: 'settings', kind: 'user' },
-  plans: { name: 'plans', kind: 'user' },
+  plan: (planId) => ({ name: `plan/${planId}`, kind: 'user' }),
   forecast: { name: 'forecast', kind: 'derived' },
   page: (workoutId) => ({ name: `${PAGE_PREFIX}${workoutId}`, kind: 'cache' }),
 };

@@ -2,8 +2,8 @@
 export const withLock = (name, task) => navigator.locks.request(name, task);
 
 /** Tells of rows that another tab wrote. */
-export function watchOtherWindows(name, listener) {
-  const onStorage = (event) => event.key === name && listener();
+export function watchOtherWindows(listener) {
+  const onStorage = (event) => event.key && listener(event.key);
   window.addEventListener('storage', onStorage);
   return () => window.removeEventListener('storage', onStorage);
 }

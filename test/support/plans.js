@@ -1,23 +1,9 @@
+import { measured, timed, times } from '@/domain/plan/classics';
 import { blocksOf } from '@/domain/plan/sets';
-import { NO_TARGET } from '@/domain/plan/shapes';
 
 export const paceTarget = (targetLow, targetHigh) => ({ targetKind: 'pace', targetLow, targetHigh });
 
-export const timed = (kind, amount, target = NO_TARGET) => ({
-  kind,
-  measure: 'time',
-  amount,
-  unit: null,
-  ...target,
-});
-export const measured = (kind, amount, target = NO_TARGET) => ({
-  kind,
-  measure: 'distance',
-  amount,
-  unit: 'm',
-  ...target,
-});
-export const times = (repeats, ...blocks) => ({ repeats, blocks });
+export { measured, timed, times };
 
 export const steadyPlan = (changes) => ({
   id: 'steady',

@@ -1,3 +1,4 @@
+import { createSampleWatch } from '@/sources/watch/sampleWatch';
 import { openJsonRows } from '@/storage/jsonRows';
 import { memoryBackend } from './memoryBackend';
 
@@ -5,5 +6,10 @@ export const TEST_NOW = Date.parse('2027-01-06T12:00:00+01:00');
 
 /** Services over memory and a stopped clock. Pass the same `backend` again to restart the app. */
 export function testServices({ backend = memoryBackend(), ...overrides } = {}) {
-  return { now: () => TEST_NOW, storage: openJsonRows(backend, 'user'), ...overrides };
+  return {
+    now: () => TEST_NOW,
+    storage: openJsonRows(backend, 'user'),
+    watch: createSampleWatch(),
+    ...overrides,
+  };
 }
