@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Suspense } from 'react';
+import { lazy, Suspense } from 'react';
 import { FaultFence } from '@/shared/components/FaultFence';
 import { Waiting } from '@/shared/components/Waiting';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
+
+const TodayStack = lazy(() => import('@/features/today/TodayStack').then((m) => ({ default: m.TodayStack })));
 
 const tabBar = (props) => <TabBar {...props} />;
 const fenced = ({ children }) => (
@@ -28,7 +30,7 @@ export function TabNavigator() {
 
       <Tab.Screen name="Records" component={Waiting} />
 
-      <Tab.Screen name="Today" component={Waiting} />
+      <Tab.Screen name="Today" component={TodayStack} />
 
       <Tab.Screen name="Plans" component={Waiting} />
     </Tab.Navigator>

@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { amber, ground } from '../theme';
 
 /** The app's ring, filled clockwise from the top by `share` (0 to 1), around its children. */
-export function Ring({ size, share, children }) {
+export function Ring({ size, share, color = amber.line, children }) {
   const strokeWidth = size * 0.085;
   const centre = size / 2;
   const circle = { cx: centre, cy: centre, r: centre - strokeWidth / 2, strokeWidth, fill: 'none' };
@@ -15,7 +15,7 @@ export function Ring({ size, share, children }) {
         {share > 0 && (
           <Circle
             {...circle}
-            stroke={amber.line}
+            stroke={color}
             strokeLinecap="round"
             strokeDasharray={[length * share, length]}
             transform={`rotate(-90 ${centre} ${centre})`}

@@ -15,6 +15,7 @@ const capitals = { color: ink.soft, textTransform: 'uppercase' };
 /** Sans for text, mono for figures, serif for the big moments. */
 export const TEXT_PRESETS = {
   giant: preset(typeface.serif, 88, 96, { maxScale: 1, letterSpacing: -2 }),
+  score: preset(typeface.serif, 56, 60, { maxScale: 1, letterSpacing: -1.5 }),
   display: preset(typeface.serif, 32, 38, { maxScale: 1.3 }),
   statement: preset(typeface.serif, 21, 27, { maxScale: 1.5 }),
   title: preset(typeface.heavy, 34, 40, { maxScale: 1.1, letterSpacing: -0.8 }),

@@ -18,11 +18,11 @@ const HOT_DAY = {
   highC: 29,
   swingC: 14,
   uv: 8,
-  lightHours: 16,
+  lightHours: 17.5,
   windMs: 3,
   fromDeg: 225,
-  rain: 0.1,
-  rainAt: 15,
+  rain: 0.6,
+  rainAt: 23,
 };
 
 const tenths = (value) => Math.round(value * 10) / 10;
@@ -33,7 +33,7 @@ function usualDay(clock) {
   const summer = (1 - Math.cos((clock.getUTCMonth() * Math.PI) / 6)) / 2;
   return {
     ...kind,
-    highC: 7 + 17 * summer + kind.warmth,
+    highC: 11 + 13 * summer + kind.warmth,
     swingC: 4 + 5 * kind.clear,
     uv: (1.5 + 6.5 * summer) * kind.clear,
     lightHours: 8.5 + 7.5 * summer,

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { amber, ground, space } from '@/shared/theme';
+import { windowSentence } from '../wording';
+import { CautionLine } from './CautionLine';
+
+/** When to go. A window with thunder is only "the highest score": it is not offered as the best time. */
+export function DayLine({ outlook }) {
+  const { t } = useTranslation();
+  useFormat();
+  const { best, alternatives, today, tomorrow } = outlook;
+  const stormy = best.cautions.includes('thunder');
+  const hasHoles = (best.tomorrow ? tomorrow : today).hours.some((hour) => hour.score === null);
+
+  return (
+    <Card testID="day-line" highlight={!stormy} style={styles.card}>
+      <AppText variant="label" color={amber.deep} role="heading" aria-level={2}>
+        {stormy ? t('today:highestScore') : t('today:bestTime')}
+      </AppText>
+      <AppText variant="statement">{windowSentence(best)}</AppText>
+      {best.light === 'day' && !stormy && <AppText variant="small">{t('today:inDaylight')}</AppText>}
+      <WindowCautions window={best} />
+      {hasHoles && <AppText variant="small">{t('today:someHoursMissing')}</AppText>}
+      {alternatives.map(({ kind, window }) => (
+        <View key={kind} style={[styles.alternative, !stormy && styles.onTint]}>
+          <AppText variant="small">{t(`today:alternative.${kind}`)}</AppText>
+          <AppText variant="strong">{windowSentence(window)}</AppText>
+          <WindowCautions window={window} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function WindowCautions({ window }) {
+  const { t } = useTranslation();
+  return window.cautions.map((caution) => {
+    const name = caution === 'dark' && window.light === 'mixed' ? 'partlyDark' : caution;
+    return <CautionLine key={caution} caution={caution} text={t(`today:windowCaution.${name}`)} />;
+  });
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs },
+  alternative: { gap: 2, marginTop: space.sm, paddingTop: 12, borderTopWidth: 1, borderColor: ground.rule },
+  onTint: { borderColor: `${amber.line}40` },
+});

@@ -1,0 +1,80 @@
+import { openSettings } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { CentredMessage } from '@/shared/components/CentredMessage';
+import { space } from '@/shared/theme';
+
+/** A browser's settings cannot be opened from a page. */
+const CAN_OPEN_SETTINGS = Platform.OS !== 'web';
+
+const needsSettings = (problem) => problem === 'refused' || problem === 'off';
+
+function wayForward(problem, t) {
+  if (problem === 'refused' && !CAN_OPEN_SETTINGS) return t('today:allowInBrowser');
+  return t(`today:problem.${problem}.next`);
+}
+
+function Remedies({ problem, busy, onRetry, look }) {
+  const { t } = useTranslation();
+  const opensSettings = CAN_OPEN_SETTINGS && needsSettings(problem);
+  return (
+    <>
+      {opensSettings && (
+        <ActionButton look={look} label={t('common:openSettings')} onPress={() => openSettings()} />
+      )}
+      <ActionButton
+        look={opensSettings ? 'plain' : look}
+        label={t('common:retry')}
+        disabled={busy}
+        onPress={onRetry}
+      />
+    </>
+  );
+}
+
+/** In place of the scores: why there are none. `ranOut` means that a stored forecast has become too old. */
+export function NoForecast({ problem, ranOut, ...remedies }) {
+  const { t } = useTranslation();
+  const title = ranOut && problem === 'unreachable' ? t('today:ranOut') : t(`today:problem.${problem}.title`);
+  return (
+    <CentredMessage
+      glyph={problem === 'unreachable' ? 'warning' : 'place'}
+      title={title}
+      body={wayForward(problem, t)}
+    >
+      <Remedies problem={problem} look="filled" {...remedies} />
+    </CentredMessage>
+  );
+}
+
+/** Above the scores: why they may be for another time or place. */
+export function StaleForecastNote({ problem, ...remedies }) {
+  const { t } = useTranslation();
+  const isOffline = problem === 'unreachable';
+  return (
+    <Card style={styles.note}>
+      <View role="alert" style={styles.words}>
+        <AppText variant="smallStrong">
+          {isOffline ? t('today:lastForecast') : t(`today:problem.${problem}.title`)}
+        </AppText>
+        {!isOffline && <AppText variant="small">{t('today:lastPlace')}</AppText>}
+        {needsSettings(problem) && <AppText variant="small">{wayForward(problem, t)}</AppText>}
+      </View>
+      <Remedies problem={problem} look="plain" {...remedies} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    paddingVertical: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+});

@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { Glyph } from '@/shared/components/Glyph';
+import { Tappable } from '@/shared/components/Tappable';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { amber, ground, ink, space, TOUCH_TARGET } from '@/shared/theme';
+import { WEATHER_GLYPHS } from '../glyphs';
+import { spokenHour } from '../wording';
+
+const MARGINS = 2 * (space.md + space.sm + 1);
+const GLYPH_SIZE = 14;
+const POINT_HEIGHT = 4;
+/** Of the mono figures under the bars, at the usual text size. */
+const LETTER_WIDTH = 6.7;
+
+const isWithin = (window, hour) => hour.start >= window?.start && hour.start < window?.end;
+
+/**
+ * A bar for each hour. Every one is wide enough for a thumb, so the row wraps, in even parts, rather than
+ * hide the evening off the edge.
+ * @param {{day: import('@/domain/score/shapes').DayOutlook, onOpen: (start: number) => void}} props
+ */
+export function HourBars({ day, onOpen }) {
+  const format = useFormat();
+  const { width, textScale } = useTextRoom();
+  const labels = day.hours.map((hour) => format.hour(hour.start));
+  const labelWidth =
+    Math.max(...labels.map((label) => label.length)) * LETTER_WIDTH * Math.min(textScale, 1.4);
+  const mostColumns = Math.floor((width - MARGINS) / Math.max(TOUCH_TARGET, labelWidth + space.sm));
+  const rows = Math.ceil(day.hours.length / mostColumns);
+  const columns = Math.ceil(day.hours.length / rows);
+  const cell = { width: `${Math.floor(10_000 / columns) / 100}%` };
+
+  return (
+    <Card testID="hours" style={styles.card}>
+      {day.hours.map((hour, index) => {
+        const isSafe = !hour.cautions.includes('thunder');
+        const isBest = isSafe && isWithin(day.best, hour);
+        return (
+          <Tappable
+            key={hour.start}
+            aria-label={spokenHour(hour, isBest)}
+            style={[styles.hour, cell, index < (rows - 1) * columns && styles.ruled]}
+            onPress={() => onOpen(hour.start)}
+          >
+            <AppText variant="figure" color={isBest ? amber.deep : ink.full}>
+              {format.number(hour.score)}
+            </AppText>
+            <Bar hour={hour} isBest={isBest} isBestByDay={isSafe && isWithin(day.bestInDaylight, hour)} />
+            <View style={styles.reason}>
+              {WEATHER_GLYPHS[hour.reason] && (
+                <Glyph name={WEATHER_GLYPHS[hour.reason]} size={GLYPH_SIZE + 2} color={ink.soft} />
+              )}
+            </View>
+            <AppText variant="smallFigure">{labels[index]}</AppText>
+          </Tappable>
+        );
+      })}
+    </Card>
+  );
+}
+
+/** As tall as the score, with the gravest caution inside. */
+function Bar({ hour: { score, cautions }, isBest, isBestByDay }) {
+  const stormy = cautions[0] === 'thunder';
+  const height = GLYPH_SIZE + space.xs + ((score ?? 1) - 1) * POINT_HEIGHT;
+  const look = [isBestByDay && styles.bestByDay, isBest && styles.best, score === null && styles.unknown];
+  return (
+    <View style={[styles.bar, { height }, look, stormy && styles.stormy]}>
+      {cautions.length > 0 && (
+        <Glyph
+          name={WEATHER_GLYPHS[cautions[0]]}
+          size={GLYPH_SIZE}
+          color={isBest || stormy ? ground.card : ink.soft}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: space.xs, paddingHorizontal: space.sm },
+  hour: { alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingVertical: 10 },
+  ruled: { borderBottomWidth: 1, borderColor: ground.rule },
+  bar: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    width: 28,
+    paddingBottom: 1,
+    borderRadius: 7,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    backgroundColor: ground.rule,
+  },
+  bestByDay: { backgroundColor: amber.tint, borderColor: amber.line },
+  best: { backgroundColor: amber.line },
+  unknown: { backgroundColor: 'transparent', borderColor: ink.soft, borderStyle: 'dashed' },
+  stormy: { backgroundColor: ink.full },
+  reason: { height: GLYPH_SIZE + 2, marginTop: 2 },
+});

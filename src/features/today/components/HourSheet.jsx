@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HOUR_MS } from '@/domain/measures';
+import { hoursOf } from '@/domain/score/outlook';
+import { FootSheet } from '@/shared/components/FootSheet';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { WeatherCredit } from '@/shared/components/WeatherCredit';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { space } from '@/shared/theme';
+import { useServices } from '@/state/slice';
+import { ScoreCard } from './ScoreCard';
+
+/** The reasons of the hour that begins at `start`. It goes when that hour has passed. */
+export function HourSheet({ outlook, activity, start, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { weather } = useServices();
+  const hours = hoursOf(outlook);
+  const index = hours.findIndex((hour) => hour.start === start);
+  if (index < 0) return null;
+
+  const range = format.timeRange(start, start + HOUR_MS);
+  const day = index < outlook.today.hours.length ? 'today' : 'tomorrow';
+  const stepTo = (hour) => ({ disabled: !hour, onPress: () => onChange(hour.start) });
+
+  return (
+    <FootSheet visible title={t(`today:hourTitle.${day}`, { range })} onClose={() => onChange(null)}>
+      <ScoreCard
+        testID="hour-score"
+        hour={hours[index]}
+        activity={activity}
+        label={t(`today:activity.${activity}`)}
+      />
+      <View style={styles.foot}>
+        <View style={styles.credit}>
+          <WeatherCredit weather={weather} />
+        </View>
+        <RoundButton glyph="left" label={t('today:earlierHour')} {...stepTo(hours[index - 1])} />
+        <RoundButton glyph="right" label={t('today:laterHour')} {...stepTo(hours[index + 1])} />
+      </View>
+    </FootSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  credit: { flex: 1 },
+});

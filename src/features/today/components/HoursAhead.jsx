@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { SectionHeading } from '@/shared/components/SectionHeading';
+import { space } from '@/shared/theme';
+import { hapticTick } from '@/shared/touchFeedback';
+import { HourBars } from './HourBars';
+import { HourSheet } from './HourSheet';
+
+/** The hours until midnight, with tomorrow's one tap away, or outright once today is over. */
+export function HoursAhead({ outlook, activity }) {
+  const { t } = useTranslation();
+  const [wantsTomorrow, setWantsTomorrow] = useState(false);
+  const [openedStart, setOpenedStart] = useState(null);
+  const todayIsOver = outlook.best?.tomorrow;
+  const showsTomorrow = todayIsOver || wantsTomorrow;
+
+  function open(start) {
+    hapticTick();
+    setOpenedStart(start);
+  }
+
+  return (
+    <>
+      <SectionHeading title={showsTomorrow ? t('today:tomorrow') : t('today:untilMidnight')}>
+        {!todayIsOver && (
+          <ActionButton
+            look="plain"
+            style={styles.toggle}
+            label={wantsTomorrow ? t('today:showToday') : t('today:showTomorrow')}
+            onPress={() => setWantsTomorrow(!wantsTomorrow)}
+          />
+        )}
+      </SectionHeading>
+      <HourBars day={showsTomorrow ? outlook.tomorrow : outlook.today} onOpen={open} />
+      <HourSheet outlook={outlook} activity={activity} start={openedStart} onChange={setOpenedStart} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { marginVertical: -space.sm },
+});

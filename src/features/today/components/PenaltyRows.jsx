@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LOWEST_SCORE, pointsLost, rankPenalties, TOP_SCORE } from '@/domain/score/judgeHour';
+import { AppText } from '@/shared/components/AppText';
+import { Spoken } from '@/shared/components/Spoken';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { amber, ground, ink, space } from '@/shared/theme';
+import { evidenceOf } from '../wording';
+
+/** All four penalties, the largest first, so that the score can be checked by eye. */
+export function PenaltyRows({ hour }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lost = pointsLost(hour.penalties);
+
+  const nameOf = (penalty) =>
+    penalty === 'sun' && !hour.penalties.sun ? t('today:mildSun') : t(`today:penalty.${penalty}`);
+
+  function spokenRow(penalty) {
+    const count = hour.penalties[penalty];
+    const values = { name: nameOf(penalty), evidence: evidenceOf(penalty, hour, 'spoken') };
+    return count
+      ? t('today:spokenPenalty.costs', { ...values, count })
+      : t('today:spokenPenalty.free', values);
+  }
+
+  return (
+    <View>
+      {rankPenalties(hour.penalties).map((penalty) => (
+        <Spoken key={penalty} label={spokenRow(penalty)} style={styles.row}>
+          <AppText variant="small" style={styles.words}>
+            <AppText variant="strong">{nameOf(penalty)}</AppText> {evidenceOf(penalty, hour, 'text')}
+          </AppText>
+          <AppText variant="figure" color={hour.penalties[penalty] ? amber.deep : ink.soft}>
+            {format.number(-(hour.penalties[penalty] ?? NaN))}
+          </AppText>
+        </Spoken>
+      ))}
+      {hour.score !== null && TOP_SCORE - lost < LOWEST_SCORE && (
+        <AppText variant="small" style={styles.row}>
+          {t('today:heldAtOne', { lost })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: ground.rule,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TOP_SCORE } from '@/domain/score/judgeHour';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { Ring } from '@/shared/components/Ring';
+import { Spoken } from '@/shared/components/Spoken';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { ink, space } from '@/shared/theme';
+import { headlineOf, reasonOf } from '../wording';
+import { CautionLine } from './CautionLine';
+import { PenaltyRows } from './PenaltyRows';
+
+/** One hour's score, why, and what the score leaves out. Under thunder the ring loses its amber. */
+export function ScoreCard({ hour, activity, label, testID }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { width, cramped } = useTextRoom();
+  const { score, cautions } = hour;
+  const muted = cautions.includes('thunder') ? ink.soft : undefined;
+  const headline = headlineOf(hour);
+  const spoken = [
+    score !== null && t('today:spokenHour.scored', { time: label, score }),
+    headline,
+    reasonOf(hour, activity, 'spoken'),
+  ];
+
+  return (
+    <Card testID={testID} style={styles.card}>
+      <Spoken label={spoken.filter(Boolean).join('. ')} style={[styles.lead, cramped && styles.stacked]}>
+        <Ring size={width < 360 && !cramped ? 112 : 132} share={score / TOP_SCORE} color={muted}>
+          <AppText variant="score" color={muted}>
+            {format.number(score)}
+          </AppText>
+          <AppText variant="small" maxFontSizeMultiplier={1.3} style={styles.outOf}>
+            {t('today:outOf')}
+          </AppText>
+        </Ring>
+        <View style={cramped ? styles.wordsBelow : styles.words}>
+          <AppText variant="label">{label}</AppText>
+          <AppText variant="statement">{headline}</AppText>
+          <AppText color={ink.soft}>{reasonOf(hour, activity, 'text')}</AppText>
+        </View>
+      </Spoken>
+      {cautions.map((caution) => (
+        <CautionLine key={caution} caution={caution} text={t(`today:advice.${caution}`)} />
+      ))}
+      <PenaltyRows hour={hour} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12, paddingBottom: space.sm },
+  lead: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stacked: { flexDirection: 'column' },
+  outOf: { marginTop: -space.xs },
+  words: { flex: 1, gap: 2 },
+  wordsBelow: { alignSelf: 'stretch', gap: 2 },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { dayNumber } from '@/domain/score/outlook';
+import { AppText } from '@/shared/components/AppText';
+import { Glyph } from '@/shared/components/Glyph';
+import { Tappable } from '@/shared/components/Tappable';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { ink, space } from '@/shared/theme';
+
+const ICON = 16;
+
+/** The forecast's age. A tap refreshes it, for whoever cannot pull: a mouse, a keyboard, a screen reader. */
+export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const time = format.time(fetchedAt);
+  const stamp =
+    dayNumber(fetchedAt) === dayNumber(now)
+      ? t('today:updated', { time })
+      : t('today:updatedOn', { day: format.shortDay(fetchedAt), time });
+
+  return (
+    <Tappable
+      accessibilityHint={t('today:refresh')}
+      testID="updated"
+      aria-busy={refreshing}
+      style={styles.stamp}
+      onPress={onPress}
+    >
+      <View style={styles.text}>
+        <AppText variant="small">{stamp}</AppText>
+        {children}
+      </View>
+      {refreshing ? (
+        <ActivityIndicator aria-hidden color={ink.soft} style={styles.spinner} />
+      ) : (
+        <Glyph name="refresh" size={ICON} color={ink.soft} />
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  stamp: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+  text: { flexShrink: 1, alignItems: 'flex-end' },
+  spinner: { width: ICON, height: ICON, transform: [{ scale: 0.7 }] },
+});

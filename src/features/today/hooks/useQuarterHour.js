@@ -1,0 +1,30 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { MINUTE_MS } from '@/domain/measures';
+import { useServices } from '@/state/slice';
+
+const QUARTER_MS = 15 * MINUTE_MS;
+
+/** When the current quarter of an hour began. In every zone, hours, half hours and midnight fall on one. */
+export function useQuarterHour() {
+  const { now } = useServices();
+  const subscribe = useCallback(
+    (notify) => {
+      let timer;
+      function tick() {
+        clearTimeout(timer);
+        timer = setTimeout(tick, QUARTER_MS - (now() % QUARTER_MS));
+        notify();
+      }
+      tick();
+      // Timers stand still while the app is in the background.
+      const subscription = AppState.addEventListener('change', tick);
+      return () => {
+        clearTimeout(timer);
+        subscription.remove();
+      };
+    },
+    [now],
+  );
+  return useSyncExternalStore(subscribe, () => Math.floor(now() / QUARTER_MS) * QUARTER_MS);
+}

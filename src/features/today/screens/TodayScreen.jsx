@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { dayNumber, hasScores, outlookFor } from '@/domain/score/outlook';
+import { ACTIVITIES } from '@/domain/score/shapes';
+import { CentredMessage } from '@/shared/components/CentredMessage';
+import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
+import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { TitleRow } from '@/shared/components/TitleRow';
+import { Waiting } from '@/shared/components/Waiting';
+import { WeatherCredit } from '@/shared/components/WeatherCredit';
+import { amber } from '@/shared/theme';
+import { useSettingsSlice } from '@/state/settings';
+import { useServices } from '@/state/slice';
+import { DayLine } from '../components/DayLine';
+import { NoForecast, StaleForecastNote } from '../components/ForecastTrouble';
+import { HoursAhead } from '../components/HoursAhead';
+import { ScoreCard } from '../components/ScoreCard';
+import { UpdatedStamp } from '../components/UpdatedStamp';
+import { useFreshForecast } from '../hooks/useFreshForecast';
+import { useQuarterHour } from '../hooks/useQuarterHour';
+
+export function TodayScreen() {
+  const { weather } = useServices();
+  return <ScreenFrame>{weather.kind === 'none' ? <NoWeatherService /> : <ForecastPage />}</ScreenFrame>;
+}
+
+function NoWeatherService() {
+  const { t } = useTranslation();
+  return (
+    <ScrollingPage>
+      <TitleRow title={t('common:tab.Today')} />
+      <CentredMessage glyph="sun" title={t('today:noService.title')} body={t('today:noService.body')} />
+    </ScrollingPage>
+  );
+}
+
+function ForecastPage() {
+  const { t } = useTranslation();
+  const { weather } = useServices();
+  const now = useQuarterHour();
+  const { forecast, refreshing, problem, refresh } = useFreshForecast(now);
+  const activity = useSettingsSlice((settings) => settings.todayActivity);
+  const changeSettings = useSettingsSlice((settings) => settings.change);
+  const [pulled, setPulled] = useState(false);
+
+  const outlook = forecast && outlookFor(forecast.hours, activity, now);
+  const retry = () => refresh({ byUser: true });
+  const trouble = { problem, busy: refreshing, onRetry: retry };
+
+  // Sample weather says so at the top, before anyone takes its advice.
+  const isSample = weather.kind === 'sample';
+  const credit = <WeatherCredit weather={weather} modified />;
+
+  function pull() {
+    setPulled(true);
+    retry().then(() => setPulled(false));
+  }
+
+  return (
+    <ScrollingPage
+      refreshControl={
+        <RefreshControl refreshing={pulled} tintColor={amber.line} colors={[amber.line]} onRefresh={pull} />
+      }
+    >
+      <TitleRow title={t('common:tab.Today')}>
+        {forecast && (
+          <UpdatedStamp fetchedAt={forecast.fetchedAt} now={now} refreshing={refreshing} onPress={retry}>
+            {isSample && credit}
+          </UpdatedStamp>
+        )}
+      </TitleRow>
+      {outlook && hasScores(outlook) ? (
+        <>
+          {problem && <StaleForecastNote {...trouble} />}
+          <ChoiceTabs
+            label={t('today:activities')}
+            choices={ACTIVITIES.map((value) => ({ value, label: t(`today:activity.${value}`) }))}
+            value={activity}
+            onChange={(todayActivity) => changeSettings({ todayActivity })}
+          />
+          <ScoreCard
+            testID="score-now"
+            hour={outlook.today.hours[0]}
+            activity={activity}
+            label={t('today:now')}
+          />
+          {outlook.best && <DayLine outlook={outlook} />}
+          <HoursAhead key={dayNumber(now)} outlook={outlook} activity={activity} />
+          {!isSample && credit}
+        </>
+      ) : problem && !refreshing ? (
+        <NoForecast ranOut={Boolean(forecast)} {...trouble} />
+      ) : (
+        <Waiting />
+      )}
+    </ScrollingPage>
+  );
+}
