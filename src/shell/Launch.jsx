@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { followDevice } from '@/locale/device';
 import { FONT_FILES } from '@/shared/theme/fontFiles';
 import { AppFrame } from './AppFrame';
+import { scheduleBackgroundTask } from './backgroundTask';
 import { prepareState } from './lifecycle';
 import { appServices } from './services';
 
@@ -17,7 +18,7 @@ export function Launch() {
   const [fontsLoaded, fontFault] = useFonts(FONT_FILES);
   const [services, setServices] = useState(null);
   useEffect(() => {
-    prepare().then(setServices);
+    prepare().then(setServices).then(scheduleBackgroundTask);
   }, []);
 
   return services && (fontsLoaded || fontFault) ? <AppFrame services={services} /> : null;

@@ -1,5 +1,6 @@
 import { followDevice } from '@/locale/device';
 import { t } from '@/locale/i18n';
+import { logbookOf } from '@/state/logbook/logbook';
 import { noticesOf } from '@/state/notices';
 import { settingsOf } from '@/state/settings';
 
@@ -10,14 +11,23 @@ export async function prepareState(services) {
       .getState()
       .show({ text: t('common:storage.setAside') }),
   );
-  await Promise.all([settingsOf(services).getState().load()]);
+  await Promise.all([settingsOf(services).getState().load(), logbookOf(services).getState().load()]);
 }
 
 /** Starts what can wait until the first page shows. */
 export function afterFirstPage(services) {
   import('@/state/plans/plans').then(({ plansOf }) => plansOf(services).getState().open());
+  logbookOf(services).getState().refresh();
 }
 
-export function onReturnToApp() {
+export function onReturnToApp(services) {
   followDevice();
+  logbookOf(services).getState().refresh();
+}
+
+/** What the background task does, perhaps with no screen at all. Resolves with whether the import finished. */
+export async function workInBackground(services) {
+  await Promise.all([followDevice(), prepareState(services)]);
+  await Promise.allSettled([logbookOf(services).getState().refresh()]);
+  return logbookOf(services).getState().fault === null;
 }

@@ -5,6 +5,7 @@ import { createStore, useStore } from 'zustand';
  * @typedef {object} Services Everything that state takes from outside.
  * @property {() => number} now The clock
  * @property {ReturnType<typeof import('@/storage/jsonRows').openJsonRows>} storage
+ * @property {import('@/storage/keptFiles').KeptFiles} keptFiles
  * @property {import('@/sources/contracts').HealthSource} health
  * @property {import('@/sources/contracts').WeatherSource} weather
  * @property {import('@/sources/contracts').WatchLink} watch

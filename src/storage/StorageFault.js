@@ -7,3 +7,12 @@ export class StorageFault extends Error {
     this.code = code;
   }
 }
+
+/** Runs a call to the platform's storage, and rejects with a StorageFault if it fails. */
+export async function failingAs(code, call) {
+  try {
+    return await call();
+  } catch (cause) {
+    throw new StorageFault(code, cause);
+  }
+}

@@ -1,6 +1,6 @@
-import { PAGE_PREFIX, SCHEMA_VERSION } from './keys';
+import { SCHEMA_VERSION, STORAGE_KEYS } from './keys';
 import { watchOtherWindows, withLock } from './locks';
-import { StorageFault } from './StorageFault';
+import { failingAs, StorageFault } from './StorageFault';
 
 /**
  * @template Value
@@ -18,21 +18,18 @@ import { StorageFault } from './StorageFault';
  */
 export function openJsonRows(backend, space) {
   const setAsideListeners = new Set();
+  const nameOf = (key) => `${space}/${key.name}`;
 
-  async function dropCachedPages() {
-    const names = await backend.getAllKeys();
-    await backend.multiRemove(names.filter((name) => name.startsWith(`${space}/${PAGE_PREFIX}`)));
+  /** Removes cached pages, but for those of the given workouts. */
+  async function dropPages(sparedIds = new Set()) {
+    const ids = (await family(STORAGE_KEYS.page).ids()).filter((id) => !sparedIds.has(id));
+    if (ids.length === 0) return;
+    await failingAs('unwritable', () => backend.multiRemove(ids.map((id) => nameOf(STORAGE_KEYS.page(id)))));
   }
 
-  async function writeText(name, text) {
-    try {
-      if (text === null) return await backend.removeItem(name);
-      await backend
-        .setItem(name, text)
-        .catch(() => dropCachedPages().then(() => backend.setItem(name, text)));
-    } catch (cause) {
-      throw new StorageFault('unwritable', cause);
-    }
+  function writeText(name, text) {
+    const write = () => (text === null ? backend.removeItem(name) : backend.setItem(name, text));
+    return failingAs('unwritable', () => write().catch(() => dropPages().then(write)));
   }
 
   /**
@@ -41,7 +38,7 @@ export function openJsonRows(backend, space) {
    * @returns {Row<any>}
    */
   function row(key, isWhole) {
-    const name = `${space}/${key.name}`;
+    const name = nameOf(key);
 
     async function clearDamaged(text) {
       const isRebuilt = key.kind === 'cache' || key.kind === 'derived';
@@ -52,9 +49,7 @@ export function openJsonRows(backend, space) {
     }
 
     async function readValue() {
-      const text = await backend.getItem(name).catch((cause) => {
-        throw new StorageFault('unreadable', cause);
-      });
+      const text = await failingAs('unreadable', () => backend.getItem(name));
       if (text === null) return null;
       const stored = parseOrNull(text);
       if (stored?.schema > SCHEMA_VERSION) throw new StorageFault('newer');
@@ -64,9 +59,10 @@ export function openJsonRows(backend, space) {
     async function changeValue(change) {
       const stored = await readValue();
       const value = change(stored);
-      if (value !== stored) {
-        await writeText(name, value === null ? null : JSON.stringify({ schema: SCHEMA_VERSION, value }));
-      }
+      if (value === stored) return value;
+      // It would be taken for damage when it is next read, and the sound value before it would be gone.
+      if (value !== null && !isWhole(value)) throw new TypeError(`That value does not fit ${key.name}`);
+      await writeText(name, value === null ? null : JSON.stringify({ schema: SCHEMA_VERSION, value }));
       return value;
     }
 
@@ -82,19 +78,24 @@ export function openJsonRows(backend, space) {
    * @param {(id: string) => import('./keys').StorageKey} keyOf
    */
   function family(keyOf) {
-    const prefix = `${space}/${keyOf('').name}`;
+    const prefix = nameOf(keyOf(''));
     const idsIn = (names) =>
       names.filter((name) => name.startsWith(prefix)).map((name) => name.slice(prefix.length));
     return {
-      ids: () =>
-        backend.getAllKeys().then(idsIn, (cause) => {
-          throw new StorageFault('unreadable', cause);
-        }),
+      ids: () => failingAs('unreadable', () => backend.getAllKeys()).then(idsIn),
       watch: (listener) => watchOtherWindows((written) => idsIn([written]).forEach((id) => listener(id))),
     };
   }
 
-  return { space, row, family, onSetAside: (listener) => setAsideListeners.add(listener) };
+  return {
+    space,
+    row,
+    family,
+    dropPages,
+    /** For work that spans several rows: tasks of one name run in turn, in every tab. */
+    inTurn: (name, task) => withLock(`${space}/turn/${name}`, task),
+    onSetAside: (listener) => setAsideListeners.add(listener),
+  };
 }
 
 function parseOrNull(text) {

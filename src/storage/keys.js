@@ -7,12 +7,16 @@ export const SCHEMA_VERSION = 1;
  *   any other is set aside. Cache rows also give way when storage is full.
  */
 
-export const PAGE_PREFIX = 'page/';
-
 /** Every row that the app stores. */
 export const STORAGE_KEYS = {
   settings: { name: 'settings', kind: 'user' },
   plan: (planId) => ({ name: `plan/${planId}`, kind: 'user' }),
   forecast: { name: 'forecast', kind: 'derived' },
-  page: (workoutId) => ({ name: `${PAGE_PREFIX}${workoutId}`, kind: 'cache' }),
+  choices: { name: 'choices', kind: 'user' },
+  keptIndex: { name: 'kept-index', kind: 'user' },
+  head: { name: 'head', kind: 'derived' },
+  records: { name: 'records', kind: 'derived' },
+  month: (month) => ({ name: `month/${month}`, kind: 'kept' }),
+  pageUse: { name: 'page-use', kind: 'cache' },
+  page: (workoutId) => ({ name: `page/${workoutId}`, kind: 'cache' }),
 };

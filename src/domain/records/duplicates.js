@@ -1,4 +1,4 @@
-const MOST_APART_MS = 120_000;
+export const MOST_APART_MS = 120_000;
 const DISTANCE_TOLERANCE = 0.03;
 
 /** @typedef {import('../workout/shapes').Summary} Summary */

@@ -1,0 +1,124 @@
+import { DAY_MS } from '@/domain/measures';
+import { MOST_APART_MS } from '@/domain/records/duplicates';
+import { SourceBusy } from '@/sources/contracts';
+import { archiveOf } from './archive';
+import { removeKeptRoute } from './keptBytes';
+import { digest, isListedAs, newsIn, soundHeader, unreadWorkout } from './loggedWorkout';
+import { breathe, inTime, sliced } from './pacing';
+import { pagesOf } from './pages';
+import { lookForRoute, mayGetRoute, readFromHealth, reread } from './reading';
+
+const SAVE_EVERY_MS = 500;
+const ROUTE_WAIT_MS = 7 * DAY_MS;
+
+/** Another tab has moved the cursor, and carries on from there. */
+class Overtaken extends Error {}
+
+/** A busy source ends the import. Any other failure is one workout's own. */
+function unlessBusy(error) {
+  if (error instanceof SourceBusy) throw error;
+}
+
+/**
+ * Brings the archive level with the health store. Killed at any point, it carries on from its last save.
+ * @param {(done: number) => void} onProgress Told how many workouts are read, while more are to come
+ */
+export async function importFromHealth(services, onProgress) {
+  const archive = archiveOf(services).getState();
+  let bookmark = await archive.catchUp();
+  const toRevisit = [...(await archive.opened()).values()].filter(
+    (workout) => workout.unread || (mayGetRoute(workout) && services.now() - workout.end < ROUTE_WAIT_MS),
+  );
+  const pause = sliced();
+  let done = 0;
+  let savedAt = -Infinity;
+
+  async function save(read, deletedIds, next) {
+    const change = await archive.change((logged, stored) => {
+      if (stored.cursor !== bookmark.cursor) throw new Overtaken();
+      const removeIds = deletedIds.filter((id) => logged.get(id)?.kept === false);
+      const isMoved = next.cursor !== stored.cursor || next.lastSavedId !== stored.lastSavedId;
+      return { put: newsIn(read, logged), removeIds, bookmark: isMoved ? next : undefined };
+    });
+    bookmark = next;
+    savedAt = performance.now();
+    for (const id of change.removeIds) {
+      await Promise.all([pagesOf(services).getState().forget(id), removeKeptRoute(services, id)]);
+    }
+  }
+
+  async function readOne(header) {
+    try {
+      const { workout, analysis } = digest(await readFromHealth(services, header), false);
+      if (savedAt === -Infinity) pagesOf(services).getState().add(workout, analysis);
+      return workout;
+    } catch (error) {
+      unlessBusy(error);
+      return unreadWorkout(header);
+    }
+  }
+
+  /** Reads a batch's workouts, saving as it goes, and gives those that are not saved yet. */
+  async function readAll(headers) {
+    let unsaved = [];
+    const saveSoFar = () => save(unsaved, [], { ...bookmark, lastSavedId: unsaved.at(-1).id });
+    for (const [index, header] of headers.entries()) {
+      const workout = await readOne(header).catch(async (busy) => {
+        if (unsaved.length > 0) await saveSoFar();
+        throw busy;
+      });
+      unsaved.push(workout);
+      done++;
+      // Possible duplicates are saved together, so that a copy does not show before its original.
+      const isApart = header.start - headers[index + 1]?.start > MOST_APART_MS;
+      if (isApart && performance.now() - savedAt > SAVE_EVERY_MS) {
+        await saveSoFar();
+        unsaved = [];
+        onProgress(done);
+        await breathe();
+      }
+      await pause();
+    }
+    return unsaved;
+  }
+
+  async function readChanges() {
+    for (let cursor = bookmark.cursor, hasMore = true; hasMore;) {
+      const batch = await inTime(services.health.listWorkouts(cursor));
+      const unsaved = await readAll(headersToRead(batch, bookmark.lastSavedId, await archive.opened()));
+      // An empty first read is also how a refusal looks. Its cursor would skip all that is allowed later.
+      if (bookmark.cursor !== null || batch.workouts.length > 0) {
+        await save(unsaved, batch.deletedIds, { cursor: batch.cursor, lastSavedId: null });
+      }
+      hasMore = batch.hasMore && batch.cursor !== cursor;
+      cursor = batch.cursor;
+      if (hasMore) onProgress(done);
+      await pause();
+    }
+  }
+
+  try {
+    await readChanges();
+  } catch (error) {
+    if (error instanceof Overtaken) return;
+    throw error;
+  }
+  for (const { id, unread } of toRevisit) {
+    await (unread ? reread(services, id).then((read) => read.save()) : lookForRoute(services, id)).catch(
+      unlessBusy,
+    );
+    await pause();
+  }
+}
+
+/** Each once, newest first, without those that an interrupted import has already saved from this batch. */
+function headersToRead({ workouts, deletedIds }, lastSavedId, logged) {
+  const byId = new Map(workouts.map(soundHeader).flatMap((header) => (header ? [[header.id, header]] : [])));
+  deletedIds.forEach((id) => byId.delete(id));
+  const headers = [...byId.values()].sort((a, b) => b.start - a.start);
+  const reached = headers.findIndex(({ id }) => id === lastSavedId);
+  return headers.filter(
+    (header, index) =>
+      index > reached || !logged.has(header.id) || !isListedAs(logged.get(header.id), header),
+  );
+}

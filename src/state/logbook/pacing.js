@@ -1,0 +1,39 @@
+const SLICE_MS = 8;
+export const PATIENCE_MS = 20_000;
+
+/** Lets the screen draw and take touches. */
+export const breathe = () => new Promise((resolve) => setTimeout(resolve));
+
+/** Gives a function to await between the steps of a long job. It breathes once the job has run for a slice. */
+export function sliced() {
+  let sliceStart = performance.now();
+  return async () => {
+    if (performance.now() - sliceStart < SLICE_MS) return;
+    await breathe();
+    sliceStart = performance.now();
+  };
+}
+
+/** A source's answer, or a rejection if it hangs. */
+export function inTime(answer, patienceMs = PATIENCE_MS) {
+  let timer;
+  const givingUp = new Promise((_, reject) => {
+    timer = setTimeout(() => reject(new Error('The source did not answer in time')), patienceMs);
+  });
+  return Promise.race([answer, givingUp]).finally(() => clearTimeout(timer));
+}
+
+/**
+ * Runs a job one call at a time. All calls that come during a run share one more run after it.
+ * @param {() => Promise<void>} job Must not reject
+ */
+export function oneAtATime(job) {
+  let last = Promise.resolve();
+  let waiting = null;
+  return () =>
+    (waiting ??= last =
+      last.then(() => {
+        waiting = null;
+        return job();
+      }));
+}

@@ -1,0 +1,20 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import { failingAs } from './StorageFault';
+
+/** @returns {import('./keptFiles').KeptFiles} */
+export function openKeptFiles(space) {
+  const store = createStore(`kept-${space}`, 'files');
+
+  function write(name, bytes) {
+    // Asks the browser not to clear this site's data when the disk runs low.
+    navigator.storage.persist().catch(() => {});
+    return set(name, bytes, store);
+  }
+
+  return {
+    list: () => failingAs('unreadable', () => keys(store)),
+    read: (name) => failingAs('unreadable', async () => (await get(name, store)) ?? null),
+    write: (name, bytes) => failingAs('unwritable', () => write(name, bytes)),
+    remove: (name) => failingAs('unwritable', () => del(name, store)),
+  };
+}

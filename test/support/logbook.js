@@ -1,0 +1,58 @@
+import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
+import { withSport } from '@/sources/files/sports';
+import { logbookOf } from '@/state/logbook/logbook';
+import { breathe } from '@/state/logbook/pacing';
+import { pagesOf } from '@/state/logbook/pages';
+import { noticesOf } from '@/state/notices';
+import { settingsOf } from '@/state/settings';
+import { memoryBackend } from './memoryBackend';
+import { memoryFiles } from './memoryFiles';
+import { scriptedHealth } from './scriptedHealth';
+import { testServices } from './services';
+
+/** What outlives the app: its storage, its files and the health store. */
+export const newPhone = (recordings, options) => ({
+  backend: memoryBackend(),
+  keptFiles: memoryFiles(),
+  health: scriptedHealth(recordings, options),
+});
+
+/** Starts the app's state on a phone, as far as the first page. */
+export async function startApp(phone) {
+  const services = testServices(phone);
+  const setAside = [];
+  services.storage.onSetAside((key) => setAside.push(key.name));
+  await Promise.all([settingsOf(services).getState().load(), logbookOf(services).getState().load()]);
+  const logbook = () => logbookOf(services).getState();
+  const entry = (id) => logbook().entries.find((each) => each.id === id);
+  return {
+    services,
+    setAside,
+    logbook,
+    entry,
+    ids: () => logbook().entries.map(({ id }) => id),
+    page: async (id) => (await pagesOf(services).getState().load(entry(id))).page,
+    notice: () => noticesOf(services).getState().current?.text ?? null,
+  };
+}
+
+/** Starts the app, and lets its import and its writes finish. */
+export async function openApp(phone) {
+  const app = await startApp(phone);
+  await app.logbook().refresh();
+  await breathe();
+  return app;
+}
+
+/** A GPX file, as the logbook takes it, with a 2 km track on each of the days. It names no sport. */
+export async function gpxFile(days, { name = 'Morning.gpx', sport = 'run' } = {}) {
+  const point = (day, step) => {
+    const time = new Date(Date.parse(`${day}T07:00:00Z`) + step * 6000).toISOString();
+    return `<trkpt lat="${(52 + step * 0.00018).toFixed(5)}" lon="5"><time>${time}</time></trkpt>`;
+  };
+  const track = (day) =>
+    `<trk><trkseg>${Array.from({ length: 101 }, (_, step) => point(day, step)).join('')}</trkseg></trk>`;
+  const bytes = new TextEncoder().encode(`<gpx version="1.1">${days.map(track).join('')}</gpx>`);
+  const recordings = (await readWorkoutFile({ name, bytes })).map((each) => withSport(each, sport));
+  return { name, bytes, recordings };
+}
