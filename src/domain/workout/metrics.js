@@ -14,6 +14,10 @@ export const METRIC_RULES = {
   cycleCadence: { low: 1, high: 250, per: 2 },
 };
 
+/** The average that the head of the page gives for a metric, so that its chart gives the same. */
+export const headlineAverage = ({ avgHr, distanceM, activeSeconds }, metric) =>
+  ({ hr: avgHr, speed: distanceM && distanceM / activeSeconds })[metric];
+
 /** A sample stands for the time until the next one, but not through a long silence. */
 const LONGEST_HOLD_S = 60;
 

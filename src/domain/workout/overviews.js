@@ -1,5 +1,5 @@
 import { evenEdges } from './columns';
-import { meansBetween, METRIC_RULES } from './metrics';
+import { headlineAverage, meansBetween, METRIC_RULES } from './metrics';
 import { activeTimesAt } from './profile';
 import { METRICS } from './shapes';
 
@@ -24,8 +24,6 @@ export function packOverviews({ summary, track, series }) {
   const parts = Math.min(MOST_PARTS, Math.floor(activeSeconds / SHORTEST_PART_S));
   if (parts < FEWEST_PARTS) return {};
   const edgesS = track ? activeTimesAt(track, evenEdges(distanceM, parts)) : evenEdges(activeSeconds, parts);
-  // Where the page's head gives an average, its chart gives the same.
-  const headline = { hr: summary.avgHr, speed: distanceM && distanceM / activeSeconds };
   const overviews = {};
   for (const metric of METRICS) {
     const fromTrack = metric === 'speed' && track;
@@ -41,7 +39,8 @@ export function packOverviews({ summary, track, series }) {
       values.push(isKnown ? Math.round(means[k] * per) || 0 : null);
       if (isKnown) known++;
     }
-    if (known >= FEWEST_PARTS && mean) overviews[metric] = { average: headline[metric] ?? mean, values };
+    if (known >= FEWEST_PARTS && mean)
+      overviews[metric] = { average: headlineAverage(summary, metric) ?? mean, values };
   }
   return overviews;
 }

@@ -3,6 +3,8 @@ import { reachM } from './speedLimits';
 
 /** Fewer fixes than this, out of reach of the rest, are a fault and not a part of the way. */
 const FEWEST_FIXES = 10;
+/** Among tall buildings, the whole way can shift by this much. */
+const SHIFT_M = 500;
 /** How many groups back the way may pick up again after a fault. */
 const LOOK_BACK = 8;
 
@@ -45,7 +47,8 @@ function measure(route, limits, spanS) {
 /** Of the runs of fixes between jumps, those that belong to the way: each as `[first, after last]`. */
 function soundRuns({ t, lat, lon }, jumps, limits) {
   const placeOf = (i) => ({ lat: lat[i], lon: lon[i] });
-  const reaches = (a, b) => lineBetween(placeOf(a), placeOf(b)).lengthM <= reachM(limits, t[b] - t[a]);
+  const reaches = (a, b, slackM = 0) =>
+    lineBetween(placeOf(a), placeOf(b)).lengthM <= reachM(limits, t[b] - t[a]) + slackM;
   const groups = [];
   [0, ...jumps].forEach((from, k) => {
     const to = jumps[k] ?? t.length;
@@ -63,9 +66,12 @@ function soundRuns({ t, lat, lon }, jumps, limits) {
     group.fixes += to - from;
     group.last = to - 1;
   });
-  const most = groups.reduce((fixes, group) => Math.max(fixes, group.fixes), 0);
-  const enough = Math.min(most, Math.max(FEWEST_FIXES, most / 50));
-  return groups.filter((group) => group.fixes >= enough).flatMap((group) => group.runs);
+  const main = groups.reduce((a, b) => (b.fixes > a.fixes ? b : a));
+  const belongs = (group) => {
+    const [a, b] = group.last < main.last ? [group.last, main.runs[0][0]] : [main.last, group.runs[0][0]];
+    return group.fixes >= FEWEST_FIXES && (group.fixes * 10 > main.fixes || reaches(a, b, SHIFT_M));
+  };
+  return groups.filter((group) => group === main || belongs(group)).flatMap((group) => group.runs);
 }
 
 /**

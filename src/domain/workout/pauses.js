@@ -6,6 +6,8 @@ const LONG_GAP_S = 30;
 /** Under this share of the workout's usual speed is next to no movement. */
 const STILL_SHARE = 0.2;
 const SHORTEST_STANDSTILL_S = 5;
+/** Whole-second clocks leave this much unaccounted for, and a second more for each stated pause. */
+const ROUNDING_S = 3;
 
 export const pausedSeconds = (pauses) => pauses.reduce((sum, [from, to]) => sum + to - from, 0);
 
@@ -80,7 +82,7 @@ function pausesAccountingFor(missingS, samples, stated, setting) {
   const clearOfStated = ([from, to]) => !stated.some((pause) => pause[0] < to && pause[1] > from);
   const found = [];
   let leftS = missingS;
-  for (const [from, to] of [[...idle, ...stands], rest, moving].flatMap(longestFirst)) {
+  for (const [from, to] of [idle, rest, stands, moving].flatMap(longestFirst)) {
     if (leftS < 0.5) break;
     if (!clearOfStated([from, to])) continue;
     found.push([Math.max(from, to - leftS), to]);
@@ -106,9 +108,8 @@ export function findPauses(recording, samples, { spanS, unplacedM }) {
   const stated = tidied(recording.pauses ?? [], spanS);
   const statedS = recording.activeSeconds;
   if (statedS > 0 && statedS < Infinity) {
-    // Each stated pause may be a second off.
     const missingS = spanS - pausedSeconds(stated) - statedS;
-    const isShort = samples && missingS > 1 + stated.length;
+    const isShort = samples && missingS > ROUNDING_S + stated.length;
     const found = isShort ? pausesAccountingFor(missingS, samples, stated, setting) : [];
     const pauses = tidied([...stated, ...found], spanS);
     const runningS = spanS - pausedSeconds(pauses);

@@ -1,6 +1,6 @@
 import { bisectCenter } from 'd3-array';
 import { typicalStep, valuesAt } from './columns';
-import { METRIC_RULES } from './metrics';
+import { headlineAverage, meansBetween, METRIC_RULES } from './metrics';
 import { SPEED_LIMITS } from './speedLimits';
 
 /**
@@ -11,6 +11,7 @@ import { SPEED_LIMITS } from './speedLimits';
  * @property {Uint8Array} afterGap 1 where a pause or a silence came before the sample
  * @property {{time: number, distance: number | null}} lengths
  * @property {number} min
+ * @property {number} average
  * @property {number} max
  */
 
@@ -50,7 +51,7 @@ function samplesOf({ summary, series, track }, metric) {
 export function readingsOf(analysis, metric) {
   const [t, time, values] = samplesOf(analysis, metric) ?? [];
   if (!(values?.length > 1)) return null;
-  const { track, summary } = analysis;
+  const { track, summary, series } = analysis;
   const gapS = Math.max(SHORTEST_GAP_S, 5 * typicalStep(t));
   const afterGap = new Uint8Array(values.length);
   let [min, max] = [values[0], values[0]];
@@ -61,7 +62,9 @@ export function readingsOf(analysis, metric) {
   }
   const distance = track && valuesAt(track.activeS, track.distanceM, time);
   const lengths = { time: summary.activeSeconds, distance: track && summary.distanceM };
-  return { values, time, distance, afterGap, lengths, min, max };
+  const average =
+    headlineAverage(summary, metric) ?? meansBetween(series[metric], metric, [0, lengths.time]).mean;
+  return { values, time, distance, afterGap, lengths, min, average, max };
 }
 
 /**

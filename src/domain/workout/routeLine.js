@@ -1,4 +1,5 @@
 import { evenEdges, lastOf, oncePer, packColumn, unpackColumn, valuesAt } from './columns';
+import { lineBetween } from './geo';
 
 /**
  * @typedef {object} RouteLine Points at even distances from the start to the finish.
@@ -9,6 +10,7 @@ import { evenEdges, lastOf, oncePer, packColumn, unpackColumn, valuesAt } from '
 
 const PAGE_STEPS = 360;
 const SHORTEST_STEP_M = 5;
+const LEAP_M = 60;
 const KEPT_PER_DEGREE = 1e5;
 
 /** @returns {RouteLine} */
@@ -32,3 +34,31 @@ export const routeLineOf = oncePer(({ route }) => ({
   lon: unpackColumn(route.lon, KEPT_PER_DEGREE),
   lengthM: route.lengthM,
 }));
+
+/** @returns {import('./geo').Place} */
+export function placeAlong({ lat, lon, lengthM }, distanceM) {
+  const steps = lat.length - 1;
+  const at = Math.max(0, Math.min(1, distanceM / lengthM)) * steps;
+  const i = Math.min(Math.floor(at), steps - 1);
+  const between = (column) => column[i] + (column[i + 1] - column[i]) * (at - i);
+  return { lat: between(lat), lon: between(lon) };
+}
+
+/**
+ * The line between two distances. It falls into pieces where the runner moved on during a pause or a GPS fault.
+ * @returns {import('./geo').Place[][]}
+ */
+export function piecesOf(line, fromM = 0, toM = line.lengthM) {
+  const stepM = line.lengthM / (line.lat.length - 1);
+  const places = [placeAlong(line, fromM)];
+  for (let i = Math.floor(fromM / stepM) + 1; i * stepM < toM && i < line.lat.length; i++) {
+    places.push({ lat: line.lat[i], lon: line.lon[i] });
+  }
+  places.push(placeAlong(line, toM));
+  const pieces = [];
+  places.forEach((place, i) => {
+    if (i === 0 || lineBetween(places[i - 1], place).lengthM > 2 * stepM + LEAP_M) pieces.push([]);
+    lastOf(pieces).push(place);
+  });
+  return pieces.filter((piece) => piece.length > 1);
+}

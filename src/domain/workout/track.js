@@ -1,7 +1,10 @@
 import { lastOf } from './columns';
 
+/** A device counts the few strides between its last sample and the pause, and after it. */
+const STRIDES_M = 20;
+
 /** The progress without what was covered during pauses. */
-function unpausedDistances({ t, distanceM }, activeS, { pauses, rate }) {
+function unpausedDistances({ t, distanceM, isCounted }, activeS, { pauses, rate }) {
   if (!pauses.length) return distanceM;
   const count = t.length;
   const paused = [];
@@ -9,7 +12,9 @@ function unpausedDistances({ t, distanceM }, activeS, { pauses, rate }) {
   for (const [from, to] of pauses) {
     while (i < count && t[i] <= from) i++;
     for (; i < count && t[i - 1] < to; i++) {
-      paused.push(i);
+      const isStrides =
+        isCounted && t[i - 1] <= from && t[i] >= to && distanceM[i] - distanceM[i - 1] <= STRIDES_M;
+      if (!isStrides) paused.push(i);
       pausedM += distanceM[i] - distanceM[i - 1];
       pausedS += activeS[i] - activeS[i - 1];
     }

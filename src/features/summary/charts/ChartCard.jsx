@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { overviewLine, robustRange } from '@/domain/workout/chartLines';
+import { AppText } from '@/shared/components/AppText';
+import { Glyph } from '@/shared/components/Glyph';
+import { Tappable } from '@/shared/components/Tappable';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { ink, panels, space } from '@/shared/theme';
+import { layOutPlot } from './layOutPlot';
+import { metricName } from './metricName';
+import { Plot } from './Plot';
+import { usePlotSize } from './usePlotSize';
+
+const PLOT_HEIGHT = 112;
+
+export function ChartCard({ metric, page, climbM, selection, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { width, textScale } = usePlotSize();
+  const { sport } = page;
+
+  const { plot, range } = useMemo(() => {
+    const line = overviewLine(page, metric);
+    const range = robustRange(line.y);
+    const height = PLOT_HEIGHT * Math.sqrt(textScale);
+    return { range, plot: layOutPlot({ line, range, metric, sport, format, width, height, textScale }) };
+  }, [page, metric, sport, format, width, textScale]);
+
+  const name = metricName(t, metric, sport);
+  const isAltitude = metric === 'altitude';
+  const figure = format.metric(metric, isAltitude ? climbM : page.overviews[metric].average, sport);
+  const [low, high] = range.map((value) => format.metric(metric, value, sport).spoken);
+  const spoken = isAltitude
+    ? t('charts:card.spokenAltitude', { climb: figure.spoken, low, high })
+    : t('charts:card.spoken', { metric: name, average: figure.spoken, low, high });
+
+  return (
+    <Tappable
+      testID={`chart-${metric}`}
+      aria-label={spoken}
+      accessibilityHint={t('charts:card.hint')}
+      style={styles.card}
+      onPress={() => onOpen(metric)}
+    >
+      <View style={styles.head}>
+        <AppText variant="label" style={styles.name}>
+          {name}
+        </AppText>
+        <View style={styles.figure}>
+          {isAltitude && <Glyph name="arrow" size={16} color={ink.soft} turnDeg={45} />}
+          <AppText variant="bigFigure">
+            {figure.value} <AppText variant="small">{figure.unit}</AppText>
+          </AppText>
+        </View>
+      </View>
+      <Plot plot={plot} band={selection && page.profile && [selection.fromM, selection.toM]} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...panels.card, paddingHorizontal: space.md, paddingVertical: 12, gap: space.xs },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,80 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { readingsOf } from '@/domain/workout/readings';
+import { showsPace } from '@/locale/formatMeasures';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { CentredMessage } from '@/shared/components/CentredMessage';
+import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
+import { FigureRow } from '@/shared/components/FigureRow';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { space } from '@/shared/theme';
+import { ChartReader } from './ChartReader';
+
+function Extremes({ readings, metric, sport }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isPace = metric === 'speed' && showsPace(sport);
+  const named = [
+    // Rests at the pool's wall count in the average but have no pace, so no sample may be as slow as it.
+    readings.min <= readings.average * 1.02 && [
+      isPace ? t('charts:detail.slowest') : t('charts:detail.min'),
+      readings.min,
+    ],
+    [t('charts:detail.average'), readings.average],
+    [isPace ? t('charts:detail.fastest') : t('charts:detail.max'), readings.max],
+  ];
+  const figures = named.filter(Boolean).map(([name, si]) => {
+    const { value, spoken } = format.metric(metric, si, sport);
+    return { label: name, value, spoken: t('charts:detail.figure', { name, value: spoken }) };
+  });
+  return (
+    <Card style={styles.extremes}>
+      <FigureRow figures={figures} />
+    </Card>
+  );
+}
+
+export function ChartDetail({ analysis, metric, selection }) {
+  const { t } = useTranslation();
+  const [axis, setAxis] = useState(analysis.track ? 'distance' : 'time');
+  const [readings, ground] = useMemo(
+    () => [readingsOf(analysis, metric), metric === 'altitude' ? null : readingsOf(analysis, 'altitude')],
+    [analysis, metric],
+  );
+  if (!readings) {
+    return (
+      <CentredMessage
+        glyph="pulse"
+        title={t('charts:detail.noSamples')}
+        body={t('charts:detail.noSamplesBody')}
+      />
+    );
+  }
+  const choices = ['distance', 'time'].map((value) => ({ value, label: t(`charts:detail.by.${value}`) }));
+  return (
+    <>
+      {analysis.track && (
+        <ChoiceTabs label={t('charts:detail.axis')} choices={choices} value={axis} onChange={setAxis} />
+      )}
+      <ChartReader
+        analysis={analysis}
+        metric={metric}
+        readings={readings}
+        ground={ground}
+        axis={axis}
+        selection={selection}
+      />
+      <Extremes readings={readings} metric={metric} sport={analysis.summary.sport} />
+      <AppText variant="small" style={styles.hint}>
+        {t('charts:detail.dragHint')}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  extremes: { paddingHorizontal: 0 },
+  hint: { textAlign: 'center', marginTop: space.xs },
+});

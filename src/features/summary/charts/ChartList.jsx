@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { SectionHeading } from '@/shared/components/SectionHeading';
+import { ChartCard } from './ChartCard';
+import { useChartOrder } from './useChartOrder';
+
+/** A heading and a card for each metric that the workout has, as siblings, so that the page spaces them. */
+export function ChartList({ entry, page, selection, onOpen }) {
+  const { t } = useTranslation();
+  const metrics = useChartOrder().filter((metric) => page.overviews[metric]);
+  if (!metrics.length) return null;
+  return (
+    <>
+      <SectionHeading title={t('charts:heading')} />
+      {metrics.map((metric) => (
+        <ChartCard
+          key={metric}
+          metric={metric}
+          page={page}
+          climbM={entry.elevationGainM}
+          selection={selection}
+          onOpen={onOpen}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { METRES_IN } from '@/domain/measures';
+import { showsPace } from '@/locale/formatMeasures';
+
+const ROUND_NUMBERS = [0.01, 0.1, 1, 10, 100, 1000, 10_000].flatMap((ten) => [ten, 2 * ten, 5 * ten]);
+const ROUND_SECONDS = [5, 10, 15, 20, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600, 86_400];
+/** A scale spans at least this share of its values, so that an even run does not look wild. */
+const LEAST_SPAN = 0.08;
+const LEAST_ALTITUDE_SPAN_M = 20;
+
+const multiples = (step, first, last) =>
+  Array.from({ length: last - first + 1 }, (_, k) => (first + k) * step);
+const scaled = (factor) => ({ toShown: (value) => value * factor, isPace: false });
+const poolUnitOf = (format) => (format.conventions.distanceUnit === 'mi' ? 'yd' : 'm');
+
+/** From a metric's SI value to the number that the user reads. */
+function conversionOf(metric, sport, format) {
+  if (metric === 'speed' && showsPace(sport)) {
+    const perM = sport === 'swim' ? 100 * METRES_IN[poolUnitOf(format)] : format.unitM;
+    return { toShown: (speedMs) => perM / speedMs, isPace: true };
+  }
+  if (metric === 'speed') return scaled(3600 / format.unitM);
+  const inFeet = ['altitude', 'stride'].includes(metric) && format.conventions.distanceUnit === 'mi';
+  return scaled(inFeet ? 1 / METRES_IN.ft : 1);
+}
+
+/**
+ * The upright axis, from one round value to another. Faster pace is up.
+ * @param {[number, number]} range The SI values that it must show
+ * @returns {{toShown: (si: number) => number, bottomToTop: number[], ticks: {at: number, label: string}[]}}
+ */
+export function valueAxis({ metric, sport, format, range, mostSteps }) {
+  const { toShown, isPace } = conversionOf(metric, sport, format);
+  const [least, most] = range.map(toShown).sort((a, b) => a - b);
+  const leastSpan = metric === 'altitude' ? toShown(LEAST_ALTITUDE_SPAN_M) : most * LEAST_SPAN || 1;
+  const margin = Math.max(0, leastSpan - (most - least)) / 2;
+  const [low, high] = [least >= 0 ? Math.max(0, least - margin) : least - margin, most + margin];
+  const steps = isPace ? ROUND_SECONDS : ROUND_NUMBERS;
+  const step = steps.find((size) => Math.ceil(high / size) - Math.floor(low / size) <= mostSteps) ?? high;
+  const values = multiples(step, Math.floor(low / step), Math.ceil(high / step));
+  const ends = [values[0], values[values.length - 1]];
+  const labelOf = (at) => (isPace ? format.duration(at).value : format.number(at, decimalsOf(step)));
+  return {
+    toShown,
+    bottomToTop: isPace ? ends.reverse() : ends,
+    ticks: values.map((at) => ({ at, label: labelOf(at) })),
+  };
+}
+
+const decimalsOf = (step) => Math.max(0, Math.ceil(-Math.log10(step) - 1e-9));
+
+/** Round marks along a line's distance or time, and their unit. */
+export function alongAxis({ axis, length }, { sport, format, mostSteps }) {
+  const distanceUnit = sport === 'swim' ? poolUnitOf(format) : format.conventions.distanceUnit;
+  const timeUnit = length > 3 * 3600 ? 'h' : 'min';
+  const [unit, size] =
+    axis === 'distance' ? [distanceUnit, METRES_IN[distanceUnit]] : [timeUnit, timeUnit === 'h' ? 3600 : 60];
+  const count = length / size;
+  const step = ROUND_NUMBERS.find((round) => Math.floor(count / round) <= mostSteps) ?? count;
+  const ticks = multiples(step, 0, Math.floor(count / step + 1e-9));
+  return {
+    unit: format.amount(0, unit).unit,
+    ticks: ticks.map((at) => ({ at: at * size, label: format.shortNumber(at) })),
+  };
+}

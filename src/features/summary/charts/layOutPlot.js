@@ -1,0 +1,62 @@
+import { scaleLinear } from 'd3-scale';
+import { area, line as lineShape } from 'd3-shape';
+import { robustRange } from '@/domain/workout/chartLines';
+import { space, TEXT_PRESETS } from '@/shared/theme';
+import { alongAxis, valueAxis } from './axes';
+
+const LABEL_SIZE = 11;
+const LETTER_WIDTH = 0.6;
+/** Every plot leaves room for a label such as 10:00, so that the cards line up. */
+const LABEL_LETTERS = 5;
+const BACKDROP_SHARE = 0.45;
+const LEAST_BACKDROP_M = 60;
+
+const drawn = (shape, { x, y }, scaleX) =>
+  shape
+    .digits(1)
+    .defined((value) => !Number.isNaN(value))
+    .x((_, i) => scaleX(x[i]))(y);
+
+/** The ground, low behind the line and without a scale of its own. */
+function backdropPath(ground, scaleX, top, bottom) {
+  const [low, high] = robustRange(ground.y);
+  const scaleY = scaleLinear(
+    [low, Math.max(high, low + LEAST_BACKDROP_M)],
+    [bottom - space.sm, bottom - (bottom - top) * BACKDROP_SHARE],
+  ).clamp(true);
+  return drawn(area().y0(bottom).y1(scaleY), ground, scaleX);
+}
+
+/**
+ * Where everything on a chart goes. Values beyond `range` rest on its edge.
+ * @param {{line: import('@/domain/workout/chartLines').ChartLine, ground?: object, range: number[]}} chart
+ */
+export function layOutPlot({ line, ground, range, metric, sport, format, width, height, textScale }) {
+  const fontSize = LABEL_SIZE * Math.min(textScale, TEXT_PRESETS.smallFigure.maxScale);
+  const letter = fontSize * LETTER_WIDTH;
+  const [top, bottom] = [fontSize, height - fontSize * 2];
+  const mostSteps = Math.max(3, Math.floor((bottom - top) / 44));
+  const upright = valueAxis({ metric, sport, format, range, mostSteps });
+  const letters = Math.max(LABEL_LETTERS, ...upright.ticks.map(({ label }) => label.length));
+  const right = width - letters * letter - space.sm;
+  const along = alongAxis(line, { sport, format, mostSteps: Math.floor(right / (letter * 6.5)) });
+
+  const scaleX = scaleLinear([0, line.length], [0, right]).clamp(true);
+  const shownY = scaleLinear(upright.bottomToTop, [bottom, top]).clamp(true);
+  const scaleY = (value) => shownY(upright.toShown(value));
+  const levels = upright.ticks.map(({ at, label }) => ({ label, y: shownY(at) }));
+  const unitFrom = width - (along.unit.length + 1) * letter;
+  const marks = along.ticks.map(({ at, label }) => ({ label, x: scaleX(at) }));
+
+  return {
+    ...{ width, height, top, bottom, right, fontSize, scaleX, scaleY, levels },
+    marks: marks.filter(({ x, label }) => x + (label.length * letter) / 2 <= unitFrom),
+    unit: along.unit,
+    gridPath: levels.map(({ y }) => `M0 ${y}H${right}`).join(''),
+    linePath: drawn(lineShape().y(scaleY), line, scaleX),
+    groundPath:
+      metric === 'altitude'
+        ? drawn(area().y0(bottom).y1(scaleY), line, scaleX)
+        : ground && backdropPath(ground, scaleX, top, bottom),
+  };
+}

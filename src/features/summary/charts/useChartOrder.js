@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+import { METRICS } from '@/domain/workout/shapes';
+import { useSettingsSlice } from '@/state/settings';
+
+/** Every metric once, in the user's order; any that the stored order lacks come last. */
+export function useChartOrder() {
+  const stored = useSettingsSlice((settings) => settings.chartOrder);
+  return useMemo(() => [...new Set([...stored, ...METRICS])], [stored]);
+}

@@ -1,0 +1,1 @@
+export { PlainRoute as RouteMap } from './PlainRoute';
