@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { CentredMessage } from '@/shared/components/CentredMessage';
+import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { TitleRow } from '@/shared/components/TitleRow';
+import { Waiting } from '@/shared/components/Waiting';
+import { useEdgeSwipeOnly } from '../hooks/useEdgeSwipeOnly';
+import { useEntry } from '../hooks/useEntry';
+import { useFullAnalysis } from '../hooks/useFullAnalysis';
+import { ChartDetail } from './ChartDetail';
+import { metricName } from './metricName';
+
+export function ChartDetailScreen({ navigation, route }) {
+  const { id, metric, selection } = route.params;
+  const { t } = useTranslation();
+  const sport = useEntry(id)?.sport;
+  const { analysis, failed, retry } = useFullAnalysis(id);
+  useEdgeSwipeOnly(navigation);
+
+  return (
+    <ScreenFrame full>
+      <ScrollingPage>
+        <TitleRow title={metricName(t, metric, sport)} onBack={navigation.goBack} />
+        {analysis && <ChartDetail analysis={analysis} metric={metric} selection={selection} />}
+        {failed && (
+          <CentredMessage glyph="warning" title={t('charts:unread.title')} body={t('charts:unread.body')}>
+            <ActionButton label={t('common:retry')} onPress={retry} />
+          </CentredMessage>
+        )}
+        {!analysis && !failed && <Waiting />}
+      </ScrollingPage>
+    </ScreenFrame>
+  );
+}

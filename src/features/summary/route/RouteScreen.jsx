@@ -1,0 +1,89 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { routeLineOf, traceRoute } from '@/domain/workout/routeLine';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { CentredMessage } from '@/shared/components/CentredMessage';
+import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { Spoken } from '@/shared/components/Spoken';
+import { TitleRow } from '@/shared/components/TitleRow';
+import { Waiting } from '@/shared/components/Waiting';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { ground, panels, space } from '@/shared/theme';
+import { useWorkoutPage } from '@/state/logbook/useWorkoutPage';
+import { useEdgeSwipeOnly } from '../hooks/useEdgeSwipeOnly';
+import { useEntry } from '../hooks/useEntry';
+import { useFullAnalysis } from '../hooks/useFullAnalysis';
+import { RouteLegend } from './RouteLegend';
+import { RouteView, spokenRoute } from './RouteView';
+
+const FINE_STEPS = 3000;
+
+function NoRoute() {
+  const { t } = useTranslation();
+  return <CentredMessage glyph="place" title={t('charts:route.none')} />;
+}
+
+/** The page's own line shows at once, and the finer one from the source replaces it if that can be read. */
+function WholeRoute({ entry, selection, windFromDeg }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { status, page, retry } = useWorkoutPage(entry);
+  const { analysis } = useFullAnalysis(entry.id);
+  const fineLine = useMemo(() => analysis?.path && traceRoute(analysis, FINE_STEPS), [analysis]);
+  const [size, setSize] = useState(null);
+
+  if (status === 'loading') return <Waiting />;
+  if (status === 'failed') {
+    return (
+      <CentredMessage glyph="warning" title={t('charts:unread.title')} body={t('charts:unread.body')}>
+        <ActionButton label={t('common:retry')} onPress={retry} />
+      </CentredMessage>
+    );
+  }
+  if (!page.route) return <NoRoute />;
+  return (
+    <>
+      <Spoken label={spokenRoute(t, format, page, windFromDeg)} style={styles.card}>
+        <View
+          testID="route-frame"
+          style={StyleSheet.absoluteFill}
+          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        >
+          {size?.width > 0 && (
+            <RouteView
+              interactive
+              line={fineLine ?? routeLineOf(page)}
+              hasTrack={page.profile !== null}
+              selection={selection}
+              windFromDeg={windFromDeg}
+              width={size.width}
+              height={size.height}
+            />
+          )}
+        </View>
+      </Spoken>
+      <RouteLegend selection={selection} windFromDeg={windFromDeg} sport={page.sport} />
+    </>
+  );
+}
+
+export function RouteScreen({ navigation, route }) {
+  const { id, selection, windFromDeg } = route.params;
+  const { t } = useTranslation();
+  const entry = useEntry(id);
+  useEdgeSwipeOnly(navigation);
+  return (
+    <ScreenFrame full>
+      <View style={styles.page}>
+        <TitleRow title={t('charts:route.title')} onBack={navigation.goBack} />
+        {entry ? <WholeRoute entry={entry} selection={selection} windFromDeg={windFromDeg} /> : <NoRoute />}
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...panels.page, flex: 1, paddingBottom: space.md },
+  card: { ...panels.card, flex: 1, backgroundColor: ground.sunken, overflow: 'hidden' },
+});
