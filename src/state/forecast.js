@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MINUTE_MS } from '@/domain/measures';
+import { blurred, MINUTE_MS } from '@/domain/measures';
 import { hasScores, outlookFor } from '@/domain/score/outlook';
 import { withDeadline } from '@/sources/withDeadline';
 import { STORAGE_KEYS } from '@/storage/keys';
@@ -22,9 +22,6 @@ const ForecastShape = v.object({
   place: v.nullable(v.object({ lat: v.number(), lon: v.number(), foundAt: v.number() })),
   hours: v.array(v.object({ hour: v.string() })),
 });
-
-/** Two decimals are about a kilometre: enough for weather, too little to find a house. */
-const blurred = (degrees) => Math.round(degrees * 100) / 100;
 
 export const [forecastOf, useForecast] = defineSlice((services, set, get) => {
   const { now, weather, location } = services;

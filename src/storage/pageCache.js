@@ -8,12 +8,10 @@ export function openPageCache(storage) {
 
   function putFirst(id, stamped) {
     return rows.pageUse.update((stored) => {
-      if (stored?.[0]?.[0] === id) return stored;
+      const use = [id, JSON.stringify(stamped).length];
+      const others = (stored ?? []).filter(([other]) => other !== id);
       let bytes = 0;
-      return [
-        [id, JSON.stringify(stamped).length],
-        ...(stored ?? []).filter(([other]) => other !== id),
-      ].filter(([, size]) => (bytes += size) <= PAGE_BUDGET_BYTES);
+      return [use, ...others].filter(([, size]) => (bytes += size) <= PAGE_BUDGET_BYTES);
     });
   }
 

@@ -1,5 +1,6 @@
 import { t } from '@/locale/i18n';
 import { SourceBusy } from '@/sources/contracts';
+import { withDeadline } from '@/sources/withDeadline';
 import { StorageFault } from '@/storage/StorageFault';
 import { noticesOf } from '../notices';
 import { defineSlice } from '../slice';
@@ -9,7 +10,7 @@ import { choicesOf } from './choices';
 import { importFromHealth } from './healthImport';
 import { keepFile, mendKept, removeKept } from './keptWorkouts';
 import { readOpening, readRecords, saveOpening } from './opening';
-import { inTime, oneAtATime } from './pacing';
+import { oneAtATime } from './pacing';
 import { readRecording, requestRoute } from './reading';
 import { sameJson } from './sameJson';
 import { createView, mayRead } from './view';
@@ -154,7 +155,7 @@ export const [logbookOf, useLogbook] = defineSlice((services, set, get) => {
     async load() {
       const opening = await readOpening(services, entryOf).catch(() => null);
       if (get().complete) return;
-      if (!opening) return inTime(readAccess(services), FIRST_ANSWER_MS).then(setAccess, () => {});
+      if (!opening) return withDeadline(readAccess(services), FIRST_ANSWER_MS).then(setAccess, () => {});
       set({ access: opening.access, hasKept: opening.hasKept });
       showEntries(opening.entries);
     },

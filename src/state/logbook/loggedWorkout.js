@@ -16,7 +16,7 @@ import { sameJson } from './sameJson';
 const MOST_WEATHER_HOURS = 240;
 
 const within = (low, high, ...more) => v.pipe(v.number(), v.minValue(low), v.maxValue(high), ...more);
-const instant = within(0, Date.UTC(9999, 0), v.transform(Math.round));
+const instant = within(Date.parse('0001-01-01T00:00:00Z'), Date.UTC(9999, 0), v.transform(Math.round));
 const total = v.fallback(v.nullable(within(0, Number.MAX_SAFE_INTEGER, v.transform(storedFigure))), null);
 
 const Header = v.object({
@@ -27,7 +27,7 @@ const Header = v.object({
   indoor: v.fallback(v.boolean(), false),
   fromWatch: v.fallback(v.boolean(), false),
   start: instant,
-  end: v.fallback(instant, 0),
+  end: v.fallback(instant, -Infinity),
   utcOffsetMin: v.fallback(v.nullable(within(-1080, 1080)), null),
   activeSeconds: total,
   distanceM: total,

@@ -1,5 +1,7 @@
+import { withDeadline } from '@/sources/withDeadline';
+
 const SLICE_MS = 8;
-export const PATIENCE_MS = 20_000;
+const PATIENCE_MS = 20_000;
 
 /** Lets the screen draw and take touches. */
 export const breathe = () => new Promise((resolve) => setTimeout(resolve));
@@ -15,13 +17,7 @@ export function sliced() {
 }
 
 /** A source's answer, or a rejection if it hangs. */
-export function inTime(answer, patienceMs = PATIENCE_MS) {
-  let timer;
-  const givingUp = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(new Error('The source did not answer in time')), patienceMs);
-  });
-  return Promise.race([answer, givingUp]).finally(() => clearTimeout(timer));
-}
+export const inTime = (answer) => withDeadline(answer, PATIENCE_MS);
 
 /**
  * Runs a job one call at a time. All calls that come during a run share one more run after it.

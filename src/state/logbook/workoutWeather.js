@@ -1,11 +1,8 @@
-import { HOUR_MS } from '@/domain/measures';
+import { blurred, HOUR_MS } from '@/domain/measures';
 import { defineSlice } from '../slice';
 import { archiveOf } from './archive';
 import { hoursSpanned } from './loggedWorkout';
 import { inTime } from './pacing';
-
-/** About a kilometre: enough for the weather, and no one's front door. */
-const blurred = (degrees) => Math.round(degrees * 100) / 100;
 
 /**
  * Why a workout's weather is not asked for, or null if it can be.
