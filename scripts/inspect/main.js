@@ -1,8 +1,10 @@
 // Prints what the app makes of an input, through the app's own modules. See docs/inspect.md.
 import { parseArgs } from 'node:util';
+import { parseISO } from 'date-fns/parseISO';
 import { METRES_IN } from '@/domain/measures';
 import { writeTcx } from '@/domain/tcx/writeTcx';
 import { SPORTS } from '@/domain/workout/shapes';
+import { forecastReport } from './forecast';
 import { readRecordings, RefusedFile } from './readRecordings';
 import { workoutReport } from './workoutReport';
 
@@ -15,6 +17,8 @@ const OPTIONS = {
   sport: { type: 'string' },
   wind: { type: 'string' },
   tcx: { type: 'boolean' },
+  forecast: { type: 'string' },
+  now: { type: 'string' },
 };
 
 class WrongUsage extends Error {}
@@ -28,6 +32,13 @@ function windFrom(text) {
   return { windMs, windFromDeg };
 }
 
+function instantFrom(text = '') {
+  const instant = /^\d{4}-\d\d-\d\d/.test(text) ? parseISO(text).getTime() : NaN;
+  if (Number.isNaN(instant))
+    throw new WrongUsage('--now takes a time in ISO 8601, as in 2027-07-06T14:00+02:00.');
+  return instant;
+}
+
 function readArguments() {
   try {
     return parseArgs({ options: OPTIONS, allowPositionals: true });
@@ -37,6 +48,7 @@ function readArguments() {
 }
 
 async function inspect({ values, positionals: paths }) {
+  if (values.forecast !== undefined) return asJson(forecastReport(values.forecast, instantFrom(values.now)));
   const sport = values.sport?.toLowerCase();
   if (sport !== undefined && !SPORTS.includes(sport))
     throw new WrongUsage(`--sport takes ${SPORTS.join(', ')}.`);

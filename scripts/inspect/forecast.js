@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+import * as v from 'valibot';
+import { outlookFor } from '@/domain/score/outlook';
+import { ACTIVITIES } from '@/domain/score/shapes';
+import { RefusedFile } from './readRecordings';
+
+const isTime = (text) => Number.isFinite(Date.parse(text));
+const Hours = v.pipe(v.array(v.looseObject({ hour: v.pipe(v.string(), v.check(isTime)) })), v.nonEmpty());
+
+const iso = (instant) => new Date(instant).toISOString();
+
+function readHours(path) {
+  try {
+    return v.parse(Hours, JSON.parse(new TextDecoder().decode(readFileSync(path))));
+  } catch (cause) {
+    const why = cause.code
+      ? 'The file cannot be read.'
+      : 'This is not a forecast: it must be a JSON list of hours, each with its start in "hour".';
+    throw new RefusedFile(`${path}: ${why}`, { cause });
+  }
+}
+
+/** What Today makes of the forecast in a file at `now`, in the process's zone. */
+export function forecastReport(path, now) {
+  const hours = readHours(path);
+  function reportFor(activity) {
+    const { today, best } = outlookFor(hours, activity, now);
+    return {
+      hours: today.hours.map(({ start, score, reason }) => ({ hour: iso(start), score, reason })),
+      best: best && {
+        start: iso(best.start),
+        end: iso(best.end),
+        score: best.score,
+        tomorrow: best.tomorrow,
+      },
+    };
+  }
+  return Object.fromEntries(ACTIVITIES.map((activity) => [activity, reportFor(activity)]));
+}
