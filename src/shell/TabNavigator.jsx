@@ -6,6 +6,10 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
+const ListStack = lazy(() => import('@/features/list/ListStack').then((m) => ({ default: m.ListStack })));
+const RecordsStack = lazy(() =>
+  import('@/features/records/RecordsStack').then((m) => ({ default: m.RecordsStack })),
+);
 const TodayStack = lazy(() => import('@/features/today/TodayStack').then((m) => ({ default: m.TodayStack })));
 
 const tabBar = (props) => <TabBar {...props} />;
@@ -26,9 +30,9 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Summary" component={Waiting} />
 
-      <Tab.Screen name="List" component={Waiting} />
+      <Tab.Screen name="List" component={ListStack} />
 
-      <Tab.Screen name="Records" component={Waiting} />
+      <Tab.Screen name="Records" component={RecordsStack} />
 
       <Tab.Screen name="Today" component={TodayStack} />
 

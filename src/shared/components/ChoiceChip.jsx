@@ -8,15 +8,16 @@ import { Glyph } from './Glyph';
 /**
  * A chip that is on or off; a tick shows which, besides the colour. Paper's own Chip cuts long labels short
  * and is too low for a thumb.
- * @param {{role?: 'radio' | 'checkbox'}} props
+ * @param {{role?: 'radio' | 'checkbox' | 'button'}} props A button opens a choice, and its label says what was chosen
  */
-export function ChoiceChip({ label, checked, role = 'radio', onPress }) {
+export function ChoiceChip({ label, checked, role = 'radio', testID, onPress }) {
   const color = checked ? amber.deep : ink.soft;
   return (
     <TouchableRipple
       borderless
       role={role}
-      aria-checked={checked}
+      testID={testID}
+      aria-checked={role === 'button' ? undefined : checked}
       style={[styles.chip, checked && styles.checked]}
       onPress={() => {
         hapticTick();

@@ -5,6 +5,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Glyph } from '@/shared/components/Glyph';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
 import { ink, space } from '@/shared/theme';
 
 const ICON = 16;
@@ -13,6 +14,7 @@ const ICON = 16;
 export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { cramped } = useTextRoom();
   const time = format.time(fetchedAt);
   const stamp =
     dayNumber(fetchedAt) === dayNumber(now)
@@ -27,7 +29,7 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
       style={styles.stamp}
       onPress={onPress}
     >
-      <View style={styles.text}>
+      <View style={[styles.text, !cramped && styles.atEnd]}>
         <AppText variant="small">{stamp}</AppText>
         {children}
       </View>
@@ -42,6 +44,7 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
 
 const styles = StyleSheet.create({
   stamp: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
-  text: { flexShrink: 1, alignItems: 'flex-end' },
+  text: { flexShrink: 1 },
+  atEnd: { alignItems: 'flex-end' },
   spinner: { width: ICON, height: ICON, transform: [{ scale: 0.7 }] },
 });

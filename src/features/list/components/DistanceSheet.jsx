@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { FootSheet } from '@/shared/components/FootSheet';
+import { LabelledField } from '@/shared/components/LabelledField';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { space } from '@/shared/theme';
+import { ANY_DISTANCE, readRange } from '../filters';
+
+/** What was typed and not applied is still there when the sheet is opened again. */
+export function DistanceSheet({ visible, current, onChange, onClose }) {
+  const { t } = useTranslation();
+  const { conventions, roundDistance } = useFormat();
+  const { cramped } = useTextRoom();
+  const [edits, setEdits] = useState({});
+  const [problems, setProblems] = useState({});
+  const typed = { ...current, ...edits };
+
+  function finish(range) {
+    setEdits({});
+    setProblems({});
+    onChange(range);
+    onClose();
+  }
+
+  function apply() {
+    const read = readRange(typed, conventions);
+    if (read.range) finish(read.range);
+    else setProblems(read.problems);
+  }
+
+  const errorOf = (problem) =>
+    problem && (problem === 'reversed' ? t('list:distance.reversed') : t(`units:typed.${problem}`));
+
+  return (
+    <FootSheet visible={visible} title={t('list:distance.title')} onClose={onClose}>
+      <View style={[styles.fields, !cramped && styles.sideBySide]}>
+        {['from', 'to'].map((end) => (
+          <LabelledField
+            key={end}
+            testID={`distance-${end}`}
+            variant="figure"
+            inputMode="decimal"
+            maxLength={10}
+            label={t(`list:distance.${end}`, { unit: roundDistance(0).unit })}
+            value={typed[end]}
+            error={errorOf(problems[end])}
+            style={!cramped && styles.half}
+            onChangeText={(text) => {
+              setEdits({ ...edits, [end]: text });
+              setProblems({});
+            }}
+            onSubmitEditing={apply}
+          />
+        ))}
+      </View>
+      <ActionButton label={t('list:distance.apply')} onPress={apply} />
+      <ActionButton look="plain" label={t('list:distance.any')} onPress={() => finish(ANY_DISTANCE)} />
+    </FootSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.sm, marginBottom: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1 },
+});

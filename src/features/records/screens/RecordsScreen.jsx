@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { DISTANCE_KEYS, RECORD_SPORTS } from '@/domain/records/distances';
+import { CentredMessage } from '@/shared/components/CentredMessage';
+import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
+import { LogbookNote } from '@/shared/components/LogbookNote';
+import { LogbookPending } from '@/shared/components/LogbookPending';
+import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { TitleRow } from '@/shared/components/TitleRow';
+import { useLogbook } from '@/state/logbook/logbook';
+import { useSettingsSlice } from '@/state/settings';
+import { DistancePodium } from '../components/DistancePodium';
+
+export function RecordsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const allRecords = useLogbook((logbook) => logbook.records);
+  const show = useLogbook((logbook) => logbook.show);
+  // The filter is List's too, so a sport without records shows running and stays as it is.
+  const sport = useSettingsSlice(({ sportFilter }) => (sportFilter === 'cycle' ? 'cycle' : 'run'));
+  const changeSettings = useSettingsSlice((settings) => settings.change);
+  const records = allRecords.filter((record) => record.sport === sport);
+
+  function open(id) {
+    show(id);
+    navigation.navigate('Summary');
+  }
+
+  return (
+    <ScreenFrame>
+      <ScrollingPage>
+        <TitleRow title={t('common:tab.Records')} />
+        <ChoiceTabs
+          label={t('records:sport')}
+          choices={RECORD_SPORTS.map((value) => ({ value, label: t(`common:sport.${value}`) }))}
+          value={sport}
+          onChange={(sportFilter) => changeSettings({ sportFilter })}
+        />
+        <Note />
+        {records.length === 0 ? (
+          <NoRecords sport={sport} />
+        ) : (
+          DISTANCE_KEYS.map((key) => (
+            <DistancePodium
+              key={key}
+              distanceKey={key}
+              records={records.filter((record) => record.distanceKey === key)}
+              onOpen={open}
+            />
+          ))
+        )}
+      </ScrollingPage>
+    </ScreenFrame>
+  );
+}
+
+/** Apart, so that an import's progress redraws nothing else. */
+function Note() {
+  const { showsSamples, importing } = useLogbook((logbook) => logbook);
+  return <LogbookNote showsSamples={showsSamples} importing={importing} />;
+}
+
+function NoRecords({ sport }) {
+  const { t } = useTranslation();
+  const { status, complete, fault, refresh } = useLogbook((logbook) => logbook);
+  if (status !== 'ready' || !complete) return <LogbookPending failed={Boolean(fault)} onRetry={refresh} />;
+  return <CentredMessage glyph="medal" title={t('records:none.title')} body={t(`records:none.${sport}`)} />;
+}
