@@ -11,6 +11,7 @@ const RecordsStack = lazy(() =>
   import('@/features/records/RecordsStack').then((m) => ({ default: m.RecordsStack })),
 );
 const TodayStack = lazy(() => import('@/features/today/TodayStack').then((m) => ({ default: m.TodayStack })));
+const PlansStack = lazy(() => import('@/features/plans/PlansStack').then((m) => ({ default: m.PlansStack })));
 
 const tabBar = (props) => <TabBar {...props} />;
 const fenced = ({ children }) => (
@@ -36,7 +37,7 @@ export function TabNavigator() {
 
       <Tab.Screen name="Today" component={TodayStack} />
 
-      <Tab.Screen name="Plans" component={Waiting} />
+      <Tab.Screen name="Plans" component={PlansStack} />
     </Tab.Navigator>
   );
 }

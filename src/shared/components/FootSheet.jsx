@@ -8,9 +8,9 @@ import { RoundButton } from './RoundButton';
 
 /**
  * A sheet at the foot of the screen, which scrolls and stays above the keyboard.
- * `onDismiss` is called on iOS once the sheet has gone.
+ * Its `footer` stays in sight. `onDismiss` is called on iOS once the sheet has gone.
  */
-export function FootSheet({ visible, title, onClose, onDismiss, children }) {
+export function FootSheet({ visible, title, onClose, onDismiss, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -35,6 +35,7 @@ export function FootSheet({ visible, title, onClose, onDismiss, children }) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
         <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
       </KeyboardAvoidingView>
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   title: { flex: 1 },
+  footer: { paddingHorizontal: space.md, paddingVertical: 12, borderTopWidth: 1, borderColor: ground.rule },
   content: { padding: space.md, paddingTop: space.xs, gap: space.sm },
 });

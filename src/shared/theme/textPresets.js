@@ -19,6 +19,7 @@ export const TEXT_PRESETS = {
   display: preset(typeface.serif, 32, 38, { maxScale: 1.3 }),
   statement: preset(typeface.serif, 21, 27, { maxScale: 1.5 }),
   title: preset(typeface.heavy, 34, 40, { maxScale: 1.1, letterSpacing: -0.8 }),
+  name: preset(typeface.heavy, 28, 34, { maxScale: 1.2, letterSpacing: -0.6 }),
   heading: preset(typeface.heavy, 22, 28, { maxScale: 1.4, letterSpacing: -0.4 }),
   body: preset(typeface.regular, 15, 21),
   strong: preset(typeface.semibold, 15, 21),

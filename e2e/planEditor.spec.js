@@ -1,0 +1,240 @@
+const { centreOf, dragByTouch } = require('./support/phone');
+const { button, openPlans, sheetOf } = require('./support/plans');
+const { expect, test } = require('./support/test');
+
+const EIGHT_HUNDREDS = [
+  /Warm-upNo target15:00/,
+  /Work3:50–4:00\s\/km800\sm/,
+  /RecoveryNo target2:00/,
+  /Cool-downNo target10:00/,
+];
+
+/** Counts the touches that the page itself sees. */
+async function countTaps(page) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.addEventListener('touchend', () => window.taps++, true);
+  });
+  return () => page.evaluate(() => window.taps);
+}
+
+async function typeInto(field, text) {
+  await field.tap();
+  await field.page().waitForFunction(() => {
+    const { selectionStart, selectionEnd, value } = document.activeElement;
+    return selectionEnd - selectionStart === value.length;
+  });
+  await field.page().keyboard.type(text);
+}
+
+/** Types where the editor has put the cursor. */
+async function typeAtCursor(page, testID, text) {
+  await expect(page.getByTestId(testID)).toBeFocused();
+  await page.waitForTimeout(50);
+  await page.keyboard.type(text);
+}
+
+async function startFrom(page, classic) {
+  await openPlans(page);
+  await button(page, 'New').tap();
+  await page.getByTestId(`classic-${classic}`).tap();
+}
+
+async function expectEightHundredsAfterReload(page) {
+  await expect(page.getByTestId('plan')).toContainText('Sent to the sample watch');
+  await openPlans(page);
+  await page.getByText('6 × 800 m at 3:50–4:00 /km').tap();
+  await expect(page.getByTestId('block')).toHaveText(EIGHT_HUNDREDS);
+  await expect(page.getByTestId('repeats')).toHaveValue('6');
+  await expect(page.getByTestId('profile')).toHaveText(/≈56\smin.*4\.8\skm.*14Steps.*55:24 to 56:12/);
+}
+
+test('acceptance 10: an interval plan with no work block shows an error and is not saved', async ({
+  page,
+}) => {
+  await openPlans(page);
+  await button(page, 'New').tap();
+  await page.getByRole('tab', { name: 'Intervals' }).tap();
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('alert')).toHaveText(['Give the plan a name.', 'Add at least one work block.']);
+  await page.getByLabel('Name', { exact: true }).fill('Nothing');
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('alert')).toHaveText(['Add at least one work block.']);
+  await openPlans(page);
+  await expect(page.getByText('No plans yet')).toBeVisible();
+});
+
+test('six 800s are built from empty in at most 20 taps, and are the same after a reload', async ({
+  page,
+}) => {
+  await openPlans(page);
+  const taps = await countTaps(page);
+  await button(page, 'New').tap();
+  await typeInto(page.getByLabel('Name', { exact: true }), 'Tuesday 800s');
+
+  await button(page, 'Add warm-up').tap();
+  await typeAtCursor(page, 'amount-0', '15');
+  await button(page, 'Done').tap();
+
+  await button(page, 'Add block').tap();
+  await typeAtCursor(page, 'amount-0', '800');
+  await sheetOf(page).getByRole('tab', { name: 'Pace' }).tap();
+  await typeAtCursor(page, 'targetLow-0', '3');
+  await typeInto(page.getByLabel('Fastest, seconds'), '50');
+  await typeInto(page.getByLabel('Slowest, minutes'), '4');
+  await button(page, 'Done').tap();
+
+  await button(page, 'Add recovery').tap();
+  await button(page, 'Done').tap();
+  for (let more = 0; more < 5; more++) await button(page, 'Repeat set 1 once more').tap();
+  await button(page, 'Add cool-down').tap();
+  await button(page, 'Done').tap();
+  await button(page, 'Save').tap();
+
+  expect(await taps()).toBeLessThanOrEqual(20);
+  await expectEightHundredsAfterReload(page);
+});
+
+test('the same plan takes at most 5 taps from a template', async ({ page }) => {
+  await openPlans(page);
+  const taps = await countTaps(page);
+  await button(page, 'New').tap();
+  await page.getByTestId('classic-eightHundreds').tap();
+  await button(page, 'Save').tap();
+  expect(await taps()).toBe(3);
+  await expectEightHundredsAfterReload(page);
+});
+
+test('a pyramid is built as sets of one, with one target for all of its work', async ({ page }) => {
+  await openPlans(page);
+  await button(page, 'New').tap();
+  await page.getByLabel('Name', { exact: true }).fill('Pyramid');
+  for (const metres of ['400', '800', '400']) {
+    await button(page, 'Add block').tap();
+    await typeAtCursor(page, 'amount-0', metres);
+    await button(page, 'Done').tap();
+    await button(page, 'Add recovery').tap();
+    await button(page, 'Done').tap();
+  }
+  await expect(page.getByTestId('profile')).toHaveText(/^1\.6\skmOf work6StepsGive each distance a pace/);
+
+  await page.getByTestId('block').first().tap();
+  await sheetOf(page).getByRole('tab', { name: 'Pace' }).tap();
+  await typeAtCursor(page, 'targetLow-0', '3:40');
+  await page.getByLabel('Slowest, minutes').fill('3:55');
+  await page.getByRole('checkbox', { name: 'Same target for all work blocks' }).tap();
+  await button(page, 'Done').tap();
+  await button(page, 'Save').tap();
+  await expect(page.getByTestId('plan')).toContainText('400 m + 800 m + 400 m at 3:40–3:55 /km');
+});
+
+test('blocks and sets are dragged by their grips, within a set and into another', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1700 });
+  await startFrom(page, 'pyramid');
+  const [sets, grips] = [page.getByTestId('set'), page.getByTestId('grip')];
+  const drag = async (from, to) =>
+    dragByTouch(page, await centreOf(grips.nth(from)), await centreOf(grips.nth(to)));
+
+  await drag(1, 2);
+  await expect(sets.first()).toHaveText(/Recovery.*Work/);
+  await drag(5, 2);
+  await expect(sets.first().getByTestId('block')).toHaveText([/Recovery/, /Recovery/, /Work/]);
+  await drag(6, 0);
+  await expect(sets.first()).toContainText('1200 m');
+  await expect(sheetOf(page)).toHaveCount(0);
+});
+
+test('the page scrolls by touch, and by itself under a block that is held at its edge', async ({ page }) => {
+  await startFrom(page, 'pyramid');
+  const scrolled = () => page.getByTestId('editor').evaluate((view) => view.scrollTop);
+  const { x, y } = await centreOf(page.getByTestId('grip').nth(1));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, 830, { steps: 8 });
+  await expect.poll(scrolled).toBeGreaterThan(540);
+  await page.mouse.up();
+  await expect(page.getByTestId('set').last().getByTestId('block')).toHaveCount(3);
+  await expect(sheetOf(page)).toHaveCount(0);
+
+  const before = await scrolled();
+  await dragByTouch(page, { x: 150, y: 300 }, { x: 150, y: 600 });
+  await expect.poll(scrolled).toBeLessThan(before - 100);
+});
+
+test('the keyboard alone moves a block', async ({ page }) => {
+  await startFrom(page, 'eightHundreds');
+  await page.getByRole('button', { name: /^Work in set 1: move/ }).press('Enter');
+  await page.getByRole('menuitem', { name: 'Move down' }).press('Enter');
+  await expect(page.getByTestId('set')).toHaveText(/Recovery.*Work/);
+});
+
+test('on a screen as low as an open keyboard leaves it, a field and its error are both in sight', async ({
+  page,
+}) => {
+  await startFrom(page, 'eightHundreds');
+  await page.getByTestId('block').nth(1).tap();
+  await page.setViewportSize({ width: 390, height: 420 });
+  await page.getByLabel('Slowest, minutes').fill('3');
+  await button(page, 'Done').tap();
+  await expect(page.getByText('Make this slower than the fastest pace.')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Slowest, minutes')).toBeInViewport({ ratio: 1 });
+  await page.getByLabel('Distance, metres').fill('1');
+  await page.getByLabel('Slowest, minutes').focus();
+  await button(page, 'Done').tap();
+  await expect(page.getByText('Enter 10 m to 200 km.')).toBeInViewport({ ratio: 1 });
+});
+
+test('the preview follows the effort slider, taps, and fast-forwards to the end', async ({ page }) => {
+  await page.clock.install();
+  await startFrom(page, 'eightHundreds');
+  await button(page, 'Preview on watch').tap();
+  await button(page, 'Skip this step').tap();
+  await page.clock.runFor(6000);
+  await expect(page.getByTestId('watch')).toContainText('On target');
+
+  const slider = page.getByRole('slider', { name: 'Effort' });
+  const middle = await centreOf(slider);
+  await dragByTouch(page, middle, { ...middle, x: 30 });
+  await expect(slider).toHaveAttribute('aria-valuenow', '-10');
+  await page.clock.runFor(6000);
+  await expect(page.getByTestId('watch')).toContainText('Too slow');
+  await slider.press('End');
+  await page.clock.runFor(6000);
+  await expect(page.getByTestId('watch')).toContainText('Too fast');
+
+  await page.getByRole('tablist', { name: 'Pages of the watch' }).getByText('Intervals').tap();
+  await expect(page.getByTestId('watch')).toHaveText(/Repeat 1 of 6.*Next: Recovery, 2\smin/);
+  await page.getByRole('tab', { name: '60×' }).tap();
+  await page.clock.runFor(45_000);
+  await expect(button(page, 'Play again')).toBeVisible();
+});
+
+test.describe('in German, with miles', () => {
+  test.use({ locale: 'de-US' });
+
+  test('decimal commas are read, and metres stay metres', async ({ page }) => {
+    await openPlans(page);
+    await button(page, 'Neu').tap();
+    await page.getByLabel('Name', { exact: true }).fill('Meilen');
+    await button(page, 'Abschnitt hinzufügen').tap();
+    await typeAtCursor(page, 'amount-0', '1,5');
+    await page.getByRole('tab', { name: 'mi', exact: true }).tap();
+    await sheetOf(page).getByRole('tab', { name: 'Pace' }).tap();
+    await typeAtCursor(page, 'targetLow-0', '3:13');
+    await page.getByLabel('Langsamste, Minuten').fill('7');
+    await button(page, 'Fertig').tap();
+    await expect(sheetOf(page).getByRole('alert')).toHaveText('Gib 3:14 /mi bis 32:11 /mi ein.');
+    await sheetOf(page).getByRole('tab', { name: 'Tempo' }).tap();
+    await typeAtCursor(page, 'targetLow-0', '8,5');
+    await page.getByLabel('Schnellste, Meilen pro Stunde').fill('9,5');
+    await button(page, 'Fertig').tap();
+    await button(page, 'Erholung hinzufügen').tap();
+    await page.getByRole('tab', { name: 'Strecke' }).tap();
+    await typeAtCursor(page, 'amount-0', '800');
+    await button(page, 'Fertig').tap();
+    await button(page, 'Sichern').tap();
+
+    await page.getByTestId('plan').getByText('1,5 mi bei 8,5–9,5 mph').tap();
+    await expect(page.getByTestId('block').last()).toContainText('800 m');
+  });
+});

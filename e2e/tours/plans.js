@@ -1,0 +1,58 @@
+const { button, openPlans, sheetOf } = require('../support/plans');
+
+module.exports = async ({ page, look, word }) => {
+  const press = (key, scope = page) => button(scope, word(key)).tap();
+  const choose = (key, scope = page) => scope.getByRole('tab', { name: word(key), exact: true }).tap();
+  const sheet = sheetOf(page);
+
+  await openPlans(page);
+  await look('empty');
+  await press('plans:list.new');
+  await press('plans:editor.save');
+  await look('new-errors');
+  for (const type of ['pace', 'hr', 'speed']) {
+    await choose(`plans:type.${type}`);
+    await page.getByTestId('targetHigh-0').scrollIntoViewIfNeeded();
+    await look(type);
+  }
+
+  await choose('plans:type.interval');
+  await page.getByTestId('classic-pyramid').tap();
+  await page.getByTestId('profile').scrollIntoViewIfNeeded();
+  await look('profile');
+  await page.getByTestId('repeats').first().fill('60');
+  await look('blocks');
+  await page.getByTestId('repeats').first().fill('12');
+  await page.getByTestId('grip').nth(3).tap();
+  await look('set-menu');
+  await press('common:close', sheet);
+
+  await page.getByTestId('block').nth(1).tap();
+  await look('block');
+  await page.getByTestId('targetLow-0').fill('9');
+  await page.getByTestId('targetHigh-0').fill('8');
+  await press('common:done');
+  await look('block-error');
+  await press('common:close', sheet);
+  await look('discard');
+  await press('plans:discard.confirm');
+
+  await press('plans:preview.title');
+  await press('plans:play.skip');
+  await page.waitForTimeout(1200);
+  await look('speedometer');
+  for (const name of ['metrics', 'intervals']) {
+    await choose(`plans:page.${name}`, page.getByRole('tablist', { name: word('plans:preview.pages') }));
+    await look(name);
+  }
+  await press('common:back');
+  await press('plans:editor.save');
+  await page.getByTestId('plan-menu').tap();
+  await look('menu');
+  await page.getByRole('menuitem', { name: word('plans:action.delete') }).tap();
+  await look('deleted');
+
+  await openPlans(page, 'watch-unreachable');
+  await button(page, word('common:retry')).waitFor();
+  await look('failed');
+};

@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { profileOf } from '@/domain/plan/profile';
+import { amber, ground } from '@/shared/theme';
+
+const NARROWEST_BAR = 3;
+
+function outlineOf(bar, width, height) {
+  const room = bar.width * width;
+  const gap = Math.min(2, room / 3);
+  const [across, tall] = [Math.max(1, room - gap), bar.height * height];
+  const r = Math.min(3, across / 2, tall / 2);
+  const corner = (x, y) => `a${r} ${r} 0 0 1 ${x * r} ${y * r}`;
+  const [h, v] = [across - 2 * r, tall - 2 * r];
+  const start = `M${bar.from * width + gap / 2} ${height - tall + r}`;
+  return `${start}${corner(1, -1)}h${h}${corner(1, 1)}v${v}${corner(-1, 1)}h${-h}${corner(-1, -1)}z`;
+}
+
+/** A workout as bars: work is tall and amber. It is decoration, since the totals and the blocks say the same. */
+export const ProfileBars = memo(function ProfileBars({ sets, sport, width, height }) {
+  const bars = profileOf(sets, sport, width / NARROWEST_BAR);
+  const pathOf = (isWork) =>
+    bars
+      .filter((bar) => bar.isWork === isWork)
+      .map((bar) => outlineOf(bar, width, height))
+      .join('');
+  return (
+    <Svg aria-hidden width={width} height={height}>
+      <Path d={pathOf(false)} fill={ground.rule} />
+      <Path d={pathOf(true)} fill={amber.line} />
+    </Svg>
+  );
+});

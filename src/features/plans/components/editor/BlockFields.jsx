@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { canRepeat } from '@/domain/plan/sets';
+import { DISTANCE_UNITS, TARGET_KINDS } from '@/domain/plan/shapes';
+import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
+import { SectionHeading } from '@/shared/components/SectionHeading';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { space } from '@/shared/theme';
+import { withUnit } from '../../draft/entries';
+import { BandFields } from './BandFields';
+import { EntryField } from './EntryField';
+
+const NONE = 'none';
+
+/** A block's kind, length and target. `onChange` takes a patch of the draft. */
+export function BlockFields({ draft, errors, isNew, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { cramped } = useTextRoom();
+  // The keypad comes up for what the user has just asked for, and for a new block's length.
+  const [asked, setAsked] = useState(isNew ? 'measure' : null);
+  const { kind, measure, targetKind, distance } = draft;
+
+  function choose(field, value) {
+    setAsked(field);
+    onChange({ [field]: value });
+  }
+
+  return (
+    <>
+      {canRepeat(draft) && (
+        <ChoiceTabs
+          label={t('plans:block.kind')}
+          choices={['work', 'recovery'].map((value) => ({ value, label: t(`plans:kind.${value}`) }))}
+          value={kind}
+          onChange={(value) => onChange({ kind: value })}
+        />
+      )}
+      <ChoiceTabs
+        label={t('plans:block.measure')}
+        choices={['distance', 'time'].map((value) => ({ value, label: t(`plans:measure.${value}`) }))}
+        value={measure}
+        onChange={(value) => choose('measure', value)}
+      />
+      <View style={[styles.amount, !cramped && styles.sideBySide]}>
+        <EntryField
+          key={measure}
+          testID="amount"
+          title={t(`plans:measure.${measure}`)}
+          entry={draft[measure]}
+          error={errors.amount}
+          autoFocus={asked === 'measure'}
+          style={!cramped && styles.half}
+          onChange={(entry) => onChange({ [measure]: entry })}
+        />
+        {measure === 'distance' && (
+          <ChoiceTabs
+            label={t('plans:block.unit')}
+            choices={DISTANCE_UNITS.map((value) => ({ value, label: t(`units:symbol.${value}`) }))}
+            value={distance.unit}
+            style={!cramped && styles.units}
+            onChange={(unit) => onChange({ distance: withUnit(distance, unit, format) })}
+          />
+        )}
+      </View>
+      <SectionHeading title={t('plans:target.title')} />
+      <ChoiceTabs
+        label={t('plans:target.title')}
+        choices={[
+          { value: NONE, label: t('plans:target.off') },
+          ...TARGET_KINDS.map((value) => ({ value, label: t(`plans:type.${value}`) })),
+        ]}
+        value={targetKind ?? NONE}
+        onChange={(value) => choose('targetKind', value === NONE ? null : value)}
+      />
+      {targetKind && (
+        <BandFields
+          key={targetKind}
+          kind={targetKind}
+          bands={draft.bands}
+          errors={errors}
+          autoFocus={asked === 'targetKind'}
+          onChange={onChange}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { columnGap: space.md, rowGap: space.sm, marginTop: space.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  half: { flex: 1 },
+  units: { flex: 1, marginBottom: 6 },
+});

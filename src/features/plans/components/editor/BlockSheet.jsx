@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { canRepeat } from '@/domain/plan/sets';
+import { LIMITS } from '@/domain/plan/validate';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { ChoiceChip } from '@/shared/components/ChoiceChip';
+import { FootSheet } from '@/shared/components/FootSheet';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { space } from '@/shared/theme';
+import {
+  addBlock,
+  aimAllWork,
+  blocksIn,
+  duplicateBlock,
+  removeBlock,
+  replaceBlock,
+} from '../../draft/arranging';
+import { blockDraftOf, draftsDiffer, readBlockDraft } from '../../draft/drafts';
+import { BlockFields } from './BlockFields';
+import { DiscardChoice } from './DiscardChoice';
+
+/** Edits a block of the plan, or a new one, which has no key yet. Only a sound block gets out. */
+export function BlockSheet({ block: original, setKey, sets, onChange, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [opened] = useState(() => blockDraftOf(original));
+  const [draft, setDraft] = useState(opened);
+  const [aimsAll, setAimsAll] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isAsking, setAsking] = useState(false);
+
+  const { key } = original;
+  const { block, errors } = readBlockDraft(draft, format);
+  const blocks = blocksIn(sets);
+  const canAimAll =
+    block.kind === 'work' && blocks.some((other) => other.kind === 'work' && other.key !== key);
+
+  function finish(change) {
+    onChange(change);
+    onClose();
+  }
+
+  function keep(andThen = (kept) => kept) {
+    if (Object.keys(errors).length > 0) {
+      Keyboard.dismiss();
+      return setShowsErrors(true);
+    }
+    finish((now) => {
+      const kept = key ? replaceBlock(now, key, block) : addBlock(now, block, setKey);
+      return andThen(canAimAll && aimsAll ? aimAllWork(kept, block) : kept);
+    });
+  }
+
+  if (isAsking) {
+    return (
+      <FootSheet visible title={t('plans:discard.question')} onClose={() => setAsking(false)}>
+        <DiscardChoice onKeep={() => setAsking(false)} onDiscard={onClose} />
+      </FootSheet>
+    );
+  }
+
+  return (
+    <FootSheet
+      visible
+      title={t(`plans:kind.${draft.kind}`)}
+      footer={<ActionButton label={t('common:done')} onPress={() => keep()} />}
+      onClose={() => (draftsDiffer(opened, draft) ? setAsking(true) : onClose())}
+    >
+      <BlockFields
+        draft={draft}
+        errors={showsErrors ? errors : {}}
+        isNew={!key}
+        onChange={(patch) => setDraft((now) => ({ ...now, ...patch }))}
+      />
+      {canAimAll && (
+        <View style={styles.row}>
+          <ChoiceChip
+            role="checkbox"
+            label={t('plans:block.aimAll')}
+            checked={aimsAll}
+            onPress={() => setAimsAll(!aimsAll)}
+          />
+        </View>
+      )}
+      {key && (
+        <View style={[styles.row, styles.actions]}>
+          {canRepeat(block) && blocks.length < LIMITS.blocks && (
+            <ActionButton
+              look="plain"
+              glyph="copy"
+              label={t('plans:action.duplicate')}
+              onPress={() => keep((kept) => duplicateBlock(kept, key))}
+            />
+          )}
+          <ActionButton
+            look="plain"
+            glyph="bin"
+            label={t('plans:action.delete')}
+            onPress={() => finish((now) => removeBlock(now, key))}
+          />
+        </View>
+      )}
+    </FootSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginTop: space.xs },
+  actions: { justifyContent: 'space-evenly', columnGap: space.md },
+});

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { corner, ground, ink } from '@/shared/theme';
+
+/** A block or a set, which follows the finger while it is held, and rises while one of `innerKeys` is. */
+export function Draggable({ dragging, partKey, innerKeys, style, ...rest }) {
+  const isHeld = useStore(dragging.held, ({ key }) => key === partKey);
+  const holdsHeld = useStore(dragging.held, ({ key }) => Boolean(innerKeys?.includes(key)));
+  const ref = useMemo(() => dragging.refFor(partKey), [dragging, partKey]);
+  return (
+    <Animated.View
+      ref={ref}
+      collapsable={false}
+      style={[
+        style,
+        (isHeld || holdsHeld) && styles.raised,
+        isHeld && [styles.held, { transform: [{ translateY: dragging.shift }] }],
+      ]}
+      {...rest}
+    />
+  );
+}
+
+/** Dragged, it moves its block or set. Pressed, it opens their menu, which moves them without a drag. */
+export function Grip({ dragging, partKey, label, onMenu }) {
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .minDistance(4)
+        .onStart(({ absoluteY }) => dragging.start(partKey, absoluteY))
+        .onUpdate(({ absoluteY }) => dragging.move(absoluteY))
+        .onEnd((event, isDropped) => dragging.end(isDropped)),
+    [dragging, partKey],
+  );
+  return (
+    <GestureDetector gesture={pan}>
+      <View collapsable={false}>
+        <RoundButton
+          bare
+          glyph="grip"
+          testID="grip"
+          color={ink.soft}
+          label={label}
+          onPress={() => dragging.hasJustEnded() || onMenu({ isOpen: true, key: partKey })}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  raised: { zIndex: 1 },
+  held: {
+    opacity: 0.92,
+    borderRadius: corner.card,
+    backgroundColor: ground.card,
+    boxShadow: `0 4px 16px ${ground.scrim}`,
+  },
+});

@@ -1,0 +1,77 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/shared/components/AppText';
+import { LabelledField } from '@/shared/components/LabelledField';
+import { ProblemText } from '@/shared/components/ProblemText';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { amber, ground, space } from '@/shared/theme';
+import { isClock, textsOf, withTexts } from '../../draft/entries';
+
+const KEYPADS = { distance: 'decimal', speed: 'decimal' };
+
+/** The symbol of each of an entry's inputs. */
+function unitsOf(entry, { conventions }) {
+  if (isClock(entry)) return ['min', 's'];
+  if (entry.kind === 'speed') return [conventions.distanceUnit === 'mi' ? 'mph' : 'kmh'];
+  return [entry.unit ?? 'bpm'];
+}
+
+/**
+ * One value: a number, or minutes and seconds. Its error stands above the inputs, where a keyboard that leaves
+ * them in sight leaves it too.
+ * @param {{entry: import('../../draft/entries').Entry, title: string, heading?: string}} props
+ *   `title` names the inputs for a screen reader, and `heading` is shown
+ */
+export function EntryField({ title, heading, entry, error, autoFocus, testID, style, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const seconds = useRef(null);
+  const texts = textsOf(entry, format);
+  const take = (next) => onChange(withTexts(entry, next, format));
+
+  function type(index, text) {
+    // With a full keyboard, or pasted, "3:50" fills both fields.
+    if (index === 0 && isClock(entry) && text.includes(':')) {
+      const [minutes, ...rest] = text.split(':');
+      take([minutes, rest.join(':')]);
+      seconds.current.focus();
+    } else take(texts.map((each, at) => (at === index ? text : each)));
+  }
+
+  return (
+    <View style={[styles.field, style]}>
+      <View>
+        {heading && <AppText variant="strong">{heading}</AppText>}
+        <ProblemText text={error} />
+      </View>
+      <View style={styles.inputs}>
+        {unitsOf(entry, format).map((unit, index) => (
+          <LabelledField
+            key={index}
+            ref={index === 1 ? seconds : undefined}
+            selectTextOnFocus
+            variant="bigFigure"
+            testID={`${testID}-${index}`}
+            label={t(`units:symbol.${unit}`)}
+            aria-label={t('plans:entry.input', { title, unit: t(`plans:unit.${unit}`) })}
+            aria-invalid={Boolean(error)}
+            outlineColor={error ? amber.deep : ground.rule}
+            inputMode={KEYPADS[entry.kind] ?? 'numeric'}
+            autoFocus={autoFocus && index === 0}
+            value={texts[index]}
+            style={styles.input}
+            onChangeText={(text) => type(index, text)}
+            onBlur={() => index === 1 && /^\d$/.test(texts[1]) && type(1, `0${texts[1]}`)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { justifyContent: 'space-between', gap: 2 },
+  inputs: { flexDirection: 'row', gap: space.xs },
+  input: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { memo, useState } from 'react';
+import { ProblemText } from '@/shared/components/ProblemText';
+import { suggestedBlock } from '../../draft/arranging';
+import { BlockList } from './BlockList';
+import { BlockSheet } from './BlockSheet';
+import { Classics } from './Classics';
+import { PartMenu } from './PartMenu';
+import { ProfileCard } from './ProfileCard';
+
+/** The profile and the blocks of an interval plan. `onChange` takes a function from sets to sets. */
+export const IntervalsPart = memo(function IntervalsPart({
+  sets,
+  sport,
+  error,
+  dragging,
+  onChange,
+  onClassic,
+}) {
+  // In the sheet: a `block` of the plan, or the `kind` of a new one and the `setKey` that it will join.
+  const [edited, setEdited] = useState(null);
+  const [menu, setMenu] = useState({ isOpen: false, key: null });
+
+  return (
+    <>
+      <ProblemText text={error} />
+      {sets.length > 0 && <ProfileCard sets={sets} sport={sport} />}
+      <BlockList sets={sets} dragging={dragging} onChange={onChange} onEdit={setEdited} onMenu={setMenu} />
+      {sets.length === 0 && <Classics onChoose={onClassic} />}
+      <PartMenu
+        visible={menu.isOpen}
+        partKey={menu.key}
+        sets={sets}
+        onChange={onChange}
+        onEdit={setEdited}
+        onClose={() => setMenu({ ...menu, isOpen: false })}
+      />
+      {edited && (
+        <BlockSheet
+          block={edited.block ?? suggestedBlock(sets, edited.kind, sport)}
+          setKey={edited.setKey}
+          sets={sets}
+          onChange={onChange}
+          onClose={() => setEdited(null)}
+        />
+      )}
+    </>
+  );
+});

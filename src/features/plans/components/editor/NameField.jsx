@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { AppText } from '@/shared/components/AppText';
+import { ProblemText } from '@/shared/components/ProblemText';
+import { amber, ground, ink, space, TEXT_PRESETS, TOUCH_TARGET } from '@/shared/theme';
+
+/** The plan's name, set as the screen's title. It grows with a long name. */
+export function NameField({ name, error, onChange }) {
+  const { t } = useTranslation();
+  const [isFocused, setFocused] = useState(false);
+  const placeholder = t('plans:editor.namePlaceholder');
+  return (
+    <View style={styles.field}>
+      <View style={[styles.line, (isFocused || error) && styles.marked]}>
+        {/* A browser's text area does not grow by itself, so this unseen twin sets its height. */}
+        <AppText aria-hidden variant="name" style={[styles.text, styles.unseen]}>
+          {name || placeholder}
+        </AppText>
+        <TextInput
+          multiline
+          blurOnSubmit
+          scrollEnabled={false}
+          returnKeyType="done"
+          aria-label={t('plans:editor.name')}
+          aria-invalid={Boolean(error)}
+          placeholder={placeholder}
+          placeholderTextColor={ink.soft}
+          selectionColor={amber.line}
+          maxFontSizeMultiplier={TEXT_PRESETS.name.maxScale}
+          value={name}
+          style={[TEXT_PRESETS.name.style, styles.text, styles.input]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onChangeText={(text) => onChange({ name: text.replace(/[\r\n\t]+/g, ' ') })}
+        />
+      </View>
+      <ProblemText text={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs, marginBottom: space.xs },
+  line: { borderBottomWidth: 2, borderColor: ground.rule },
+  marked: { borderColor: amber.line },
+  text: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, paddingTop: 6, paddingBottom: 6 },
+  unseen: { opacity: 0 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

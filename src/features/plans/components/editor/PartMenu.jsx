@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@/domain/plan/validate';
+import { MenuSheet } from '@/shared/components/MenuSheet';
+import {
+  blocksIn,
+  duplicateBlock,
+  duplicateSet,
+  isRepeating,
+  moveTo,
+  removeBlock,
+  removeSet,
+  slotsBeside,
+} from '../../draft/arranging';
+
+/** What can be done with the block or set that has `partKey`, moving it too. */
+export function PartMenu({ visible, partKey, sets, onChange, onEdit, onClose }) {
+  const { t } = useTranslation();
+  const blocks = blocksIn(sets);
+  const block = blocks.find(({ key }) => key === partKey);
+  const repeating = sets.filter(isRepeating);
+  const set = repeating.find(({ key }) => key === partKey);
+  const room = LIMITS.blocks - blocks.length;
+  const { up, down } = slotsBeside(sets, partKey);
+
+  const item = (glyph, label, change, ...args) => ({
+    glyph,
+    label,
+    onPress: () => onChange((now) => change(now, partKey, ...args)),
+  });
+  const title = set
+    ? t('plans:set.title', { number: repeating.indexOf(set) + 1 })
+    : block && t(`plans:kind.${block.kind}`);
+
+  return (
+    <MenuSheet
+      visible={visible}
+      title={title}
+      onClose={onClose}
+      items={[
+        up && item('up', t('plans:action.moveUp'), moveTo, up),
+        down && item('down', t('plans:action.moveDown'), moveTo, down),
+        set &&
+          room > 0 && {
+            glyph: 'plus',
+            label: t('plans:set.add'),
+            onPress: () =>
+              onEdit({ kind: set.blocks.at(-1).kind === 'work' ? 'recovery' : 'work', setKey: partKey }),
+          },
+        room >= (set?.blocks.length ?? 1) &&
+          item('copy', t('plans:action.duplicate'), set ? duplicateSet : duplicateBlock),
+        item('bin', t('plans:action.delete'), set ? removeSet : removeBlock),
+      ]}
+    />
+  );
+}

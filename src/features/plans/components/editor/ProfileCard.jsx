@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { blocksOf } from '@/domain/plan/sets';
+import { totalsOf } from '@/domain/plan/totals';
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import { FigureRow } from '@/shared/components/FigureRow';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { space } from '@/shared/theme';
+import { ProfileBars } from '../ProfileBars';
+
+const isExact = (span) => span !== null && span.low === span.high;
+const middleOf = ({ low, high }) => (low + high) / 2;
+
+/** An estimate is no finer than a minute, unless it is under two. */
+function roughTime(seconds, format) {
+  if (seconds < 120) return format.amount(seconds, 's');
+  return seconds < 3 * 3600 ? format.amount(seconds / 60, 'min') : format.amount(seconds / 3600, 'h', 1);
+}
+
+/** Metric work stays metric on any device, as its blocks do. */
+function workDistance(metres, blocks, format) {
+  if (blocks.some((block) => block.kind === 'work' && block.unit === 'mi'))
+    return format.roundDistance(metres, 'mi');
+  return format.roundDistance(metres, metres < 1000 ? 'm' : 'km');
+}
+
+function figuresOf(blocks, { steps, seconds, workMetres, workSeconds }, format, t) {
+  const time =
+    seconds && (isExact(seconds) ? format.duration(seconds.low) : roughTime(middleOf(seconds), format));
+  const work = isExact(workMetres)
+    ? workDistance(workMetres.low, blocks, format)
+    : isExact(workSeconds) && format.duration(workSeconds.low);
+  const hasWork = blocks.some((block) => block.kind === 'work');
+  return [
+    time && {
+      label: t('plans:totals.time'),
+      value: isExact(seconds) ? time.text : `≈${time.text}`,
+      spoken: t('plans:totals.spokenTime', {
+        time: time.spoken,
+        context: isExact(seconds) ? undefined : 'estimate',
+      }),
+    },
+    hasWork &&
+      work && {
+        label: t('plans:totals.work'),
+        value: work.text,
+        spoken: t('plans:totals.spokenWork', { amount: work.spoken }),
+      },
+    {
+      label: t('plans:totals.steps', { count: steps }),
+      value: format.number(steps),
+      spoken: t('plans:totals.spokenSteps', { count: steps }),
+    },
+  ].filter(Boolean);
+}
+
+/** The workout at a glance, with only those totals that its blocks give. */
+export function ProfileCard({ sets, sport }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { width } = useTextRoom();
+  const blocks = blocksOf(sets);
+  const totals = totalsOf(blocks);
+  const { seconds } = totals;
+  const [from, to] = seconds ? [seconds.low, seconds.high].map(format.duration) : [];
+
+  return (
+    <Card testID="profile" style={styles.card}>
+      <ProfileBars sets={sets} sport={sport} width={width - 4 * space.md - 2} height={52} />
+      <View style={styles.figures}>
+        <FigureRow figures={figuresOf(blocks, totals, format, t)} />
+      </View>
+      {!isExact(seconds) && (
+        <AppText variant="small" style={styles.note}>
+          {seconds
+            ? t('plans:totals.estimate', { from: from.text, to: to.text })
+            : t('plans:totals.noEstimate')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: 12, paddingHorizontal: 0 },
+  figures: { alignSelf: 'stretch' },
+  note: { textAlign: 'center', paddingHorizontal: space.md },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { space } from '@/shared/theme';
+import { RATES } from '../../hooks/useRehearsal';
+
+export function PlayControls({ rehearsal, canSkip }) {
+  const { t } = useTranslation();
+  const { guidance, isPaused, rate, setRate, togglePause, skip, restart } = rehearsal;
+  if (guidance.finished) return <ActionButton glyph="play" label={t('plans:play.again')} onPress={restart} />;
+
+  return (
+    <View style={styles.row}>
+      <RoundButton
+        glyph={isPaused ? 'play' : 'pause'}
+        label={isPaused ? t('plans:play.resume') : t('plans:play.pause')}
+        onPress={togglePause}
+      />
+      <ChoiceTabs
+        label={t('plans:play.fastForward')}
+        choices={RATES.map((value) => ({ value, label: `${value}×` }))}
+        value={rate}
+        style={styles.rates}
+        onChange={setRate}
+      />
+      {canSkip && <RoundButton glyph="skip" label={t('plans:play.skip')} onPress={skip} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  rates: { flex: 1 },
+});

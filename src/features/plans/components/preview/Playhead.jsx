@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shareAt } from '@/domain/plan/profile';
+import { setsOf } from '@/domain/plan/sets';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { ink, space } from '@/shared/theme';
+import { ProfileBars } from '../ProfileBars';
+
+/** The plan's profile, with a line where the preview is. */
+export function Playhead({ plan: { blocks, sport }, progress }) {
+  const width = useTextRoom().width - 2 * space.md;
+  const sets = useMemo(() => setsOf(blocks), [blocks]);
+  return (
+    <View style={styles.profile}>
+      <ProfileBars sets={sets} sport={sport} width={width} height={32} />
+      <View style={[styles.line, { left: shareAt(sets, sport, progress) * (width - 2) }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { paddingVertical: space.xs },
+  line: { position: 'absolute', top: 0, bottom: 0, width: 2, borderRadius: 1, backgroundColor: ink.full },
+});

@@ -1,0 +1,118 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { METRES_IN } from '@/domain/measures';
+import { smoothed } from '@/domain/plan/guidance';
+import { AppText } from '@/shared/components/AppText';
+import { Spoken } from '@/shared/components/Spoken';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { amber, ground, ink, space } from '@/shared/theme';
+import { Dial } from './Dial';
+
+/** A reading as its band shows it, or else as the sport does. */
+export function readingFigure(value, band, sport, format) {
+  if (band?.shows === 'hr') return format.heartRate(value);
+  if (band?.shows === 'speed') return format.speed(value);
+  return format.tempo(value ?? NaN, band ? 'run' : sport);
+}
+
+const Line = ({ variant = 'small', color = ground.rule, ...rest }) => (
+  <AppText variant={variant} color={color} style={styles.centred} {...rest} />
+);
+
+function Reading({ figure, variant = 'display' }) {
+  return (
+    <Spoken label={figure.spoken} style={styles.reading}>
+      <Line variant={variant} color={ground.card}>
+        {figure.value}
+      </Line>
+      {figure.unit !== '' && <Line>{figure.unit}</Line>}
+    </Spoken>
+  );
+}
+
+function verdictOf({ finished, block, zone }, isPaused, t) {
+  if (finished) return t('plans:watch.finished');
+  if (isPaused) return t('plans:watch.paused');
+  if (!block.band) return t('plans:target.none');
+  return zone ? t(`plans:zone.${zone}`, { context: block.band.metric }) : t('plans:watch.noReading');
+}
+
+function SpeedometerPage({ guidance, progress, sport, isPaused }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { block, needle } = guidance;
+  const band = block?.band;
+  return (
+    <View style={styles.page}>
+      <Dial needle={needle} />
+      <Reading figure={readingFigure(smoothed(progress, band?.metric ?? 'speed'), band, sport, format)} />
+      <Line variant="strong" color={amber.tint}>
+        {verdictOf(guidance, isPaused, t)}
+      </Line>
+      <Line>{band?.label ?? block?.label}</Line>
+    </View>
+  );
+}
+
+function MetricsPage({ progress, sport }) {
+  const format = useFormat();
+  return (
+    <View style={[styles.page, styles.spaced]}>
+      <Reading figure={format.duration(progress.seconds)} />
+      <Reading variant="bigFigure" figure={format.distance(progress.metres)} />
+      <Reading variant="bigFigure" figure={readingFigure(smoothed(progress, 'speed'), null, sport, format)} />
+      <Reading variant="bigFigure" figure={format.heartRate(smoothed(progress, 'hr'))} />
+    </View>
+  );
+}
+
+/** Counts down in metres on any device, as a track does, until a kilometre or more is left. */
+function leftFigure({ block, left }, format) {
+  if (block.measure === 'time') return format.duration(Math.ceil(left));
+  return left < METRES_IN.km ? format.amount(Math.ceil(left), 'm') : format.distance(left);
+}
+
+function IntervalsPage({ guidance, progress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { block, left, repeat, repeats, next } = guidance;
+  return (
+    <View style={styles.page}>
+      <Line variant="strong" color={amber.tint}>
+        {block?.label ?? t('plans:watch.finished')}
+      </Line>
+      {repeats > 1 && <Line>{t('plans:watch.repeat', { repeat, repeats })}</Line>}
+      <Reading figure={left === null ? format.duration(progress.seconds) : leftFigure(guidance, format)} />
+      <Line>{left === null ? t('plans:watch.elapsed') : t('plans:watch.left')}</Line>
+      {left !== null && (
+        <>
+          <View style={styles.track}>
+            <View style={[styles.done, { width: `${100 * (1 - left / block.amount)}%` }]} />
+          </View>
+          <Line>
+            {next
+              ? t('plans:watch.next', { kind: next.label, amount: next.amountLabel })
+              : t('plans:watch.last')}
+          </Line>
+        </>
+      )}
+    </View>
+  );
+}
+
+export const WATCH_PAGES = { speedometer: SpeedometerPage, metrics: MetricsPage, intervals: IntervalsPage };
+
+const styles = StyleSheet.create({
+  page: { gap: 2 },
+  spaced: { gap: 12 },
+  centred: { textAlign: 'center' },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: space.xs,
+  },
+  track: { height: 6, margin: space.sm, borderRadius: 3, backgroundColor: ink.soft },
+  done: { height: 6, borderRadius: 3, backgroundColor: amber.line },
+});

@@ -1,0 +1,111 @@
+import { measured, timed } from '@/domain/plan/classics';
+import { canRepeat, setsOf } from '@/domain/plan/sets';
+
+// The editor's sets and blocks have a `key`. Each change leaves the sets that it does not touch as they are,
+// so that only the changed ones redraw, and keeps the warm-up first and the cool-down last.
+
+let lastKey = 0;
+const keyed = (part) => ({ ...part, key: ++lastKey });
+const keyedSet = (set) => keyed({ ...set, blocks: set.blocks.map(keyed) });
+
+export const keyedSets = (blocks) => setsOf(blocks).map(keyedSet);
+export const isRepeating = (set) => canRepeat(set.blocks[0]);
+export const blocksIn = (sets) => sets.flatMap((set) => set.blocks);
+
+const holding = (key) => (set) => set.blocks.some((block) => block.key === key);
+
+const inOrder = (sets) => [
+  ...sets.filter((set) => set.blocks[0].kind === 'warmup'),
+  ...sets.filter(isRepeating),
+  ...sets.filter((set) => set.blocks[0].kind === 'cooldown'),
+];
+
+/** Puts `part` before the one with `beforeKey`, or last. */
+function inserted(parts, part, beforeKey) {
+  const index = parts.findIndex(({ key }) => key === beforeKey);
+  return index < 0 ? [...parts, part] : [...parts.slice(0, index), part, ...parts.slice(index)];
+}
+
+const changeBlocks = (sets, isWanted, change) =>
+  sets.map((set) => (isWanted(set) ? { ...set, blocks: change(set.blocks) } : set));
+
+const swapBlock = (sets, key, swap) =>
+  changeBlocks(sets, holding(key), (blocks) =>
+    blocks.flatMap((block) => (block.key === key ? swap(block) : block)),
+  );
+
+const withoutEmpty = (sets) => sets.filter((set) => set.blocks.length > 0);
+
+/** A block to start from: like the last of its kind, since workouts tend to keep their pace. */
+export function suggestedBlock(sets, kind, sport) {
+  const { key, ...last } = blocksIn(sets).findLast((block) => block.kind === kind) ?? {};
+  if (key) return last;
+  if (kind === 'work') return sport === 'run' ? measured(kind, 400) : timed(kind, 300);
+  return timed(kind, kind === 'recovery' ? 120 : 600);
+}
+
+/** To the end of a set or, with no `setKey`, as a set of its own. */
+export const addBlock = (sets, block, setKey) =>
+  setKey
+    ? changeBlocks(
+        sets,
+        (set) => set.key === setKey,
+        (blocks) => [...blocks, keyed(block)],
+      )
+    : inOrder([...sets, keyedSet({ repeats: 1, blocks: [block] })]);
+
+export const replaceBlock = (sets, key, block) => swapBlock(sets, key, () => ({ ...block, key }));
+export const duplicateBlock = (sets, key) => swapBlock(sets, key, (block) => [block, keyed(block)]);
+export const removeBlock = (sets, key) => withoutEmpty(swapBlock(sets, key, () => []));
+
+export const aimAllWork = (sets, { targetKind, targetLow, targetHigh }) =>
+  changeBlocks(sets, isRepeating, (blocks) =>
+    blocks.map((block) => (block.kind === 'work' ? { ...block, targetKind, targetLow, targetHigh } : block)),
+  );
+
+export const repeatSet = (sets, key, repeats) =>
+  sets.map((set) => (set.key === key ? { ...set, repeats } : set));
+export const duplicateSet = (sets, key) =>
+  sets.flatMap((set) => (set.key === key ? [set, keyedSet(set)] : set));
+export const removeSet = (sets, key) => sets.filter((set) => set.key !== key);
+
+/**
+ * @typedef {{setKey?: number, beforeKey?: number}} Slot Where a block (in a set) or a set (no `setKey`) can go
+ * @returns {(Slot & {afterKey?: number})[]} From top to bottom
+ */
+export function slotsFor(sets, key) {
+  const repeating = sets.filter(isRepeating);
+  const among = (parts, setKey) =>
+    [...parts, null].map((part, index) => ({
+      setKey,
+      beforeKey: part?.key,
+      afterKey: parts[index - 1]?.key,
+    }));
+  return repeating.some((set) => set.key === key)
+    ? among(repeating)
+    : repeating.flatMap((set) => among(set.blocks, set.key));
+}
+
+const isOwnPlace = (slot, key) => slot.beforeKey === key || slot.afterKey === key;
+
+/** The nearest other place above and below, where there is one. */
+export function slotsBeside(sets, key) {
+  const slots = slotsFor(sets, key);
+  const own = slots.findIndex((slot) => isOwnPlace(slot, key));
+  return own < 0 ? {} : { up: slots[own - 1], down: slots[own + 2] };
+}
+
+/** Moves a block or a set. */
+export function moveTo(sets, key, slot) {
+  if (isOwnPlace(slot, key)) return sets;
+  const mover = [...sets, ...blocksIn(sets)].find((part) => part.key === key);
+  if (!slot.setKey) return inOrder(inserted(removeSet(sets, key), mover, slot.beforeKey));
+  const lifted = swapBlock(sets, key, () => []);
+  return withoutEmpty(
+    changeBlocks(
+      lifted,
+      (set) => set.key === slot.setKey,
+      (blocks) => inserted(blocks, mover, slot.beforeKey),
+    ),
+  );
+}

@@ -1,0 +1,66 @@
+import { joinClock, parseDecimal, parseDistance, parseDuration, parsePace, parseSpeed } from '@/locale/parse';
+
+/**
+ * @typedef {object} Entry A value in the editor. It stays exactly as it was saved unless its text is changed.
+ * @property {'time' | 'distance' | 'pace' | 'hr' | 'speed'} kind
+ * @property {number | null} value
+ * @property {string[] | null} typed One text, or minutes and seconds; null while untouched
+ * @property {'m' | 'km' | 'mi'} [unit] Of a distance
+ */
+
+const KMH_IN_MPS = 3.6;
+
+const changed = (parsed, change) => ('value' in parsed ? { value: change(parsed.value) } : parsed);
+
+const KINDS = {
+  time: {
+    show: ({ value }) => [String(Math.floor(value / 60)), String(value % 60).padStart(2, '0')],
+    parse: (texts) => parseDuration(joinClock(...texts)),
+  },
+  pace: {
+    show: ({ value }, format) => format.pace(value).value.split(':'),
+    parse: (texts, conventions) => parsePace(joinClock(...texts), conventions),
+  },
+  distance: {
+    show: ({ value, unit }, format) => [format.roundDistance(value, unit, 3).value],
+    parse: ([text], conventions, unit) => parseDistance(text, conventions, unit),
+  },
+  hr: {
+    show: ({ value }, format) => [format.number(value)],
+    parse: ([text], conventions) => changed(parseDecimal(text, conventions), Math.round),
+  },
+  speed: {
+    show: ({ value }, format) => [format.speed(value / KMH_IN_MPS).value],
+    parse: ([text], conventions) => changed(parseSpeed(text, conventions), (speed) => speed * KMH_IN_MPS),
+  },
+};
+
+export const isClock = ({ kind }) => kind === 'time' || kind === 'pace';
+
+/** @returns {Entry} */
+export const entryOf = (kind, value = null, unit) => ({ kind, value, typed: null, unit });
+
+function savedTexts(entry, format) {
+  if (entry.value !== null) return KINDS[entry.kind].show(entry, format);
+  return isClock(entry) ? ['', ''] : [''];
+}
+
+export const textsOf = (entry, format) => entry.typed ?? savedTexts(entry, format);
+
+/** Typing back what was there makes the entry untouched again. */
+export function withTexts(entry, texts, format) {
+  const isAsSaved = savedTexts(entry, format).every((text, index) => text === texts[index]);
+  return { ...entry, typed: isAsSaved ? null : texts };
+}
+
+/** The number stays and its meaning changes, as when "1" is typed first and "km" chosen after. */
+export const withUnit = (entry, unit, format) =>
+  unit === entry.unit ? entry : { ...entry, unit, value: null, typed: textsOf(entry, format) };
+
+/** @returns {import('@/locale/parse').Parsed} */
+export function readEntry(entry, format) {
+  if (!entry.typed) return entry.value === null ? { problem: 'empty' } : { value: entry.value };
+  const parsed = KINDS[entry.kind].parse(entry.typed, format.conventions, entry.unit);
+  // A conversion's rounding error must not push a value that is on a limit over it.
+  return changed(parsed, (value) => Number(value.toFixed(6)));
+}

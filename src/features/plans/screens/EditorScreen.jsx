@@ -1,0 +1,129 @@
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { FootSheet } from '@/shared/components/FootSheet';
+import { ProblemText } from '@/shared/components/ProblemText';
+import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { space } from '@/shared/theme';
+import { describeFault } from '@/state/notices';
+import { usePlans } from '@/state/plans/plans';
+import { DiscardChoice } from '../components/editor/DiscardChoice';
+import { IntervalsPart } from '../components/editor/IntervalsPart';
+import { NameField } from '../components/editor/NameField';
+import { SteadyPart } from '../components/editor/SteadyPart';
+import { TypeAndSport } from '../components/editor/TypeAndSport';
+import { keyedSets } from '../draft/arranging';
+import { BLANK_PLAN, draftsDiffer, planDraftOf, readPlanDraft } from '../draft/drafts';
+import { useDragging } from '../hooks/useDragging';
+import { useLeavingQuestion } from '../hooks/useLeavingQuestion';
+
+export function EditorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const savePlan = usePlans((state) => state.save);
+  const saved = route.params?.plan;
+  const [identity] = useState(() => ({ id: saved?.id ?? randomUUID(), revision: saved?.revision }));
+  const [opened] = useState(() => planDraftOf(saved ?? BLANK_PLAN));
+  const [draft, setDraft] = useState(opened);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [fault, setFault] = useState(null);
+  const page = useRef(null);
+
+  const change = useCallback((patch) => setDraft((now) => ({ ...now, ...patch })), []);
+  const changeSets = useCallback((how) => setDraft((now) => ({ ...now, sets: how(now.sets) })), []);
+  const startFrom = useCallback(
+    ({ sport, blocks }, name) =>
+      setDraft((now) => ({
+        ...now,
+        sport,
+        name: now.name.trim() ? now.name : name,
+        sets: keyedSets(blocks),
+      })),
+    [],
+  );
+  const dragging = useDragging(draft.sets, changeSets, page);
+  // Looking through the types of a new plan is nothing to lose.
+  const leaving = useLeavingQuestion(draftsDiffer(opened, saved ? draft : { ...draft, type: opened.type }));
+
+  const { plan, errors } = readPlanDraft(draft, format);
+  const shown = showsErrors ? errors : {};
+
+  /** Shows every error, and tells whether there was any. */
+  function refuses(wrong) {
+    Keyboard.dismiss();
+    const texts = Object.values(wrong);
+    if (texts.length === 0) return false;
+    setShowsErrors(true);
+    page.current.scrollTo({ y: 0, animated: false });
+    AccessibilityInfo.announceForAccessibility(texts.join(' '));
+    return true;
+  }
+
+  function save() {
+    setFault(null);
+    if (!refuses(errors)) savePlan({ ...plan, ...identity }).then(leaving.leave, setFault);
+  }
+
+  function preview() {
+    const { name, ...wrong } = errors;
+    if (!refuses(wrong)) navigation.navigate('PlanPreview', { plan });
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <ScreenFrame full>
+        <View style={styles.head}>
+          <View style={styles.bar}>
+            <ActionButton look="quiet" label={t('common:cancel')} onPress={() => navigation.goBack()} />
+            <ActionButton label={t('plans:editor.save')} onPress={save} />
+          </View>
+          <ProblemText text={fault && describeFault(fault)} />
+        </View>
+        <ScrollingPage
+          ref={page}
+          testID="editor"
+          scrollEventThrottle={16}
+          contentContainerStyle={styles.page}
+          onScroll={dragging.onScroll}
+        >
+          <NameField name={draft.name} error={shown.name} onChange={change} />
+          <TypeAndSport type={draft.type} sport={draft.sport} onChange={change} />
+          {draft.type === 'interval' ? (
+            <IntervalsPart
+              sets={draft.sets}
+              sport={draft.sport}
+              error={shown.blocks ?? shown.repeats}
+              dragging={dragging}
+              onChange={changeSets}
+              onClassic={startFrom}
+            />
+          ) : (
+            <SteadyPart draft={draft} errors={shown} onChange={change} />
+          )}
+          <ActionButton
+            look="plain"
+            glyph="watch"
+            label={t('plans:preview.title')}
+            style={styles.preview}
+            onPress={preview}
+          />
+        </ScrollingPage>
+      </ScreenFrame>
+      <FootSheet visible={leaving.isAsking} title={t('plans:discard.question')} onClose={leaving.stay}>
+        <DiscardChoice onKeep={leaving.stay} onDiscard={leaving.leave} />
+      </FootSheet>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  head: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  page: { paddingTop: 0 },
+  preview: { marginTop: space.sm },
+});
