@@ -1,6 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { ExportingSheet } from '@/features/files/components/ExportingSheet';
+import { OpeningFilesSheet } from '@/features/files/components/OpeningFilesSheet';
 import { ground, COLUMN_WIDTH } from '@/shared/theme';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useOnReturn } from '@/shared/hooks/useOnReturn';
@@ -26,6 +28,8 @@ export function AppFrame({ services }) {
         <View role="main" style={styles.column}>
           <TabNavigator />
           <NoticeBar />
+          <OpeningFilesSheet />
+          <ExportingSheet />
         </View>
       </View>
     </AppProviders>

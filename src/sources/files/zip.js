@@ -65,28 +65,40 @@ export function* workoutFilesIn(bytes) {
   }
 }
 
-/** Collects files in a ZIP, packing each as it comes. */
-export function startZip(limitBytes = MAX_FILE_BYTES) {
+function startZip() {
   const chunks = [];
-  let count = 0;
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
+  return { zip, chunks, count: 0 };
+}
+
+/** Packs files as they come, in as many ZIPs as it takes for the app to be able to open each. */
+export function startZips(limitBytes = MAX_FILE_BYTES) {
+  const parts = [];
+  const timesUsed = new Map();
+
+  // TCX packs to well under a quarter.
+  const hasRoom = ({ chunks, count }, bytes) =>
+    sizeOf(chunks) + bytes.length / 4 + (count + 2) * DIRECTORY_BYTES <= limitBytes;
+
   return {
-    /** Whether the app could still open the archive with this file in it. TCX packs to well under a quarter. */
-    hasRoomFor: ({ bytes }) =>
-      count === 0 || sizeOf(chunks) + bytes.length / 4 + (count + 2) * DIRECTORY_BYTES <= limitBytes,
     add({ name, bytes }) {
+      if (parts.length === 0 || !hasRoom(parts.at(-1), bytes)) parts.push(startZip());
+      const times = (timesUsed.get(name) ?? 0) + 1;
+      timesUsed.set(name, times);
       // On TCX the quickest level packs almost as well as the rest.
-      const entry = new ZipDeflate(name, { level: 1 });
-      zip.add(entry);
+      const entry = new ZipDeflate(times === 1 ? name : name.replace(/\.\w+$/, `-${times}$&`), { level: 1 });
+      parts.at(-1).zip.add(entry);
+      parts.at(-1).count++;
       entry.push(bytes, true);
-      count++;
     },
-    finish() {
-      zip.end();
-      return joinBytes(chunks);
-    },
+    /** @returns {Uint8Array[]} */
+    finish: () =>
+      parts.map(({ zip, chunks }) => {
+        zip.end();
+        return joinBytes(chunks.splice(0));
+      }),
   };
 }

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPORTS } from '@/domain/workout/shapes';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { AppText } from '@/shared/components/AppText';
+import { ChoiceChip } from '@/shared/components/ChoiceChip';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { space } from '@/shared/theme';
+
+export function SportQuestion({ name, question: { start, utcOffsetMin }, hasMore, onAnswer }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isForAll, setForAll] = useState(false);
+  const when = { date: format.date(start, utcOffsetMin), time: format.time(start, utcOffsetMin) };
+
+  return (
+    <>
+      <View style={styles.about}>
+        <AppText variant="strong">{name}</AppText>
+        <AppText>{t('files:sport.body', when)}</AppText>
+      </View>
+      {hasMore && (
+        <ChoiceChip
+          role="checkbox"
+          label={t('files:sport.forAll')}
+          checked={isForAll}
+          onPress={() => setForAll(!isForAll)}
+        />
+      )}
+      {SPORTS.map((sport) => (
+        <ActionButton
+          key={sport}
+          look="outlined"
+          label={t(`common:sport.${sport}`)}
+          onPress={() => onAnswer(sport, isForAll)}
+        />
+      ))}
+      {hasMore && <ActionButton look="quiet" label={t('files:sport.skip')} onPress={() => onAnswer(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  about: { gap: space.xs, marginBottom: space.sm },
+});
