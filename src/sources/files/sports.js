@@ -1,6 +1,6 @@
 /** Tried in order, on the words that apps write in their five languages. */
 const SPORT_WORDS = [
-  ['other', /motor|wheelchair|ski(?!p)|skat|snow/],
+  ['other', /motor|wheelchair|ski(?!p)|langlauf|eislauf|skat|snow/],
   ['walk', /walk|hik|trek|wande|gehen|marche|rando|camin|senderis/],
   ['run', /run|jog|treadmill|lauf|hardlo|course.[aà].pied|correr|carrera/],
   ['cycle', /bik|cycl|^(e|virtual|gravel|indoor)?.?ride|mtb|spin|^rad|fahrrad|fiets|wielren|v[eé]lo|cicli/],
