@@ -13,7 +13,7 @@ export const STORAGE_KEYS = {
   plan: (planId) => ({ name: `plan/${planId}`, kind: 'user' }),
   forecast: { name: 'forecast', kind: 'derived' },
   choices: { name: 'choices', kind: 'user' },
-  keptIndex: { name: 'kept-index', kind: 'user' },
+  keptIndex: (part) => ({ name: `kept-index/${part}`, kind: 'user' }),
   head: { name: 'head', kind: 'derived' },
   records: { name: 'records', kind: 'derived' },
   month: (month) => ({ name: `month/${month}`, kind: 'kept' }),

@@ -44,7 +44,6 @@ const Records = v.array(
   }),
 );
 
-/** By the name that its bytes are kept under: a file's own name, and each workout's sport, or null once removed. */
 const KeptIndex = byId(v.object({ name: v.string(), sports: byId(v.nullable(v.picklist(SPORTS))) }));
 
 /** Each cached page's workout id and size, the last used first. */
@@ -59,7 +58,7 @@ export function logbookRows(storage) {
     head: row(STORAGE_KEYS.head, Head),
     records: row(STORAGE_KEYS.records, Records),
     choices: row(STORAGE_KEYS.choices, Choices),
-    keptIndex: row(STORAGE_KEYS.keptIndex, KeptIndex),
+    keptIndex: (part) => row(STORAGE_KEYS.keptIndex(part), KeptIndex),
     pageUse: row(STORAGE_KEYS.pageUse, PageUse),
     month: (month) => row(STORAGE_KEYS.month(month), Month),
     page: (workoutId) => row(STORAGE_KEYS.page(workoutId), StampedPage),

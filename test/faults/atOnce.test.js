@@ -1,6 +1,6 @@
-import { everythingOn, intercepting, openAll, usedPhone } from '@test/faults';
+import { everythingOn, intercepting, usedPhone } from '@test/faults';
 import { speak } from '@test/locales';
-import { gpxFile, openApp, startApp } from '@test/logbook';
+import { gpxFile, openAll, openApp, startApp } from '@test/logbook';
 import { steadyPlan } from '@test/plans';
 import { runOn } from '@test/scriptedHealth';
 import { seededRandom } from '@/sources/health/sample/waves';

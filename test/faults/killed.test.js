@@ -1,6 +1,6 @@
-import { dyingAt, everythingOn, openAll, usedPhone } from '@test/faults';
+import { dyingAt, everythingOn, usedPhone } from '@test/faults';
 import { speak } from '@test/locales';
-import { gpxFile, newPhone, openApp, startApp } from '@test/logbook';
+import { gpxFile, newPhone, openAll, openApp, startApp } from '@test/logbook';
 import { eightHundreds, steadyPlan } from '@test/plans';
 import { runOn } from '@test/scriptedHealth';
 import { breathe } from '@/state/logbook/pacing';

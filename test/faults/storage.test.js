@@ -1,12 +1,14 @@
-import { everythingOn, intercepting, openAll, usedPhone } from '@test/faults';
+import { everythingOn, intercepting, usedPhone } from '@test/faults';
 import { speak } from '@test/locales';
-import { gpxFile, newPhone, openApp } from '@test/logbook';
+import { gpxFile, newPhone, openAll, openApp } from '@test/logbook';
 import { steadyPlan } from '@test/plans';
 import { runOn } from '@test/scriptedHealth';
 import { t } from '@/locale/i18n';
 import { ANALYSIS_VERSION } from '@/domain/workout/page';
 
-const USER_ROWS = ['settings', 'choices', 'kept-index', 'plan/intervals'];
+/** The row that the used phone's file is in. */
+const KEPT_INDEX = 'kept-index/d';
+const USER_ROWS = ['settings', 'choices', KEPT_INDEX, 'plan/intervals'];
 const fail = () => Promise.reject(new Error('The disk says no'));
 const rowsUnder = ({ backend }, prefix) =>
   [...backend.rows].filter(([name]) => name.startsWith(`user/${prefix}`));
@@ -19,8 +21,12 @@ beforeAll(async () => {
 
 /** Tries every kind of save, whatever comes of each. */
 async function tryEverySave(app) {
-  const file = await gpxFile(['2026-03-09']);
+  const [file, again] = [
+    await gpxFile(['2026-03-09']),
+    await gpxFile(['2026-03-01', '2026-05-01'], { sport: 'cycle' }),
+  ];
   await Promise.allSettled([
+    app.logbook().keepFile(again),
     app.settings().change({ favouritesOnly: true }),
     app.plans().save(steadyPlan({ id: 'intervals' })),
     app.logbook().setFavourite('run-2', true),

@@ -1,6 +1,4 @@
-import { plansOf } from '@/state/plans/plans';
-import { settingsOf } from '@/state/settings';
-import { gpxFile, newPhone, openApp } from './logbook';
+import { gpxFile, newPhone, openAll } from './logbook';
 import { memoryBackend } from './memoryBackend';
 import { memoryFiles } from './memoryFiles';
 import { eightHundreds } from './plans';
@@ -33,17 +31,6 @@ export function dyingAt(phone, fatalWrite) {
     if (isDead()) throw new Error('The app was killed');
   });
   return { doomed, isDead, arm: () => (writes = 0) };
-}
-
-/** Opens the app with its plans. */
-export async function openAll(phone) {
-  const app = await openApp(phone);
-  await plansOf(app.services).getState().open();
-  return {
-    ...app,
-    plans: () => plansOf(app.services).getState(),
-    settings: () => settingsOf(app.services).getState(),
-  };
 }
 
 const HISTORY = [runOn(2), runOn(40, { paceS: 280 }), runOn(75)];

@@ -4,6 +4,7 @@ import { logbookOf } from '@/state/logbook/logbook';
 import { breathe } from '@/state/logbook/pacing';
 import { pagesOf } from '@/state/logbook/pages';
 import { noticesOf } from '@/state/notices';
+import { plansOf } from '@/state/plans/plans';
 import { settingsOf } from '@/state/settings';
 import { memoryBackend } from './memoryBackend';
 import { memoryFiles } from './memoryFiles';
@@ -42,6 +43,17 @@ export async function openApp(phone) {
   await app.logbook().refresh();
   await breathe();
   return app;
+}
+
+/** Opens the app with its plans. */
+export async function openAll(phone) {
+  const app = await openApp(phone);
+  await plansOf(app.services).getState().open();
+  return {
+    ...app,
+    plans: () => plansOf(app.services).getState(),
+    settings: () => settingsOf(app.services).getState(),
+  };
 }
 
 /** A GPX file, as the logbook takes it, with a 2 km track on each of the days. It names no sport. */

@@ -1,10 +1,9 @@
+import { byStart } from './dateOrder';
+
 export const MOST_APART_MS = 120_000;
 const DISTANCE_TOLERANCE = 0.03;
 
 /** @typedef {import('../workout/shapes').Summary} Summary */
-
-/** Earlier first. The id settles a tie, so that the order never depends on which was imported first. */
-export const byStart = (a, b) => a.start - b.start || (a.id < b.id ? -1 : Number(a.id > b.id));
 
 const byWorth = (a, b) =>
   b.fromWatch - a.fromWatch ||
@@ -25,7 +24,7 @@ export const areDuplicates = (a, b) =>
   sameDistance(a.distanceM, b.distanceM);
 
 /**
- * @param {Summary[]} inOrder Sorted with `byStart`
+ * @param {Summary[]} inOrder In date order
  * @returns {Map<string, string>} For each duplicate's id, the id of the workout that is shown in its place
  */
 export function findDuplicates(inOrder) {

@@ -1,5 +1,6 @@
+import { inDateOrder } from './dateOrder';
 import { DISTANCE_KEYS, RECORD_SPORTS } from './distances';
-import { byStart, findDuplicates } from './duplicates';
+import { findDuplicates } from './duplicates';
 
 const PLACES = 3;
 /** Two times closer than this are a tie: what is left is the noise of floating point. */
@@ -36,9 +37,8 @@ const TIE_S = 1e-6;
  * @returns {Standings}
  */
 export function standingsOf(workouts, choices = {}) {
-  const inOrder = [...workouts].sort(byStart);
+  const inOrder = inDateOrder(workouts);
   const originalOf = findDuplicates(inOrder);
-  const shown = inOrder.filter(({ id }) => !originalOf.has(id));
   const idsWith = (choice) =>
     new Set(
       Object.keys(choices)
@@ -47,42 +47,52 @@ export function standingsOf(workouts, choices = {}) {
     );
   const leftOut = idsWith('leftOut');
 
+  const shown = [];
   const medals = new Map();
-  const records = RECORD_SPORTS.flatMap((sport) =>
-    replay(
-      shown.filter((workout) => workout.sport === sport && !leftOut.has(workout.id)),
-      medals,
-    ),
-  );
+  const podiums = new Map(RECORD_SPORTS.map((sport) => [sport, DISTANCE_KEYS.map(() => [])]));
+  inOrder.forEach((workout) => {
+    if (originalOf.has(workout.id)) return;
+    shown.push(workout);
+    const ofSport = podiums.get(workout.sport);
+    const won = ofSport && !leftOut.has(workout.id) && compete(workout, ofSport);
+    if (won) medals.set(workout.id, won);
+  });
+
+  const records = [...podiums.values()].flat(2);
   return { shown: shown.reverse(), originalOf, favourites: idsWith('favourite'), leftOut, medals, records };
 }
 
-/** Enters one sport's workouts in date order, notes their medals, and gives the records that stand. */
-function replay(inOrder, medals) {
-  const podiums = DISTANCE_KEYS.map(() => []);
-  for (const workout of inOrder) {
-    for (let distance = 0; distance < workout.efforts.length; distance++) {
-      const podium = podiums[distance];
-      const toBeatS = workout.efforts[distance][0] + TIE_S;
-      let place = podium.length;
-      while (place > 0 && podium[place - 1].efforts[distance][0] > toBeatS) place--;
-      if (place === PLACES) continue;
-      podium.splice(place, 0, workout);
-      podium.length = Math.min(podium.length, PLACES);
-      const medal = { distanceKey: DISTANCE_KEYS[distance], rank: place + 1 };
-      medals.set(workout.id, [...(medals.get(workout.id) ?? []), medal]);
-    }
-  }
-  return podiums.flatMap((podium, distance) =>
-    podium.map(({ id, sport, start, utcOffsetMin, efforts }, place) => ({
+/**
+ * Enters a workout against the records that stood on its day.
+ * @param {PersonalRecord[][]} podiums Its sport's, by distance
+ * @returns {Medal[] | null}
+ */
+function compete(workout, podiums) {
+  const { efforts } = workout;
+  let won = null;
+  for (let distance = 0; distance < efforts.length; distance++) {
+    const podium = podiums[distance];
+    const seconds = efforts[distance][0];
+    if (podium.length === PLACES && podium[PLACES - 1].seconds <= seconds) continue;
+    const ahead = podium.filter((record) => record.seconds <= seconds + TIE_S);
+    if (ahead.length === PLACES) continue;
+
+    const { id: workoutId, sport, start, utcOffsetMin } = workout;
+    const medal = { distanceKey: DISTANCE_KEYS[distance], rank: ahead.length + 1 };
+    const record = {
       sport,
-      distanceKey: DISTANCE_KEYS[distance],
-      rank: place + 1,
-      seconds: efforts[distance][0],
-      workoutId: id,
+      ...medal,
+      seconds,
+      workoutId,
       startOffsetM: efforts[distance][1],
       start,
       utcOffsetMin,
-    })),
-  );
+    };
+    const behind = podium
+      .slice(ahead.length, PLACES - 1)
+      .map((other) => ({ ...other, rank: other.rank + 1 }));
+    podiums[distance] = [...ahead, record, ...behind];
+    (won ??= []).push(medal);
+  }
+  return won;
 }

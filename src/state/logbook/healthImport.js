@@ -103,12 +103,15 @@ export async function importFromHealth(services, onProgress) {
     if (error instanceof Overtaken) return;
     throw error;
   }
-  for (const { id, unread } of toRevisit) {
-    await (unread ? reread(services, id).then((read) => read.save()) : lookForRoute(services, id)).catch(
-      unlessBusy,
-    );
+  for (const workout of toRevisit) {
+    await revisit(services, workout).catch(unlessBusy);
     await pause();
   }
+}
+
+async function revisit(services, { id, unread }) {
+  if (unread) await (await reread(services, id)).save();
+  else await lookForRoute(services, id);
 }
 
 /** Each once, newest first, without those that an interrupted import has already saved from this batch. */

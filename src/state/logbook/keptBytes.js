@@ -1,39 +1,38 @@
 import { withSport } from '@/sources/files/sports';
-import { logbookRows } from '@/storage/logbookRows';
 import { StorageFault } from '@/storage/StorageFault';
 
-const FILE_PREFIX = 'workouts-';
-const ROUTE_PREFIX = 'route-';
+const FILE_SUFFIX = '.workouts';
 const ROUTE_COLUMNS = ['t', 'lat', 'lon', 'alt'];
 
-const safeName = (text) => text.replace(/[^\w-]/g, (sign) => `_${sign.charCodeAt(0).toString(16)}`);
-const routeName = (workoutId) => ROUTE_PREFIX + safeName(workoutId);
+/** A file's source id is a hash of its bytes, so no text of the user's becomes a name on disk. */
+const fileName = (sourceId) => sourceId + FILE_SUFFIX;
+const routeName = (id) => `${id.replace(/[^\w-]/g, (sign) => `_${sign.charCodeAt(0).toString(16)}`)}.route`;
 
-/** A file is kept under its first workout's id and its own extension, never under the user's text. */
-export const keptNameFor = (name, firstId) =>
-  FILE_PREFIX + safeName(firstId) + (name.toLowerCase().match(/\.[a-z\d]{1,8}$/)?.[0] ?? '');
+export const writeKeptFile = ({ keptFiles }, sourceId, bytes) => keptFiles.write(fileName(sourceId), bytes);
 
-export const isWorkoutFile = (keptName) => keptName.startsWith(FILE_PREFIX);
+export const removeKeptFile = ({ keptFiles }, sourceId) => keptFiles.remove(fileName(sourceId));
 
-export const keptNameHolding = (index, workoutId) =>
-  Object.keys(index).find((keptName) => workoutId in index[keptName].sports);
-
-/** @returns {Promise<import('@/domain/workout/shapes').Recording[]>} */
-export async function readKeptFile({ keptFiles }, keptName, name) {
-  const bytes = await keptFiles.read(keptName);
-  if (!bytes) throw new StorageFault('unreadable');
-  const { readWorkoutFile } = await import('@/sources/files/readWorkoutFile');
-  return readWorkoutFile({ name, bytes });
+export async function keptSourceIds({ keptFiles }) {
+  const names = (await keptFiles.list()).filter((name) => name.endsWith(FILE_SUFFIX));
+  return new Set(names.map((name) => name.slice(0, -FILE_SUFFIX.length)));
 }
 
-export async function readKeptRecording(services, { id, sport }) {
-  const index = (await logbookRows(services.storage).keptIndex.read()) ?? {};
-  const keptName = keptNameHolding(index, id);
-  if (!keptName) throw new StorageFault('unreadable');
-  const recordings = await readKeptFile(services, keptName, index[keptName].name);
-  const recording = recordings.find((each) => each.id === id);
-  if (!recording) throw new StorageFault('unreadable');
-  return withSport(recording, sport);
+/** @returns {Promise<import('@/domain/workout/shapes').Recording[]>} */
+export async function readKeptFile({ keptFiles }, sourceId, name) {
+  const bytes = await keptFiles.read(fileName(sourceId));
+  if (!bytes) throw new StorageFault('unreadable');
+  const { readWorkoutFile } = await import('@/sources/files/readWorkoutFile');
+  const recordings = await readWorkoutFile({ name, bytes });
+  if (recordings[0].sourceId !== sourceId) throw new StorageFault('unreadable');
+  return recordings;
+}
+
+export async function readKeptRecording(services, { id, sourceId, sourceName, sport }) {
+  const recordings = await readKeptFile(services, sourceId, sourceName);
+  return withSport(
+    recordings.find((each) => each.id === id),
+    sport,
+  );
 }
 
 /** A route that was given on consent is kept as its four columns of doubles, end to end. */

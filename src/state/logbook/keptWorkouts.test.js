@@ -16,7 +16,7 @@ beforeAll(() => speak());
 test('a file’s bytes are kept, with each of its workouts and the sport that the user gave', async () => {
   const file = await gpxFile(DAYS, { name: '../Rit 1.GPX', sport: 'cycle' });
   const { phone, ids } = await phoneWithFile(file);
-  expect([...phone.keptFiles.files]).toEqual([[expect.stringMatching(/^[\w-]+\.gpx$/), file.bytes]]);
+  expect([...phone.keptFiles.files]).toEqual([[expect.stringMatching(/^[\w-]+\.workouts$/), file.bytes]]);
 
   const app = await openApp(phone);
   expect(app.ids()).toEqual([ids[1], ids[0]]);
@@ -53,7 +53,9 @@ test.each([
   ['every row', ['head', 'kept-index', 'month/2026-03', 'month/2026-05'], 'other'],
 ])('with %s lost, a kept workout is rebuilt from its bytes', async (_, lost, sport) => {
   const { phone, ids } = await phoneWithFile(await gpxFile(DAYS, { sport: 'walk' }));
-  lost.forEach((name) => expect(phone.backend.rows.delete(`user/${name}`)).toBe(true));
+  const names = [...phone.backend.rows.keys()].filter((name) => lost.some((each) => name.includes(each)));
+  expect(names).toHaveLength(lost.length);
+  names.forEach((name) => phone.backend.rows.delete(name));
   const app = await openApp(phone);
   expect(app.ids()).toEqual([ids[1], ids[0]]);
   expect(app.entry(ids[0]).sport).toBe(sport);

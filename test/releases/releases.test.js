@@ -1,0 +1,86 @@
+import { readdirSync } from 'node:fs';
+import { speak } from '@test/locales';
+import { openAll } from '@test/logbook';
+import { memoryBackend } from '@test/memoryBackend';
+import { memoryFiles } from '@test/memoryFiles';
+import { eightHundreds, steadyPlan } from '@test/plans';
+import { scriptedHealth } from '@test/scriptedHealth';
+
+const RELEASES = readdirSync(__dirname).filter((name) => name.endsWith('.json'));
+
+/** The health store gives nothing any more, so all that shows comes from what the release stored. */
+function openStoredBy(release) {
+  const { rows, files } = require(`./${release}`);
+  const bytes = Object.entries(files).map(([name, text]) => [
+    name,
+    Uint8Array.from(Buffer.from(text, 'base64')),
+  ]);
+  return openAll({
+    backend: memoryBackend(new Map(Object.entries(rows))),
+    keptFiles: memoryFiles(new Map(bytes)),
+    health: scriptedHealth([], {
+      getSamples: async () => ({ series: {}, pauses: [], breaks: [], laps: [] }),
+      getRoute: async () => ({ status: 'consent' }),
+    }),
+    watch: { kind: 'none' },
+  });
+}
+
+describe.each(RELEASES)('what %s stored', (release) => {
+  let app;
+  beforeAll(async () => {
+    await speak();
+    app = await openStoredBy(release);
+  });
+
+  test('opens with no fault, and nothing is set aside', () => {
+    expect([app.logbook().fault, app.plans().fault, app.notice(), app.setAside]).toEqual([
+      null,
+      null,
+      null,
+      [],
+    ]);
+  });
+
+  test('keeps the settings', () => {
+    expect(app.settings()).toMatchObject({
+      healthAsked: true,
+      sportFilter: 'cycle',
+      distanceFilter: { minKm: 5, maxKm: null },
+      favouritesOnly: true,
+      todayActivity: 'walk',
+    });
+    expect(app.settings().chartOrder.slice(0, 2)).toEqual(['cycleCadence', 'cyclePower']);
+  });
+
+  test('keeps the plans', () => {
+    expect(app.plans().plans).toMatchObject([eightHundreds(), steadyPlan({ name: 'Côte & “tempo” 🏃' })]);
+  });
+
+  test('keeps the workouts, with their weather and the user’s choices', () => {
+    expect(app.logbook().entries).toMatchObject([
+      {
+        id: 'sample-0',
+        sport: 'run',
+        distanceM: 10_000,
+        activeSeconds: 3050,
+        fromWatch: true,
+        favourite: true,
+      },
+      { id: 'sample-1', distanceM: 5210, hasRoute: true, favourite: false, weather: null },
+      { kept: true, sport: 'cycle', start: Date.parse('2026-05-01T07:00:00Z'), leftOut: false },
+      { kept: true, sport: 'cycle', start: Date.parse('2026-03-01T07:00:00Z'), leftOut: true },
+    ]);
+    expect(app.entry('sample-0').weather[0]).toMatchObject({ windMs: 4, gustMs: 6, windFromDeg: 0 });
+    expect(app.logbook().records).toContainEqual(
+      expect.objectContaining({ distanceKey: '10k', rank: 1, workoutId: 'sample-0', seconds: 3050 }),
+    );
+  });
+
+  test('reads the kept file, and the route that was given on consent', async () => {
+    const [, consented, ride] = app.ids();
+    expect(await app.logbook().readRecording(ride)).toMatchObject({ id: ride, sport: 'cycle' });
+    expect((await app.page(ride)).activeSeconds).toBe(600);
+    expect((await app.logbook().readRecording(consented)).route.t.at(-1)).toBe(1610);
+  });
+});
