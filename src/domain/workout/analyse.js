@@ -47,7 +47,7 @@ export function analyse(recording) {
 
   const altitude = altitudeOf(series, route, { sport, indoor });
   const timed = timedSeries({ ...series, altitude }, clock, activeSeconds);
-  const relief = timed.altitude ? reliefOf(timed.altitude) : null;
+  const relief = timed.altitude ? reliefOf(timed.altitude, clock.pauses) : null;
   const outdoorPath = indoor ? null : path;
 
   return {

@@ -17,17 +17,16 @@ export function clockOf({ pauses, activeSeconds }, spanS) {
   const activeTimes = oncePer((t) => {
     const count = t.length;
     const activeS = new Float64Array(count);
-    let [i, pausedS, reachedS] = [0, 0, 0];
+    let [i, resumedS, reachedS] = [0, 0, 0];
+    while (t[i] <= 0) i++;
     for (const [from, to] of stops) {
-      const stoppedAt = Math.max(reachedS, Math.min(activeSeconds, (from - pausedS) * rate));
-      for (let time; i < count && (time = t[i]) < from; i++) {
-        const active = (time - pausedS) * rate;
-        activeS[i] = active < reachedS ? reachedS : active > stoppedAt ? stoppedAt : active;
-      }
-      for (; i < count && t[i] <= to; i++) activeS[i] = stoppedAt;
-      pausedS += to - from;
-      reachedS = stoppedAt;
+      for (let time; i < count && (time = t[i]) < from; i++) activeS[i] = reachedS + (time - resumedS) * rate;
+      reachedS += (from - resumedS) * rate;
+      resumedS = to;
+      for (; i < count && t[i] <= to; i++) activeS[i] = reachedS;
     }
+    // Rounding may carry the last times a hair past the total.
+    for (i = count - 1; activeS[i] > activeSeconds; i--) activeS[i] = activeSeconds;
     return activeS;
   });
 

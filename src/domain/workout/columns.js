@@ -3,14 +3,17 @@ export function valuesAt(xs, ys, targets) {
   const count = targets.length;
   const values = new Float64Array(count);
   const last = xs.length - 1;
-  for (let k = 0, i = 0; k < count; k++) {
+  for (let k = 0, i = 0, leap = 0; k < count; k++) {
     const x = targets[k];
-    while (i + 16 < last && xs[i + 16] < x) i += 16;
+    const from = i;
+    // Targets tend to be evenly spaced, so nearly the last advance is a good first guess.
+    while (leap > 1 && !(xs[i + leap] < x)) leap >>= 1;
+    if (leap > 1) i += leap;
     while (i < last && xs[i] < x) i++;
-    values[k] =
-      i === 0 || xs[i] <= x
-        ? ys[i]
-        : ys[i - 1] + ((ys[i] - ys[i - 1]) * (x - xs[i - 1])) / (xs[i] - xs[i - 1]);
+    leap = i - from - 2;
+    const after = xs[i];
+    if (i === 0 || after <= x) values[k] = ys[i];
+    else values[k] = ys[i] - ((ys[i] - ys[i - 1]) * (after - x)) / (after - xs[i - 1]);
   }
   return values;
 }

@@ -1,3 +1,4 @@
+import { bisectLeft, bisectRight } from 'd3-array';
 import { METRIC_RULES } from './metrics';
 
 const ACCEPTED_STEP_M = 1;
@@ -14,25 +15,29 @@ export function hasAltitude(series) {
 }
 
 /** The heights as they were climbed: what changed during a pause or in one leap is taken out. */
-function levelledHeights({ t, v, activeS: times }) {
+function levelledHeights({ t, v, activeS: times }, pauses) {
   const { low, high } = METRIC_RULES.altitude;
   const rows = t.length;
   const activeS = new Float64Array(rows);
   const heightM = new Float64Array(rows);
-  let [count, offset, before, beforeT, beforeActive] = [0, 0, 0, 0, 0];
-  for (let i = 0; i < rows; i++) {
-    const value = v[i];
-    if (!(value >= low && value <= high)) continue;
-    const time = t[i];
-    const active = times[i];
-    const step = value - before;
-    const seconds = active - beforeActive;
-    const limit = RESET_M + RESET_M * seconds;
-    if (count > 0 && (seconds * 2 < time - beforeT || step > limit || step < -limit)) offset += step;
-    before = value;
-    beforeT = time;
-    activeS[count] = beforeActive = active;
-    heightM[count++] = value - offset;
+  let [i, count, offset, before, beforeRow] = [0, 0, 0, 0, 0];
+  const isUnclimbed = (step, from, to) => {
+    const seconds = times[to] - times[from];
+    return seconds * 2 < t[to] - t[from] || Math.abs(step) > RESET_M + RESET_M * seconds;
+  };
+  for (const [from, to] of [...pauses, [Infinity, Infinity]]) {
+    const [pausedFrom, resumedAt] = [bisectRight(t, from), bisectLeft(t, to)];
+    for (; i < rows && beforeRow < resumedAt; i++) {
+      const value = v[i];
+      if (!(value >= low && value <= high)) continue;
+      const step = value - before;
+      const isSuspect = i >= pausedFrom || step > RESET_M || step < -RESET_M;
+      if (isSuspect && count > 0 && isUnclimbed(step, beforeRow, i)) offset += step;
+      before = value;
+      beforeRow = i;
+      activeS[count] = times[i];
+      heightM[count++] = value - offset;
+    }
   }
   return { activeS: activeS.subarray(0, count), heightM: heightM.subarray(0, count) };
 }
@@ -41,8 +46,8 @@ function levelledHeights({ t, v, activeS: times }) {
  * The ground's shape after a 5-point moving average, and the climb along it.
  * @returns {import('./shapes').Relief}
  */
-export function reliefOf(altitude) {
-  const { activeS, heightM: raw } = levelledHeights(altitude);
+export function reliefOf(altitude, pauses) {
+  const { activeS, heightM: raw } = levelledHeights(altitude, pauses);
   const count = raw.length;
   const heightM = new Float64Array(count);
   const last = count - 1;

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { fitClaims, STEP_S } from './claims';
 import { medianOf } from './columns';
 import { CHEST_WIND_SHARES, slopeFactor, windFactor } from './effort';
@@ -19,6 +20,8 @@ import { stretchesOf } from './stretches';
  * @property {Cause[]} causes The largest first. They never add up to more than was lost or gained
  * @property {number | null} restS What they leave unexplained, and 0 if under 5 s; null for rides and walks
  * @property {{hill: boolean, wind: boolean}} known Which causes could be looked at
+ * @property {number} [steepDescentM] On a slow split of a run that is not fully explained: how far it dropped
+ *   so steeply that runners brake. The model counts every descent as a gain, so this has no seconds
  */
 
 /** The models are for running. For rides and walks they only tell, at this speed, whether a cause stands out. */
@@ -30,14 +33,17 @@ const KINDS = {
 /** A cause has its plain name if the split's own hill or wind makes up this share of it. */
 const OWN_SHARE = 1 / 4;
 
+const BRAKING_GRADIENT = -0.12;
+/** A split is a steep descent if this share of its length is. */
+const STEEP_SHARE = 1 / 3;
+
 const paceOf = (row) => row.seconds / row.distanceM;
-const totalOf = (stretches, part) => stretches.reduce((sum, stretch) => sum + part(stretch), 0);
 
 /** The share of time that `factor` adds over a split, or null where what it needs is unknown. */
 function addedShare(stretches, needs, factor) {
   if (stretches.some((stretch) => stretch[needs] === null)) return null;
-  const addedM = totalOf(stretches, (stretch) => stretch.lengthM * (factor(stretch) - 1));
-  return addedM / totalOf(stretches, (stretch) => stretch.lengthM);
+  const addedM = sum(stretches, (stretch) => stretch.lengthM * (factor(stretch) - 1));
+  return addedM / sum(stretches, (stretch) => stretch.lengthM);
 }
 
 function conditionsOf(page, row, hours, speedMs) {
@@ -46,12 +52,15 @@ function conditionsOf(page, row, hours, speedMs) {
   const [windLow, windHigh] = CHEST_WIND_SHARES.map((share) =>
     addedShare(stretches, 'headwindMs', ({ headwindMs }) => windFactor(speedMs, headwindMs * share)),
   );
+  const steep = stretches.filter(({ riseM, lengthM }) => riseM / lengthM <= BRAKING_GRADIENT);
+  const isSteep = sum(steep, (stretch) => stretch.lengthM) >= (row.toM - row.fromM) * STEEP_SHARE;
   return {
+    steepDescentM: isSteep ? -sum(steep, (stretch) => stretch.riseM) : 0,
     hill: addedShare(stretches, 'riseM', ({ riseM, lengthM }) => slopeFactor(riseM / lengthM)),
     windLow,
     windHigh,
-    climbM: totalOf(stretches, ({ riseM }) => Math.max(0, riseM)),
-    descentM: totalOf(stretches, ({ riseM }) => Math.max(0, -riseM)),
+    climbM: sum(stretches, ({ riseM }) => Math.max(0, riseM)),
+    descentM: sum(stretches, ({ riseM }) => Math.max(0, -riseM)),
   };
 }
 
@@ -89,7 +98,9 @@ function explain(row, own, typical, isRun) {
   }
   const causes = fitClaims(predicted, wholeS);
   const restS = causes.reduce((left, cause) => left - cause.highS, wholeS);
-  return { verdict, lostS, causes, restS: restS < STEP_S ? 0 : restS, known };
+  if (restS < STEP_S) return { verdict, lostS, causes, restS: 0, known };
+  const { steepDescentM } = own;
+  return { verdict, lostS, causes, restS, known, ...(lostS > 0 && steepDescentM > 0 && { steepDescentM }) };
 }
 
 /** @param {(row: object) => object[] | null} peersOf The rows that one is held against */

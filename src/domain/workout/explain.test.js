@@ -111,6 +111,16 @@ describe('why a split was slow', () => {
     expect(headline).toBeNull();
   });
 
+  test('a slow, steep descent is named, without seconds', () => {
+    const { explanations } = amid([km({ gradient: -0.15, paceS: 360 })]);
+    expect(explanations[2]).toMatchObject({ causes: [], restS: 60, steepDescentM: expect.closeTo(150, -1) });
+  });
+
+  test('a stroll at the end does not hide the hill from the headline', () => {
+    const legs = [km(), km({ gradient: 0.02, paceS: 336 }), km(), { distanceM: 400, paceS: 600 }];
+    expect(explained(legs).headline).toMatchObject({ split: { index: 2 }, wholeOnly: true });
+  });
+
   test('a cause that explains little makes no headline', () => {
     expect(amid([km({ gradient: 0.005, paceS: 400 })]).headline).toBeNull();
   });

@@ -27,7 +27,7 @@ const statedOr = (stated, measured) => (stated > measured / 2 && stated < measur
 export function packLaps(analysis) {
   const { track, clock, series } = analysis;
   const laps = analysis.laps
-    .filter((lap) => lap.endS - lap.startS >= SHORTEST_LAP_S)
+    .filter((lap) => lap.endS - lap.startS >= SHORTEST_LAP_S && Number.isFinite(lap.startS))
     .sort((a, b) => a.startS - b.startS);
   if (laps.length < 2 || laps.length > MOST_LAPS) return [];
 

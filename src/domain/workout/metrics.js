@@ -20,6 +20,7 @@ export const headlineAverage = ({ avgHr, distanceM, activeSeconds }, metric) =>
 
 /** A sample stands for the time until the next one, but not through a long silence. */
 const LONGEST_HOLD_S = 60;
+const NO_TIME_S = 1e-3;
 
 /**
  * Places each series on the active clock.
@@ -31,43 +32,58 @@ export function timedSeries(series, clock, activeSeconds) {
     const last = t.length - 1;
     const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * typicalStep(t) : 0);
     const heldS = new Float64Array(last + 1);
-    for (let i = last, next = activeSeconds; i >= 0; i--) {
-      const time = activeS[i];
-      heldS[i] = next - time < longestS ? next - time : longestS;
-      next = time;
+    const heldBeforeS = new Float64Array(last + 1);
+    for (let i = 0, time = activeS[0], total = 0; i <= last; i++) {
+      const next = i < last ? activeS[i + 1] : activeSeconds;
+      const step = next - time;
+      heldBeforeS[i] = total;
+      total += heldS[i] = step < longestS ? step : longestS;
+      time = next;
     }
-    return { activeS, heldS };
+    return { activeS, heldS, heldBeforeS };
   });
   const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_RULES);
   return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...timingOf(t) }]));
 }
 
+/** The last sample at or before each edge. Metrics that share their times share this too. */
+const samplesAt = oncePer((edgesS) =>
+  oncePer((activeS) => {
+    const rows = [];
+    for (let k = 0, i = 0, last = activeS.length - 1; k < edgesS.length; k++) {
+      const edge = edgesS[k];
+      while (i + 8 < last && activeS[i + 8] <= edge) i += 8;
+      while (i < last && activeS[i + 1] <= edge) i++;
+      rows.push(i);
+    }
+    return rows;
+  }),
+);
+
 /**
  * A metric's mean by active time between each edge and the next (NaN where it is unknown), and over them all.
  * @param {ArrayLike<number>} edgesS Rising active times
  */
-export function meansBetween({ activeS, heldS, v }, metric, edgesS) {
+export function meansBetween({ activeS, heldS, heldBeforeS, v }, metric, edgesS) {
   const { low, high } = METRIC_RULES[metric];
-  const means = new Float64Array(edgesS.length - 1);
-  const last = activeS.length - 1;
-  let [i, sum, seconds, sumBefore, secondsBefore] = [0, 0, 0, 0, 0];
-  for (let k = 0; k < edgesS.length; k++) {
-    const edge = edgesS[k];
-    for (; i < last && activeS[i + 1] <= edge; i++) {
+  const rows = samplesAt(edgesS)(activeS);
+  const means = new Float64Array(rows.length - 1);
+  let [i, sum, unknownS, sumBefore, secondsBefore] = [0, 0, 0, 0, 0];
+  for (let k = 0; k < rows.length; k++) {
+    for (const row = rows[k]; i < row; i++) {
       const value = v[i];
-      if (value >= low && value <= high) {
-        const held = heldS[i];
-        sum += value * held;
-        seconds += held;
-      }
+      if (value >= low && value <= high) sum += value * heldS[i];
+      else unknownS += heldS[i];
     }
-    const isKnown = v[i] >= low && v[i] <= high && edge > activeS[i];
-    const part = isKnown ? Math.min(edge - activeS[i], heldS[i]) : 0;
-    const sumHere = isKnown ? sum + part * v[i] : sum;
-    const knownS = seconds + part - secondsBefore;
-    if (k > 0) means[k - 1] = knownS > 1e-3 ? (sumHere - sumBefore) / knownS : NaN;
+    const value = v[i];
+    const sinceS = value >= low && value <= high ? edgesS[k] - activeS[i] : 0;
+    const partS = sinceS > 0 ? (sinceS < heldS[i] ? sinceS : heldS[i]) : 0;
+    const sumHere = partS > 0 ? sum + partS * value : sum;
+    const secondsHere = heldBeforeS[i] - unknownS + partS;
+    const knownS = secondsHere - secondsBefore;
+    if (k > 0) means[k - 1] = knownS > NO_TIME_S ? (sumHere - sumBefore) / knownS : NaN;
     sumBefore = sumHere;
-    secondsBefore = seconds + part;
+    secondsBefore = secondsHere;
   }
-  return { means, mean: secondsBefore > 0 ? sumBefore / secondsBefore : null };
+  return { means, mean: secondsBefore > NO_TIME_S ? sumBefore / secondsBefore : null };
 }

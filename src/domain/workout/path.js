@@ -40,8 +40,12 @@ function measure(route, limits, spanS) {
     lon[count] = lastLon = x;
     distanceM[count++] = total;
   }
-  const [path, cut] = [{ t, lat, lon, distanceM }, (column) => column.subarray(0, count)];
-  return { path: Object.fromEntries(Object.entries(path).map(([name, v]) => [name, cut(v)])), jumps };
+  const [y, x, along] = [lat, lon, distanceM].map((column) => column.subarray(0, count));
+  // Where no row was dropped, what is worked out for the source's times serves the path too.
+  return {
+    path: { t: count === rows ? times : t.subarray(0, count), lat: y, lon: x, distanceM: along },
+    jumps,
+  };
 }
 
 /** Of the runs of fixes between jumps, those that belong to the way: each as `[first, after last]`. */

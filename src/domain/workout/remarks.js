@@ -1,3 +1,4 @@
+import { least } from 'd3-array';
 import { HOUR_MS } from '../measures';
 
 const WORTH_A_HEADLINE_S = 10;
@@ -7,16 +8,21 @@ const HOT_FROM_C = { cycle: 29, run: 25, walk: 25, other: 25 };
 
 /**
  * The slowest split and why, or null when that is not worth a line: it lost little, or for no known cause.
+ * If a short last split is slowest and has no such cause, it is the slowest whole one, with `wholeOnly` set.
  * @param {import('./splits').Split[]} splits
  * @param {(import('./explain').Explanation | null)[]} explanations
- * @returns {{split: import('./splits').Split, causes: import('./explain').Cause[]} | null}
+ * @returns {{split: import('./splits').Split, causes: import('./explain').Cause[], wholeOnly: boolean} | null}
  */
 export function slowestHeadline(splits, explanations) {
-  const at = splits.findIndex((split) => split.isSlowest);
-  const { lostS, causes, restS } = explanations[at] ?? {};
-  const isWorthALine =
-    lostS >= WORTH_A_HEADLINE_S && causes.length > 0 && restS <= lostS * (1 - LEAST_EXPLAINED);
-  return isWorthALine ? { split: splits[at], causes } : null;
+  const whole = splits.filter((split) => split.isWhole && split.speedMs);
+  const candidates = [splits.find((split) => split.isSlowest), least(whole, (split) => split.speedMs)];
+  for (const split of candidates) {
+    const { lostS, causes, restS } = explanations[splits.indexOf(split)] ?? {};
+    if (lostS >= WORTH_A_HEADLINE_S && causes.length > 0 && restS <= lostS * (1 - LEAST_EXPLAINED)) {
+      return { split, causes, wholeOnly: !split.isSlowest };
+    }
+  }
+  return null;
 }
 
 /**

@@ -66,15 +66,15 @@
  * @property {ArrayLike<number>} distanceM
  *
  * @typedef {object} Progress Distance by elapsed time, pauses included. It starts at 0 and never falls.
- * @property {Float64Array} t
+ * @property {ArrayLike<number>} t
  * @property {Float64Array} distanceM
  * @property {boolean} [isCounted] The device's own count, not a GPS path
  *
  * @typedef {Progress & {lat: Float64Array, lon: Float64Array}} Path The fixes that are no GPS faults.
  *   `lon` runs on past ±180°, so that the line stays whole.
  *
- * @typedef {Series & {activeS: Float64Array, heldS: Float64Array}} TimedSeries With each sample's active
- *   time, and the active seconds that it stands for.
+ * @typedef {Series & {activeS: Float64Array, heldS: Float64Array, heldBeforeS: Float64Array}} TimedSeries With
+ *   each sample's active time, the active seconds that it stands for, and the sum of those before it.
  *
  * @typedef {{activeS: Float64Array, heightM: Float64Array, gainM: number}} Relief
  *

@@ -1,38 +1,44 @@
+import { bisectRight, sum } from 'd3-array';
 import { lastOf } from './columns';
 
 /** A device counts the few strides between its last sample and the pause, and after it. */
 const STRIDES_M = 20;
+const LEAST_M = 1;
 
-/** The progress without what was covered during pauses. */
-function unpausedDistances({ t, distanceM, isCounted }, activeS, { pauses, rate }) {
-  if (!pauses.length) return distanceM;
-  const count = t.length;
-  const paused = [];
-  let [i, pausedM, pausedS] = [1, 0, 0];
+/** The steps that lie in or across a pause, each with the metres of it that do not count. */
+function pausedSteps({ t, distanceM, isCounted }, activeS, { pauses, rate }) {
+  const steps = [];
+  let row = 1;
   for (const [from, to] of pauses) {
-    while (i < count && t[i] <= from) i++;
-    for (; i < count && t[i - 1] < to; i++) {
-      const isStrides =
-        isCounted && t[i - 1] <= from && t[i] >= to && distanceM[i] - distanceM[i - 1] <= STRIDES_M;
-      if (!isStrides) paused.push(i);
-      pausedM += distanceM[i] - distanceM[i - 1];
-      pausedS += activeS[i] - activeS[i - 1];
+    row = bisectRight(t, from, row);
+    for (; row < t.length && t[row - 1] < to; row++) {
+      const [lengthM, seconds] = [distanceM[row] - distanceM[row - 1], activeS[row] - activeS[row - 1]];
+      const isStrides = isCounted && t[row - 1] <= from && t[row] >= to && lengthM <= STRIDES_M;
+      if (!isStrides) steps.push({ row, lengthM, seconds });
     }
   }
-  const clearS = lastOf(activeS) - activeS[0] - pausedS;
-  const usualMs = clearS > rate ? (lastOf(distanceM) - pausedM) / clearS : Infinity;
-  const kept = new Float64Array(count);
-  for (let row = 1, next = 0, total = 0; row < count; row++) {
-    let step = distanceM[row] - distanceM[row - 1];
-    if (row === paused[next]) {
-      next++;
-      const seconds = activeS[row] - activeS[row - 1];
-      if (seconds <= 0) step = 0;
-      else if (step > 2 * usualMs * seconds) step = usualMs * seconds;
+  const clearS = lastOf(activeS) - activeS[0] - sum(steps, (step) => step.seconds);
+  const usualMs = (lastOf(distanceM) - sum(steps, (step) => step.lengthM)) / clearS;
+  return steps.map(({ row, lengthM, seconds }) => {
+    const likelyM = seconds > 0 ? (clearS > rate ? usualMs * seconds : lengthM) : 0;
+    return { row, pausedM: lengthM > 2 * likelyM ? lengthM - likelyM : 0 };
+  });
+}
+
+/** Each row's distance without the paused metres, scaled and shifted, between a first 0 and the total. */
+function fittedDistances({ distanceM: measured }, paused, { beforeM, scale, totalM }) {
+  const distanceM = new Float64Array(measured.length + 2);
+  let [i, shiftM, reached] = [0, beforeM, 0];
+  for (const { row, pausedM } of [...paused, { row: measured.length, pausedM: 0 }]) {
+    while (i < row) {
+      const here = shiftM + measured[i] * scale;
+      if (here > reached) reached = here < totalM ? here : totalM;
+      distanceM[++i] = reached;
     }
-    kept[row] = total += step;
+    shiftM -= pausedM * scale;
   }
-  return kept;
+  distanceM[i + 1] = totalM;
+  return distanceM;
 }
 
 /** Whether the stated distance can stand beside what the points measure. */
@@ -48,11 +54,12 @@ function isBelievable(statedM, measuredM, { isCounted, indoor, reachableM }) {
  * @returns {{distanceM: number | null, track: import('./shapes').Track | null}}
  */
 export function trackOf(progress, clock, { statedM, activeSeconds, indoor, limits }) {
-  const times = progress && clock.activeTimes(progress.t);
-  const measured = progress && unpausedDistances(progress, times, clock);
-  const measuredM = measured ? lastOf(measured) : 0;
-  const coveredS = measured ? lastOf(times) - times[0] : 0;
-  if (!(measuredM > 0 && coveredS > 0)) return { distanceM: statedM, track: null };
+  if (!progress) return { distanceM: statedM, track: null };
+  const times = clock.activeTimes(progress.t);
+  const paused = pausedSteps(progress, times, clock);
+  const measuredM = lastOf(progress.distanceM) - sum(paused, (step) => step.pausedM);
+  const coveredS = lastOf(times) - times[0];
+  if (!(measuredM >= LEAST_M && coveredS > 0)) return { distanceM: statedM, track: null };
 
   // What the points lack was first of all covered before the first of them or after the last.
   const outsideS = activeSeconds - coveredS;
@@ -65,15 +72,9 @@ export function trackOf(progress, clock, { statedM, activeSeconds, indoor, limit
   const addedM = stands ? outsideM : 0;
   const beforeM = addedM && (addedM * times[0]) / outsideS;
   const scale = (totalM - addedM) / measuredM;
-  const count = times.length;
-  const activeS = new Float64Array(count + 2);
-  const distanceM = new Float64Array(count + 2);
+  const activeS = new Float64Array(times.length + 2);
   activeS.set(times, 1);
-  for (let i = 0; i < count; i++) {
-    const reached = beforeM + measured[i] * scale;
-    distanceM[i + 1] = reached < totalM ? reached : totalM;
-  }
-  activeS[count + 1] = activeSeconds;
-  distanceM[count + 1] = totalM;
+  activeS[times.length + 1] = activeSeconds;
+  const distanceM = fittedDistances(progress, paused, { beforeM, scale, totalM });
   return { distanceM: totalM, track: { activeS, distanceM } };
 }

@@ -1,0 +1,65 @@
+import { readFileSync } from 'node:fs';
+import { describeWithOutsideFiles, hasOutsideFiles, outsidePath } from '@test/outsideFiles';
+import { analyse } from '@/domain/workout/analyse';
+import { medianOf } from '@/domain/workout/columns';
+import { explainSplits } from '@/domain/workout/explain';
+import { lapsOf } from '@/domain/workout/laps';
+import { pageOf } from '@/domain/workout/page';
+import { slowestHeadline } from '@/domain/workout/remarks';
+import { splitsOf } from '@/domain/workout/splits';
+import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
+
+const read = (name) => readFileSync(outsidePath('recordings', name));
+const EXPECTED = hasOutsideFiles ? JSON.parse(read('expected.json')) : [{ file: 'each file' }];
+
+const opened = new Map();
+function recordingsIn(name) {
+  if (!opened.has(name)) opened.set(name, readWorkoutFile({ name, bytes: new Uint8Array(read(name)) }));
+  return opened.get(name);
+}
+const analysisOf = async (name, changes) => analyse({ ...(await recordingsIn(name))[0], ...changes });
+
+function expectWithin(value, wanted, slack) {
+  if (wanted !== null) expect(Math.abs(value - wanted)).toBeLessThanOrEqual(slack);
+}
+
+describeWithOutsideFiles('real recordings', () => {
+  test.each(EXPECTED)('$file agrees with its device', async (expected) => {
+    const analysis = await analysisOf(expected.file);
+    const { summary } = analysis;
+    const share = expected.derived ? 0.03 : 0.001;
+    expect(await recordingsIn(expected.file)).toHaveLength(expected.workouts);
+    expect(summary.sport).toBe(expected.sport ?? 'swim');
+    expectWithin(summary.activeSeconds, expected.activeSeconds, expected.activeSeconds * share);
+    expectWithin(summary.distanceM, expected.distanceM, expected.distanceM * share);
+    expectWithin(summary.avgHr, expected.avgHr, 2);
+    // A pool's average leaves out the rests, which the samples do not mark.
+    const fromSamples = (await analysisOf(expected.file, { avgHr: null })).summary.avgHr;
+    expectWithin(fromSamples, expected.avgHr, summary.sport === 'swim' ? 5 : 2);
+    const splits = splitsOf(pageOf(analysis), { unitM: expected.splitM ?? 1000 });
+    expected.splitSeconds?.forEach((seconds, k) => expectWithin(splits[k].seconds, seconds, 3));
+  });
+
+  test('the climb is within a median 10% on those that climb 50 m or more', async () => {
+    const hilly = EXPECTED.filter(({ ascentM }) => ascentM >= 50);
+    const errorOf = async ({ file, ascentM }) =>
+      Math.abs((await analysisOf(file)).summary.elevationGainM / ascentM - 1);
+    expect(medianOf(await Promise.all(hilly.map(errorOf)))).toBeLessThanOrEqual(0.1);
+  });
+
+  test('an interval run has its twelve laps, and a marathon’s mile laps add nothing', async () => {
+    const lapsIn = async (name) => lapsOf(pageOf(await analysisOf(name)), {});
+    expect(await lapsIn('garmin-fr965-run-11km-power-dynamics.fit')).toHaveLength(12);
+    expect(await lapsIn('garmin-fr620-marathon.tcx')).toEqual([]);
+  });
+
+  test.each([
+    ['garmin-fr620-marathon.tcx', 1609.344],
+    ['garmin-fr645-run-6km.fit', 1000],
+  ])('the second split of %s is blamed on its climb', async (name, unitM) => {
+    const page = pageOf(await analysisOf(name));
+    const splits = splitsOf(page, { unitM });
+    const headline = slowestHeadline(splits, explainSplits(page, splits, {}));
+    expect(headline).toMatchObject({ split: { index: 2 }, causes: [{ kind: 'climb' }] });
+  });
+});
