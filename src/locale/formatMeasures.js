@@ -14,6 +14,7 @@ const MINUS = '−';
 const NO_BREAK = '\u00a0';
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 const MM_IN_INCH = 25.4;
+const LONGEST_IN_SECONDS = 100;
 
 /** 4:58, or 1:02:03. It rounds first, so there is never a 4:60. */
 function clockOf(seconds) {
@@ -62,11 +63,34 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
 
   const inUnit = (metres, unit, ...style) => amount((metres ?? NaN) / METRES_IN[unit], unit, ...style);
 
-  function spokenDuration(seconds) {
-    const whole = Math.round(seconds);
+  /** The hours, minutes and seconds that are not zero. */
+  function partsOf(whole) {
     const parts = { h: Math.floor(whole / 3600), min: Math.floor(whole / 60) % 60, s: whole % 60 };
-    const said = Object.entries(parts).filter(([unit, count]) => count > 0 || (unit === 's' && whole === 0));
-    return said.map(([unit, count]) => amount(count, unit).spoken).join(' ');
+    return Object.entries(parts)
+      .filter(([unit, count]) => count > 0 || (unit === 's' && whole === 0))
+      .map(([unit, count]) => amount(count, unit));
+  }
+
+  const spokenDuration = (seconds) =>
+    partsOf(Math.round(seconds))
+      .map((part) => part.spoken)
+      .join(' ');
+
+  /** 26 s, 2 min 44 s, or with `most` a range such as 10–20 s. */
+  function timeSpan(seconds, most = seconds) {
+    const wordSpan = (whole, form) =>
+      whole < LONGEST_IN_SECONDS
+        ? amount(whole, 's')[form]
+        : partsOf(whole)
+            .map((part) => part[form])
+            .join(NO_BREAK);
+    const [from, to] = [Math.round(seconds), Math.round(most)];
+    if (from === to) return { text: wordSpan(to, 'text'), spoken: wordSpan(to, 'spoken') };
+    const start = (form) => (to < LONGEST_IN_SECONDS ? from : wordSpan(from, form));
+    return {
+      text: t('units:range', { from: start('text'), to: wordSpan(to, 'text') }),
+      spoken: t('units:spokenRange', { from: start('spoken'), to: wordSpan(to, 'spoken') }),
+    };
   }
 
   function timePer(seconds, per) {
@@ -128,6 +152,8 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   return {
     /** The length of a split, in metres */
     unitM,
+    /** The length of a swim's split, in metres */
+    poolSplitM: 100 * METRES_IN[poolUnit],
     number,
     shortNumber,
     /** A value that is already in `unit`, a key of `units:symbol` */
@@ -140,6 +166,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     /** 59:48 */
     duration: (seconds) =>
       figure(Number.isFinite(seconds), clockOf(seconds), '', () => spokenDuration(seconds)),
+    timeSpan,
     pace,
     speed,
     tempo,

@@ -3,9 +3,13 @@ import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ExportingSheet } from '@/features/files/components/ExportingSheet';
 import { OpeningFilesSheet } from '@/features/files/components/OpeningFilesSheet';
+import { useStore } from 'zustand';
+import { WelcomeScreen } from '@/features/onboarding/screens/WelcomeScreen';
 import { ground, COLUMN_WIDTH } from '@/shared/theme';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useOnReturn } from '@/shared/hooks/useOnReturn';
+import { logbookOf } from '@/state/logbook/logbook';
+import { settingsOf } from '@/state/settings';
 import { AppProviders } from './AppProviders';
 import { afterFirstPage, onReturnToApp } from './lifecycle';
 import { NoticeBar } from './NoticeBar';
@@ -21,12 +25,16 @@ export function AppFrame({ services }) {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
 
+  const healthAsked = useStore(settingsOf(services), (settings) => settings.healthAsked);
+  const canAsk = useStore(logbookOf(services), (logbook) => logbook.access !== 'unavailable');
+  const isFirstLaunch = !healthAsked && canAsk;
+
   return (
     <AppProviders services={services}>
       <StatusBar style="dark" />
       <View style={styles.window}>
         <View role="main" style={styles.column}>
-          <TabNavigator />
+          {isFirstLaunch ? <WelcomeScreen /> : <TabNavigator />}
           <NoticeBar />
           <OpeningFilesSheet />
           <ExportingSheet />

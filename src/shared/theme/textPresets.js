@@ -30,5 +30,7 @@ export const TEXT_PRESETS = {
   tabLabel: preset(typeface.semibold, 10, 14, { maxScale: 1 }),
   bigFigure: preset(typeface.mono, 21, 27, { maxScale: 1.5, letterSpacing: -0.6 }),
   figure: preset(typeface.mono, 15, 21),
+  tableFigure: preset(typeface.mono, 14, 20),
+  tableWord: preset(typeface.mono, 12, 18),
   smallFigure: preset(typeface.mono, 11, 15, { color: ink.soft, maxScale: 1.4 }),
 };

@@ -1,0 +1,86 @@
+const { openTab } = require('./support/phone');
+const { chooseInMenu, shownWorkout, swipe } = require('./support/summary');
+const { expect, test } = require('./support/test');
+
+const largeFigure = (page) => shownWorkout(page).getByTestId('large-figure');
+
+test('a first launch asks once, then shows workouts that say they are samples', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Allow health access' }).tap();
+  await expect(shownWorkout(page)).toContainText('Sample workouts');
+  await expect(shownWorkout(page)).toContainText('Sample weather');
+  await page.reload();
+  await expect(largeFigure(page)).toHaveText('12.04km');
+});
+
+test('acceptance 1: with health access denied, the blocker offers Open Settings', async ({ page }) => {
+  await page.goto('/?scenario=denied');
+  for (const tab of ['Summary', 'List', 'Records']) {
+    await openTab(page, tab);
+    await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  }
+});
+
+test('acceptance 2: with no workouts, Summary shows the empty message', async ({ page }) => {
+  await page.goto('/?scenario=empty');
+  await expect(page.getByText('No workouts yet — record one on your watch')).toBeVisible();
+});
+
+test('acceptance 3: swiping left shows the older run', async ({ page }) => {
+  await page.goto('/?scenario=two-runs');
+  await expect(largeFigure(page)).toHaveText('8.05km');
+  await expect(shownWorkout(page).getByTestId('older-workout')).toBeEnabled();
+  await swipe(page, 'left');
+  await expect(largeFigure(page)).toHaveText('5.21km');
+  await expect(largeFigure(page)).toBeInViewport({ ratio: 1 });
+  await swipe(page, 'right');
+  await expect(largeFigure(page)).toHaveText('8.05km');
+});
+
+test('acceptance 4: a split due north in wind from 0° at 4 m/s shows headwind 4.0', async ({ page }) => {
+  await page.goto('/?scenario=two-runs');
+  const split = shownWorkout(page).getByTestId('split-1');
+  await expect(split).toContainText('head 4.0');
+  await expect(split).toHaveAccessibleName(
+    /^Kilometre 1, \d minutes \d+ per kilometre, .*headwind 4\.0 metres per second/,
+  );
+});
+
+test('the keyboard turns pages and opens a split, and keeps its place', async ({ page }) => {
+  await page.goto('/?scenario=hot-afternoon');
+  await shownWorkout(page).getByTestId('older-workout').and(page.locator(':enabled')).focus();
+  await page.keyboard.press('Enter');
+  await expect(largeFigure(page)).toHaveText('10.00km');
+  await expect(shownWorkout(page).getByTestId('older-workout')).toBeFocused();
+  await page.keyboard.press('ArrowLeft');
+  await expect(largeFigure(page)).toHaveText('12.04km');
+  await shownWorkout(page).getByTestId('split-2').press('Enter');
+  await expect(page.getByTestId('split-story')).toContainText('typical km');
+});
+
+test('the headline opens the slowest split and brings it into view', async ({ page }) => {
+  await page.goto('/?scenario=two-runs');
+  await shownWorkout(page).getByTestId('slowest-split').tap();
+  await expect(page.getByTestId('split-story')).toContainText(/slower than .* cost about/);
+  await expect(page.getByTestId('split-story')).toBeInViewport({ ratio: 1 });
+});
+
+test('a favourite is still one after a reload', async ({ page }) => {
+  await page.goto('/?scenario=two-runs');
+  await chooseInMenu(page, 'Add to favourites');
+  await expect(shownWorkout(page).getByLabel('Favourite')).toBeVisible();
+  await page.reload();
+  await expect(shownWorkout(page).getByLabel('Favourite')).toBeVisible();
+});
+
+test('offline, the weather card says that weather is unavailable', async ({ page }) => {
+  await page.goto('/?scenario=offline');
+  await expect(shownWorkout(page).getByText('Weather unavailable')).toBeVisible();
+});
+
+test('a scenario cannot touch the user’s storage', async ({ page }) => {
+  await page.goto('/?scenario=two-runs');
+  await shownWorkout(page).waitFor();
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Allow health access' })).toBeVisible();
+});

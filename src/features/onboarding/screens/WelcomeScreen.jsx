@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { AppText } from '@/shared/components/AppText';
+import { Glyph } from '@/shared/components/Glyph';
+import { Ring } from '@/shared/components/Ring';
+import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { amber, ink, space } from '@/shared/theme';
+import { useLogbook } from '@/state/logbook/logbook';
+import { useServices } from '@/state/slice';
+
+const PROMISES = { readOnly: 'heart', onPhone: 'place', noAccount: 'check' };
+
+/** The first launch: what the app does with health data, and the one button that asks for it. */
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const { health } = useServices();
+  const requestAccess = useLogbook((logbook) => logbook.requestAccess);
+  const [isAsking, setAsking] = useState(false);
+
+  function ask() {
+    setAsking(true);
+    requestAccess().finally(() => setAsking(false));
+  }
+
+  return (
+    <ScreenFrame full>
+      <ScrollingPage contentContainerStyle={styles.page}>
+        <View style={styles.story}>
+          <Ring size={72} share={0.7} />
+          <View style={styles.title}>
+            <AppText variant="label">{t('common:appName')}</AppText>
+            <AppText variant="display" role="heading" aria-level={1}>
+              {t('onboarding:title')}
+            </AppText>
+          </View>
+          {Object.entries(PROMISES).map(([name, glyph]) => (
+            <View key={name} style={styles.promise}>
+              <Glyph name={glyph} color={amber.deep} />
+              <View style={styles.words}>
+                <AppText variant="strong">{t(`onboarding:promise.${name}.title`)}</AppText>
+                <AppText color={ink.soft}>{t(`onboarding:promise.${name}.body`)}</AppText>
+              </View>
+            </View>
+          ))}
+        </View>
+        {health.kind === 'sample' && <AppText variant="small">{t('onboarding:sampleNote')}</AppText>}
+        <ActionButton label={t('onboarding:allow')} disabled={isAsking} style={styles.button} onPress={ask} />
+      </ScrollingPage>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { padding: space.lg, paddingBottom: space.lg, gap: space.md },
+  story: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
+  title: { gap: space.sm },
+  promise: { flexDirection: 'row', gap: 12 },
+  words: { flex: 1 },
+  button: { minHeight: 52, borderRadius: 26 },
+});

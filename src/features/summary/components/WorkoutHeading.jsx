@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { wallClock } from '@/domain/measures';
+import { AppText } from '@/shared/components/AppText';
+import { Glyph } from '@/shared/components/Glyph';
+import { RoundButton } from '@/shared/components/RoundButton';
+import { Spoken } from '@/shared/components/Spoken';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { amber, ink, space } from '@/shared/theme';
+import { useServices } from '@/state/slice';
+import { MedalChip } from './MedalChip';
+
+export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { now } = useServices();
+  const { cramped } = useTextRoom();
+  const { start, utcOffsetMin } = entry;
+  const isThisYear = wallClock(start, utcOffsetMin).getUTCFullYear() === wallClock(now()).getUTCFullYear();
+  const day = (isThisYear ? format.day : format.dayInYear)(start, utcOffsetMin);
+
+  const origin = [
+    format.time(start, utcOffsetMin),
+    entry.sample ? t('common:sampleWorkouts') : entry.sourceName,
+    entry.leftOut && t('summary:leftOut'),
+  ];
+
+  return (
+    <View>
+      <View style={cramped ? styles.stacked : styles.row}>
+        <View style={!cramped && styles.grown}>
+          <AppText variant="label" testID="workout-date">
+            {day}
+          </AppText>
+          <AppText variant="small">{origin.filter(Boolean).join(' · ')}</AppText>
+        </View>
+        <View style={styles.controls}>
+          <TurnButton testID="newer-workout" glyph="left" label={t('summary:newer')} onPress={onNewer} />
+          <TurnButton testID="older-workout" glyph="right" label={t('summary:older')} onPress={onOlder} />
+          <RoundButton testID="summary-menu" glyph="more" label={t('summary:menu.open')} onPress={onMenu} />
+        </View>
+      </View>
+
+      <View style={[styles.row, styles.wrapping]}>
+        <View style={[styles.row, styles.name]}>
+          <AppText variant="title" role="heading" aria-level={1} style={styles.shrunk}>
+            {t(`common:workout.${entry.sport}`)}
+          </AppText>
+          {entry.favourite && (
+            <Spoken label={t('summary:favourite')}>
+              <Glyph name="star" filled color={amber.line} />
+            </Spoken>
+          )}
+        </View>
+        {entry.medals.length > 0 && <MedalChip medals={entry.medals} />}
+      </View>
+    </View>
+  );
+}
+
+function TurnButton({ onPress, ...button }) {
+  return <RoundButton bare color={ink.soft} disabled={!onPress} onPress={onPress || undefined} {...button} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexDirection: 'column-reverse' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm, minHeight: 44 },
+  grown: { flex: 1 },
+  shrunk: { flexShrink: 1 },
+  name: { gap: space.sm, maxWidth: '100%' },
+  controls: { flexDirection: 'row', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,65 @@
+import { memo, useDeferredValue, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/shared/components/ActionButton';
+import { FaultFence } from '@/shared/components/FaultFence';
+import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { Waiting } from '@/shared/components/Waiting';
+import { useCalmMotion } from '@/shared/hooks/useCalmMotion';
+import { useWorkoutPage } from '@/state/logbook/useWorkoutPage';
+import { useWorkoutWeather } from '@/state/logbook/useWorkoutWeather';
+import { QuietNote } from './QuietNote';
+import { WeatherCard } from './WeatherCard';
+import { WorkoutDetails } from './WorkoutDetails';
+import { WorkoutFigures } from './WorkoutFigures';
+import { WorkoutHeading } from './WorkoutHeading';
+
+/** One workout. A neighbour in the pager is drawn when there is time, so that it never holds up a swipe. */
+export const WorkoutPage = memo(function WorkoutPage(props) {
+  const hasHadTime = useDeferredValue(true, false);
+  return props.isShown || hasHadTime ? <PageContent {...props} /> : null;
+});
+
+function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
+  const { t } = useTranslation();
+  const { status, page, routeNeedsConsent, retry } = useWorkoutPage(entry);
+  const weather = useWorkoutWeather(entry, page, isShown);
+  const scroller = useRef(null);
+  const animated = !useCalmMotion();
+  const hold = () => isShown && onTurn(position);
+
+  return (
+    <ScrollingPage
+      ref={scroller}
+      testID={isShown && status !== 'loading' ? 'workout-page' : undefined}
+      onPointerDown={hold}
+      onTouchStart={hold}
+    >
+      <WorkoutHeading
+        entry={entry}
+        onNewer={position > 0 && (() => onTurn(position - 1))}
+        onOlder={!isOldest && (() => onTurn(position + 1))}
+        onMenu={onMenu}
+      />
+      <WorkoutFigures entry={entry} />
+      {status === 'failed' ? (
+        <QuietNote glyph="warning" text={t('summary:note.unreadable')}>
+          <ActionButton look="plain" label={t('common:retry')} onPress={retry} />
+        </QuietNote>
+      ) : (
+        <WeatherCard {...weather} />
+      )}
+      {status === 'loading' && <Waiting />}
+      {page && (
+        <FaultFence>
+          <WorkoutDetails
+            entry={entry}
+            page={page}
+            hours={weather.hours}
+            routeNeedsConsent={routeNeedsConsent}
+            onScrollTo={(y) => scroller.current.scrollTo({ y, animated })}
+          />
+        </FaultFence>
+      )}
+    </ScrollingPage>
+  );
+}

@@ -1,0 +1,84 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { heatNote, slowestHeadline } from '@/domain/workout/remarks';
+import { AppText } from '@/shared/components/AppText';
+import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
+import { SectionHeading } from '@/shared/components/SectionHeading';
+import { Tappable } from '@/shared/components/Tappable';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { amber, panels, space } from '@/shared/theme';
+import { QuietNote } from '../components/QuietNote';
+import { SplitRows } from './SplitRows';
+import { useSplitTables } from './useSplitTables';
+import { wordHeadline } from './wording';
+
+/** Room above a row that the headline scrolls to, so that its neighbours show too. */
+const ABOVE_ROW = 160;
+
+/** The slowest split in a line, and the table of splits or laps. `opened` is one of its rows. */
+export function SplitSection({ entry, page, hours, opened, onOpen, onScrollTo }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { splits, laps } = useSplitTables(page, hours);
+  const [chosen, setChosen] = useState('splits');
+  const box = useRef(null);
+
+  const hasBoth = splits.rows.length > 0 && laps.rows.length > 0;
+  const table = (hasBoth ? chosen === 'laps' : laps.rows.length > 0) ? laps : splits;
+  const headline = slowestHeadline(splits.rows, splits.explanations);
+  const heat = heatNote(entry, hours);
+  const note = heat && (
+    <QuietNote glyph="heat" text={t('summary:note.heat', { value: format.temperature(heat.peakC).text })} />
+  );
+  if (table.rows.length === 0) return note;
+
+  function openSlowest() {
+    setChosen('splits');
+    onOpen(headline.split);
+    // Rows are of one height, so the table's own place is all that needs measuring.
+    box.current.measure((x, y, width, height) => {
+      const share = table === splits ? headline.split.index / splits.rows.length : 0;
+      onScrollTo(y + share * height - ABOVE_ROW);
+    });
+  }
+
+  function choose(name) {
+    setChosen(name);
+    onOpen(null);
+  }
+
+  const names = { splits: t('summary:splits.title'), laps: t('summary:splits.laps') };
+  return (
+    <>
+      {headline && (
+        <Tappable testID="slowest-split" style={styles.headline} onPress={openSlowest}>
+          <AppText variant="label" color={amber.deep}>
+            {t('summary:headline.label')}
+          </AppText>
+          <AppText variant="statement">{wordHeadline(headline, splits.kind, t)}</AppText>
+        </Tappable>
+      )}
+      {note}
+      {hasBoth ? (
+        <ChoiceTabs
+          label={names.splits}
+          choices={Object.entries(names).map(([value, label]) => ({ value, label }))}
+          value={chosen}
+          style={styles.tabs}
+          onChange={choose}
+        />
+      ) : (
+        <SectionHeading title={table === laps ? names.laps : names.splits} />
+      )}
+      <View ref={box} collapsable={false}>
+        <SplitRows key={table.kind} table={table} openedIndex={opened?.index} onOpen={onOpen} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { ...panels.highlight, padding: space.md, gap: space.xs },
+  tabs: { marginTop: space.md },
+});

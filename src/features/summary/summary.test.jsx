@@ -1,0 +1,165 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { gpxFile, newPhone, openApp } from '@test/logbook';
+import { renderApp } from '@test/renderApp';
+import { testScenario } from '@test/scenario';
+import { runOn } from '@test/scriptedHealth';
+import { testServices } from '@test/services';
+import { createSampleWeather } from '@/sources/weather/sampleWeather';
+import { logbookOf } from '@/state/logbook/logbook';
+
+const shownPage = async () => within(await screen.findByTestId('workout-page'));
+const swipeTo = (position) =>
+  fireEvent(screen.getByTestId('workout-pager'), 'pageSelected', { nativeEvent: { position } });
+
+async function openOn(phone, { preset = 'north-wind', locale } = {}) {
+  const weather = createSampleWeather({ now: Date.now, preset });
+  await renderApp({ services: testServices({ weather, ...phone }), locale });
+  return shownPage();
+}
+
+async function chooseInMenu(name) {
+  fireEvent.press((await shownPage()).getByTestId('summary-menu'));
+  const item = await screen.findByRole('menuitem', { name });
+  const { onDismiss } = screen
+    .UNSAFE_getAllByProps({ visible: true })
+    .find(({ props }) => props.onDismiss).props;
+  fireEvent.press(item);
+  await act(async () => onDismiss());
+}
+
+test('acceptance 2: with access and no workouts, Summary shows the empty message', async () => {
+  await renderApp({ services: await testScenario('empty') });
+  expect(await screen.findByText('No workouts yet — record one on your watch')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Open Settings' })).toBeNull();
+});
+
+test('where a refusal is hidden, the empty message also says how to allow access', async () => {
+  await renderApp({ services: testServices(newPhone([], { getAccess: async () => 'unknown' })) });
+  expect(await screen.findByText(/In the Health app/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('acceptance 3: swiping left shows the older run', async () => {
+  await renderApp({ services: await testScenario('two-runs') });
+  expect((await shownPage()).getByText('8.05')).toBeOnTheScreen();
+  await screen.findByText('5.21', { includeHiddenElements: true });
+  swipeTo(1);
+  expect((await shownPage()).getByText('5.21')).toBeOnTheScreen();
+});
+
+test('acceptance 4: a split due north in wind from 0° at 4 m/s shows headwind 4.0', async () => {
+  await renderApp({ services: await testScenario('two-runs') });
+  const split = await (
+    await shownPage()
+  ).findByRole('button', { name: /^Kilometre 1,.* headwind 4\.0 metres per second/ });
+  expect(within(split).getByText('head 4.0')).toBeOnTheScreen();
+});
+
+test('only the neighbouring pages are drawn, also after a jump far back', async () => {
+  const runs = Array.from({ length: 60 }, (_, day) =>
+    runOn(day + 1, { legs: [{ distanceM: 1000 + day * 10 }] }),
+  );
+  const services = testServices({ ...newPhone(runs), weather: { kind: 'none' } });
+  await renderApp({ services });
+  await act(() => logbookOf(services).getState().refresh());
+  await act(async () => logbookOf(services).getState().show('run-50'));
+
+  const drawn = screen.getAllByTestId('large-figure', { includeHiddenElements: true });
+  expect(drawn.map(({ props }) => props['aria-label'])).toEqual(
+    ['1.48', '1.49', '1.50'].map((km) => `${km} kilometres`),
+  );
+  swipeTo(21);
+  expect((await shownPage()).getByText('1.50')).toBeOnTheScreen();
+});
+
+test('a page that the user has touched stays when a newer workout arrives', async () => {
+  const phone = newPhone([runOn(2)]);
+  const services = testServices({ ...phone, weather: { kind: 'none' } });
+  await renderApp({ services });
+  fireEvent(await screen.findByTestId('workout-page'), 'touchStart');
+  phone.health.put(runOn(1, { legs: [{ distanceM: 3000 }] }));
+  await act(() => logbookOf(services).getState().refresh());
+  expect((await shownPage()).getByLabelText('5.00 kilometres')).toBeOnTheScreen();
+  expect((await shownPage()).getByRole('button', { name: 'Newer workout' })).toBeEnabled();
+});
+
+test('a treadmill run of 5 km in 25:00 at 150 bpm shows 5:00 /km and 150, and no map', async () => {
+  const page = await openOn(
+    newPhone([runOn(1, { indoor: true, without: ['route', 'altitude', 'distance'] })]),
+  );
+  expect(page.getByLabelText('Average pace: 5 minutes per kilometre')).toHaveTextContent('5:00Pace /km');
+  expect(page.getByLabelText('Average heart rate: 150 beats per minute')).toBeOnTheScreen();
+  expect(page.getByText('Indoors, so there is no weather.')).toBeOnTheScreen();
+  for (const id of ['route-card', 'weather-card', 'split-1']) expect(page.queryByTestId(id)).toBeNull();
+});
+
+test('a run without distance or samples leads with its time, and has a dash for pace', async () => {
+  const page = await openOn(newPhone([runOn(1, { distanceM: null, series: {}, route: null })]));
+  expect(page.getByTestId('large-figure')).toHaveTextContent('25:00');
+  expect(page.getByLabelText('Average pace: unknown')).toHaveTextContent('–Pace /km');
+  expect(page.getByText(/totals only/)).toBeOnTheScreen();
+});
+
+test('a failed weather call says so, and leaves the splits without wind', async () => {
+  const page = await openOn(newPhone([runOn(1)]), { preset: 'offline' });
+  expect(await page.findByText('Weather unavailable')).toBeOnTheScreen();
+  expect(page.getByTestId('split-1')).toHaveAccessibleName(
+    'Kilometre 1, 5 minutes per kilometre, 150 beats per minute',
+  );
+});
+
+test('on a device set to miles the splits are miles, and the last shows its true length', async () => {
+  const page = await openOn(newPhone([runOn(1)]), { locale: 'en-US' });
+  expect(page.getByTestId('split-3')).toHaveAccessibleName(/^Mile 3, 8 minutes 3 per mile/);
+  expect(page.getByTestId('split-4')).toHaveTextContent(/^0\.118:03/);
+});
+
+test('the headline opens the slowest split, which says what the climb cost', async () => {
+  const legs = [{ distanceM: 2000 }, { distanceM: 1000, paceS: 350, gradient: 0.02 }, { distanceM: 2000 }];
+  const page = await openOn(newPhone([runOn(1, { legs, stepS: 1 })]), { preset: 'offline' });
+  fireEvent.press(page.getByText('Km 3 went uphill.'));
+  expect(page.getByTestId('split-3')).toBeExpanded();
+  expect(page.getByTestId('split-story')).toHaveTextContent(
+    '50 s slower than this workout’s typical km. The 20 m climb cost about 35 s. That leaves 15 s unexplained; the wind is not known.',
+  );
+  fireEvent.press(page.getByTestId('split-3'));
+  expect(page.queryByTestId('split-story')).toBeNull();
+});
+
+test('a workout with laps of its own reads rep by rep', async () => {
+  const rep = [
+    { distanceM: 800, paceS: 235 },
+    { distanceM: 200, paceS: 400, rest: true },
+  ];
+  const page = await openOn(
+    newPhone([runOn(1, { legs: [...rep, ...rep, ...rep], stepS: 1, lapPerLeg: true })]),
+  );
+  fireEvent.press(page.getByRole('tab', { name: 'Laps' }));
+  expect(page.getByTestId('split-5')).toHaveTextContent('50.803:083:55');
+  expect(page.getByTestId('split-6')).toHaveAccessibleName(/^Lap 6, recovery/);
+});
+
+test('a favourite, and being left out of records, hold after a restart', async () => {
+  const phone = newPhone([runOn(1)]);
+  const page = await openOn(phone);
+  expect(await page.findByTestId('medal')).toHaveAccessibleName(/^Medals: Best 5.km, Best 2.km, Best 1.km$/);
+  await chooseInMenu('Add to favourites');
+  await chooseInMenu('Leave out of records');
+
+  screen.unmount();
+  const reopened = await openOn(phone);
+  expect(reopened.getByLabelText('Favourite')).toBeOnTheScreen();
+  expect(reopened.queryByTestId('medal')).toBeNull();
+  await chooseInMenu('Count for records again');
+  expect(await reopened.findByTestId('medal')).toBeOnTheScreen();
+});
+
+test('a kept workout goes only after a question', async () => {
+  const phone = newPhone([]);
+  await (await openApp(phone)).logbook().keepFile(await gpxFile(['2026-05-01']));
+  await openOn(phone);
+  await chooseInMenu('Remove this workout');
+  expect(await phone.keptFiles.list()).toHaveLength(1);
+  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+  expect(await screen.findByText(/No workouts yet/)).toBeOnTheScreen();
+});
