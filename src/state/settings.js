@@ -22,7 +22,10 @@ const withDefaults = (stored) => v.parse(SettingsShape, stored ?? {});
 export const [settingsOf, useSettingsSlice] = defineSlice((services, set) => {
   const row = services.storage.row(STORAGE_KEYS.settings, (value) => v.is(SettingsShape, value));
   const showFault = (error) => noticesOf(services).getState().showFault(error);
-  const load = () => row.read().then((stored) => set(withDefaults(stored)), showFault);
+  /** Changes on their way to storage, which a read that began before them must not undo. */
+  const saving = new Set();
+  const load = () =>
+    row.read().then((stored) => set(Object.assign(withDefaults(stored), ...saving)), showFault);
   row.watch(load);
 
   return {
@@ -31,7 +34,11 @@ export const [settingsOf, useSettingsSlice] = defineSlice((services, set) => {
     /** Shows the change at once, and stores only it, so that what another tab changed stays. */
     change(patch) {
       set(patch);
-      return row.update((stored) => ({ ...stored, ...patch })).catch(showFault);
+      saving.add(patch);
+      return row
+        .update((stored) => ({ ...stored, ...patch }))
+        .catch(showFault)
+        .finally(() => saving.delete(patch));
     },
   };
 });

@@ -22,6 +22,12 @@ test('a change shows at once, and after a restart, beside the defaults', async (
   });
 });
 
+test('a read that began before a change does not undo it', async () => {
+  const settings = await open(memoryBackend());
+  await Promise.all([settings().load(), settings().change({ healthAsked: true })]);
+  expect(settings().healthAsked).toBe(true);
+});
+
 test('two tabs keep each other’s changes', async () => {
   const backend = memoryBackend();
   const [one, other] = [await open(backend), await open(backend)];

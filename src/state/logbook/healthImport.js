@@ -1,23 +1,16 @@
-import { DAY_MS } from '@/domain/measures';
 import { MOST_APART_MS } from '@/domain/records/duplicates';
-import { SourceBusy } from '@/sources/contracts';
 import { archiveOf } from './archive';
 import { removeKeptRoute } from './keptBytes';
 import { digest, isListedAs, newsIn, soundHeader, unreadWorkout } from './loggedWorkout';
 import { breathe, inTime, sliced } from './pacing';
 import { pagesOf } from './pages';
-import { lookForRoute, mayGetRoute, readFromHealth, reread } from './reading';
+import { readFromHealth, unlessBusy } from './reading';
+import { revisit } from './revisit';
 
 const SAVE_EVERY_MS = 500;
-const ROUTE_WAIT_MS = 7 * DAY_MS;
 
 /** Another tab has moved the cursor, and carries on from there. */
 class Overtaken extends Error {}
-
-/** A busy source ends the import. Any other failure is one workout's own. */
-function unlessBusy(error) {
-  if (error instanceof SourceBusy) throw error;
-}
 
 /**
  * Brings the archive level with the health store. Killed at any point, it carries on from its last save.
@@ -26,9 +19,7 @@ function unlessBusy(error) {
 export async function importFromHealth(services, onProgress) {
   const archive = archiveOf(services).getState();
   let bookmark = await archive.catchUp();
-  const toRevisit = [...(await archive.opened()).values()].filter(
-    (workout) => workout.unread || (mayGetRoute(workout) && services.now() - workout.end < ROUTE_WAIT_MS),
-  );
+  const loggedBefore = await archive.opened();
   const pause = sliced();
   let done = 0;
   let savedAt = -Infinity;
@@ -103,15 +94,7 @@ export async function importFromHealth(services, onProgress) {
     if (error instanceof Overtaken) return;
     throw error;
   }
-  for (const workout of toRevisit) {
-    await revisit(services, workout).catch(unlessBusy);
-    await pause();
-  }
-}
-
-async function revisit(services, { id, unread }) {
-  if (unread) await (await reread(services, id)).save();
-  else await lookForRoute(services, id);
+  await revisit(services, [...loggedBefore.values()]);
 }
 
 /** Each once, newest first, without those that an interrupted import has already saved from this batch. */

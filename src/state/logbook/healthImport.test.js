@@ -3,6 +3,7 @@ import { newPhone, openApp, startApp } from '@test/logbook';
 import { runOn } from '@test/scriptedHealth';
 import { SourceBusy } from '@/sources/contracts';
 import { logbookOf } from './logbook';
+import { breathe } from './pacing';
 
 const runs = (count) => Array.from({ length: count }, (_, index) => runOn(index + 1));
 const idsOf = (recordings) => recordings.map(({ id }) => id);
@@ -112,6 +113,21 @@ test('a busy source stops the import quietly, and it carries on inside the same 
   getSamples.mockClear().mockImplementation(read);
   expect((await openApp(phone)).ids()).toEqual(idsOf(runs(6)));
   expect(getSamples.mock.calls.flat()).toEqual(['run-4', 'run-5', 'run-6']);
+});
+
+test('samples that sync after their workout are picked up, and reading the same again writes nothing', async () => {
+  const whole = runOn(0.1, { id: 'latest' });
+  const phone = newPhone([{ ...whole, series: { distance: whole.series.distance } }]);
+  const app = await openApp(phone);
+  expect(app.entry('latest').avgHr).toBeNull();
+  phone.health.held.set('latest', whole);
+  await app.logbook().refresh();
+  expect(app.entry('latest').avgHr).toBe(150);
+
+  await breathe();
+  const writes = jest.spyOn(phone.backend, 'setItem');
+  await openApp(phone);
+  expect(writes).not.toHaveBeenCalled();
 });
 
 describe('a route that arrives late', () => {

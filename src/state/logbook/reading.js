@@ -1,7 +1,13 @@
+import { SourceBusy } from '@/sources/contracts';
 import { archiveOf } from './archive';
 import { keepRoute, readKeptRecording, readKeptRoute } from './keptBytes';
 import { digest, headerOf, newsIn } from './loggedWorkout';
 import { inTime } from './pacing';
+
+/** A busy source ends an import. Any other failure is one workout's own. */
+export function unlessBusy(error) {
+  if (error instanceof SourceBusy) throw error;
+}
 
 /** @returns {Promise<import('@/sources/contracts').RouteAnswer>} The source's route, else one kept on consent */
 async function findRoute(services, id) {

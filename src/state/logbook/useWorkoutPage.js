@@ -24,8 +24,13 @@ export function useWorkoutPage(entry) {
   useEffect(() => {
     let isCurrent = true;
     load().then(
-      ({ page }) => isCurrent && setOutcome((before) => (before?.page === page ? before : { id, page })),
-      () => isCurrent && setOutcome((before) => (before?.id === id ? before : { id, page: null })),
+      ({ page }) =>
+        isCurrent && setOutcome((before) => (before?.page === page ? before : { id, stamp, page })),
+      () =>
+        isCurrent &&
+        setOutcome((before) =>
+          before?.id === id && before.stamp === stamp ? before : { id, stamp, page: null },
+        ),
     );
     return () => void (isCurrent = false);
   }, [id, stamp, retries, returns]);
