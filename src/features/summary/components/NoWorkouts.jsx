@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { CentredMessage } from '@/shared/components/CentredMessage';
@@ -35,7 +36,7 @@ function WhyNone({ hasFailed }) {
   if (hasFailed) {
     return (
       <CentredMessage glyph="warning" title={t('common:workoutsUnread')} body={describeFault(fault)}>
-        <ActionButton label={t('common:retry')} onPress={refresh} />
+        <ActionButton label={t('common:retry')} onPress={() => refresh()} />
         {openFile}
       </CentredMessage>
     );
@@ -47,7 +48,7 @@ function WhyNone({ hasFailed }) {
       {/* iOS hides a refusal, which looks just like this. */}
       {access === 'unknown' && (
         <>
-          <AppText variant="small" style={{ textAlign: 'center' }}>
+          <AppText variant="small" style={styles.help}>
             {t('summary:empty.hiddenRefusal')}
           </AppText>
           <ActionButton
@@ -60,3 +61,7 @@ function WhyNone({ hasFailed }) {
     </CentredMessage>
   );
 }
+
+const styles = StyleSheet.create({
+  help: { textAlign: 'center' },
+});

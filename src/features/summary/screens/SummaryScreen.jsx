@@ -3,6 +3,7 @@ import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { useOnReturn } from '@/shared/hooks/useOnReturn';
 import { logbookOf, useLogbook } from '@/state/logbook/logbook';
 import { useServices } from '@/state/slice';
+import { ImportProgress } from '../components/ImportProgress';
 import { NoWorkouts } from '../components/NoWorkouts';
 import { WorkoutMenu } from '../components/WorkoutMenu';
 import { WorkoutPage } from '../components/WorkoutPage';
@@ -54,6 +55,7 @@ export function SummaryScreen() {
           />
         )}
       />
+      <ImportProgress />
       <WorkoutMenu entry={entries[index]} visible={isMenuOpen} onClose={() => setMenuOpen(false)} />
     </ScreenFrame>
   );
