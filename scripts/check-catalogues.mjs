@@ -53,6 +53,11 @@ function compareWithEnglish(language, english) {
   }
 }
 
+class KeyLexer extends JsxLexer {
+  // It looks there for key prefixes, which we do not use, and crashes on `for (const { a } of b)`.
+  variableDeclarationExtractor() {}
+}
+
 /** The keys that the code asks for. In a key built from a template, each `${…}` stands for one name. */
 function keysInCode() {
   const files = readdirSync(path.join(ROOT, 'src'), { recursive: true })
@@ -61,7 +66,7 @@ function keysInCode() {
 
   return files.flatMap((file) => {
     const code = readFileSync(path.join(ROOT, file), 'utf8');
-    const literal = new JsxLexer().extract(code, file).map(({ key }) => key);
+    const literal = new KeyLexer().extract(code, file).map(({ key }) => key);
     // The lexer passes over a key in a template or a condition.
     const built = [...code.matchAll(/(['`])([a-z]+):((?:[\w.]|\$\{.+?\})+)\1/g)]
       .filter(([, , namespace]) => NAMESPACES.includes(namespace))

@@ -9,7 +9,9 @@ const Tab = createBottomTabNavigator();
 const ListStack = lazyScreen(() => import('@/features/list/ListStack'), 'ListStack');
 const RecordsStack = lazyScreen(() => import('@/features/records/RecordsStack'), 'RecordsStack');
 const TodayStack = lazyScreen(() => import('@/features/today/TodayStack'), 'TodayStack');
-const PlansStack = lazyScreen(() => import('@/features/plans/PlansStack'), 'PlansStack');
+const PlansStack = lazyScreen(() => import('./gestureScreens'), 'PlansStack');
+const ChartOrderScreen = lazyScreen(() => import('./gestureScreens'), 'ChartOrderScreen');
+const SummaryTab = () => <SummaryStack chartOrderScreen={ChartOrderScreen} />;
 
 const tabBar = (props) => <TabBar {...props} />;
 const gated = (screen) => <HealthGate>{fencedScreen(screen)}</HealthGate>;
@@ -23,7 +25,7 @@ export function TabNavigator() {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Summary" component={SummaryStack} layout={gated} />
+      <Tab.Screen name="Summary" component={SummaryTab} layout={gated} />
       <Tab.Screen name="List" component={ListStack} layout={gated} />
       <Tab.Screen name="Records" component={RecordsStack} layout={gated} />
       <Tab.Screen name="Today" component={TodayStack} />

@@ -7,15 +7,15 @@ const Stack = createNativeStackNavigator();
 
 const RouteScreen = lazyScreen(() => import('./route/RouteScreen'), 'RouteScreen');
 const ChartDetailScreen = lazyScreen(() => import('./charts/ChartDetailScreen'), 'ChartDetailScreen');
-const ChartOrderScreen = lazyScreen(() => import('./charts/ChartOrderScreen'), 'ChartOrderScreen');
 
-export function SummaryStack() {
+/** The shell gives the chart order screen, since it decides how that is loaded. */
+export function SummaryStack({ chartOrderScreen }) {
   return (
     <Stack.Navigator screenOptions={useStackOptions()} screenLayout={fencedScreen}>
       <Stack.Screen name="Workouts" component={SummaryScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
       <Stack.Screen name="ChartDetail" component={ChartDetailScreen} />
-      <Stack.Screen name="ChartOrder" component={ChartOrderScreen} />
+      <Stack.Screen name="ChartOrder" component={chartOrderScreen} />
     </Stack.Navigator>
   );
 }

@@ -12,7 +12,7 @@ const swipeTo = (position) =>
   fireEvent(screen.getByTestId('workout-pager'), 'pageSelected', { nativeEvent: { position } });
 
 async function openOn(phone, { preset = 'north-wind', locale } = {}) {
-  const weather = createSampleWeather({ now: Date.now, preset });
+  const weather = { ...createSampleWeather({ now: Date.now, preset }), kind: 'system' };
   await renderApp({ services: testServices({ weather, ...phone }), locale });
   return shownPage();
 }
