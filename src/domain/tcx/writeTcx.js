@@ -45,16 +45,18 @@ function trackpointWriter(points, sport, timeAt) {
       figure('log:StrideMeters', stride?.[i], 1000) +
       figure('log:GroundContactMs', gct?.[i]) +
       figure('log:OscillationCm', vertOsc?.[i], 100);
-    return wrap(
-      'Trackpoint',
-      wrap('Time', timeAt(t[i])) +
-        position(lat?.[i], lon?.[i]) +
-        figure('AltitudeMeters', altitude?.[i], 100) +
-        figure('DistanceMeters', distance?.[i], 100) +
-        wrap('HeartRateBpm', figure('Value', hr?.[i])) +
-        figure('Cadence', Math.min(turns?.[i], 254)) +
-        wrap('Extensions', wrap('ns3:TPX', garmin) + dynamics),
-    );
+    // Joining makes one flat string, where adding would keep every piece in memory.
+    return [
+      '<Trackpoint>',
+      wrap('Time', timeAt(t[i])),
+      position(lat?.[i], lon?.[i]),
+      figure('AltitudeMeters', altitude?.[i], 100),
+      figure('DistanceMeters', distance?.[i], 100),
+      wrap('HeartRateBpm', figure('Value', hr?.[i])),
+      figure('Cadence', Math.min(turns?.[i], 254)),
+      wrap('Extensions', wrap('ns3:TPX', garmin) + dynamics),
+      '</Trackpoint>',
+    ].join('');
   };
 }
 

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import { MAX_FILE_BYTES } from './FileRefusal';
 import { unpack } from './unpack';
@@ -42,14 +42,15 @@ test('packs files of one name side by side', async () => {
 });
 
 test('packs hundreds of files into parts that each stay under the limit', async () => {
-  const zips = startZips(100_000);
+  const zips = startZips(30_000);
   const files = Array.from({ length: 300 }, (_, index) => ({
     name: `${index}.tcx`,
-    bytes: strToU8(randomBytes(500).toString('hex').repeat(5)),
+    bytes: strToU8(createHash('sha512').update(String(index)).digest('hex').repeat(5)),
   }));
   files.forEach(zips.add);
   const parts = zips.finish();
   expect(parts.length).toBeGreaterThan(1);
-  expect(parts.filter((part) => part.length > 100_000)).toEqual([]);
-  expect((await Promise.all(parts.map(filesIn))).flat()).toEqual(files);
+  expect(parts.filter((part) => part.length > 30_000)).toEqual([]);
+  const asText = ({ name, bytes }) => name + strFromU8(bytes);
+  expect((await Promise.all(parts.map(filesIn))).flat().map(asText)).toEqual(files.map(asText));
 });

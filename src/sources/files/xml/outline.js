@@ -61,8 +61,11 @@ export function outlineOf(text, root) {
 
   function enterElement(at) {
     const name = nameAt(text, at);
-    if (!POINT_NAMES.has(localName(name))) return void (run = null);
-    if (run?.name !== name || at - run.from > RUN_LENGTH) {
+    if (name !== run?.name) {
+      run = null;
+      if (!POINT_NAMES.has(localName(name))) return;
+    }
+    if (!run || at - run.from > RUN_LENGTH) {
       outline += `${text.slice(copiedTo, at)}<${name} run="${runs.length}"/>`;
       run = { name, from: at, to: at, count: 0 };
       runs.push(run);

@@ -9,6 +9,9 @@ const READERS = new Map([
   ['trainingcenterdatabase', readTcx],
 ]);
 
+/** These tags only wrap a GPX point's values, and take txml a sixth of its time. */
+const WRAPPERS = /<\/?(?:extensions|\w+:TrackPointExtension)\b[^<>]*>/g;
+
 const isUtf16 = ([first, second]) => first + second === 0xfe + 0xff;
 
 /** txml reads these two as HTML does, and loops for ever if their end tag is not spelled exactly so. */
@@ -30,7 +33,7 @@ export function readXml(bytes) {
     childrenNamed(segment, pointName).map(({ attributes }) => {
       const run = runs[attributes.run];
       if (!run) throw new FileRefusal('damaged');
-      return { count: run.count, parse: () => parseNodes(text.slice(run.from, run.to)) };
+      return { count: run.count, parse: () => parseNodes(text.slice(run.from, run.to).replace(WRAPPERS, '')) };
     });
   return read(parseNodes(outline)[0], runsIn);
 }
