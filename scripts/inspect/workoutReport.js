@@ -1,5 +1,5 @@
 import { bestEffortsOf } from '@/domain/records/bestEfforts';
-import { byStart } from '@/domain/records/duplicates';
+import { byStart } from '@/domain/records/dateOrder';
 import { standingsOf } from '@/domain/records/standings';
 import { analyse } from '@/domain/workout/analyse';
 import { pageOf } from '@/domain/workout/page';
