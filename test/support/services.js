@@ -12,6 +12,7 @@ export function testServices({ backend = memoryBackend(), ...overrides } = {}) {
     now: () => TEST_NOW,
     storage: openJsonRows(backend, 'user'),
     watch: createSampleWatch(),
+    weather: { kind: 'none' },
     keptFiles: memoryFiles(),
     health: createSampleHealth({ workouts: () => [] }),
     ...overrides,

@@ -59,7 +59,7 @@ test('only the neighbouring pages are drawn, also after a jump far back', async 
   const runs = Array.from({ length: 60 }, (_, day) =>
     runOn(day + 1, { legs: [{ distanceM: 1000 + day * 10 }] }),
   );
-  const services = testServices({ ...newPhone(runs), weather: { kind: 'none' } });
+  const services = testServices(newPhone(runs));
   await renderApp({ services });
   await act(() => logbookOf(services).getState().refresh());
   await act(async () => logbookOf(services).getState().show('run-50'));
@@ -74,7 +74,7 @@ test('only the neighbouring pages are drawn, also after a jump far back', async 
 
 test('a page that the user has touched stays when a newer workout arrives', async () => {
   const phone = newPhone([runOn(2)]);
-  const services = testServices({ ...phone, weather: { kind: 'none' } });
+  const services = testServices(phone);
   await renderApp({ services });
   fireEvent(await screen.findByTestId('workout-page'), 'touchStart');
   phone.health.put(runOn(1, { legs: [{ distanceM: 3000 }] }));
