@@ -22,6 +22,7 @@ module.exports = async ({ page, look, word }) => {
   await look('menu');
   await close();
   await shown.getByTestId('slowest-split').tap();
+  await page.getByTestId('split-story').scrollIntoViewIfNeeded();
   await look('split');
 
   for (const name of OLDER) {

@@ -35,6 +35,8 @@ export function createDateFormat({ tag, clock24 }, t) {
     dayInYear: dateStyle({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     /** Sun 3 Jan */
     shortDay: dateStyle({ weekday: 'short', day: 'numeric', month: 'short' }),
+    /** Sun 3 Jan 2027 */
+    shortDayInYear: dateStyle({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' }),
     /** 3 Jan 2027 */
     date: dateStyle({ day: 'numeric', month: 'short', year: 'numeric' }),
     /** January 2027 */

@@ -1,12 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { useTextRoom } from '../hooks/useTextRoom';
-import { ground, space } from '../theme';
+import { ground, space, TEXT_PRESETS } from '../theme';
 import { AppText } from './AppText';
 import { Spoken } from './Spoken';
 
 const CARD_MARGINS = 40;
-const widthOf = ({ value, label }) => Math.max(value.length * 12.2, longestWord(label) * 7.6) + 12;
 const longestWord = (text) => Math.max(...text.split(' ').map((word) => word.length));
+
+function widthOf({ value, label }, textScale) {
+  const scaleOf = (variant) => Math.min(textScale, TEXT_PRESETS[variant].maxScale);
+  return (
+    12 + Math.max(value.length * 12.1 * scaleOf('bigFigure'), longestWord(label) * 8 * scaleOf('tinyLabel'))
+  );
+}
 
 /**
  * A divided row of figures, which folds into two columns, or one, where it would not fit.
@@ -14,8 +20,8 @@ const longestWord = (text) => Math.max(...text.split(' ').map((word) => word.len
  */
 export function FigureRow({ figures }) {
   const { width, textScale } = useTextRoom();
-  const room = (width - CARD_MARGINS) / Math.min(textScale, 1.6);
-  const widths = figures.map(widthOf);
+  const room = width - CARD_MARGINS;
+  const widths = figures.map((figure) => widthOf(figure, textScale));
   const fitsOneRow = widths.reduce((sum, each) => sum + each, 0) <= room;
   const columns = fitsOneRow ? figures.length : Math.max(...widths) * 2 <= room ? 2 : 1;
 

@@ -47,17 +47,23 @@ export function WelcomeScreen() {
           ))}
         </View>
         {health.kind === 'sample' && <AppText variant="small">{t('onboarding:sampleNote')}</AppText>}
-        <ActionButton label={t('onboarding:allow')} disabled={isAsking} style={styles.button} onPress={ask} />
       </ScrollingPage>
+      <ActionButton label={t('onboarding:allow')} disabled={isAsking} style={styles.button} onPress={ask} />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { padding: space.lg, paddingBottom: space.lg, gap: space.md },
+  page: { padding: space.lg, paddingBottom: space.sm, gap: space.md },
   story: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
   title: { gap: space.sm },
   promise: { flexDirection: 'row', gap: 12 },
   words: { flex: 1 },
-  button: { minHeight: 52, borderRadius: 26 },
+  button: {
+    minHeight: 52,
+    borderRadius: 26,
+    marginHorizontal: space.lg,
+    marginTop: space.sm,
+    marginBottom: space.md,
+  },
 });

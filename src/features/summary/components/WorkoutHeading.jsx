@@ -11,14 +11,17 @@ import { amber, ink, space } from '@/shared/theme';
 import { useServices } from '@/state/slice';
 import { MedalChip } from './MedalChip';
 
+const ROOM_FOR_LONG_DAY = 385;
+
 export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { now } = useServices();
-  const { cramped } = useTextRoom();
+  const { cramped, room } = useTextRoom();
   const { start, utcOffsetMin } = entry;
   const isThisYear = wallClock(start, utcOffsetMin).getUTCFullYear() === wallClock(now()).getUTCFullYear();
-  const day = (isThisYear ? format.day : format.dayInYear)(start, utcOffsetMin);
+  const dayThisYear = room < ROOM_FOR_LONG_DAY ? format.shortDay : format.day;
+  const day = (isThisYear ? dayThisYear : format.shortDayInYear)(start, utcOffsetMin);
 
   const origin = [
     format.time(start, utcOffsetMin),

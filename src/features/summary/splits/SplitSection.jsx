@@ -26,7 +26,8 @@ export function SplitSection({ entry, page, hours, opened, onOpen, onScrollTo })
 
   const hasBoth = splits.rows.length > 0 && laps.rows.length > 0;
   const table = (hasBoth ? chosen === 'laps' : laps.rows.length > 0) ? laps : splits;
-  const headline = slowestHeadline(splits.rows, splits.explanations);
+  // In an interval workout the slowest split is slow on purpose.
+  const headline = !laps.rows.some((lap) => lap.rest) && slowestHeadline(splits.rows, splits.explanations);
   const heat = heatNote(entry, hours);
   const note = heat && (
     <QuietNote glyph="heat" text={t('summary:note.heat', { value: format.temperature(heat.peakC).text })} />

@@ -3,7 +3,7 @@ import { space } from '@/shared/theme';
 
 const ROW_PADDING = 14;
 const GAP = 8;
-const NARROWEST_BAR = 20;
+const NARROWEST_BAR = 28;
 const SHORTEST_BAR = 0.3;
 /** A split this much slower than the fastest has the shortest bar, so an even run looks even. */
 const LEAST_SPREAD = 0.15;
@@ -52,10 +52,10 @@ export function columnsOf(table, { width, textScale }, format, t) {
   const isLaps = kind === 'lap';
 
   const widths = {
-    name: widthOf('name', isLaps ? 40 : 22),
-    length: isLaps && widthOf('length', 24),
-    time: isLaps && widthOf('time', 46),
-    tempo: widthOf('tempo', 48),
+    name: widthOf('name', 22),
+    length: isLaps && widthOf('length', 40),
+    time: isLaps && widthOf('time', 44),
+    tempo: widthOf('tempo', 44),
     bar: NARROWEST_BAR,
     heartRate: has('hrAvg') && widthOf('heartRate', 30),
     // A lap has its length and time to show, so its weather waits until it is opened.
@@ -63,18 +63,22 @@ export function columnsOf(table, { width, textScale }, format, t) {
     temperature: !isLaps && has('tempC') && widthOf('temperature', 18),
   };
   const wanted = Object.entries(widths).filter(([, each]) => each);
-  const fits =
-    wanted.reduce((sum, [, each]) => sum + each + GAP, 2 * (space.md + ROW_PADDING) - GAP + 2) <= width;
+  const room = width - 2 * (space.md + 1 + ROW_PADDING) + GAP;
+  const needed = wanted.reduce((sum, [, each]) => sum + each + GAP, 0);
+  const hasBar = needed <= room;
+  const wraps = needed - NARROWEST_BAR - GAP > room;
   const styleOf = (name, each) => {
     if (name === 'bar') return { flex: 1 };
-    return { width: each, flexGrow: fits ? 0 : 1, textAlign: name === 'temperature' ? 'right' : 'left' };
+    // Wrapped cells keep to thirds of the row, so that they stand under one another.
+    if (wraps) return { width: Math.floor((Math.ceil((3 * (each + GAP)) / room) * room) / 3) - GAP };
+    return { width: each, flexGrow: hasBar ? 0 : 1, textAlign: name === 'temperature' ? 'right' : 'left' };
   };
 
   return {
     cells,
     bars: barShares(rows),
     styles: Object.fromEntries(
-      wanted.filter(([name]) => fits || name !== 'bar').map(([name, each]) => [name, styleOf(name, each)]),
+      wanted.filter(([name]) => hasBar || name !== 'bar').map(([name, each]) => [name, styleOf(name, each)]),
     ),
   };
 }
