@@ -1,5 +1,5 @@
 import { SCHEMA_VERSION, STORAGE_KEYS } from './keys';
-import { watchOtherWindows, withLock } from './locks';
+import { announceWrite, lastWriteArrives, watchOtherWindows, withLock } from './locks';
 import { failingAs, StorageFault } from './StorageFault';
 
 /**
@@ -40,15 +40,22 @@ export function openJsonRows(backend, space) {
   function row(key, isWhole) {
     const name = nameOf(key);
 
+    async function write(text) {
+      await writeText(name, text);
+      // Cached rows are dropped unannounced, and reading one late does no harm.
+      if (key.kind !== 'cache') await announceWrite(name, text);
+    }
+
     async function clearDamaged(text) {
       const isRebuilt = key.kind === 'cache' || key.kind === 'derived';
       if (!isRebuilt) await writeText(`${space}/set-aside/${key.name}/${Date.now()}`, text);
-      await writeText(name, null);
+      await write(null);
       if (!isRebuilt) setAsideListeners.forEach((listener) => listener(key));
       return null;
     }
 
     async function readValue() {
+      await lastWriteArrives(name);
       const text = await failingAs('unreadable', () => backend.getItem(name));
       if (text === null) return null;
       const stored = parseOrNull(text);
@@ -62,7 +69,7 @@ export function openJsonRows(backend, space) {
       if (value === stored) return value;
       // It would be taken for damage when it is next read, and the sound value before it would be gone.
       if (value !== null && !isWhole(value)) throw new TypeError(`That value does not fit ${key.name}`);
-      await writeText(name, value === null ? null : JSON.stringify({ schema: SCHEMA_VERSION, value }));
+      await write(value === null ? null : JSON.stringify({ schema: SCHEMA_VERSION, value }));
       return value;
     }
 

@@ -10,3 +10,7 @@ export function withLock(name, task) {
 
 /** Tells of rows that another window wrote. A phone has only one. */
 export const watchOtherWindows = () => () => {};
+
+/** With one window, every read sees the last write. */
+export const announceWrite = () => {};
+export const lastWriteArrives = () => {};

@@ -1,4 +1,4 @@
-const RANGE = 36 ** 6;
+import { hashOf } from '@/storage/hashOf';
 
 function totalOf(column) {
   let total = 0;
@@ -19,8 +19,5 @@ export function fingerprintOf({ sport, start, end, activeSeconds, distanceM, ser
     route?.alt,
   ];
   const totals = columns.map((column) => column && totalOf(column));
-  const text = JSON.stringify([sport, start, end, activeSeconds, distanceM, pauses, laps, totals]);
-  let print = 0;
-  for (let index = 0; index < text.length; index++) print = (print * 131 + text.charCodeAt(index)) % RANGE;
-  return print.toString(36);
+  return hashOf(JSON.stringify([sport, start, end, activeSeconds, distanceM, pauses, laps, totals]));
 }
