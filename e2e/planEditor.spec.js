@@ -18,21 +18,17 @@ async function countTaps(page) {
   return () => page.evaluate(() => window.taps);
 }
 
-async function typeInto(field, text) {
-  await field.tap();
-  await field.page().waitForFunction(() => {
-    const { selectionStart, selectionEnd, value } = document.activeElement;
-    return selectionEnd - selectionStart === value.length;
-  });
+/** Types over what the field holds, once the editor has put the cursor in it. */
+async function typeOver(field, text) {
+  await expect(field).toBeFocused();
+  const unselected = ({ selectionStart, selectionEnd, value }) =>
+    value.length - (selectionEnd - selectionStart);
+  await expect.poll(() => field.evaluate(unselected)).toBe(0);
   await field.page().keyboard.type(text);
 }
 
-/** Types where the editor has put the cursor. */
-async function typeAtCursor(page, testID, text) {
-  await expect(page.getByTestId(testID)).toBeFocused();
-  await page.waitForTimeout(50);
-  await page.keyboard.type(text);
-}
+const typeAtCursor = (page, testID, text) => typeOver(page.getByTestId(testID), text);
+const typeInto = (field, text) => field.tap().then(() => typeOver(field, text));
 
 async function startFrom(page, classic) {
   await openPlans(page);

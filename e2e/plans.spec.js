@@ -30,6 +30,8 @@ test('a swipe deletes a plan, Undo brings it back, and a short swipe does nothin
 
   await dragByTouch(page, { x: 280, y }, { x: 40, y });
   await expect(page.getByText('No plans yet')).toBeVisible();
+  // Chromium spends a tap that comes straight after a swipe on stopping the fling.
+  await page.waitForTimeout(1000);
   await button(page, 'Undo').tap();
   await expect(plan).toHaveText(/Tempo run.*Pending/);
   await openPlans(page, 'watch-asleep');

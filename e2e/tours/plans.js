@@ -12,6 +12,7 @@ module.exports = async ({ page, look, word }) => {
   await look('new-errors');
   for (const type of ['pace', 'hr', 'speed']) {
     await choose(`plans:type.${type}`);
+    await press('plans:editor.save');
     await page.getByTestId('targetHigh-0').scrollIntoViewIfNeeded();
     await look(type);
   }

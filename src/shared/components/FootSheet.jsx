@@ -10,7 +10,7 @@ import { RoundButton } from './RoundButton';
  * A sheet at the foot of the screen, which scrolls and stays above the keyboard.
  * Its `footer` stays in sight. `onDismiss` is called on iOS once the sheet has gone.
  */
-export function FootSheet({ visible, title, onClose, onDismiss, footer, children }) {
+export function FootSheet({ visible, title, onClose, onDismiss, footer, scrollRef, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -32,7 +32,11 @@ export function FootSheet({ visible, title, onClose, onDismiss, footer, children
             </AppText>
             <RoundButton glyph="close" label={t('common:close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}

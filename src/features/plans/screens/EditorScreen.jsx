@@ -1,17 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { FootSheet } from '@/shared/components/FootSheet';
-import { ProblemText } from '@/shared/components/ProblemText';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
-import { describeFault } from '@/state/notices';
 import { usePlans } from '@/state/plans/plans';
 import { DiscardChoice } from '../components/editor/DiscardChoice';
+import { EditorBar } from '../components/editor/EditorBar';
 import { IntervalsPart } from '../components/editor/IntervalsPart';
 import { NameField } from '../components/editor/NameField';
 import { SteadyPart } from '../components/editor/SteadyPart';
@@ -29,7 +28,7 @@ export function EditorScreen({ navigation, route }) {
   const [identity] = useState(() => ({ id: saved?.id ?? randomUUID(), revision: saved?.revision }));
   const [opened] = useState(() => planDraftOf(saved ?? BLANK_PLAN));
   const [draft, setDraft] = useState(opened);
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [refusedType, setRefusedType] = useState(null);
   const [fault, setFault] = useState(null);
   const page = useRef(null);
 
@@ -50,14 +49,15 @@ export function EditorScreen({ navigation, route }) {
   const leaving = useLeavingQuestion(draftsDiffer(opened, saved ? draft : { ...draft, type: opened.type }));
 
   const { plan, errors } = readPlanDraft(draft, format);
-  const shown = showsErrors ? errors : {};
+  // Until Save is refused, only a name that has grown too long is pointed out.
+  const shown = refusedType === draft.type ? errors : { name: draft.name.trim() && errors.name };
 
   /** Shows every error, and tells whether there was any. */
   function refuses(wrong) {
     Keyboard.dismiss();
     const texts = Object.values(wrong);
     if (texts.length === 0) return false;
-    setShowsErrors(true);
+    setRefusedType(draft.type);
     page.current.scrollTo({ y: 0, animated: false });
     AccessibilityInfo.announceForAccessibility(texts.join(' '));
     return true;
@@ -76,13 +76,7 @@ export function EditorScreen({ navigation, route }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScreenFrame full>
-        <View style={styles.head}>
-          <View style={styles.bar}>
-            <ActionButton look="quiet" label={t('common:cancel')} onPress={() => navigation.goBack()} />
-            <ActionButton label={t('plans:editor.save')} onPress={save} />
-          </View>
-          <ProblemText text={fault && describeFault(fault)} />
-        </View>
+        <EditorBar fault={fault} onCancel={() => navigation.goBack()} onSave={save} />
         <ScrollingPage
           ref={page}
           testID="editor"
@@ -122,8 +116,6 @@ export function EditorScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  head: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
-  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   page: { paddingTop: 0 },
   preview: { marginTop: space.sm },
 });

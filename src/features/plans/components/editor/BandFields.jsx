@@ -38,7 +38,7 @@ export function BandFields({ kind, bands, errors, autoFocus, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  ends: { alignSelf: 'stretch', gap: space.md },
+  ends: { gap: space.md },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
 });

@@ -14,8 +14,8 @@ import { EntryField } from './EntryField';
 
 const NONE = 'none';
 
-/** A block's kind, length and target. `onChange` takes a patch of the draft. */
-export function BlockFields({ draft, errors, isNew, onChange }) {
+/** A block's kind, length and target. `onChange` takes a patch of the draft; `firstWrongRef` gets the first view with an error. */
+export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { cramped } = useTextRoom();
@@ -44,7 +44,11 @@ export function BlockFields({ draft, errors, isNew, onChange }) {
         value={measure}
         onChange={(value) => choose('measure', value)}
       />
-      <View style={[styles.amount, !cramped && styles.sideBySide]}>
+      <View
+        ref={errors.amount ? firstWrongRef : null}
+        collapsable={false}
+        style={[styles.amount, !cramped && styles.sideBySide]}
+      >
         <EntryField
           key={measure}
           testID="amount"
@@ -76,14 +80,19 @@ export function BlockFields({ draft, errors, isNew, onChange }) {
         onChange={(value) => choose('targetKind', value === NONE ? null : value)}
       />
       {targetKind && (
-        <BandFields
-          key={targetKind}
-          kind={targetKind}
-          bands={draft.bands}
-          errors={errors}
-          autoFocus={asked === 'targetKind'}
-          onChange={onChange}
-        />
+        <View
+          ref={!errors.amount && (errors.targetLow || errors.targetHigh) ? firstWrongRef : null}
+          collapsable={false}
+        >
+          <BandFields
+            key={targetKind}
+            kind={targetKind}
+            bands={draft.bands}
+            errors={errors}
+            autoFocus={asked === 'targetKind'}
+            onChange={onChange}
+          />
+        </View>
       )}
     </>
   );

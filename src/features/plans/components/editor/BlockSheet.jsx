@@ -1,10 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { canRepeat } from '@/domain/plan/sets';
 import { LIMITS } from '@/domain/plan/validate';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { ChoiceChip } from '@/shared/components/ChoiceChip';
 import { FootSheet } from '@/shared/components/FootSheet';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
@@ -19,6 +18,7 @@ import {
 import { blockDraftOf, draftsDiffer, readBlockDraft } from '../../draft/drafts';
 import { BlockFields } from './BlockFields';
 import { DiscardChoice } from './DiscardChoice';
+import { TickRow } from './TickRow';
 
 /** Edits a block of the plan, or a new one, which has no key yet. Only a sound block gets out. */
 export function BlockSheet({ block: original, setKey, sets, onChange, onClose }) {
@@ -27,8 +27,16 @@ export function BlockSheet({ block: original, setKey, sets, onChange, onClose })
   const [opened] = useState(() => blockDraftOf(original));
   const [draft, setDraft] = useState(opened);
   const [aimsAll, setAimsAll] = useState(false);
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [refusals, setRefusals] = useState(0);
   const [isAsking, setAsking] = useState(false);
+  const scroll = useRef(null);
+  const firstWrong = useRef(null);
+
+  useEffect(() => {
+    firstWrong.current?.measureLayout(scroll.current.getInnerViewRef(), (x, y) =>
+      scroll.current?.scrollTo({ y, animated: false }),
+    );
+  }, [refusals]);
 
   const { key } = original;
   const { block, errors } = readBlockDraft(draft, format);
@@ -44,7 +52,7 @@ export function BlockSheet({ block: original, setKey, sets, onChange, onClose })
   function keep(andThen = (kept) => kept) {
     if (Object.keys(errors).length > 0) {
       Keyboard.dismiss();
-      return setShowsErrors(true);
+      return setRefusals(refusals + 1);
     }
     finish((now) => {
       const kept = key ? replaceBlock(now, key, block) : addBlock(now, block, setKey);
@@ -64,27 +72,20 @@ export function BlockSheet({ block: original, setKey, sets, onChange, onClose })
     <FootSheet
       visible
       title={t(`plans:kind.${draft.kind}`)}
+      scrollRef={scroll}
       footer={<ActionButton label={t('common:done')} onPress={() => keep()} />}
       onClose={() => (draftsDiffer(opened, draft) ? setAsking(true) : onClose())}
     >
       <BlockFields
         draft={draft}
-        errors={showsErrors ? errors : {}}
+        errors={refusals > 0 ? errors : {}}
+        firstWrongRef={firstWrong}
         isNew={!key}
         onChange={(patch) => setDraft((now) => ({ ...now, ...patch }))}
       />
-      {canAimAll && (
-        <View style={styles.row}>
-          <ChoiceChip
-            role="checkbox"
-            label={t('plans:block.aimAll')}
-            checked={aimsAll}
-            onPress={() => setAimsAll(!aimsAll)}
-          />
-        </View>
-      )}
+      {canAimAll && <TickRow label={t('plans:block.aimAll')} checked={aimsAll} onChange={setAimsAll} />}
       {key && (
-        <View style={[styles.row, styles.actions]}>
+        <View style={styles.actions}>
           {canRepeat(block) && blocks.length < LIMITS.blocks && (
             <ActionButton
               look="plain"
@@ -106,6 +107,5 @@ export function BlockSheet({ block: original, setKey, sets, onChange, onClose })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginTop: space.xs },
-  actions: { justifyContent: 'space-evenly', columnGap: space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: space.md },
 });

@@ -50,7 +50,7 @@ export function EntryField({ title, heading, entry, error, autoFocus, testID, st
           <LabelledField
             key={index}
             ref={index === 1 ? seconds : undefined}
-            selectTextOnFocus
+            selectTextOnFocus={texts[index] !== ''}
             variant="bigFigure"
             testID={`${testID}-${index}`}
             label={t(`units:symbol.${unit}`)}

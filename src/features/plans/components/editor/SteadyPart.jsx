@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { ChoiceChip } from '@/shared/components/ChoiceChip';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { space } from '@/shared/theme';
 import { BandFields } from './BandFields';
+import { TickRow } from './TickRow';
 
 /** The target of a pace, heart-rate or speed plan. */
 export function SteadyPart({ draft: { type, bands, indoor }, errors, onChange }) {
@@ -17,11 +17,10 @@ export function SteadyPart({ draft: { type, bands, indoor }, errors, onChange })
         <BandFields key={type} kind={type} bands={bands} errors={errors} onChange={onChange} />
         <AppText variant="small">{t('plans:target.help')}</AppText>
         {type === 'hr' && (
-          <ChoiceChip
-            role="checkbox"
+          <TickRow
             label={t('plans:editor.indoor')}
             checked={indoor}
-            onPress={() => onChange({ indoor: !indoor })}
+            onChange={(on) => onChange({ indoor: on })}
           />
         )}
       </Card>
@@ -30,5 +29,5 @@ export function SteadyPart({ draft: { type, bands, indoor }, errors, onChange })
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, alignItems: 'flex-start' },
+  card: { gap: space.md },
 });

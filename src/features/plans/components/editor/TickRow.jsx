@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/shared/components/AppText';
+import { Glyph } from '@/shared/components/Glyph';
+import { Tappable } from '@/shared/components/Tappable';
+import { amber, ground, ink } from '@/shared/theme';
+import { hapticTick } from '@/shared/touchFeedback';
+
+/** A yes or no, with its box and its label as one target. */
+export function TickRow({ label, checked, onChange }) {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={checked}
+      style={styles.row}
+      onPress={() => {
+        hapticTick();
+        onChange(!checked);
+      }}
+    >
+      <View style={[styles.box, checked && styles.ticked]}>
+        {checked && <Glyph name="check" size={16} color={ground.card} />}
+      </View>
+      <AppText style={styles.label}>{label}</AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 7,
+    borderWidth: 1.5,
+    borderColor: ink.soft,
+    backgroundColor: ground.card,
+  },
+  ticked: { borderColor: amber.deep, backgroundColor: amber.deep },
+  label: { flex: 1 },
+});

@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+import { speak } from '@test/locales';
+import { eightHundreds, measured, paceTarget, steadyPlan, timed } from '@test/plans';
+import { blockDraftOf, planDraftOf, readBlockDraft, readPlanDraft } from './drafts';
+import { textsOf, withTexts, withUnit } from './entries';
+
+const plain = (text) => text?.replaceAll('\u00a0', ' ');
+
+async function readTyped(tag, type, low, high) {
+  const format = await speak(tag);
+  const draft = { ...planDraftOf(eightHundreds()), type };
+  const band = draft.bands[type];
+  band.targetLow = withTexts(band.targetLow, low, format);
+  band.targetHigh = withTexts(band.targetHigh, high, format);
+  return readPlanDraft(draft, format);
+}
+
+test('saving an untouched value never changes it, whatever the units', async () => {
+  const format = await speak('de-US');
+  const between = (min, max) => fc.double({ min, max, noNaN: true });
+  fc.assert(
+    fc.property(between(10, 200_000), between(120, 600), between(601, 1200), (metres, fastest, slowest) => {
+      const block = measured('work', metres, paceTarget(fastest, slowest));
+      expect(readBlockDraft(blockDraftOf(block), format)).toEqual({ block, errors: {} });
+    }),
+  );
+});
+
+test('a value that is changed and typed back is untouched', async () => {
+  const format = await speak('en-US');
+  const draft = planDraftOf(steadyPlan());
+  const { pace } = draft.bands;
+  expect(textsOf(pace.targetHigh, format)).toEqual(['6', '26']);
+  pace.targetHigh = withTexts(withTexts(pace.targetHigh, ['6', '2'], format), ['6', '26'], format);
+  expect(readPlanDraft(draft, format).plan.targetHigh).toBe(240);
+});
+
+test.each([
+  ['en-US', 'pace', ['3', '14'], ['32', '11'], ['3', '13'], ['32', '12'], 'Enter 3:14 /mi to 32:11 /mi.'],
+  ['en-IE', 'pace', ['2', ''], ['20', '00'], ['1', '59'], ['20', '01'], 'Enter 2:00 /km to 20:00 /km.'],
+  ['en-US', 'speed', ['1.9'], ['49,7'], ['1.8'], ['49.8'], 'Enter 1.9 mph to 49.7 mph.'],
+  ['en-IE', 'speed', ['3'], ['80'], ['2,9'], [''], 'Enter 3.0 km/h to 80.0 km/h.'],
+  ['en-IE', 'hr', ['60'], [' 220 '], ['59'], ['221'], 'Enter 60 bpm to 220 bpm.'],
+])('in %s the %s limits are shown as they are checked', async (tag, type, low, high, under, over, error) => {
+  expect((await readTyped(tag, type, low, high)).errors).toEqual({});
+  const { errors } = await readTyped(tag, type, under, over);
+  expect(Object.values(errors).map(plain)).toEqual([error, error]);
+});
+
+test('text that is no time names the cause', async () => {
+  const { errors } = await readTyped('en-IE', 'pace', ['4', '75'], ['4,5', '']);
+  expect(Object.values(errors)).toEqual(Array(2).fill(expect.stringMatching('seconds from 00 to 59')));
+});
+
+test.each([
+  [['15', ''], 900],
+  [['', '90'], 90],
+  [['1', '5'], 65],
+  [['360', '00'], 21_600],
+])('the time %j is %i s', async (texts, seconds) => {
+  const format = await speak();
+  const draft = blockDraftOf(timed('work', 60));
+  draft.time = withTexts(draft.time, texts, format);
+  expect(readBlockDraft(draft, format)).toEqual({ block: timed('work', seconds), errors: {} });
+});
+
+test('"0,8" and then km is 800 m, and a change of measure and back keeps it', async () => {
+  const format = await speak();
+  const draft = blockDraftOf(measured('work', 400));
+  draft.distance = withUnit(withTexts(draft.distance, ['0,8'], format), 'km', format);
+  expect(plain(readBlockDraft({ ...draft, measure: 'time' }, format).errors.amount)).toBe(
+    'Enter 5 s to 6 h.',
+  );
+  expect(readBlockDraft(draft, format).block).toMatchObject({ amount: 800, unit: 'km' });
+});
