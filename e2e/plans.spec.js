@@ -2,6 +2,9 @@ const { centreOf, dragByTouch } = require('./support/phone');
 const { button, openPlans } = require('./support/plans');
 const { expect, test } = require('./support/test');
 
+/** Chromium spends a tap that comes straight after a swipe on stopping the fling. */
+const FLING_MS = 1000;
+
 async function saveClassic(page, classic) {
   await button(page, 'New').tap();
   await page.getByTestId(`classic-${classic}`).tap();
@@ -27,11 +30,13 @@ test('a swipe deletes a plan, Undo brings it back, and a short swipe does nothin
   const { y } = await centreOf(plan);
   await dragByTouch(page, { x: 280, y }, { x: 250, y });
   await expect.poll(async () => Math.round((await plan.boundingBox()).x)).toBe(16);
+  await page.waitForTimeout(FLING_MS);
+  await plan.tap();
+  await button(page, 'Cancel').tap();
 
   await dragByTouch(page, { x: 280, y }, { x: 40, y });
   await expect(page.getByText('No plans yet')).toBeVisible();
-  // Chromium spends a tap that comes straight after a swipe on stopping the fling.
-  await page.waitForTimeout(1000);
+  await page.waitForTimeout(FLING_MS);
   await button(page, 'Undo').tap();
   await expect(plan).toHaveText(/Tempo run.*Pending/);
   await openPlans(page, 'watch-asleep');

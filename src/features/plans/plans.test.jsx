@@ -99,10 +99,12 @@ test('a pace is typed as minutes and seconds on a keypad, the fastest first', as
 });
 
 test('leaving asks first, but only if something has changed', async () => {
-  const plans = await openPlans({ plan: steadyPlan() });
-  await press(/^Steady/);
+  const plans = await openPlans({ plan: eightHundreds() });
+  await press(/^Tuesday 800s/);
+  await press(/^Work, 800 metres/);
+  await press('Done');
   await press('Cancel');
-  await press(/^Steady/);
+  await press(/^Tuesday 800s/);
   type('Name', 'Changed');
   await press('Cancel');
   await press('Keep editing');
@@ -110,7 +112,7 @@ test('leaving asks first, but only if something has changed', async () => {
   await press('Cancel');
   await press('Discard');
   expect(screen.queryByLabelText('Name')).toBeNull();
-  expect(plans()[0].name).toBe('Steady');
+  expect(plans()[0].name).toBe('Tuesday 800s');
 });
 
 test('a failed save keeps the editor open, says why, and can be tried again', async () => {

@@ -42,7 +42,7 @@ export const written = (stored, plan, { updatedAt, wording }) => ({
   ...TO_SEND,
 });
 
-export const removed = (stored) => stored && { ...stored, ...TO_SEND, removed: true };
+export const removed = (stored) => stored && { ...stored, ...TO_SEND, blocks: [], removed: true };
 
 export const retried = (stored) => (stored?.syncState === 'failed' ? { ...stored, ...TO_SEND } : stored);
 

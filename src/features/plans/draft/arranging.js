@@ -54,7 +54,7 @@ export const addBlock = (sets, block, setKey) =>
       )
     : inOrder([...sets, keyedSet({ repeats: 1, blocks: [block] })]);
 
-export const replaceBlock = (sets, key, block) => swapBlock(sets, key, () => ({ ...block, key }));
+export const replaceBlock = (sets, key, block) => swapBlock(sets, key, (old) => ({ ...old, ...block }));
 export const duplicateBlock = (sets, key) => swapBlock(sets, key, (block) => [block, keyed(block)]);
 export const removeBlock = (sets, key) => withoutEmpty(swapBlock(sets, key, () => []));
 

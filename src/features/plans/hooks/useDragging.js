@@ -90,7 +90,8 @@ function createDragging(changeSets, page) {
         timer: setInterval(scrollAtEdges, FRAME_MS),
       };
       drag = started;
-      const [box, ...places] = await Promise.all([boxOf(key), ...slotsFor(sets, key).map(placed)]);
+      const slots = slotsFor(sets, key).filter((slot) => views.has(slot.beforeKey ?? slot.afterKey));
+      const [box, ...places] = await Promise.all([boxOf(key), ...slots.map(placed)]);
       if (drag !== started) return;
       Object.assign(drag, { box, places });
       follow();

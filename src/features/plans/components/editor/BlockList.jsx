@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,6 +10,8 @@ import { amber, corner, ink, panels, space } from '@/shared/theme';
 import { blocksIn, isRepeating } from '../../draft/arranging';
 import { BlockRow } from './BlockRow';
 import { SetCard } from './SetCard';
+
+const SETS_IN_SIGHT = 3;
 
 /** The line where a dragged block or set will land. */
 function DropMarker({ dragging }) {
@@ -24,6 +26,8 @@ export const BlockList = memo(function BlockList({ sets, dragging, onChange, onE
   const { t } = useTranslation();
   const blocks = blocksIn(sets);
   const hasRoom = blocks.length < LIMITS.blocks;
+  // A long plan opens at once, and the rest of it is drawn in the background.
+  const mostDrawn = useDeferredValue(LIMITS.blocks, SETS_IN_SIGHT);
 
   const addButton = (kind) =>
     hasRoom && (
@@ -50,18 +54,21 @@ export const BlockList = memo(function BlockList({ sets, dragging, onChange, onE
     <View ref={dragging.refFor('list')} collapsable={false} style={styles.list}>
       <SectionHeading title={t('plans:editor.blocks')} />
       {endOfPlan('warmup')}
-      {sets.filter(isRepeating).map((set, index) => (
-        <SetCard
-          key={set.key}
-          set={set}
-          number={index + 1}
-          hasRoom={hasRoom}
-          dragging={dragging}
-          onChange={onChange}
-          onEdit={onEdit}
-          onMenu={onMenu}
-        />
-      ))}
+      {sets
+        .filter(isRepeating)
+        .slice(0, mostDrawn)
+        .map((set, index) => (
+          <SetCard
+            key={set.key}
+            set={set}
+            number={index + 1}
+            hasRoom={hasRoom}
+            dragging={dragging}
+            onChange={onChange}
+            onEdit={onEdit}
+            onMenu={onMenu}
+          />
+        ))}
       {addButton('work') || (
         <AppText variant="small">{t('plans:problem.tooManyBlocks', { most: LIMITS.blocks })}</AppText>
       )}
