@@ -46,7 +46,7 @@ export const parsePace = (text, { distanceUnit }) =>
 /** The text for the two above from separate fields, since keypads have no colon. Alone, seconds may pass 59. */
 export function joinClock(minutesText, secondsText) {
   const [minutes, seconds] = [minutesText.trim(), secondsText.trim()];
-  if (minutes === '' && seconds === '') return '';
+  if (minutes.includes(':') || minutes + seconds === '') return minutes;
   const onlySeconds = Number(minutes) === 0 && /^\d+$/.test(seconds);
   const parts = onlySeconds ? [Math.floor(seconds / 60), String(seconds % 60)] : [minutes, seconds];
   return `${parts[0]}:${parts[1].padStart(2, '0')}`;

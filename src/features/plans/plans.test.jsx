@@ -14,6 +14,11 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: async () => {},
 }));
 
+// Phones run the library's source. In its CommonJS build the worklets are not found, and it complains.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 

@@ -1,50 +1,10 @@
 import { speak } from '@test/locales';
 import { memoryBackend } from '@test/memoryBackend';
 import { eightHundreds, intervalPlan, largestPlan, steadyPlan } from '@test/plans';
-import { testServices } from '@test/services';
-import { createSampleWatch } from '@/sources/watch/sampleWatch';
-import { noticesOf } from '../notices';
-import { plansOf } from './plans';
+import { launch, watchByHand } from '@test/planSync';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const AN_HOUR = 3_600_000;
-
-/** A watch whose every send the test answers itself. */
-function watchByHand() {
-  const watch = {
-    kind: 'appleWatch',
-    sends: [],
-    send: (message) => new Promise((resolve, reject) => watch.sends.push({ message, resolve, reject })),
-    remove: () => new Promise(() => {}),
-    onAcknowledged: (listener) => (watch.acknowledge = listener),
-  };
-  return watch;
-}
-
-async function launch({
-  behaviour,
-  watch = createSampleWatch({ behaviour }),
-  backend = memoryBackend(),
-} = {}) {
-  const services = testServices({ backend, watch });
-  const store = plansOf(services);
-  const sent = jest.spyOn(watch, 'send');
-  await store.getState().open();
-  return {
-    ...store.getState(),
-    watch,
-    backend,
-    sent,
-    state: store.getState,
-    first: () => store.getState().plans[0],
-    notice: () => noticesOf(services).getState().current,
-    /** Kills the app, whose timers die with it, and starts it on what it had stored. */
-    restart(options) {
-      jest.clearAllTimers();
-      return launch({ backend: memoryBackend(new Map(backend.rows)), ...options });
-    },
-  };
-}
 
 beforeEach(async () => {
   await speak();

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
@@ -9,6 +8,12 @@ import { amber, ground, space } from '@/shared/theme';
 import { isClock, textsOf, withTexts } from '../../draft/entries';
 
 const KEYPADS = { distance: 'decimal', speed: 'decimal' };
+
+/** Shows a time as it is read: "3:50" among the minutes fills both fields, and 5 seconds are 05. */
+function tidyClock(texts) {
+  const [minutes, seconds] = /^[^:]*:[^:]*$/.test(texts[0]) ? texts[0].split(':') : texts;
+  return [minutes, seconds.replace(/^\d$/, '0$&')];
+}
 
 /** The symbol of each of an entry's inputs. */
 function unitsOf(entry, { conventions }) {
@@ -26,18 +31,8 @@ function unitsOf(entry, { conventions }) {
 export function EntryField({ title, heading, entry, error, autoFocus, testID, style, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const seconds = useRef(null);
   const texts = textsOf(entry, format);
   const take = (next) => onChange(withTexts(entry, next, format));
-
-  function type(index, text) {
-    // With a full keyboard, or pasted, "3:50" fills both fields.
-    if (index === 0 && isClock(entry) && text.includes(':')) {
-      const [minutes, ...rest] = text.split(':');
-      take([minutes, rest.join(':')]);
-      seconds.current.focus();
-    } else take(texts.map((each, at) => (at === index ? text : each)));
-  }
 
   return (
     <View style={[styles.field, style]}>
@@ -49,8 +44,7 @@ export function EntryField({ title, heading, entry, error, autoFocus, testID, st
         {unitsOf(entry, format).map((unit, index) => (
           <LabelledField
             key={index}
-            ref={index === 1 ? seconds : undefined}
-            selectTextOnFocus={texts[index] !== ''}
+            selectTextOnFocus
             variant="bigFigure"
             testID={`${testID}-${index}`}
             label={t(`units:symbol.${unit}`)}
@@ -61,8 +55,8 @@ export function EntryField({ title, heading, entry, error, autoFocus, testID, st
             autoFocus={autoFocus && index === 0}
             value={texts[index]}
             style={styles.input}
-            onChangeText={(text) => type(index, text)}
-            onBlur={() => index === 1 && /^\d$/.test(texts[1]) && type(1, `0${texts[1]}`)}
+            onChangeText={(text) => take(texts.map((each, at) => (at === index ? text : each)))}
+            onBlur={() => entry.typed && isClock(entry) && take(tidyClock(texts))}
           />
         ))}
       </View>
