@@ -19,7 +19,8 @@ test('two tabs keep, and show, each other’s changes', async ({ context }) => {
   const tabs = [await context.newPage(), await context.newPage()];
   await Promise.all(tabs.map((tab) => tab.goto('/?scenario=two-runs')));
   const [one, other] = tabs;
-  await shownWorkout(other).getByTestId('older-workout').tap();
+  await expect(shownWorkout(other).getByTestId('older-workout')).toBeEnabled();
+  await other.keyboard.press('ArrowRight');
   await expect(shownWorkout(other)).toContainText('5.21');
 
   await Promise.all(tabs.map((tab) => chooseInMenu(tab, 'Add to favourites')));
