@@ -14,7 +14,7 @@ import { useSplitTables } from './useSplitTables';
 import { wordHeadline } from './wording';
 
 /** Room above a row that the headline scrolls to, so that its neighbours show too. */
-const ABOVE_ROW = 160;
+const ABOVE_ROW = 200;
 
 /** The slowest split in a line, and the table of splits or laps. `opened` is one of its rows. */
 export function SplitSection({ entry, page, hours, opened, onOpen, onScrollTo }) {
@@ -55,7 +55,9 @@ export function SplitSection({ entry, page, hours, opened, onOpen, onScrollTo })
       {headline && (
         <Tappable testID="slowest-split" style={styles.headline} onPress={openSlowest}>
           <AppText variant="label" color={amber.deep}>
-            {t('summary:headline.label')}
+            {headline.wholeOnly
+              ? t(`summary:headline.wholeLabel.${splits.kind}`)
+              : t('summary:headline.label')}
           </AppText>
           <AppText variant="statement">{wordHeadline(headline, splits.kind, t)}</AppText>
         </Tappable>

@@ -32,7 +32,8 @@ function wordCause({ kind, lowS, highS, heightM }, form, format, t) {
 }
 
 /** What hill and wind leave unexplained. It says which of the two could not be looked at. */
-function wordRest({ causes, restS, known }, sport, form, format, t) {
+function wordRest({ causes, restS, known, steepDescentM }, sport, form, format, t) {
+  if (steepDescentM) return t('summary:story.steepDescent', { height: format.height(steepDescentM)[form] });
   if (causes.length > 0 && !restS) return null;
   if (!known.hill && !known.wind)
     return sport === 'swim' || sport === 'other' ? null : t('summary:story.nothingKnown');
