@@ -26,6 +26,11 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.jsx', '**/*.phone.test.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: {
+    ...common.moduleNameMapper,
+    // Phones are built from its source. Its compiled form holds worklets of an older Reanimated.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],

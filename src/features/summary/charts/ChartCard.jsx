@@ -50,7 +50,8 @@ export function ChartCard({ metric, page, climbM, selection, onOpen }) {
         <View style={styles.figure}>
           {isAltitude && <Glyph name="arrow" size={16} color={ink.soft} turnDeg={45} />}
           <AppText variant="bigFigure">
-            {figure.value} <AppText variant="small">{figure.unit}</AppText>
+            {figure.value}
+            <AppText variant="small"> {figure.unit}</AppText>
           </AppText>
         </View>
       </View>

@@ -29,8 +29,8 @@ const Drawing = memo(function Drawing({ plot, lineWidth }) {
             {label}
           </Text>
         ))}
-        <Text x={width} y={height - 4} textAnchor="end">
-          {plot.unit}
+        <Text x={plot.unit.x} y={height - 4}>
+          {plot.unit.label}
         </Text>
       </G>
     </>

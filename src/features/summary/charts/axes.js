@@ -6,6 +6,8 @@ const ROUND_SECONDS = [5, 10, 15, 20, 30, 60, 120, 300, 600, 900, 1800, 3600, 72
 /** A scale spans at least this share of its values, so that an even run does not look wild. */
 const LEAST_SPAN = 0.08;
 const LEAST_ALTITUDE_SPAN_M = 20;
+/** The line may pass the outer ticks by this share of a step, which spares a step that would be nearly empty. */
+const OVERHANG = 0.3;
 
 const multiples = (step, first, last) =>
   Array.from({ length: last - first + 1 }, (_, k) => (first + k) * step);
@@ -24,7 +26,7 @@ function conversionOf(metric, sport, format) {
 }
 
 /**
- * The upright axis, from one round value to another. Faster pace is up.
+ * The upright axis, with round ticks. Faster pace is up.
  * @param {[number, number]} range The SI values that it must show
  * @returns {{toShown: (si: number) => number, bottomToTop: number[], ticks: {at: number, label: string}[]}}
  */
@@ -34,10 +36,11 @@ export function valueAxis({ metric, sport, format, range, mostSteps }) {
   const leastSpan = metric === 'altitude' ? toShown(LEAST_ALTITUDE_SPAN_M) : most * LEAST_SPAN || 1;
   const margin = Math.max(0, leastSpan - (most - least)) / 2;
   const [low, high] = [least >= 0 ? Math.max(0, least - margin) : least - margin, most + margin];
-  const steps = isPace ? ROUND_SECONDS : ROUND_NUMBERS;
-  const step = steps.find((size) => Math.ceil(high / size) - Math.floor(low / size) <= mostSteps) ?? high;
-  const values = multiples(step, Math.floor(low / step), Math.ceil(high / step));
-  const ends = [values[0], values[values.length - 1]];
+  const outerTicks = (size) => [Math.floor(low / size + OVERHANG), Math.ceil(high / size - OVERHANG)];
+  const fits = (size) => outerTicks(size)[1] - outerTicks(size)[0] <= mostSteps;
+  const step = (isPace ? ROUND_SECONDS : ROUND_NUMBERS).find(fits) ?? high;
+  const values = multiples(step, ...outerTicks(step));
+  const ends = [Math.min(low, values[0]), Math.max(high, values[values.length - 1])];
   const labelOf = (at) => (isPace ? format.duration(at).value : format.number(at, decimalsOf(step)));
   return {
     toShown,

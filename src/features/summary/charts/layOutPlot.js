@@ -45,13 +45,12 @@ export function layOutPlot({ line, ground, range, metric, sport, format, width, 
   const shownY = scaleLinear(upright.bottomToTop, [bottom, top]).clamp(true);
   const scaleY = (value) => shownY(upright.toShown(value));
   const levels = upright.ticks.map(({ at, label }) => ({ label, y: shownY(at) }));
-  const unitFrom = width - (along.unit.length + 1) * letter;
   const marks = along.ticks.map(({ at, label }) => ({ label, x: scaleX(at) }));
+  const last = marks[marks.length - 1];
 
   return {
-    ...{ width, height, top, bottom, right, fontSize, scaleX, scaleY, levels },
-    marks: marks.filter(({ x, label }) => x + (label.length * letter) / 2 <= unitFrom),
-    unit: along.unit,
+    ...{ width, height, top, bottom, right, fontSize, scaleX, scaleY, levels, marks },
+    unit: { label: along.unit, x: last.x + (last.label.length / 2 + 0.8) * letter },
     gridPath: levels.map(({ y }) => `M0 ${y}H${right}`).join(''),
     linePath: drawn(lineShape().y(scaleY), line, scaleX),
     groundPath:

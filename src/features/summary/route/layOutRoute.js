@@ -1,7 +1,7 @@
 import { RADIANS } from '@/domain/workout/geo';
 import { piecesOf, placeAlong } from '@/domain/workout/routeLine';
 
-export const ROUTE_MARGIN = 30;
+const ROUTE_MARGIN = 24;
 export const MARK_RADIUS = 10;
 const MARK_STEPS = [1, 2, 5, 10, 20, 50, 100, 200, 500];
 /** Pixels of the frame's width and height together for each distance mark. */

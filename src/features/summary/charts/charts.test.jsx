@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { newPhone, openApp } from '@test/logbook';
+import { renderInApp } from '@test/renderApp';
+import { runOn } from '@test/scriptedHealth';
+import { settingsOf } from '@/state/settings';
+import { ChartDetailScreen } from './ChartDetailScreen';
+import { ChartList } from './ChartList';
+import { ChartOrderScreen } from './ChartOrderScreen';
+
+const ID = 'run-1';
+const HIDDEN = { includeHiddenElements: true };
+const navigation = { goBack: jest.fn(), setOptions: jest.fn() };
+const legs = [
+  { distanceM: 2000, paceS: 300, hr: 140, gradient: 0.01 },
+  { distanceM: 2000, paceS: 300, hr: 160 },
+];
+const phoneWithRun = (recipe) => newPhone([runOn(1, { legs, stepS: 5, ...recipe })]);
+
+async function showList(phone, props) {
+  const { services, entry, page } = await openApp(phone);
+  await renderInApp(<ChartList entry={entry(ID)} page={await page(ID)} {...props} />, { services });
+}
+const cards = () => screen.queryAllByRole('button').map((card) => card.props.testID);
+
+describe('the chart cards', () => {
+  test('are those of the workout’s metrics, speak for themselves, and open', async () => {
+    const onOpen = jest.fn();
+    await showList(phoneWithRun(), { onOpen });
+    expect(cards()).toEqual(['chart-speed', 'chart-hr', 'chart-altitude']);
+    expect(screen.getByLabelText(/^Pace chart. Average: 5 minutes per kilometre/)).toBeOnTheScreen();
+    fireEvent.press(screen.getByLabelText(/^Heart rate chart. Average: 150 beats.* between 140 .* and 160 /));
+    expect(onOpen).toHaveBeenCalledWith('hr');
+  });
+
+  test('each mark the selection', async () => {
+    await showList(phoneWithRun(), { selection: { fromM: 1000, toM: 2000 } });
+    const bands = screen.getAllByTestId('chart-selection', HIDDEN).map(({ props }) => props.x / props.width);
+    expect(bands).toEqual(Array(3).fill(expect.closeTo(1)));
+  });
+
+  test('leave no heading behind for a workout without samples', async () => {
+    await showList(phoneWithRun({ series: {}, route: null }));
+    expect(screen.queryByText('Charts')).toBeNull();
+  });
+});
+
+describe('chart detail', () => {
+  async function showDetail(metric, { phone = phoneWithRun(), prepare } = {}) {
+    const { services } = await openApp(phone);
+    prepare?.();
+    await renderInApp(<ChartDetailScreen navigation={navigation} route={{ params: { id: ID, metric } }} />, {
+      services,
+    });
+  }
+  const slider = () => screen.findByRole('slider');
+
+  test('gives the minimum, average and maximum', async () => {
+    await showDetail('hr');
+    for (const figure of ['Minimum: 140', 'Average: 150', 'Maximum: 160']) {
+      expect(await screen.findByLabelText(`${figure} beats per minute`)).toBeOnTheScreen();
+    }
+  });
+
+  test('is read by dragging, and by a screen reader', async () => {
+    await showDetail('hr');
+    fireEvent(await slider(), 'responderMove', { nativeEvent: { locationX: 5000 } });
+    expect(await slider()).toHaveAccessibilityValue({
+      text: '160 beats per minute at 4.00 kilometres, after 20 minutes',
+    });
+    fireEvent(await slider(), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    expect(await slider()).toHaveAccessibilityValue({ text: /at 3.80 kilometres, after 19 minutes/ });
+  });
+
+  test('goes by distance or by time', async () => {
+    await showDetail('speed');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Time' }));
+    expect(screen.getByRole('tab', { name: 'Time' })).toBeSelected();
+    expect(screen.getByLabelText('Fastest: 5 minutes per kilometre')).toBeOnTheScreen();
+  });
+
+  test('offers no distance where there is no track', async () => {
+    await showDetail('hr', { phone: phoneWithRun({ without: ['route', 'distance'] }) });
+    await slider();
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
+  test('says when the source fails, and tries again', async () => {
+    const phone = phoneWithRun();
+    await showDetail('hr', {
+      phone,
+      prepare: () => phone.health.getSamples.mockRejectedValueOnce(new Error('locked')),
+    });
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    expect(await slider()).toBeOnTheScreen();
+  });
+
+  test('says when the source no longer has the metric', async () => {
+    await showDetail('cadence');
+    expect(await screen.findByText('No samples to show')).toBeOnTheScreen();
+  });
+});
+
+describe('the chart order', () => {
+  async function showOrder(phone) {
+    const { services } = await openApp(phone);
+    await renderInApp(<ChartOrderScreen navigation={navigation} />, { services });
+    return () => settingsOf(services).getState().chartOrder;
+  }
+
+  test('changes by the arrows, says so, and holds after a restart', async () => {
+    const phone = phoneWithRun();
+    await showOrder(phone);
+    await act(async () => fireEvent.press(screen.getByLabelText('Move up: Heart rate')));
+    expect(screen.getByText('Heart rate is now 1 of 10.')).toBeOnTheScreen();
+    screen.unmount();
+    await showList(phone);
+    expect(cards()).toEqual(['chart-hr', 'chart-speed', 'chart-altitude']);
+  });
+
+  test('changes by a drop, and not past its ends', async () => {
+    const order = await showOrder(phoneWithRun());
+    await act(async () => screen.UNSAFE_getByType(DraggableFlatList).props.onDragEnd({ from: 7, to: 0 }));
+    await act(async () => fireEvent.press(screen.getByLabelText('Move up: Altitude')));
+    expect(order().slice(0, 3)).toEqual(['altitude', 'speed', 'hr']);
+  });
+});
