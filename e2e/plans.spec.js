@@ -44,6 +44,21 @@ test('a swipe deletes a plan, Undo brings it back, and a short swipe does nothin
   await expect(page.getByTestId('block')).toHaveCount(3);
 });
 
+test('a swipe with the mouse that is taken back neither deletes the plan nor opens it', async ({ page }) => {
+  await openPlans(page);
+  await saveClassic(page, 'tempo');
+  const { y } = await centreOf(page.getByTestId('plan'));
+  await page.mouse.move(300, y);
+  await page.mouse.down();
+  for (const x of [220, 290]) await page.mouse.move(x, y, { steps: 5 });
+  await page.mouse.up();
+  await page.waitForTimeout(FLING_MS);
+  await expect(page.getByTestId('plan')).toBeVisible();
+  await expect(page.getByTestId('editor')).toHaveCount(0);
+  await page.getByText('Tempo run').click();
+  await expect(page.getByTestId('editor')).toBeVisible();
+});
+
 test('two browser tabs see each other’s plans and deletions', async ({ page, context }) => {
   await openPlans(page);
   const other = await context.newPage();

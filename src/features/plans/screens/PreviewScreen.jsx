@@ -71,6 +71,11 @@ export function PreviewScreen({ navigation, route }) {
           <EffortSlider effort={rehearsal.effort} onChange={rehearsal.setEffort} />
           <FigureRow figures={figures} />
         </Card>
+        {guidance.block && !band && (
+          <AppText variant="small" style={styles.centred}>
+            {t('plans:preview.resting')}
+          </AppText>
+        )}
         <AppText variant="small" style={styles.centred}>
           {t('plans:preview.madeUp')}
         </AppText>

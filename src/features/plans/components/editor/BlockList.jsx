@@ -13,7 +13,7 @@ import { SetCard } from './SetCard';
 
 const SETS_IN_SIGHT = 3;
 
-/** The line where a dragged block or set will land. */
+/** Marks at both edges, where they cross no text, the place where a dragged block or set will land. */
 function DropMarker({ dragging }) {
   const isDragging = useStore(dragging.held, ({ key }) => key !== null);
   return (
@@ -93,8 +93,9 @@ const styles = StyleSheet.create({
     top: -2,
     left: -space.sm,
     right: -space.sm,
-    height: 3,
-    borderRadius: 2,
-    backgroundColor: amber.deep,
+    height: 5,
+    borderLeftWidth: 20,
+    borderRightWidth: 20,
+    borderColor: amber.deep,
   },
 });

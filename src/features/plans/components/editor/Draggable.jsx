@@ -55,7 +55,6 @@ export function Grip({ dragging, partKey, label, onMenu }) {
 const styles = StyleSheet.create({
   raised: { zIndex: 1 },
   held: {
-    opacity: 0.92,
     borderRadius: corner.card,
     backgroundColor: ground.card,
     boxShadow: `0 4px 16px ${ground.scrim}`,

@@ -14,6 +14,7 @@ import { usePlanWords } from '../../hooks/usePlanWords';
 
 const SYNC_GLYPHS = { pending: 'clock', sent: 'check', failed: 'warning' };
 const SWIPE_TO_DELETE = 110;
+const SLIP = 8;
 
 const renderBin = () => (
   <View style={styles.bin}>
@@ -27,8 +28,10 @@ export const PlanRow = memo(function PlanRow({ plan, onEdit, onMenu }) {
   const remove = usePlans((state) => state.remove);
   const retry = usePlans((state) => state.retry);
   const swipeable = useRef(null);
+  const pressedAtX = useRef(0);
   // In a browser, letting go of a swipe with the mouse is a click too.
-  const isSwiped = useRef(false);
+  const endsSwipe = (click) =>
+    click?.pointerType === 'mouse' && Math.abs(click.pageX - pressedAtX.current) > SLIP;
 
   const line = usePlanWords().line(plan);
   const sport = t(`common:sport.${plan.sport}`);
@@ -43,8 +46,6 @@ export const PlanRow = memo(function PlanRow({ plan, onEdit, onMenu }) {
       overshootRight={false}
       renderRightActions={renderBin}
       containerStyle={styles.swipe}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
       onSwipeableWillOpen={async () => (await remove(plan)) || swipeable.current?.close()}
     >
       <View testID="plan" style={panels.card}>
@@ -52,7 +53,8 @@ export const PlanRow = memo(function PlanRow({ plan, onEdit, onMenu }) {
           <Tappable
             aria-label={[plan.name, sport, line.spoken, sync].filter(Boolean).join('. ')}
             style={styles.words}
-            onPress={() => isSwiped.current || onEdit(plan)}
+            onPointerDown={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
+            onPress={(event) => endsSwipe(event?.nativeEvent) || onEdit(plan)}
           >
             <AppText variant="tinyLabel">{sport}</AppText>
             <AppText variant="statement">{plan.name}</AppText>
