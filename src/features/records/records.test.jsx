@@ -1,0 +1,59 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { logbookOf } from '@/state/logbook/logbook';
+import { settingsOf } from '@/state/settings';
+import { newPhone } from '@test/logbook';
+import { renderApp } from '@test/renderApp';
+import { runOn } from '@test/scriptedHealth';
+import { testServices } from '@test/services';
+
+const press = async (role, name) => {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+};
+
+const easyKm = { distanceM: 1000, paceS: 360 };
+const twelveKm = () => runOn(3, { legs: [easyKm, { distanceM: 10_000, paceS: 270 }, easyKm] });
+const ride = () => runOn(1, { sport: 'cycle', legs: [{ distanceM: 12_000, paceS: 120 }] });
+
+async function launchWith(recordings) {
+  const services = testServices(newPhone(recordings));
+  await settingsOf(services).getState().change({ healthAsked: true });
+  await renderApp({ services });
+  await act(() => logbookOf(services).getState().refresh());
+}
+
+test('acceptance 5: 10 km lists the fast stretch of a 12 km run, and that run has a medal', async () => {
+  await launchWith([ride(), twelveKm()]);
+  await press('tab', 'Records');
+  expect(await screen.findByTestId('records-10k')).toHaveTextContent(/45:00.*3 Jan 2027.*4:30 \/km/);
+  expect(screen.getAllByTestId(/^records-/)).toHaveLength(12);
+  expect(screen.getByTestId('records-15k')).toHaveTextContent(/No time yet/);
+
+  await press('button', /^10 km, number 1: 45 minutes, 4 minutes 30 per kilometre/);
+  const page = await screen.findByTestId('workout-page');
+  expect(within(page).getByTestId('large-figure')).toHaveTextContent(/12\.00/);
+  expect(within(page).getByTestId('workout-date')).toHaveTextContent(/3 January/);
+  expect(within(page).getByTestId('medal')).toHaveTextContent(/10 km/);
+});
+
+test('acceptance 7: Cycling chosen in List shows cycling records', async () => {
+  await launchWith([ride(), twelveKm()]);
+  await press('tab', 'List');
+  await press('radio', 'Cycling');
+  await press('tab', 'Records');
+  expect(await screen.findByTestId('records-10k')).toHaveTextContent(/20:00.*30\.0 km\/h/);
+
+  await press('tab', 'Running');
+  await press('tab', 'List');
+  expect(screen.getByRole('radio', { name: 'Running' })).toBeChecked();
+});
+
+test('a filter on another sport shows running, and stays as it is', async () => {
+  await launchWith([ride()]);
+  await press('tab', 'List');
+  await press('radio', 'Swimming');
+  await press('tab', 'Records');
+  expect(await screen.findByText(/^Run a kilometre or more/)).toBeOnTheScreen();
+  await press('tab', 'List');
+  expect(screen.getByRole('radio', { name: 'Swimming' })).toBeChecked();
+});
