@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hoursOf } from '@/domain/score/outlook';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ground, space } from '@/shared/theme';
 import { windowSentence } from '../wording';
 import { CautionLine } from './CautionLine';
@@ -10,10 +10,9 @@ import { CautionLine } from './CautionLine';
 /** When to go. A window with thunder is only "the highest score": it is not offered as the best time. */
 export function DayLine({ outlook }) {
   const { t } = useTranslation();
-  useFormat();
-  const { best, alternatives, today, tomorrow } = outlook;
+  const { best, alternatives, today } = outlook;
   const stormy = best.cautions.includes('thunder');
-  const hasHoles = (best.tomorrow ? tomorrow : today).hours.some((hour) => hour.score === null);
+  const hasHoles = (best.tomorrow ? hoursOf(outlook) : today.hours).some((hour) => hour.score === null);
 
   return (
     <Card testID="day-line" highlight={!stormy} style={styles.card}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -6,6 +7,7 @@ import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useTextRoom } from '@/shared/hooks/useTextRoom';
 import { amber, ground, ink, space, TOUCH_TARGET } from '@/shared/theme';
+import { hapticTick } from '@/shared/touchFeedback';
 import { WEATHER_GLYPHS } from '../glyphs';
 import { spokenHour } from '../wording';
 
@@ -22,7 +24,7 @@ const isWithin = (window, hour) => hour.start >= window?.start && hour.start < w
  * hide the evening off the edge.
  * @param {{day: import('@/domain/score/shapes').DayOutlook, onOpen: (start: number) => void}} props
  */
-export function HourBars({ day, onOpen }) {
+export const HourBars = memo(function HourBars({ day, onOpen }) {
   const format = useFormat();
   const { width, textScale } = useTextRoom();
   const labels = day.hours.map((hour) => format.hour(hour.start));
@@ -43,7 +45,10 @@ export function HourBars({ day, onOpen }) {
             key={hour.start}
             aria-label={spokenHour(hour, isBest)}
             style={[styles.hour, cell, index < (rows - 1) * columns && styles.ruled]}
-            onPress={() => onOpen(hour.start)}
+            onPress={() => {
+              hapticTick();
+              onOpen(hour.start);
+            }}
           >
             <AppText variant="figure" color={isBest ? amber.deep : ink.full}>
               {format.number(hour.score)}
@@ -60,7 +65,7 @@ export function HourBars({ day, onOpen }) {
       })}
     </Card>
   );
-}
+});
 
 /** As tall as the score, with the gravest caution inside. */
 function Bar({ hour: { score, cautions }, isBest, isBestByDay }) {

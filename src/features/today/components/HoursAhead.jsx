@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { space } from '@/shared/theme';
-import { hapticTick } from '@/shared/touchFeedback';
 import { HourBars } from './HourBars';
 import { HourSheet } from './HourSheet';
 
@@ -15,11 +14,6 @@ export function HoursAhead({ outlook, activity }) {
   const [openedStart, setOpenedStart] = useState(null);
   const todayIsOver = outlook.best?.tomorrow;
   const showsTomorrow = todayIsOver || wantsTomorrow;
-
-  function open(start) {
-    hapticTick();
-    setOpenedStart(start);
-  }
 
   return (
     <>
@@ -33,7 +27,7 @@ export function HoursAhead({ outlook, activity }) {
           />
         )}
       </SectionHeading>
-      <HourBars day={showsTomorrow ? outlook.tomorrow : outlook.today} onOpen={open} />
+      <HourBars day={showsTomorrow ? outlook.tomorrow : outlook.today} onOpen={setOpenedStart} />
       <HourSheet outlook={outlook} activity={activity} start={openedStart} onChange={setOpenedStart} />
     </>
   );

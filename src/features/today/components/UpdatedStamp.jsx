@@ -5,7 +5,6 @@ import { AppText } from '@/shared/components/AppText';
 import { Glyph } from '@/shared/components/Glyph';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
 import { ink, space } from '@/shared/theme';
 
 const ICON = 16;
@@ -14,7 +13,6 @@ const ICON = 16;
 export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cramped } = useTextRoom();
   const time = format.time(fetchedAt);
   const stamp =
     dayNumber(fetchedAt) === dayNumber(now)
@@ -29,7 +27,7 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
       style={styles.stamp}
       onPress={onPress}
     >
-      <View style={[styles.text, !cramped && styles.atEnd]}>
+      <View style={styles.text}>
         <AppText variant="small">{stamp}</AppText>
         {children}
       </View>
@@ -45,6 +43,5 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
 const styles = StyleSheet.create({
   stamp: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   text: { flexShrink: 1 },
-  atEnd: { alignItems: 'flex-end' },
   spinner: { width: ICON, height: ICON, transform: [{ scale: 0.7 }] },
 });

@@ -10,6 +10,7 @@ import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { TitleRow } from '@/shared/components/TitleRow';
 import { Waiting } from '@/shared/components/Waiting';
 import { WeatherCredit } from '@/shared/components/WeatherCredit';
+import { useFormat } from '@/shared/hooks/useFormat';
 import { amber } from '@/shared/theme';
 import { useSettingsSlice } from '@/state/settings';
 import { useServices } from '@/state/slice';
@@ -39,6 +40,8 @@ function NoWeatherService() {
 function ForecastPage() {
   const { t } = useTranslation();
   const { weather } = useServices();
+  // The page's sentences hold figures, so all of it redraws when a unit changes.
+  useFormat();
   const now = useQuarterHour();
   const { forecast, refreshing, problem, refresh } = useFreshForecast(now);
   const activity = useSettingsSlice((settings) => settings.todayActivity);
