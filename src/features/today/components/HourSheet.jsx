@@ -33,16 +33,19 @@ export function HourSheet({ outlook, activity, start, onChange }) {
       />
       <View style={styles.foot}>
         <View style={styles.credit}>
-          <WeatherCredit weather={weather} />
+          <WeatherCredit weather={weather} modified />
         </View>
-        <RoundButton glyph="left" label={t('today:earlierHour')} {...stepTo(hours[index - 1])} />
-        <RoundButton glyph="right" label={t('today:laterHour')} {...stepTo(hours[index + 1])} />
+        <View style={styles.steps}>
+          <RoundButton glyph="left" label={t('today:earlierHour')} {...stepTo(hours[index - 1])} />
+          <RoundButton glyph="right" label={t('today:laterHour')} {...stepTo(hours[index + 1])} />
+        </View>
       </View>
     </FootSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  credit: { flex: 1 },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  credit: { flexGrow: 1, flexShrink: 1 },
+  steps: { flexDirection: 'row', gap: space.sm },
 });
