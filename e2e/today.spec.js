@@ -1,4 +1,5 @@
 const { openTab } = require('./support/phone');
+const { reloadOnceSaved } = require('./support/reloadOnceSaved');
 const { openWithForecast } = require('./support/storedForecast');
 const { expect, test } = require('./support/test');
 
@@ -30,7 +31,7 @@ test('offline, the earlier forecast shows under its stamp, and the activity surv
   await openToday(page, 'offline');
   await expect(page.getByText('Offline: this is the last forecast.')).toBeVisible();
   await page.getByRole('tab', { name: 'Ride' }).tap();
-  await page.reload();
+  await reloadOnceSaved(page, '"todayActivity":"ride"');
   await openTab(page, 'Today');
   await expect(page.getByTestId('updated')).toContainText('Updated 12:05');
   await expect(page.getByRole('tab', { name: 'Ride' })).toHaveAttribute('aria-selected', 'true');

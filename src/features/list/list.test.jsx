@@ -5,7 +5,6 @@ import { renderApp } from '@test/renderApp';
 import { testScenario } from '@test/scenario';
 import { runOn } from '@test/scriptedHealth';
 import { testServices } from '@test/services';
-import { settingsOf } from '@/state/settings';
 
 const press = async (role, name) => {
   const control = await screen.findByRole(role, { name });
@@ -15,7 +14,6 @@ const rows = () => screen.queryAllByTestId('workout-row');
 const list = () => within(screen.getByTestId('workout-list'));
 
 async function openList(services, locale) {
-  await settingsOf(services).getState().change({ healthAsked: true });
   await renderApp({ services, locale });
   await act(() => logbookOf(services).getState().refresh());
   await press('tab', 'List');

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { logbookOf } from '@/state/logbook/logbook';
-import { settingsOf } from '@/state/settings';
 import { newPhone } from '@test/logbook';
 import { renderApp } from '@test/renderApp';
 import { runOn } from '@test/scriptedHealth';
@@ -17,7 +16,6 @@ const ride = () => runOn(1, { sport: 'cycle', legs: [{ distanceM: 12_000, paceS:
 
 async function launchWith(recordings) {
   const services = testServices(newPhone(recordings));
-  await settingsOf(services).getState().change({ healthAsked: true });
   await renderApp({ services });
   await act(() => logbookOf(services).getState().refresh());
 }
@@ -32,7 +30,7 @@ test('acceptance 5: 10 km lists the fast stretch of a 12 km run, and that run ha
   await press('button', /^10 km, number 1: 45 minutes, 4 minutes 30 per kilometre/);
   const page = await screen.findByTestId('workout-page');
   expect(within(page).getByTestId('large-figure')).toHaveTextContent(/12\.00/);
-  expect(within(page).getByTestId('workout-date')).toHaveTextContent(/3 January/);
+  expect(within(page).getByTestId('workout-date')).toHaveTextContent(/3 Jan/);
   expect(within(page).getByTestId('medal')).toHaveTextContent(/10 km/);
 });
 
