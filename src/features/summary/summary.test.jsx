@@ -4,10 +4,10 @@ import { renderApp } from '@test/renderApp';
 import { testScenario } from '@test/scenario';
 import { runOn } from '@test/scriptedHealth';
 import { testServices } from '@test/services';
+import { chooseInMenu, shownPage } from '@test/summaryPage';
 import { createSampleWeather } from '@/sources/weather/sampleWeather';
 import { logbookOf } from '@/state/logbook/logbook';
 
-const shownPage = async () => within(await screen.findByTestId('workout-page'));
 const swipeTo = (position) =>
   fireEvent(screen.getByTestId('workout-pager'), 'pageSelected', { nativeEvent: { position } });
 
@@ -15,16 +15,6 @@ async function openOn(phone, { preset = 'north-wind', locale } = {}) {
   const weather = { ...createSampleWeather({ now: Date.now, preset }), kind: 'system' };
   await renderApp({ services: testServices({ weather, ...phone }), locale });
   return shownPage();
-}
-
-async function chooseInMenu(name) {
-  fireEvent.press((await shownPage()).getByTestId('summary-menu'));
-  const item = await screen.findByRole('menuitem', { name });
-  const { onDismiss } = screen
-    .UNSAFE_getAllByProps({ visible: true })
-    .find(({ props }) => props.onDismiss).props;
-  fireEvent.press(item);
-  await act(async () => onDismiss());
 }
 
 test('acceptance 2: with access and no workouts, Summary shows the empty message', async () => {

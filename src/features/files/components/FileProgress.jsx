@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Ring } from '@/shared/components/Ring';
 import { amber, panels, space } from '@/shared/theme';
+import { FileName } from './FileName';
 
 const RING_SIZE = 48;
 
@@ -21,11 +22,11 @@ export function FileProgress({ done, total, name }) {
       style={[panels.card, styles.row]}
     >
       <Ring size={RING_SIZE} share={done / total}>
-        {total === 1 && <ActivityIndicator aria-hidden color={amber.line} />}
+        {done === 0 && <ActivityIndicator aria-hidden color={amber.line} />}
       </Ring>
       <View style={styles.words}>
         <AppText variant="strong">{text}</AppText>
-        {Boolean(name) && <AppText variant="small">{name}</AppText>}
+        {Boolean(name) && <FileName name={name} variant="small" />}
       </View>
     </View>
   );

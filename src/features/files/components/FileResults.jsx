@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Glyph } from '@/shared/components/Glyph';
 import { amber, ground, ink, panels, space } from '@/shared/theme';
+import { FileName } from './FileName';
 
 /** Past this many, the files that were opened before are counted and not named. */
 const MOST_NAMED = 5;
 
-function ResultRow({ isFirst, isProblem, title, text }) {
+function ResultRow({ isFirst, isProblem, name, title, text }) {
   return (
     <View accessible style={[styles.row, !isFirst && styles.divided]}>
       <Glyph name={isProblem ? 'warning' : 'check'} color={isProblem ? amber.deep : ink.soft} />
       <View style={styles.words}>
-        <AppText variant="strong">{title}</AppText>
+        {name ? <FileName name={name} /> : <AppText variant="strong">{title}</AppText>}
         {text && <AppText color={ink.soft}>{text}</AppText>}
       </View>
     </View>
@@ -28,10 +29,10 @@ export function FileResults({ results }) {
     ...(added > 0 ? [{ title: t('files:added', { count: added }) }] : []),
     ...results
       .filter((result) => result.problem)
-      .map(({ name, problem }) => ({ isProblem: true, title: name, text: problem })),
+      .map(({ name, problem }) => ({ isProblem: true, name, text: problem })),
     ...(known.length > MOST_NAMED
       ? [{ title: t('files:severalOpenedBefore', { files: known.length }) }]
-      : known.map(({ name }) => ({ title: name, text: t('files:openedBefore') }))),
+      : known.map(({ name }) => ({ name, text: t('files:openedBefore') }))),
   ];
 
   return (

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPORTS } from '@/domain/workout/shapes';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { ChoiceChip } from '@/shared/components/ChoiceChip';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
+import { FileName } from './FileName';
+import { TickRow } from './TickRow';
 
 export function SportQuestion({ name, question: { start, utcOffsetMin }, hasMore, onAnswer }) {
   const { t } = useTranslation();
@@ -17,16 +18,11 @@ export function SportQuestion({ name, question: { start, utcOffsetMin }, hasMore
   return (
     <>
       <View style={styles.about}>
-        <AppText variant="strong">{name}</AppText>
+        <FileName name={name} />
         <AppText>{t('files:sport.body', when)}</AppText>
       </View>
       {hasMore && (
-        <ChoiceChip
-          role="checkbox"
-          label={t('files:sport.forAll')}
-          checked={isForAll}
-          onPress={() => setForAll(!isForAll)}
-        />
+        <TickRow label={t('files:sport.forAll')} checked={isForAll} onChange={setForAll} />
       )}
       {SPORTS.map((sport) => (
         <ActionButton
@@ -42,5 +38,5 @@ export function SportQuestion({ name, question: { start, utcOffsetMin }, hasMore
 }
 
 const styles = StyleSheet.create({
-  about: { gap: space.xs, marginBottom: space.sm },
+  about: { gap: space.xs, marginBottom: space.xs },
 });
