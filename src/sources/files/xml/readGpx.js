@@ -32,10 +32,20 @@ function joinPoints(tables) {
   return joined;
 }
 
-function readTrack(track, fileKind, runsIn) {
+const activityIn = (node) => textAt(descendantsNamed(node, 'activity')[0]);
+
+/** The track's word for its sport. Only Runkeeper's track names are sure to start with one. */
+function kindOf(track, creator) {
+  return (
+    textAt(track, 'type') ||
+    activityIn(track) ||
+    (/runkeeper/i.test(creator) ? textAt(track, 'name') : '')
+  );
+}
+
+function readTrack(track, kind, runsIn) {
   const segments = childrenNamed(track, 'trkseg').map((segment) => runsIn(segment, 'trkpt'));
   const { points, starts, utcOffsetMin } = readPoints(segments);
-  const kind = textAt(track, 'type') || textAt(descendantsNamed(track, 'activity')[0]) || fileKind;
   const timedStarts = starts.filter((start) => start > 0);
   const end = points.time.reduce((latest, time) => (time > latest ? time : latest), 0);
   return { points, starts: timedStarts, end, utcOffsetMin, kind, sport: sportNamed(kind) };
@@ -62,13 +72,13 @@ const readLap = (lap) => ({
 
 /** @returns {import('../activity').Activity[]} */
 export function readGpx(gpx, runsIn) {
-  const fileKind = textAt(descendantsNamed(childAt(gpx, 'metadata'), 'activity')[0]);
+  const sourceName = attributeOf(gpx, 'creator').trim();
+  const fileKind = activityIn(childAt(gpx, 'metadata'));
   const tracks = childrenNamed(gpx, 'trk')
-    .map((track) => readTrack(track, fileKind, runsIn))
+    .map((track) => readTrack(track, kindOf(track, sourceName) || fileKind, runsIn))
     .filter(({ points }) => points.time.length > 0);
   if (tracks.length === 0 && childAt(gpx, 'rte')) throw new FileRefusal('planned');
 
-  const sourceName = attributeOf(gpx, 'creator').trim();
   const laps = childrenNamed(childAt(gpx, 'extensions'), 'lap').map(readLap);
   return groupIntoWorkouts(tracks).map((group) => {
     const [{ sport, kind, utcOffsetMin }] = group;

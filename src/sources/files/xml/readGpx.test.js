@@ -129,3 +129,9 @@ test.each([
 ])('knows the creator %s', async (creator, expected) => {
   expect(await read(track('1'), creator)).toMatchObject([expected]);
 });
+
+test('a track’s name gives its sport only where Runkeeper wrote it', async () => {
+  const named = `<trk><name>Running 5/10/26 9:00 am</name>${segment(0, 10)}</trk>`;
+  expect(await read(named, 'Runkeeper')).toMatchObject([{ sport: 'run' }]);
+  expect(await read(named)).toMatchObject([{ sport: null }]);
+});
