@@ -11,7 +11,8 @@ const { expect, test } = require('./support/test');
 const OPEN = 'Open a workout file';
 
 const largeFigure = (page) => shownWorkout(page).getByTestId('large-figure');
-const openByButton = (page, files) => pickFiles(page, files, () => page.getByRole('button', { name: OPEN }).tap());
+const openByButton = (page, files) =>
+  pickFiles(page, files, () => page.getByRole('button', { name: OPEN }).tap());
 const openByMenu = (page, files) => pickFiles(page, files, () => chooseInMenu(page, OPEN));
 
 async function downloaded(page, start) {
@@ -31,7 +32,9 @@ test('acceptance 12: Export TCX gives a valid file, which opens with the same di
   await expect(largeFigure(page)).toHaveText('8.05km');
 });
 
-test('a new user opens a marathon, sees its route, splits and charts, and finds it after a reload', async ({ page }) => {
+test('a new user opens a marathon, sees its route, splits and charts, and finds it after a reload', async ({
+  page,
+}) => {
   test.skip(!hasOutsideFiles, 'Needs the recordings in ../shared');
   await page.goto('/');
   await page.getByRole('button', { name: 'Allow health access' }).tap();
@@ -81,7 +84,9 @@ test('the sport of a file that names none is chosen by keyboard, and remembered'
 });
 
 test('all kept workouts move to another device as one ZIP', async ({ page }) => {
-  const files = Array.from({ length: 30 }, (_, index) => gpxUpload(`${index}.gpx`, { day: index + 1, km: 1 + index / 10 }));
+  const files = Array.from({ length: 30 }, (_, index) =>
+    gpxUpload(`${index}.gpx`, { day: index + 1, km: 1 + index / 10 }),
+  );
   await page.goto('/?scenario=empty');
   await openByButton(page, files);
   await expect(page.getByText('30 workouts added')).toBeVisible();

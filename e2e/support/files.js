@@ -1,12 +1,19 @@
 const { buildRecording } = require('@test/recordings');
 const { gpxOf } = require('@test/xmlFiles');
 
-const asUpload = (name, content) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+const asUpload = (name, content) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
 
 /** A run in May 2026, as a GPX file. */
 function gpxUpload(name, { day = 10, km = 3, ...fields } = {}) {
   const legs = [{ distanceM: km * 1000, hr: 150 }];
-  return asUpload(name, gpxOf(buildRecording({ legs, stepS: 5, start: Date.UTC(2026, 4, day, 7), ...fields })));
+  return asUpload(
+    name,
+    gpxOf(buildRecording({ legs, stepS: 5, start: Date.UTC(2026, 4, day, 7), ...fields })),
+  );
 }
 
 /** Gives files to the picker that `open` opens. */

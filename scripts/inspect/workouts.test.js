@@ -79,7 +79,9 @@ test('--sport answers only for a file that names none', () => {
 
 test('--tcx prints an export that opens again', () => {
   const { stdout } = inspect('--tcx', saved('run.fit', fitOf(RUN)));
-  expect(reportOn(saved('export.tcx', stdout)).workouts).toMatchObject([{ activeSeconds: 750, distanceM: 2500 }]);
+  expect(reportOn(saved('export.tcx', stdout)).workouts).toMatchObject([
+    { activeSeconds: 750, distanceM: 2500 },
+  ]);
 });
 
 test.each([

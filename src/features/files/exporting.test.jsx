@@ -59,7 +59,11 @@ const fullDisk = () => {
 };
 
 test.each([
-  ['the health store is locked', ({ health }) => health.getSamples.mockRejectedValue(new SourceBusy()), /is locked/],
+  [
+    'the health store is locked',
+    ({ health }) => health.getSamples.mockRejectedValue(new SourceBusy()),
+    /is locked/,
+  ],
   ['the source fails', ({ health }) => health.getSamples.mockRejectedValue(new Error()), /from its source/],
   ['storage is full', () => jest.spyOn(File.prototype, 'write').mockImplementation(fullDisk), /may be full/],
   ['there is no share sheet', () => shareAsync.mockRejectedValueOnce(new Error()), /share sheet could not/],

@@ -50,7 +50,8 @@ async function launch(phone = newPhone()) {
 }
 
 const SLOWLY = { timeout: 20_000 };
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }, SLOWLY));
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }, SLOWLY));
 
 test('a file opens from the blocker, leaves no copy in the cache, and is there after a restart', async () => {
   const { phone } = await launch(newPhone([], { getAccess: async () => 'denied' }));

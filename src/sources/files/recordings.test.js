@@ -23,7 +23,9 @@ describeWithOutsideFiles('real recordings agree with their devices', () => {
     const stating = files.filter(({ expected }) => expected[field] !== null);
     expect(stating.length).toBeGreaterThan(0);
     return stating
-      .filter(({ expected, summary }) => !(Math.abs(summary[field] - expected[field]) <= allowedFor(expected)))
+      .filter(
+        ({ expected, summary }) => !(Math.abs(summary[field] - expected[field]) <= allowedFor(expected)),
+      )
       .map(({ expected, summary }) => `${expected.file}: ${summary[field]}, not ${expected[field]}`);
   }
 
@@ -53,12 +55,16 @@ describeWithOutsideFiles('real recordings agree with their devices', () => {
 
   test('on climbs of 50 m or more within a median 10%', () => {
     const hilly = files.filter(({ expected }) => expected.ascentM >= 50);
-    const errors = hilly.map(({ expected, summary }) => Math.abs(summary.elevationGainM / expected.ascentM - 1));
+    const errors = hilly.map(({ expected, summary }) =>
+      Math.abs(summary.elevationGainM / expected.ascentM - 1),
+    );
     expect(medianOf(errors)).toBeLessThanOrEqual(0.1);
   });
 
   test('on laps, and on the heart rate that a strap stored under water', () => {
-    const [run, swim] = [/fr965/, /pool/].map((name) => files.find(({ expected }) => name.test(expected.file)));
+    const [run, swim] = [/fr965/, /pool/].map((name) =>
+      files.find(({ expected }) => name.test(expected.file)),
+    );
     expect(run.recordings[0].laps).toHaveLength(12);
     expect(Math.abs(analyse({ ...swim.recordings[0], avgHr: null }).summary.avgHr - 142)).toBeLessThan(5);
   });

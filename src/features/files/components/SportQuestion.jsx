@@ -21,9 +21,7 @@ export function SportQuestion({ name, question: { start, utcOffsetMin }, hasMore
         <FileName name={name} />
         <AppText>{t('files:sport.body', when)}</AppText>
       </View>
-      {hasMore && (
-        <TickRow label={t('files:sport.forAll')} checked={isForAll} onChange={setForAll} />
-      )}
+      {hasMore && <TickRow label={t('files:sport.forAll')} checked={isForAll} onChange={setForAll} />}
       {SPORTS.map((sport) => (
         <ActionButton
           key={sport}

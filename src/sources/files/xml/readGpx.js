@@ -37,9 +37,7 @@ const activityIn = (node) => textAt(descendantsNamed(node, 'activity')[0]);
 /** The track's word for its sport. Only Runkeeper's track names are sure to start with one. */
 function kindOf(track, creator) {
   return (
-    textAt(track, 'type') ||
-    activityIn(track) ||
-    (/runkeeper/i.test(creator) ? textAt(track, 'name') : '')
+    textAt(track, 'type') || activityIn(track) || (/runkeeper/i.test(creator) ? textAt(track, 'name') : '')
   );
 }
 
