@@ -3,7 +3,7 @@ export const MAX_XML_DEPTH = 64;
 
 /**
  * @typedef {'empty' | 'cutOff' | 'damaged' | 'notWorkout' | 'planned' | 'noTimes' | 'noSport' | 'utf16'
- *   | 'tooLarge' | 'tooDeep' | 'unreadable'} RefusalCode
+ *   | 'tooLarge' | 'tooLong' | 'tooDeep' | 'unreadable'} RefusalCode
  */
 
 /** Why a file gives no workout. The catalogues word each code. */

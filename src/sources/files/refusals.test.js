@@ -1,4 +1,4 @@
-import { fitBytes, fitOf, WATCH_ID } from '@test/fitFiles';
+import { fitBytes, fitOf, resealFit, WATCH_ID } from '@test/fitFiles';
 import { buildRecording } from '@test/recordings';
 import { fileOf, gpxOf, tcxOf } from '@test/xmlFiles';
 import { MAX_FILE_BYTES } from './FileRefusal';
@@ -82,6 +82,13 @@ test('FIT is damaged whichever bit after its header is flipped', async () => {
     );
   }
   expect([...outcomes]).toEqual(['damaged']);
+});
+
+test('FIT is too long past a million messages', async () => {
+  const heartRateOnly = Uint8Array.of(0x41, 0, 0, 20, 0, 1, 3, 1, 2);
+  const records = Buffer.alloc(2_000_000, Uint8Array.of(1, 150));
+  const bytes = resealFit(Buffer.concat([FIT.subarray(0, -2), heartRateOnly, records]));
+  expect(await outcomeOf(bytes)).toBe('tooLong');
 });
 
 test('an entity that a doctype defines is never expanded', async () => {

@@ -21,9 +21,11 @@ export function FileProgress({ done, total, name }) {
       aria-valuenow={done}
       style={[panels.card, styles.row]}
     >
-      <Ring size={RING_SIZE} share={done / total}>
-        {done === 0 && <ActivityIndicator aria-hidden color={amber.line} />}
-      </Ring>
+      {done === 0 ? (
+        <ActivityIndicator aria-hidden size="large" color={amber.line} style={styles.spinner} />
+      ) : (
+        <Ring size={RING_SIZE} share={done / total} />
+      )}
       <View style={styles.words}>
         <AppText variant="strong">{text}</AppText>
         {Boolean(name) && <FileName name={name} variant="small" />}
@@ -34,5 +36,6 @@ export function FileProgress({ done, total, name }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  spinner: { width: RING_SIZE, height: RING_SIZE },
   words: { flex: 1, gap: 2 },
 });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPORTS } from '@/domain/workout/shapes';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
+import { TickRow } from '@/shared/components/TickRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import { FileName } from './FileName';
-import { TickRow } from './TickRow';
 
 export function SportQuestion({ name, question: { start, utcOffsetMin }, hasMore, onAnswer }) {
   const { t } = useTranslation();

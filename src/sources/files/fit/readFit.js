@@ -4,10 +4,13 @@ import { zoneOrNull } from '../activity';
 import { FileRefusal } from '../FileRefusal';
 import { soundsIndoor, sportNamed } from '../sports';
 import { isWatchName } from '../watches';
+import { countMessages } from './countMessages';
 import { heartbeatsOf } from './heartbeats';
 import { lengthPoints, recordPoints, tableOf } from './tables';
 
 const PLANNED_TYPES = ['course', 'workout', 'segment', 'schedules'];
+/** The parser holds every message as an object, so 50 MB of them would exhaust a phone. */
+const MAX_MESSAGES = 1_000_000;
 const CUT_OFF = /exceeds input length|CRC missing|to small/;
 
 /** The messages of each file in the chain, by name. */
@@ -130,6 +133,7 @@ function readSessions(file) {
 
 /** @returns {Promise<import('../activity').Activity[]>} */
 export async function readFit(bytes) {
+  if (countMessages(bytes, MAX_MESSAGES) > MAX_MESSAGES) throw new FileRefusal('tooLong');
   const chain = await decode(bytes);
   const files = activityFiles(chain);
   if (files.length === 0 && PLANNED_TYPES.includes(chain[0].file_id?.[0].type))

@@ -5,6 +5,7 @@ import { canRepeat } from '@/domain/plan/sets';
 import { LIMITS } from '@/domain/plan/validate';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { FootSheet } from '@/shared/components/FootSheet';
+import { TickRow } from '@/shared/components/TickRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import {
@@ -18,7 +19,6 @@ import {
 import { blockDraftOf, draftsDiffer, readBlockDraft } from '../../draft/drafts';
 import { BlockFields } from './BlockFields';
 import { DiscardChoice } from './DiscardChoice';
-import { TickRow } from './TickRow';
 
 /** Edits a block of the plan, or a new one, which has no key yet. Only a sound block gets out. */
 export function BlockSheet({ block: original, setKey, sets, onChange, onClose }) {

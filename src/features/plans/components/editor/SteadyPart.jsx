@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { SectionHeading } from '@/shared/components/SectionHeading';
+import { TickRow } from '@/shared/components/TickRow';
 import { space } from '@/shared/theme';
 import { BandFields } from './BandFields';
-import { TickRow } from './TickRow';
 
 /** The target of a pace, heart-rate or speed plan. */
 export function SteadyPart({ draft: { type, bands, indoor }, errors, onChange }) {

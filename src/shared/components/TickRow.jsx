@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
-import { Tappable } from '@/shared/components/Tappable';
-import { amber, ground, ink } from '@/shared/theme';
-import { hapticTick } from '@/shared/touchFeedback';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+import { Tappable } from './Tappable';
+import { amber, ground, ink } from '../theme';
+import { hapticTick } from '../touchFeedback';
 
 /** A yes or no, with its box and its label as one target. */
 export function TickRow({ label, checked, onChange }) {
