@@ -34,7 +34,7 @@ const TESTS = ['**/*.test.{js,jsx}', 'test/**'];
 const REACT = ['react', 'react-*', '@react-*'];
 const WORDED_PROPS = [
   '.*[lL]abel',
-  '.*Hint',
+  'accessibilityHint',
   'aria-valuetext',
   'title',
   'body',

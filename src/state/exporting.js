@@ -81,7 +81,7 @@ export const [exportingOf, useExporting] = defineSlice((services, set, get) => {
     visible: false,
     done: 0,
     total: 0,
-    /** @type {import('./logbook/view').Entry[]} Those that could not be read, and are left out */
+    /** @type {import('@/storage/packedWorkout').LoggedWorkout[]} Those that could not be read, and are left out */
     unread: [],
     /** @type {ExportedFile[] | null} Null until they are packed */
     archives: null,
@@ -91,9 +91,7 @@ export const [exportingOf, useExporting] = defineSlice((services, set, get) => {
 
     exportAllKept: () =>
       attempt(async () => {
-        if (!logbook().complete) await logbook().refresh();
-        if (!logbook().complete) throw new StorageFault('unreadable');
-        const kept = logbook().entries.filter((entry) => entry.kept);
+        const kept = await logbook().allKept();
         if (kept.length === 0) notices.show({ text: t('files:noneKept') });
         else if (kept.length === 1) await share(await tcxFileOf(kept[0].id));
         else await pack(kept);

@@ -98,3 +98,15 @@ test('a single kept workout needs no ZIP', async () => {
   await chooseInMenu('Export all kept workouts');
   expect((await sharedFile()).name).toBe('2026-03-01-0800-walk.tcx');
 });
+
+test('a kept workout that is hidden as a duplicate is exported with the rest', async () => {
+  const phone = await phoneWithKept('2026-03-01');
+  await (
+    await openApp(phone)
+  )
+    .logbook()
+    .keepFile(await gpxFile(['2026-03-01', '2026-03-02'], { sport: 'walk' }));
+  await launch(phone);
+  await chooseInMenu('Export all kept workouts');
+  expect(await screen.findByText(/^3 workouts are ready/, {}, SLOWLY)).toBeOnTheScreen();
+});

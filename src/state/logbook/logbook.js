@@ -175,8 +175,15 @@ export const [logbookOf, useLogbook] = defineSlice((services, set, get) => {
     removeKept: (id) => removeKept(services, id).catch(notices.showFault),
     requestRoute: (id) => requestRoute(services, id).catch(notices.showFault),
 
-    /** These two reject when they fail, and their callers say why. */
+    // The rest reject when they fail, and their callers say why.
     keepFile: (file) => readEverything().then(() => keepFile(services, file)),
     readRecording: (id) => readRecording(services, id),
+
+    /** Newest first, with those that are hidden as duplicates, since they too have no other home. */
+    async allKept() {
+      await mendKept(services);
+      const workouts = await archive.getState().opened();
+      return [...workouts.values()].filter(({ kept }) => kept).sort((a, b) => b.start - a.start);
+    },
   };
 });
