@@ -1,3 +1,4 @@
+import { medianOf } from './columns';
 import { METRIC_RULES } from './metrics';
 
 /**
@@ -8,10 +9,12 @@ import { METRIC_RULES } from './metrics';
  * @property {ArrayLike<number>} y In the metric's SI unit; NaN breaks the line
  */
 
-export const MOST_POINTS = 1000;
+const MOST_POINTS = 1000;
 const OUTLYING_SHARE = 0.02;
 /** A value stays on the scale if it is within this share of the usual range from it. */
 const STRETCH = 0.75;
+/** Times the median pace: enough for a walk between repeats. */
+const SLOWEST_SHOWN = 2.2;
 
 /**
  * The calm line of a page's chart card.
@@ -77,4 +80,16 @@ export function robustRange(values) {
   const reach = Math.max((usualHigh - usualLow) * STRETCH, Math.abs(usualHigh) * 0.1);
   const near = sorted.filter((value) => value >= usualLow - reach && value <= usualHigh + reach);
   return [near[0], near[near.length - 1]];
+}
+
+/**
+ * The speeds that a scale of pace should show. Pace has no upper bound, so a near standstill would flatten it.
+ * @returns {[slow: number, fast: number]}
+ */
+export function robustPaceRange(speeds) {
+  const paces = Float64Array.from(speeds)
+    .map((speed) => 1 / speed)
+    .filter(Number.isFinite);
+  const [fast, slow] = robustRange(paces) ?? [1, 1];
+  return [1 / Math.min(slow, medianOf(paces) * SLOWEST_SHOWN || slow), 1 / fast];
 }

@@ -1,6 +1,6 @@
 import { buildRecording } from '@test/recordings';
 import { analyse } from './analyse';
-import { detailLine, overviewLine, robustRange } from './chartLines';
+import { detailLine, overviewLine, robustPaceRange, robustRange } from './chartLines';
 import { pageOf } from './page';
 import { readingAt, readingsOf } from './readings';
 
@@ -95,6 +95,11 @@ describe('the scale', () => {
 
   test('is not flattened by one bad sample', () => {
     expect(robustRange([...usual, 245, 30, NaN])).toEqual([140, 160]);
+  });
+
+  test('of pace is not flattened by standing about', () => {
+    const speeds = [...Array(80).fill(3), ...Array(10).fill(4), ...Array(10).fill(0.4), 0];
+    expect(robustPaceRange(speeds)).toEqual([expect.closeTo(3 / 2.2), 4]);
   });
 
   test('keeps a true peak', () => {

@@ -45,10 +45,11 @@ export function typicalStep(t) {
 
 /** Rounds to `1 / per` and keeps only each change, which is short in JSON. */
 export function packColumn(column, per) {
+  const { round } = Math;
   const changes = [];
   for (let i = 0, count = column.length, before = 0; i < count; i++) {
-    const value = Math.round(column[i] * per);
-    changes.push(value - before || 0);
+    const value = round(column[i] * per);
+    changes[i] = value - before || 0;
     before = value;
   }
   return changes;

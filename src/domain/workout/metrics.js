@@ -21,6 +21,7 @@ export const headlineAverage = ({ avgHr, distanceM, activeSeconds }, metric) =>
 /** A sample stands for the time until the next one, but not through a long silence. */
 const LONGEST_HOLD_S = 60;
 const NO_TIME_S = 1e-3;
+const SAME_STEP_S = 1e-6;
 
 /**
  * Places each series on the active clock.
@@ -31,16 +32,19 @@ export function timedSeries(series, clock, activeSeconds) {
     const activeS = clock.activeTimes(t);
     const last = t.length - 1;
     const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * typicalStep(t) : 0);
-    const heldS = new Float64Array(last + 1);
-    const heldBeforeS = new Float64Array(last + 1);
-    for (let i = 0, time = activeS[0], total = 0; i <= last; i++) {
+    const runs = { ends: [], heldS: [] };
+    for (let i = 0, time = activeS[0], least = 0, most = -1; i <= last; i++) {
       const next = i < last ? activeS[i + 1] : activeSeconds;
       const step = next - time;
-      heldBeforeS[i] = total;
-      total += heldS[i] = step < longestS ? step : longestS;
       time = next;
+      if (step >= least && step <= most) continue;
+      if (i > 0) runs.ends.push(i);
+      runs.heldS.push(step < longestS ? step : longestS);
+      least = step - SAME_STEP_S;
+      most = step + SAME_STEP_S;
     }
-    return { activeS, heldS, heldBeforeS };
+    runs.ends.push(last + 1);
+    return { activeS, runs };
   });
   const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_RULES);
   return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...timingOf(t) }]));
@@ -64,26 +68,34 @@ const samplesAt = oncePer((edgesS) =>
  * A metric's mean by active time between each edge and the next (NaN where it is unknown), and over them all.
  * @param {ArrayLike<number>} edgesS Rising active times
  */
-export function meansBetween({ activeS, heldS, heldBeforeS, v }, metric, edgesS) {
+export function meansBetween({ activeS, runs, v }, metric, edgesS) {
   const { low, high } = METRIC_RULES[metric];
+  const { ends, heldS } = runs;
   const rows = samplesAt(edgesS)(activeS);
   const means = new Float64Array(rows.length - 1);
-  let [i, sum, unknownS, sumBefore, secondsBefore] = [0, 0, 0, 0, 0];
+  let [i, run, sum, seconds, sumBefore, secondsBefore] = [0, 0, 0, 0, 0, 0];
   for (let k = 0; k < rows.length; k++) {
-    for (const row = rows[k]; i < row; i++) {
-      const value = v[i];
-      if (value >= low && value <= high) sum += value * heldS[i];
-      else unknownS += heldS[i];
+    for (const row = rows[k]; i < row;) {
+      const to = ends[run] < row ? ends[run] : row;
+      let total = 0;
+      let known = to - i;
+      for (; i < to; i++) {
+        const value = v[i];
+        if (value >= low && value <= high) total += value;
+        else known--;
+      }
+      sum += total * heldS[run];
+      seconds += known * heldS[run];
+      if (i === ends[run]) run++;
     }
     const value = v[i];
     const sinceS = value >= low && value <= high ? edgesS[k] - activeS[i] : 0;
-    const partS = sinceS > 0 ? (sinceS < heldS[i] ? sinceS : heldS[i]) : 0;
+    const partS = sinceS > 0 ? (sinceS < heldS[run] ? sinceS : heldS[run]) : 0;
     const sumHere = partS > 0 ? sum + partS * value : sum;
-    const secondsHere = heldBeforeS[i] - unknownS + partS;
-    const knownS = secondsHere - secondsBefore;
+    const knownS = seconds + partS - secondsBefore;
     if (k > 0) means[k - 1] = knownS > NO_TIME_S ? (sumHere - sumBefore) / knownS : NaN;
     sumBefore = sumHere;
-    secondsBefore = secondsHere;
+    secondsBefore += knownS;
   }
   return { means, mean: secondsBefore > NO_TIME_S ? sumBefore / secondsBefore : null };
 }

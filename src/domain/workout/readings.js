@@ -28,10 +28,10 @@ function speedAlong({ activeS, distanceM }, activeSeconds) {
   return { t: activeS, activeS, v: toM.map((reached, i) => (reached - fromM[i]) / (toS[i] - fromS[i])) };
 }
 
-function soundSamples({ t, activeS, heldS, v }, low, high) {
+function soundSamples({ t, activeS, v }, low, high) {
   const rows = [];
   for (let i = 0; i < v.length; i++) {
-    const isPaused = heldS?.[i] === 0 && i < v.length - 1;
+    const isPaused = activeS[i] === activeS[i + 1];
     if (v[i] >= low && v[i] <= high && !isPaused) rows.push(i);
   }
   return [t, activeS, v].map((column) => new Float64Array(rows.length).map((_, k) => column[rows[k]]));

@@ -73,8 +73,8 @@
  * @typedef {Progress & {lat: Float64Array, lon: Float64Array}} Path The fixes that are no GPS faults.
  *   `lon` runs on past ±180°, so that the line stays whole.
  *
- * @typedef {Series & {activeS: Float64Array, heldS: Float64Array, heldBeforeS: Float64Array}} TimedSeries With
- *   each sample's active time, the active seconds that it stands for, and the sum of those before it.
+ * @typedef {Series & {activeS: Float64Array, runs: {ends: number[], heldS: number[]}}} TimedSeries With each
+ *   sample's active time. A run is the samples, up to its end, that each stand for the same active seconds.
  *
  * @typedef {{activeS: Float64Array, heightM: Float64Array, gainM: number}} Relief
  *

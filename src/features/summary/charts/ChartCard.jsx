@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { overviewLine, robustRange } from '@/domain/workout/chartLines';
+import { overviewLine } from '@/domain/workout/chartLines';
 import { AppText } from '@/shared/components/AppText';
 import { Glyph } from '@/shared/components/Glyph';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { ink, panels, space } from '@/shared/theme';
+import { rangeOf } from './axes';
 import { layOutPlot } from './layOutPlot';
 import { metricName } from './metricName';
 import { Plot } from './Plot';
@@ -22,7 +23,7 @@ export function ChartCard({ metric, page, climbM, selection, onOpen }) {
 
   const { plot, range } = useMemo(() => {
     const line = overviewLine(page, metric);
-    const range = robustRange(line.y);
+    const range = rangeOf(line.y, metric, sport);
     const height = PLOT_HEIGHT * Math.sqrt(textScale);
     return { range, plot: layOutPlot({ line, range, metric, sport, format, width, height, textScale }) };
   }, [page, metric, sport, format, width, textScale]);
@@ -51,7 +52,10 @@ export function ChartCard({ metric, page, climbM, selection, onOpen }) {
           {isAltitude && <Glyph name="arrow" size={16} color={ink.soft} turnDeg={45} />}
           <AppText variant="bigFigure">
             {figure.value}
-            <AppText variant="small"> {figure.unit}</AppText>
+            <AppText variant="small" style={styles.unit}>
+              {' '}
+              {figure.unit}
+            </AppText>
           </AppText>
         </View>
       </View>
@@ -64,5 +68,6 @@ const styles = StyleSheet.create({
   card: { ...panels.card, paddingHorizontal: space.md, paddingVertical: 12, gap: space.xs },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   name: { flexGrow: 1, flexShrink: 1 },
+  unit: { letterSpacing: 0.3 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { readingsOf } from '@/domain/workout/readings';
-import { showsPace } from '@/locale/formatMeasures';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { CentredMessage } from '@/shared/components/CentredMessage';
@@ -10,15 +9,16 @@ import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { FigureRow } from '@/shared/components/FigureRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
+import { isPaceChart } from './axes';
 import { ChartReader } from './ChartReader';
 
 function Extremes({ readings, metric, sport }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const isPace = metric === 'speed' && showsPace(sport);
+  const isPace = isPaceChart(metric, sport);
   const named = [
     // Rests at the pool's wall count in the average but have no pace, so no sample may be as slow as it.
-    readings.min <= readings.average * 1.02 && [
+    !(isPace && readings.min > readings.average * 1.02) && [
       isPace ? t('charts:detail.slowest') : t('charts:detail.min'),
       readings.min,
     ],

@@ -2,13 +2,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from '@/domain/measures';
-import { detailLine, robustRange } from '@/domain/workout/chartLines';
+import { detailLine } from '@/domain/workout/chartLines';
 import { valuesAt } from '@/domain/workout/columns';
 import { readingAt } from '@/domain/workout/readings';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { ink, space } from '@/shared/theme';
+import { rangeOf } from './axes';
 import { ChartScrubber } from './ChartScrubber';
 import { layOutPlot } from './layOutPlot';
 import { metricName } from './metricName';
@@ -30,7 +31,7 @@ export function ChartReader({ analysis, metric, readings, ground, axis, selectio
   const [share, setShare] = useState(null);
   const { sport } = analysis.summary;
 
-  const range = useMemo(() => robustRange(readings.values), [readings]);
+  const range = useMemo(() => rangeOf(readings.values, metric, sport), [readings, metric, sport]);
   const plot = useMemo(() => {
     const lines = { line: detailLine(readings, axis), ground: ground && detailLine(ground, axis) };
     return layOutPlot({ ...lines, range, metric, sport, format, width, height, textScale });

@@ -1,8 +1,9 @@
 import { METRES_IN } from '@/domain/measures';
+import { robustPaceRange, robustRange } from '@/domain/workout/chartLines';
 import { showsPace } from '@/locale/formatMeasures';
 
 const ROUND_NUMBERS = [0.01, 0.1, 1, 10, 100, 1000, 10_000].flatMap((ten) => [ten, 2 * ten, 5 * ten]);
-const ROUND_SECONDS = [5, 10, 15, 20, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600, 86_400];
+const ROUND_SECONDS = [5, 10, 15, 20, 30, 60, 120, 180, 300, 600, 900, 1800, 3600, 7200, 21_600, 86_400];
 /** A scale spans at least this share of its values, so that an even run does not look wild. */
 const LEAST_SPAN = 0.08;
 const LEAST_ALTITUDE_SPAN_M = 20;
@@ -14,9 +15,15 @@ const multiples = (step, first, last) =>
 const scaled = (factor) => ({ toShown: (value) => value * factor, isPace: false });
 const poolUnitOf = (format) => (format.conventions.distanceUnit === 'mi' ? 'yd' : 'm');
 
+export const isPaceChart = (metric, sport) => metric === 'speed' && showsPace(sport);
+
+/** The SI values that a chart's scale must show. */
+export const rangeOf = (values, metric, sport) =>
+  (isPaceChart(metric, sport) ? robustPaceRange : robustRange)(values);
+
 /** From a metric's SI value to the number that the user reads. */
 function conversionOf(metric, sport, format) {
-  if (metric === 'speed' && showsPace(sport)) {
+  if (isPaceChart(metric, sport)) {
     const perM = sport === 'swim' ? 100 * METRES_IN[poolUnitOf(format)] : format.unitM;
     return { toShown: (speedMs) => perM / speedMs, isPace: true };
   }
@@ -39,7 +46,7 @@ export function valueAxis({ metric, sport, format, range, mostSteps }) {
   const outerTicks = (size) => [Math.floor(low / size + OVERHANG), Math.ceil(high / size - OVERHANG)];
   const fits = (size) => outerTicks(size)[1] - outerTicks(size)[0] <= mostSteps;
   const step = (isPace ? ROUND_SECONDS : ROUND_NUMBERS).find(fits) ?? high;
-  const values = multiples(step, ...outerTicks(step));
+  const values = multiples(step, ...outerTicks(step)).filter((at) => at > 0 || !isPace);
   const ends = [Math.min(low, values[0]), Math.max(high, values[values.length - 1])];
   const labelOf = (at) => (isPace ? format.duration(at).value : format.number(at, decimalsOf(step)));
   return {
