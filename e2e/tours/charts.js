@@ -9,7 +9,7 @@ module.exports = async ({ page, look, word }) => {
   await shown.getByTestId('chart-gct').scrollIntoViewIfNeeded();
   await look('cards');
 
-  for (const metric of ['speed', 'gct']) {
+  for (const metric of ['speed', 'cadence', 'gct']) {
     await shown.getByTestId(`chart-${metric}`).tap();
     await page.getByTestId('chart-scrubber').press(metric === 'speed' ? 'End' : 'Shift');
     await look(`detail-${metric}`);

@@ -51,21 +51,18 @@ export function reliefOf(altitude, pauses) {
   const count = raw.length;
   const heightM = new Float64Array(count);
   const last = count - 1;
-  let [a, b, c, d] = [raw[0], raw[0], raw[0], raw[Math.min(1, last)]];
+  // Past either end, the window repeats the end.
+  let window = 4 * raw[0] + raw[Math.min(1, last)];
   let [gainM, accepted] = [0, 0];
   for (let i = 0; i < count; i++) {
-    const e = raw[i + 2 < last ? i + 2 : last];
-    const height = (heightM[i] = (a + b + c + d + e) / 5);
+    window += raw[i + 2 < last ? i + 2 : last] - raw[i > 3 ? i - 3 : 0];
+    const height = (heightM[i] = window / 5);
     const step = height - accepted;
     if (i === 0 || step <= -ACCEPTED_STEP_M) accepted = height;
     else if (step >= ACCEPTED_STEP_M) {
       gainM += step;
       accepted = height;
     }
-    a = b;
-    b = c;
-    c = d;
-    d = e;
   }
   return { activeS, heightM, gainM };
 }

@@ -88,6 +88,7 @@ export function meansBetween({ activeS, runs, v }, metric, edgesS) {
       seconds += known * heldS[run];
       if (i === ends[run]) run++;
     }
+    // The sample at the edge counts for as long as it has been held there.
     const value = v[i];
     const sinceS = value >= low && value <= high ? edgesS[k] - activeS[i] : 0;
     const partS = sinceS > 0 ? (sinceS < heldS[run] ? sinceS : heldS[run]) : 0;

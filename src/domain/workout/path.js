@@ -15,7 +15,7 @@ function measure(route, limits, spanS) {
   const [t, lat, lon, distanceM] = [0, 0, 0, 0].map(() => new Float64Array(rows));
   const jumps = [];
   const { sqrt } = Math;
-  const { lasting } = limits;
+  const { burst } = limits;
   let [count, total, lastT, lastLat, lastLon, scaledAt, eastScale] = [0, 0, 0, 0, 0, Infinity, 1];
   for (let i = 0; i < rows; i++) {
     const time = times[i];
@@ -32,7 +32,7 @@ function measure(route, limits, spanS) {
       east *= eastScale;
       const north = y - lastLat;
       const step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
-      if (step <= lasting * (time - lastT) || step <= reachM(limits, time - lastT)) total += step;
+      if (step <= burst || step <= reachM(limits, time - lastT)) total += step;
       else jumps.push(count);
     }
     t[count] = lastT = time;

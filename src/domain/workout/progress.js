@@ -10,7 +10,7 @@ function countedProgress({ t: times, v }, limits, spanS) {
   const rows = times.length;
   const t = new Float64Array(rows + 1);
   const distanceM = new Float64Array(rows + 1);
-  const { lasting } = limits;
+  const { burst } = limits;
   let [count, total, reading, lastT, movedAt] = [1, 0, 0, 0, 0];
   for (let i = 0; i < rows; i++) {
     const value = v[i];
@@ -22,7 +22,7 @@ function countedProgress({ t: times, v }, limits, spanS) {
     if (step < 0) {
       if (step > -CORRECTION_M && value > reading / 2) continue;
       step = value <= reachM(limits, time - lastT) ? value : 0;
-    } else if (step > lasting * (time - lastT) && step > reachM(limits, time - lastT)) {
+    } else if (step > burst && step > reachM(limits, time - lastT)) {
       // A count that stood still and then catches up, as in a tunnel or a pool, moved all along.
       if (step <= reachM(limits, time - t[movedAt]) + (time > 0 ? CORRECTION_M : 0)) count = movedAt + 1;
       else step = 0;
@@ -32,7 +32,13 @@ function countedProgress({ t: times, v }, limits, spanS) {
     t[count] = lastT = time;
     distanceM[count++] = total += step;
   }
-  const progress = { t: t.subarray(0, count), distanceM: distanceM.subarray(0, count), isCounted: true };
+  // Where the series is whole from the start, what is worked out for its times serves the progress too.
+  const isWhole = count === rows + 1 && times[0] === 0 && distanceM[1] === 0;
+  const progress = {
+    t: isWhole ? times : t.subarray(0, count),
+    distanceM: distanceM.subarray(isWhole ? 1 : 0, count),
+    isCounted: true,
+  };
   return total > 0 && typicalStep(progress.t) <= LONGEST_TYPICAL_STEP_S ? progress : null;
 }
 

@@ -7,6 +7,7 @@ import { clamp } from '@/domain/measures';
 import { AppText } from '@/shared/components/AppText';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { TitleRow } from '@/shared/components/TitleRow';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
 import { ink, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
 import { useSettingsSlice } from '@/state/settings';
@@ -18,6 +19,7 @@ export function ChartOrderScreen({ navigation }) {
   const { t } = useTranslation();
   const order = useChartOrder();
   const change = useSettingsSlice((settings) => settings.change);
+  const { cramped } = useTextRoom();
   const [news, setNews] = useState('');
 
   function place(metric, index) {
@@ -69,7 +71,7 @@ export function ChartOrderScreen({ navigation }) {
             </AppText>
           }
         />
-        <View aria-live="polite" style={styles.news}>
+        <View aria-live="polite" style={cramped ? styles.onlySpoken : styles.news}>
           <AppText variant="small">{news}</AppText>
         </View>
       </ScreenFrame>
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
   title: { marginTop: space.md, marginHorizontal: space.md },
   intro: { marginBottom: space.md },
   list: { paddingHorizontal: space.md, paddingTop: space.sm },
+  onlySpoken: { position: 'absolute', bottom: 0, opacity: 0, pointerEvents: 'none' },
   news: {
     minHeight: space.xl + space.xs,
     justifyContent: 'center',

@@ -8,6 +8,7 @@ import { readingAt } from '@/domain/workout/readings';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useTextRoom } from '@/shared/hooks/useTextRoom';
 import { ink, space } from '@/shared/theme';
 import { rangeOf } from './axes';
 import { ChartScrubber } from './ChartScrubber';
@@ -28,6 +29,8 @@ export function ChartReader({ analysis, metric, readings, ground, axis, selectio
   const format = useFormat();
   const { width, textScale } = usePlotSize();
   const height = clamp(useWindowDimensions().height * 0.44, 220, 440);
+  // The line under the value must not wrap, or the chart would jump under the finger.
+  const { cramped } = useTextRoom();
   const [share, setShare] = useState(null);
   const { sport } = analysis.summary;
 
@@ -51,7 +54,7 @@ export function ChartReader({ analysis, metric, readings, ground, axis, selectio
         <AppText variant="display">
           {value.value} <AppText color={ink.soft}>{value.unit}</AppText>
         </AppText>
-        <AppText variant={reading ? 'figure' : 'body'} color={ink.soft}>
+        <AppText variant={cramped ? 'smallFigure' : reading ? 'figure' : 'body'} color={ink.soft}>
           {reading ? [distance?.text, time.text].filter(Boolean).join(' · ') : t('charts:detail.average')}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
-import { ground, ink } from '@/shared/theme';
+import { ground, ink, space } from '@/shared/theme';
 import { Plot } from './Plot';
 
 /** How far each key or screen-reader gesture moves the cursor, as a share of the chart. */
@@ -50,7 +50,7 @@ export function ChartScrubber({ plot, band, reading, share, onMove, label, value
       onResponderGrant={follow}
       onResponderMove={follow}
       onResponderTerminationRequest={() => false}
-      style={DRAGGED_SIDEWAYS}
+      style={IN_A_BROWSER}
     >
       <Plot plot={plot} band={band} lineWidth={1.5}>
         {reading && <Path d={`M${x} 0V${plot.bottom}`} stroke={ink.full} />}
@@ -69,5 +69,6 @@ export function ChartScrubber({ plot, band, reading, share, onMove, label, value
   );
 }
 
-// For the browser, which would otherwise take a drag for scrolling or for selecting the labels.
-const DRAGGED_SIDEWAYS = { touchAction: 'pan-y', userSelect: 'none' };
+// Inline, to win over the page's own rule. A browser would otherwise take a drag for scrolling or selecting,
+// and draw its focus ring over the labels.
+const IN_A_BROWSER = { touchAction: 'pan-y', userSelect: 'none', outlineOffset: space.xs };
