@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { useLogbook } from '@/state/logbook/logbook';
@@ -9,7 +9,13 @@ import { SplitSection } from '../splits/SplitSection';
 import { QuietNote } from './QuietNote';
 
 /** The route, the splits and the charts, which all point out the one split that is open. */
-export function WorkoutDetails({ entry, page, hours, routeNeedsConsent, onScrollTo }) {
+export const WorkoutDetails = memo(function WorkoutDetails({
+  entry,
+  page,
+  hours,
+  routeNeedsConsent,
+  onScrollTo,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestRoute = useLogbook((logbook) => logbook.requestRoute);
@@ -23,6 +29,10 @@ export function WorkoutDetails({ entry, page, hours, routeNeedsConsent, onScroll
   const chartSelection = useDeferredValue(selection);
 
   const { id } = entry;
+  const openChart = useCallback(
+    (metric) => navigation.navigate('ChartDetail', { id, metric, selection: chartSelection }),
+    [navigation, id, chartSelection],
+  );
   const windFromDeg = hours?.[0].windMs > 0 ? hours[0].windFromDeg : null;
   const hasOnlyTotals =
     !page.profile && !page.route && !page.laps.length && !Object.keys(page.overviews).length;
@@ -49,14 +59,7 @@ export function WorkoutDetails({ entry, page, hours, routeNeedsConsent, onScroll
         onOpen={setOpened}
         onScrollTo={onScrollTo}
       />
-      {showsCharts && (
-        <ChartList
-          entry={entry}
-          page={page}
-          selection={chartSelection}
-          onOpen={(metric) => navigation.navigate('ChartDetail', { id, metric, selection })}
-        />
-      )}
+      {showsCharts && <ChartList entry={entry} page={page} selection={chartSelection} onOpen={openChart} />}
     </>
   );
-}
+});

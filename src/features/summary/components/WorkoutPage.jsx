@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { FaultFence } from '@/shared/components/FaultFence';
@@ -23,14 +23,19 @@ function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
   const { t } = useTranslation();
   const { status, page, routeNeedsConsent, retry } = useWorkoutPage(entry);
   const weather = useWorkoutWeather(entry, page, isShown);
+  // What arrives later is drawn in slices, so that a swipe goes on meanwhile.
+  const drawnPage = useDeferredValue(page);
+  const drawnHours = useDeferredValue(weather.hours);
+  const isWaiting = !drawnPage && status !== 'failed';
   const scroller = useRef(null);
   const animated = !useCalmMotion();
+  const scrollTo = useCallback((y) => scroller.current.scrollTo({ y, animated }), [animated]);
   const hold = () => isShown && onTurn(position);
 
   return (
     <ScrollingPage
       ref={scroller}
-      testID={isShown && status !== 'loading' ? 'workout-page' : undefined}
+      testID={isShown && !isWaiting ? 'workout-page' : undefined}
       onPointerDown={hold}
       onTouchStart={hold}
     >
@@ -48,15 +53,15 @@ function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
       ) : (
         <WeatherCard {...weather} />
       )}
-      {status === 'loading' && <Waiting />}
-      {page && (
+      {isWaiting && <Waiting />}
+      {drawnPage && (
         <FaultFence>
           <WorkoutDetails
             entry={entry}
-            page={page}
-            hours={weather.hours}
+            page={drawnPage}
+            hours={drawnHours}
             routeNeedsConsent={routeNeedsConsent}
-            onScrollTo={(y) => scroller.current.scrollTo({ y, animated })}
+            onScrollTo={scrollTo}
           />
         </FaultFence>
       )}
