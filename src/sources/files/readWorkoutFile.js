@@ -5,10 +5,14 @@ import { sha256 } from './sha256';
 const MAX_SOURCE_NAME = 80;
 
 const isFit = (bytes) => String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
+const WATCH_RUN_OPENING = '{"format":"running-log-watch-run"';
+const isWatchRun = (bytes) =>
+  String.fromCharCode(...bytes.subarray(0, WATCH_RUN_OPENING.length)) === WATCH_RUN_OPENING;
 
 /** The content decides the format, since names are often wrong. Each parser loads on first use. */
 async function readActivities(bytes) {
   if (isFit(bytes)) return (await import('./fit/readFit')).readFit(bytes);
+  if (isWatchRun(bytes)) return (await import('./readWatchRun')).readWatchRun(bytes);
   return (await import('./xml/readXml')).readXml(bytes);
 }
 
@@ -19,7 +23,7 @@ export async function sourceIdOf(bytes) {
 }
 
 /**
- * Reads a TCX, GPX or FIT file. Rejects with a FileRefusal.
+ * Reads a TCX, GPX or FIT file, or a run from our watch app. Rejects with a FileRefusal.
  * @param {{name: string, bytes: Uint8Array}} file
  * @returns {Promise<import('@/domain/workout/shapes').Recording[]>} At least one, in the file's order.
  *   Give one whose sport is null its answer through `withSport`
