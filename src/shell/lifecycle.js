@@ -3,6 +3,7 @@ import { t } from '@/locale/i18n';
 import { logbookOf } from '@/state/logbook/logbook';
 import { noticesOf } from '@/state/notices';
 import { settingsOf } from '@/state/settings';
+import { feedWatch } from './watchWork';
 
 /** Reads the little that the first page needs. */
 export async function prepareState(services) {
@@ -18,16 +19,18 @@ export async function prepareState(services) {
 export function afterFirstPage(services) {
   import('@/state/plans/plans').then(({ plansOf }) => plansOf(services).getState().open());
   logbookOf(services).getState().refresh();
+  feedWatch(services);
 }
 
 export function onReturnToApp(services) {
   followDevice();
   logbookOf(services).getState().refresh();
+  feedWatch(services);
 }
 
 /** What the background task does, perhaps with no screen at all. Resolves with whether the import finished. */
 export async function workInBackground(services) {
   await Promise.all([followDevice(), prepareState(services)]);
-  await Promise.allSettled([logbookOf(services).getState().refresh()]);
+  await Promise.allSettled([logbookOf(services).getState().refresh(), feedWatch(services)]);
   return logbookOf(services).getState().fault === null;
 }

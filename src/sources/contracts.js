@@ -47,6 +47,7 @@
  * @property {(id: string) => Promise<void>} remove Settles as `send` does
  * @property {(listener: (ack: {id: string, revision: number | null}) => Promise<void>) => () => void} onAcknowledged
  *   Every acknowledgement, late ones and those from before start-up too. A removal's has no revision
+ * @property {(listener: () => Promise<void>) => () => void} [onEmpty] A new watch, or a new install, holds nothing
  * @property {(context: object) => Promise<void>} shareContext The hourly scores and units; the latest wins
  * @property {(listener: (file: {name: string, bytes: Uint8Array}) => Promise<void>) => () => void} onRecording
  *   A run that the watch guided. It is offered again until the listener resolves

@@ -1,6 +1,6 @@
 /**
  * Stands in for modules/watch-link. It has never been held against a phone. Its inbox and queue outlast a restart:
- * hand the same fake to a new link. A test sets `hasWatch`, and plays the watch with the three calls at its head.
+ * hand the same fake to a new link. A test sets `hasWatch`, and plays the watch with the four calls at its head.
  */
 export function fakeWatchSession() {
   const listeners = {};
@@ -22,6 +22,7 @@ export function fakeWatchSession() {
     context: null,
 
     acknowledge: (ack) => arrive(`${arrivals++}.json`, JSON.stringify(ack)),
+    sayEmpty: () => arrive(`${arrivals++}.json`, '{"empty":true}'),
     sendRun: arrive,
     failTransfer: (key) => listeners.onTransferFailed({ json: fake.queue.get(key) }),
 

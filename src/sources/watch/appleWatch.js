@@ -2,13 +2,13 @@
  * @typedef {object} WatchLinkModule modules/watch-link. The first two reject if no paired watch has the app.
  * @property {(key: string, json: string) => Promise<void>} transfer Queues, in place of what waits under `key`
  * @property {(json: string) => Promise<void>} shareContext
- * @property {() => Promise<string[]>} listInbox Acknowledgements, named by their arrival, and runs
+ * @property {() => Promise<string[]>} listInbox Messages, named by their arrival, and runs
  * @property {(name: string) => Promise<string>} readInbox
  * @property {(name: string) => Promise<void>} clearInbox
  * @property {(event: 'onInbox' | 'onTransferFailed', listener: (body: {json?: string}) => void) => void} addListener
  */
 
-const isAcknowledgement = (name) => name.endsWith('.json');
+const isMessage = (name) => name.endsWith('.json');
 
 /**
  * The messages are described in docs/watch.md.
@@ -18,6 +18,7 @@ const isAcknowledgement = (name) => name.endsWith('.json');
 export function createAppleWatch(session) {
   const awaited = new Set();
   const ackListeners = new Set();
+  const emptyListeners = new Set();
   const runListeners = new Set();
 
   function settle(matches, how) {
@@ -43,14 +44,15 @@ export function createAppleWatch(session) {
 
   const tell = (listeners, news) => Promise.all([...listeners].map((listener) => listener(news)));
 
-  async function takeAcknowledgement(name) {
-    const { id, revision = null } = JSON.parse(await session.readInbox(name));
+  async function takeMessage(name) {
+    const { id, revision = null, empty } = JSON.parse(await session.readInbox(name));
     settle(
       (delivery) => delivery.id === id && delivery.revision === revision,
       ({ resolve }) => resolve(),
     );
-    if (ackListeners.size === 0) return;
-    await tell(ackListeners, { id, revision });
+    const listeners = empty ? emptyListeners : ackListeners;
+    if (listeners.size === 0) return;
+    await tell(listeners, { id, revision });
     await session.clearInbox(name);
   }
 
@@ -69,7 +71,7 @@ export function createAppleWatch(session) {
     lastLook = lastLook
       .then(async () => {
         for (const name of (await session.listInbox()).sort()) {
-          await (isAcknowledgement(name) ? takeAcknowledgement(name) : takeRun(name)).catch(leaveForLater);
+          await (isMessage(name) ? takeMessage(name) : takeRun(name)).catch(leaveForLater);
         }
       })
       .catch(leaveForLater);
@@ -90,6 +92,7 @@ export function createAppleWatch(session) {
     remove: (id) => deliver(id, null, { remove: id }),
     shareContext: (context) => session.shareContext(JSON.stringify(context)),
     onAcknowledged: listenWith(ackListeners),
+    onEmpty: listenWith(emptyListeners),
     onRecording: listenWith(runListeners),
   };
 }

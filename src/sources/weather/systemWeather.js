@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { HOUR_MS } from '@/domain/measures';
+import { withDeadline } from '../withDeadline';
 
 /**
  * @typedef {object} SystemWeatherModule modules/system-weather
@@ -16,12 +17,7 @@ const THUNDER = ['thunderstorms', 'isolatedThunderstorms', 'scatteredThunderstor
 /** To about a kilometre. Every coordinate that leaves the app passes here. */
 const blurred = (degrees) => Math.round(degrees * 100) / 100;
 
-function inTime(call) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The weather service timed out')), WEATHER_TIMEOUT_MS);
-    call.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+const inTime = (call) => withDeadline(call, WEATHER_TIMEOUT_MS);
 
 const weatherHour = ({ start, condition, gustMs = null, ...measures }) => ({
   hour: new Date(start).toISOString(),

@@ -78,7 +78,7 @@ test('a call that hangs times out', async () => {
   service.readHours.mockReturnValue(new Promise(() => {}));
   const forecast = weather.forecast(52, 5);
   jest.advanceTimersByTime(WEATHER_TIMEOUT_MS);
-  await expect(forecast).rejects.toThrow('timed out');
+  await expect(forecast).rejects.toThrow('No answer');
   jest.useRealTimers();
 });
 

@@ -46,6 +46,8 @@ export const removed = (stored) => stored && { ...stored, ...TO_SEND, blocks: []
 
 export const retried = (stored) => (stored?.syncState === 'failed' ? { ...stored, ...TO_SEND } : stored);
 
+export const sentAgain = (stored) => (isLive(stored) ? { ...stored, ...TO_SEND } : stored);
+
 /** A failed plan stays failed: only Retry or an edit resets it. */
 export function reworded(stored, wording) {
   if (!isLive(stored) || stored.wording === wording) return stored;

@@ -3,7 +3,7 @@ import { currentFormat, localeStore, t } from '@/locale/i18n';
 import { STORAGE_KEYS } from '@/storage/keys';
 import { noticesOf } from '../notices';
 import { defineSlice } from '../slice';
-import { isWholeRecord, removed, retried, reworded, written } from './planRecord';
+import { isWholeRecord, removed, retried, reworded, sentAgain, written } from './planRecord';
 import { createSyncQueue } from './syncQueue';
 
 /** What the watch's labels depend on. */
@@ -48,6 +48,7 @@ export const [plansOf, usePlans] = defineSlice((services, set, get) => {
   function startSync() {
     follow = createSyncQueue(services.watch, change, showFault);
     records.forEach((record, id) => follow(id, record));
+    services.watch.onEmpty?.(() => Promise.all(listed().map(({ id }) => change(id, sentAgain))));
     localeStore.subscribe(reword);
     reword();
   }

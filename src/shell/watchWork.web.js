@@ -1,0 +1,2 @@
+/** No watch pairs with a browser. */
+export const feedWatch = () => {};
