@@ -33,7 +33,10 @@ export function readXml(bytes) {
     childrenNamed(segment, pointName).map(({ attributes }) => {
       const run = runs[attributes.run];
       if (!run) throw new FileRefusal('damaged');
-      return { count: run.count, parse: () => parseNodes(text.slice(run.from, run.to).replace(WRAPPERS, '')) };
+      return {
+        count: run.count,
+        parse: () => parseNodes(text.slice(run.from, run.to).replace(WRAPPERS, '')),
+      };
     });
   return read(parseNodes(outline)[0], runsIn);
 }
