@@ -153,3 +153,8 @@ test('a kept workout goes only after a question', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
   expect(await screen.findByText(/No workouts yet/)).toBeOnTheScreen();
 });
+
+test('the last few strides make no split of 0.00', async () => {
+  const page = await openOn(newPhone([runOn(1, { legs: [{ distanceM: 2003 }] })]));
+  expect(page.getAllByTestId(/^split-\d/)).toHaveLength(2);
+});

@@ -5,6 +5,7 @@ import { FaultFence } from '@/shared/components/FaultFence';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { Waiting } from '@/shared/components/Waiting';
 import { useCalmMotion } from '@/shared/hooks/useCalmMotion';
+import { useFormat } from '@/shared/hooks/useFormat';
 import { useWorkoutPage } from '@/state/logbook/useWorkoutPage';
 import { useWorkoutWeather } from '@/state/logbook/useWorkoutWeather';
 import { QuietNote } from './QuietNote';
@@ -28,6 +29,7 @@ function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
   const drawnHours = useDeferredValue(weather.hours);
   const isWaiting = !drawnPage && status !== 'failed';
   const scroller = useRef(null);
+  const { unitM } = useFormat();
   const animated = !useCalmMotion();
   const scrollTo = useCallback((y) => scroller.current.scrollTo({ y, animated }), [animated]);
   const hold = () => isShown && onTurn(position);
@@ -55,7 +57,8 @@ function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
       )}
       {isWaiting && <Waiting />}
       {drawnPage && (
-        <FaultFence>
+        // An opened kilometre means nothing once the splits are miles.
+        <FaultFence key={unitM}>
           <WorkoutDetails
             entry={entry}
             page={drawnPage}

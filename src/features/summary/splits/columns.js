@@ -52,7 +52,7 @@ export function columnsOf(table, { width, textScale }, format, t) {
   const isLaps = kind === 'lap';
 
   const widths = {
-    name: widthOf('name', 22),
+    name: widthOf('name', 20) + space.xs,
     length: isLaps && widthOf('length', 40),
     time: isLaps && widthOf('time', 44),
     tempo: widthOf('tempo', 44),

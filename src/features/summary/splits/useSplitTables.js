@@ -12,13 +12,19 @@ import { useFormat } from '@/shared/hooks/useFormat';
  * @property {(import('@/domain/workout/explain').Explanation | null)[]} explanations One for each row
  */
 
+/** The few strides before the watch was stopped would read as a split of 0.00. */
+const SHORTEST_SHOWN = 0.005;
+
 /** @returns {{splits: SplitTable, laps: SplitTable}} In the user's units */
 export function useSplitTables(page, hours) {
   const format = useFormat();
   return useMemo(() => {
     const { sport } = page;
     const inPool = sport === 'swim';
-    const splits = splitsOf(page, { unitM: inPool ? format.poolSplitM : format.unitM, hours });
+    const unitM = inPool ? format.poolSplitM : format.unitM;
+    const splits = splitsOf(page, { unitM, hours }).filter(
+      (split) => split.distanceM >= unitM * SHORTEST_SHOWN,
+    );
     const laps = lapsOf(page, { hours });
     const kind = inPool ? 'pool' : format.conventions.distanceUnit;
     return {
