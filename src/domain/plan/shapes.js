@@ -3,7 +3,7 @@ import * as v from 'valibot';
 export const PLAN_TYPES = ['pace', 'hr', 'speed', 'interval'];
 export const PLAN_SPORTS = ['run', 'walk', 'cycle'];
 export const TARGET_KINDS = ['pace', 'hr', 'speed'];
-export const BLOCK_KINDS = ['warmup', 'work', 'recovery', 'cooldown'];
+const BLOCK_KINDS = ['warmup', 'work', 'recovery', 'cooldown'];
 export const DISTANCE_UNITS = ['m', 'km', 'mi'];
 
 /**

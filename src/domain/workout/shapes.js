@@ -107,7 +107,7 @@
 export const SPORTS = ['run', 'cycle', 'walk', 'swim', 'other'];
 
 /** Each metric, and the unit that it has in a recording. */
-export const METRIC_UNITS = {
+const METRIC_UNITS = {
   speed: 'm/s',
   hr: 'beats a minute',
   cadence: 'steps (or strokes) a minute',

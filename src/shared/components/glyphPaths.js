@@ -26,7 +26,6 @@ export const GLYPH_PATHS = {
   plus: 'M12 5v14M5 12h14',
   minus: 'M5 12h14',
   grip: 'M6 9.5h12M6 14.5h12',
-  expand: 'M14 4h6v6M10 20H4v-6M20 4l-6 6M4 20l6-6',
   share: 'M12 15V3.5M8 7.5l4-4 4 4M5 12v8h14v-8',
   file: 'M14 3H6v18h12V7zM14 3v4h4',
   bin: 'M4.5 7h15M9.5 7V4h5v3M6.5 7l1 13h9l1-13',
@@ -40,6 +39,5 @@ export const GLYPH_PATHS = {
   heart: 'M12 20c-5-3.5-8.5-6.8-8.5-10.5A4.5 4.5 0 0 1 12 7.3a4.5 4.5 0 0 1 8.5 2.2C20.5 13.2 17 16.5 12 20z',
   play: 'M8 5v14l11-7z',
   pause: 'M9 5v14M15 5v14',
-  forward: 'M4 6v12l8-6zM13 6v12l8-6z',
   skip: 'M6 6v12l9-6zM18 6v12',
 };

@@ -17,7 +17,7 @@ async function readActivities(bytes) {
 }
 
 /** The same for the same bytes, under any name and on any device. */
-export async function sourceIdOf(bytes) {
+async function sourceIdOf(bytes) {
   const hash = new Uint8Array(await sha256(bytes), 0, 10);
   return `file-${Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('')}`;
 }

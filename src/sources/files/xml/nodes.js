@@ -16,7 +16,7 @@ export function parseNodes(text) {
 /** Names are compared without their prefix, which each file chooses, and in lower case. */
 export const localName = (name) => name.slice(name.indexOf(':') + 1).toLowerCase();
 
-export const elementsIn = (node) => node?.children.filter((child) => child.tagName) ?? [];
+const elementsIn = (node) => node?.children.filter((child) => child.tagName) ?? [];
 
 export const childrenNamed = (node, name) =>
   elementsIn(node).filter((child) => localName(child.tagName) === name);
