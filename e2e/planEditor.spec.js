@@ -228,7 +228,7 @@ test.describe('in German, with miles', () => {
     await page.getByRole('tab', { name: 'Strecke' }).tap();
     await typeAtCursor(page, 'amount-0', '800');
     await button(page, 'Fertig').tap();
-    await button(page, 'Sichern').tap();
+    await button(page, 'Speichern').tap();
 
     await page.getByTestId('plan').getByText('1,5 mi bei 8,5–9,5 mph').tap();
     await expect(page.getByTestId('block').last()).toContainText('800 m');

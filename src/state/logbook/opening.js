@@ -7,7 +7,7 @@ const NEWEST = 3;
 /** Keeps the launch read under 32 KB. A larger page comes from the page cache, a moment later. */
 const LARGEST_PAGE_BYTES = 22_000;
 
-/** What the last session showed first: one small row, however long the log is. Null before the first. */
+/** What a launch shows first: one small row, however long the log is. Null on the first launch. */
 export async function readOpening(services, entryOf) {
   const opening = (await logbookRows(services.storage).head.read())?.opening;
   if (!opening) return null;
