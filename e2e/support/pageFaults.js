@@ -1,6 +1,7 @@
 /** Runs in the page. Lists raw keys, text that is cut short or overlaps, and targets too small for a thumb. */
 function findPageFaults() {
   const SLACK = 1.5;
+  const MARGIN = 4;
   const faults = new Set();
   const stage = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
   const isShown = (element) =>
@@ -28,6 +29,9 @@ function findPageFaults() {
       if (/auto|scroll/.test(overflowX)) return;
       if (display === 'inline' || display === 'contents') continue;
       const edge = box.getBoundingClientRect();
+      if (box === document.body && rects.some((rect) => rect.right > edge.right - MARGIN)) {
+        faults.add(`at the screen's edge: ${text}`);
+      }
       const isFramed = overflowX !== 'visible' || (borderLeftWidth !== '0px' && borderRightWidth !== '0px');
       const sticksOut = rects.some(
         (rect) => rect.left < edge.left - SLACK || rect.right > edge.right + SLACK,

@@ -65,6 +65,6 @@ export function RepeatStepper({ number, repeats, onChange }) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  count: { minHeight: TOUCH_TARGET, padding: 0, textAlign: 'right' },
+  count: { minHeight: TOUCH_TARGET, padding: 0, paddingRight: space.xs, textAlign: 'right' },
   times: { marginRight: space.md },
 });
