@@ -17,9 +17,7 @@ jest.mock('./services');
 const [[name, task]] = defineTask.mock.calls;
 
 function runInBackground(phone) {
-  appServices.mockResolvedValue(
-    testServices({ ...phone, weather: { kind: 'none' }, watch: { kind: 'none' } }),
-  );
+  appServices.mockResolvedValue(testServices({ ...phone, watch: { kind: 'none' } }));
   return task();
 }
 

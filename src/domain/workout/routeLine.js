@@ -1,3 +1,4 @@
+import { clamp } from '../measures';
 import { evenEdges, lastOf, oncePer, packColumn, unpackColumn, valuesAt } from './columns';
 import { lineBetween } from './geo';
 
@@ -38,7 +39,7 @@ export const routeLineOf = oncePer(({ route }) => ({
 /** @returns {import('./geo').Place} */
 export function placeAlong({ lat, lon, lengthM }, distanceM) {
   const steps = lat.length - 1;
-  const at = Math.max(0, Math.min(1, distanceM / lengthM)) * steps;
+  const at = clamp(distanceM / lengthM, 0, 1) * steps;
   const i = Math.min(Math.floor(at), steps - 1);
   const between = (column) => column[i] + (column[i + 1] - column[i]) * (at - i);
   return { lat: between(lat), lon: between(lon) };

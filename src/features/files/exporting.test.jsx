@@ -19,7 +19,7 @@ beforeEach(() => shareAsync.mockClear());
 const SLOWLY = { timeout: 20_000 };
 
 async function launch(phone = newPhone([runOn(1)])) {
-  await renderApp({ services: testServices({ weather: { kind: 'none' }, ...phone }) });
+  await renderApp({ services: testServices(phone) });
   await shownPage();
   return phone;
 }

@@ -32,7 +32,7 @@ function willPick(...files) {
 }
 
 async function launch(phone = newPhone()) {
-  const services = await renderApp({ services: testServices({ weather: { kind: 'none' }, ...phone }) });
+  const services = await renderApp({ services: testServices(phone) });
   await act(() => logbookOf(services).getState().refresh());
   function startOpening(...files) {
     willPick(...files);

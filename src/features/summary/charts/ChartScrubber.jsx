@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { clamp } from '@/domain/measures';
 import { Circle, Path } from 'react-native-svg';
 import { ground, ink, space } from '@/shared/theme';
 import { Plot } from './Plot';
@@ -23,7 +24,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
  * @param {{share: number | null, onMove: (share: number) => void}} props How far along the cursor is, 0 to 1
  */
 export function ChartScrubber({ plot, band, reading, share, onMove, label, valueText }) {
-  const moveTo = (next) => onMove(Math.max(0, Math.min(1, next)));
+  const moveTo = (next) => onMove(clamp(next, 0, 1));
   const follow = (event) => moveTo(event.nativeEvent.locationX / plot.right);
   const step = (name) => moveTo((share ?? 0) + MOVES[name]);
   const x = reading && plot.scaleX(reading.x);

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { clamp } from '@/domain/measures';
 import { space } from '@/shared/theme';
 
 const ROW_PADDING = 14;
@@ -34,7 +35,7 @@ function barShares(rows) {
   const spread = Math.max(fastest - Math.min(...speeds), fastest * LEAST_SPREAD);
   return rows.map(({ speedMs }) => {
     const share = 1 - ((1 - SHORTEST_BAR) * (fastest - speedMs)) / spread;
-    return speedMs && speeds.length > 1 ? Math.min(1, Math.max(SHORTEST_BAR / 2, share)) : 0;
+    return speedMs && speeds.length > 1 ? clamp(share, SHORTEST_BAR / 2, 1) : 0;
   });
 }
 
