@@ -46,8 +46,8 @@ module.exports = {
     userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.healthkit': true, 'com.apple.developer.weatherkit': true },
-    // Apple's upload check wants the usage string for updating health data even from an app that never does.
-    infoPlist: { ...usageStrings, NSLocationDefaultAccuracyReduced: true },
+    // Apple's upload check wants the strings for motion and for updating health data, though the phone asks for neither.
+    infoPlist: { ...usageStrings },
   },
 
   android: {
@@ -65,14 +65,14 @@ module.exports = {
     './plugins/withAndroidStorage',
     '@bacons/apple-targets',
     'expo-background-task',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-location',
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-splash-screen', { backgroundColor: PAPER, image: './assets/adaptive-icon.png', imageWidth: 200 }],

@@ -63,21 +63,52 @@ describe('iPhone', () => {
     });
   });
 
-  test('it explains health and an approximate location while in use, and nothing else, in each language', () => {
+  test('it explains health, location while in use and motion, and nothing else, in each language', () => {
     const info = readPlist(`${APP}/Info.plist`);
     const usages = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
     assert.deepEqual(usages.sort(), [
       'NSHealthShareUsageDescription',
       'NSHealthUpdateUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // expo-location links Core Motion whatever its options, so an upload without this is rejected.
+      'NSMotionUsageDescription',
     ]);
-    assert.equal(info.NSLocationDefaultAccuracyReduced, true);
+    const english = JSON.parse(read('plugins/system-words/en.json')).ios;
+    for (const key of usages) assert.equal(info[key], english[key]);
     assert.deepEqual(info.CFBundleLocalizations.sort(), LANGUAGES);
     for (const language of LANGUAGES) {
       const strings = read(`${APP}/Supporting/${language}.lproj/InfoPlist.strings`);
       for (const key of [...usages, 'CFBundleDisplayName'])
         assert.match(strings, RegExp(`${key} = "[^"]+";`));
     }
+  });
+
+  test('it does not ask for an approximate location, since the watch shares the permission', () => {
+    assert.equal(readPlist(`${APP}/Info.plist`).NSLocationDefaultAccuracyReduced, undefined);
+  });
+
+  test('a scene delegate that Expo ships starts React Native, and the app delegate does not', () => {
+    const { UISceneConfigurations } = readPlist(`${APP}/Info.plist`).UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const sceneDelegate = read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+    assert.ok(sceneDelegate.includes(`@objc(${UISceneDelegateClassName})`));
+
+    const appDelegate = read(`${APP}/AppDelegate.swift`);
+    assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    assert.match(appDelegate, /reactNativeFactory = factory/);
+    assert.doesNotMatch(appDelegate, /startReactNative|UIWindow\(/);
+  });
+
+  test('our subscribers hear of a launch from the app delegate, so also of one that has no scene', () => {
+    assert.match(read(`${APP}/AppDelegate.swift`), /super\.application\(application, didFinishLaunching/);
+    const ours = fs.readdirSync(path.join(copy, 'modules'));
+    const subscribers = linked('resolve --platform apple')
+      .modules.filter(({ packageName }) => ours.includes(packageName))
+      .flatMap(({ packageName, appDelegateSubscribers }) =>
+        appDelegateSubscribers.map((name) => read(`modules/${packageName}/ios/${name}.swift`)),
+      );
+    assert.notEqual(subscribers.length, 0);
+    for (const swift of subscribers) assert.match(swift, /didFinishLaunchingWithOptions/);
   });
 
   test('it has the background task, no background location, no updates, and storage outside backups', () => {
