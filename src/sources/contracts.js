@@ -49,8 +49,9 @@
  *   Every acknowledgement, late ones and those from before start-up too. A removal's has no revision
  * @property {(listener: () => Promise<void>) => () => void} [onEmpty] A new watch, or a new install, holds nothing
  * @property {(context: object) => Promise<void>} shareContext The hourly scores and units; the latest wins
- * @property {(listener: (file: {name: string, bytes: Uint8Array}) => Promise<void>) => () => void} onRecording
- *   A run that the watch guided. It is offered again until the listener resolves
+ * @property {(listener: (run: {name: string, bytes: Uint8Array, setAside: () => Promise<boolean>}) => Promise<void>) => () => void} onRecording
+ *   A run that the watch guided. It is offered again until the listener resolves. `setAside` keeps the bytes of one
+ *   that cannot be read, and is true the first time
  */
 
 /** The source is locked or rate limited: keep what is known, and try again later. */

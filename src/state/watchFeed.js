@@ -1,4 +1,5 @@
-import { currentFormat, localeStore } from '@/locale/i18n';
+import { currentFormat, localeStore, t } from '@/locale/i18n';
+import { FileRefusal } from '@/sources/files/FileRefusal';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 import { forecastOf } from './forecast';
 import { logbookOf } from './logbook/logbook';
@@ -12,6 +13,7 @@ export const [watchFeedOf] = defineSlice((services) => {
   const { watch } = services;
   const forecast = forecastOf(services);
   const settings = settingsOf(services);
+  const notices = noticesOf(services).getState();
   let isOpen = false;
 
   /** Resolves with whether there is a watch to take it. */
@@ -36,17 +38,25 @@ export const [watchFeedOf] = defineSlice((services) => {
     await share();
   }
 
-  /** Rejecting leaves the run with the link, which offers it again. */
-  async function keepRun(file) {
+  /** Null for a file that no later try would read either. */
+  async function readOrSetAside({ setAside, ...file }) {
     try {
-      const recordings = await readWorkoutFile(file);
-      await logbookOf(services)
-        .getState()
-        .keepFile({ ...file, recordings });
+      return { ...file, recordings: await readWorkoutFile(file) };
     } catch (fault) {
+      if (!(fault instanceof FileRefusal)) throw fault;
       const holdsNothing = fault.code === 'noTimes';
-      if (holdsNothing) return;
-      noticesOf(services).getState().showFault(fault);
+      if (!holdsNothing && (await setAside())) notices.show({ text: t('files:watchRunSetAside') });
+      return null;
+    }
+  }
+
+  /** Rejecting leaves the run with the link, which offers it again. */
+  async function keepRun(run) {
+    try {
+      const file = await readOrSetAside(run);
+      if (file) await logbookOf(services).getState().keepFile(file);
+    } catch (fault) {
+      notices.showFault(fault);
       throw fault;
     }
   }

@@ -61,12 +61,48 @@ describe('runs', () => {
     await new Promise(setImmediate);
     session.sendRun('1.run', RUN);
     await until(first.notice);
-    expect([session.inbox.size, session.queue.size]).toEqual([1, 0]);
+    expect([session.inbox.size, session.queue.size, session.unreadable.size]).toEqual([1, 0, 0]);
 
     const second = await launch();
     await second.feed.open();
     await until(() => session.queue.has('1.run'));
     expect(second.ids()).toHaveLength(1);
+  });
+
+  test.each([
+    ['a damaged first line', RUN.replace('"start"', '"st')],
+    ['an unknown version', RUN.replace('"version":1}\n', '"version":2}\n')],
+    ['no bytes', ''],
+    ['other content', 'not a run'],
+  ])('one with %s is set aside with one message, also if the watch sends it again', async (_, text) => {
+    const { session, launch } = pairedPhone();
+    const first = await launch();
+    session.sendRun('1.run', text);
+    await first.feed.open();
+    await until(() => session.queue.delete('1.run'));
+    expect(first.notice()).toMatch(/from your watch could not be read/);
+    expect([session.inbox.size, session.unreadable.get('1.run')]).toEqual([0, text]);
+
+    const second = await launch();
+    await second.feed.open();
+    session.sendRun('1.run', text);
+    await until(() => session.queue.has('1.run'));
+    expect([second.ids(), second.notice(), session.inbox.size]).toEqual([[], null, 0]);
+  });
+
+  test('one that can be neither read nor set aside stays, on the watch too, until it can', async () => {
+    const { session, launch } = pairedPhone();
+    jest.spyOn(session, 'setAside').mockRejectedValueOnce(new Error('The disk is full'));
+    const first = await launch();
+    await first.feed.open();
+    await new Promise(setImmediate);
+    session.sendRun('1.run', 'not a run');
+    await until(first.notice);
+    expect([session.inbox.size, session.queue.size]).toEqual([1, 0]);
+
+    await (await launch()).feed.open();
+    await until(() => session.queue.has('1.run'));
+    expect(session.unreadable.get('1.run')).toBe('not a run');
   });
 
   test('one that holds no time is let go without a word', async () => {

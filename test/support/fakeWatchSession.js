@@ -18,6 +18,7 @@ export function fakeWatchSession() {
   const fake = {
     hasWatch: true,
     inbox: new Map(),
+    unreadable: new Map(),
     queue: new Map(),
     context: null,
 
@@ -37,6 +38,11 @@ export function fakeWatchSession() {
     },
     listInbox: async () => [...fake.inbox.keys()].reverse(),
     readInbox: async (name) => fake.inbox.get(name),
+    async setAside(name) {
+      if (fake.unreadable.has(name)) return false;
+      fake.unreadable.set(name, fake.inbox.get(name));
+      return true;
+    },
     clearInbox: async (name) => void fake.inbox.delete(name),
   };
   return fake;

@@ -4,6 +4,7 @@
  * @property {(json: string) => Promise<void>} shareContext
  * @property {() => Promise<string[]>} listInbox Messages, named by their arrival, and runs
  * @property {(name: string) => Promise<string>} readInbox
+ * @property {(name: string) => Promise<boolean>} setAside Keeps a copy outside the inbox; false if it had one
  * @property {(name: string) => Promise<void>} clearInbox
  * @property {(event: 'onInbox' | 'onTransferFailed', listener: (body: {json?: string}) => void) => void} addListener
  */
@@ -58,7 +59,8 @@ export function createAppleWatch(session) {
 
   async function takeRun(name) {
     if (runListeners.size === 0) return;
-    await tell(runListeners, { name, bytes: new TextEncoder().encode(await session.readInbox(name)) });
+    const bytes = new TextEncoder().encode(await session.readInbox(name));
+    await tell(runListeners, { name, bytes, setAside: () => session.setAside(name) });
     await session.clearInbox(name);
     // If this does not get through, the watch sends the run again, and is told then.
     await session.transfer(name, JSON.stringify({ stored: name }));
