@@ -12,6 +12,9 @@ import { LANGUAGES } from './languages';
 
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM', 'PR', 'GU', 'VI', 'AS', 'MP', 'IM', 'JE', 'GG'];
 
+/** Android puts the user's own choice in the language tag, as `-u-mu-fahrenhe`, and reports the region's unit. */
+const chosenTemperature = (languageTag) => /-u(?:-\w{2,8})*-mu-(\w+)/.exec(languageTag)?.[1];
+
 const usesClock24 = (tag) =>
   new Intl.DateTimeFormat(tag, { hour: 'numeric', timeZone: 'UTC', numberingSystem: 'latn' })
     .format(Date.UTC(2000, 0, 1, 23))
@@ -32,11 +35,13 @@ export function conventionsFrom(locales, calendar) {
   const usesMiles = device.measurementSystem
     ? device.measurementSystem !== 'metric'
     : MILE_REGIONS.includes(region);
+  const temperature =
+    chosenTemperature(device.languageTag) ?? device.temperatureUnit ?? regional.temperatureUnit;
   return {
     language,
     tag,
     distanceUnit: usesMiles ? 'mi' : 'km',
-    temperatureUnit: (device.temperatureUnit ?? regional.temperatureUnit) === 'fahrenheit' ? 'F' : 'C',
+    temperatureUnit: temperature?.startsWith('fahrenhe') ? 'F' : 'C',
     clock24: calendar?.uses24hourClock ?? usesClock24(device.languageTag ?? tag),
     decimalMark: device.decimalSeparator ?? new Intl.NumberFormat(tag).format(1.5)[1],
   };

@@ -40,6 +40,16 @@ test('each of the device’s own settings beats its region', () => {
   });
 });
 
+test.each([
+  ['en-US-u-mu-celsius', 'C'],
+  ['de-DE-u-mu-fahrenhe', 'F'],
+  ['nl-NL-u-fw-mon-mu-fahrenhe-nu-latn', 'F'],
+  ['en-US-u-mu-kelvin', 'C'],
+  ['en-US-u-fw-mon', 'F'],
+])('Android’s own choice in %s gives °%s', (tag, unit) => {
+  expect(conventionsOf(tag).temperatureUnit).toBe(unit);
+});
+
 test('a browser that names a plain language first takes its units from the region after it', () => {
   const locales = [deviceLocale('en', { temperatureUnit: null }), deviceLocale('en-US')];
   expect(conventionsFrom(locales)).toMatchObject({ distanceUnit: 'mi', temperatureUnit: 'F' });
