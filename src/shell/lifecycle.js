@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { followDevice } from '@/locale/device';
 import { t } from '@/locale/i18n';
 import { logbookOf } from '@/state/logbook/logbook';
@@ -15,16 +16,23 @@ export async function prepareState(services) {
   await Promise.all([settingsOf(services).getState().load(), logbookOf(services).getState().load()]);
 }
 
+/** iOS also draws the first page when it starts the app for background work, with nobody there to answer. */
+function requestNewHealthTypes(services) {
+  if (AppState.currentState !== 'background') logbookOf(services).getState().requestNewTypes();
+}
+
 /** Starts what can wait until the first page shows. */
 export function afterFirstPage(services) {
   import('@/state/plans/plans').then(({ plansOf }) => plansOf(services).getState().open());
   logbookOf(services).getState().refresh();
+  requestNewHealthTypes(services);
   feedWatch(services);
 }
 
 export function onReturnToApp(services) {
   followDevice();
   logbookOf(services).getState().refresh();
+  requestNewHealthTypes(services);
   feedWatch(services);
 }
 

@@ -14,14 +14,23 @@
  * @property {string[]} deletedIds
  * @property {string | null} cursor Opaque; the next call takes it
  * @property {boolean} hasMore
+ * @property {{after: number, before: number, ids: string[]}} [listedSpan] All that the store holds with a start
+ *   between these instants. It also holds one that starts at `after`, so its history reaches that far
+ * @property {string} [accessKey] Differs between two listings from one cursor if other types can be read by now
+ *
+ * @typedef {Samples & {partial?: boolean}} HealthSamples Partial where a series failed, and may be read later
  *
  * @typedef {object} HealthSource Read-only. A call rejects with SourceBusy when the store cannot be read for now.
  * @property {'sample' | 'healthKit' | 'healthConnect'} kind
- * @property {() => Promise<HealthAccess>} getAccess
+ * @property {(wasAsked?: () => Promise<boolean>) => Promise<HealthAccess>} getAccess `wasAsked` tells a store that
+ *   forgets its own prompt whether the app has ever shown it
  * @property {() => Promise<HealthAccess>} requestAccess
+ * @property {(askedTypes?: string[]) => Promise<{didPrompt: boolean, askedTypes?: string[]}>} [requestNewTypes]
+ *   Prompts for the types that were never asked for, so it needs the app on screen. A store that forgets which
+ *   those are gives `askedTypes`, and takes them back the next time
  * @property {() => Promise<void>} openSettings Where the user can allow access, or install the store
  * @property {(since: string | null) => Promise<WorkoutBatch>} listWorkouts
- * @property {(id: string) => Promise<Samples>} getSamples
+ * @property {(id: string) => Promise<HealthSamples>} getSamples
  * @property {(id: string) => Promise<RouteAnswer>} getRoute
  * @property {(id: string) => Promise<RouteAnswer>} [requestRoute] Asks for consent, where getRoute needs it
  *

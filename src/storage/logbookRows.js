@@ -23,6 +23,12 @@ const Head = v.object({
   /** Where the next read of the health store starts, and the last workout that was saved from there. */
   cursor: v.nullable(v.string()),
   lastSavedId: v.nullable(v.string()),
+  /** What could be read when that workout was saved. */
+  accessKey: v.optional(v.string()),
+  /** Logged workouts that the listing under way has passed without giving them. */
+  missingIds: v.optional(v.array(v.string())),
+  /** The types that the user was asked for, where the health store forgets that. */
+  askedTypes: v.optional(v.array(v.string())),
   /** How often each month's row was written, so that a lost row and another tab's writes are noticed. */
   months: byId(v.number()),
   opening: v.nullable(Opening),

@@ -8,6 +8,7 @@ import { SPORTS } from '@/domain/workout/shapes';
  * @property {import('@/domain/records/bestEfforts').Effort[]} efforts
  * @property {boolean} kept It comes from a kept file, not from the health store
  * @property {boolean} unread Its samples could not be read, and will be asked for again
+ * @property {boolean} partial One of its series could not be read, and will be asked for again
  * @property {string} stamp A fingerprint of its recording; a page is good for one stamp
  * @property {(number | null)[]} stated The source's own span in ms, active seconds, distance and heart rate
  * @property {SplitHour[] | null} weather The start hour in full, then the later hours that it spans
@@ -38,7 +39,7 @@ const COLUMNS = {
 const COLUMN_NAMES = Object.keys(COLUMNS);
 
 /** Then one number, with a bit for each of these, from the lowest. */
-const FLAGS = ['indoor', 'fromWatch', 'hasRoute', 'kept', 'unread'];
+const FLAGS = ['indoor', 'fromWatch', 'hasRoute', 'kept', 'unread', 'partial'];
 
 /** Then the weather, if it is known: each hour's minutes from the start's UTC hour, and these values. */
 const SPLIT_WEATHER = ['tempC', 'windMs', 'windFromDeg'];

@@ -62,6 +62,7 @@ export function fakeHealthConnect(workouts = []) {
   let stored = workouts.flat();
   let isInitialized = false;
   const log = [];
+  let tokenAge = 0;
 
   function admit(recordType) {
     if (!isInitialized) throw refusal('CLIENT_NOT_INITIALIZED', 'Health Connect client is not initialized');
@@ -95,6 +96,14 @@ export function fakeHealthConnect(workouts = []) {
     tokensExpired: false,
     routesNeedConsent: false,
     consents: true,
+    /** Says which reads of records reject, as a valid one can. */
+    rejects: () => false,
+    /** The permissions of each prompt so far. */
+    prompts: [],
+    settingsOpened: 0,
+
+    /** Expires the tokens given so far, where `tokensExpired` expires every one. */
+    expireTokens: () => void tokenAge++,
 
     add(records) {
       stored = [...stored.filter(({ metadata }) => metadata.id !== records[0].metadata.id), ...records];
@@ -110,15 +119,19 @@ export function fakeHealthConnect(workouts = []) {
       if (fake.sdkStatus !== 3) throw refusal('SERVICE_UNAVAILABLE', 'Service not available');
       return (isInitialized = true);
     },
-    openHealthConnectSettings: jest.fn(),
+    openHealthConnectSettings: () => void fake.settingsOpened++,
     getGrantedPermissions: async () => permissions(),
-    requestPermission: jest.fn(async (asked) => {
-      fake.granted = asked.map(({ recordType }) => recordType).filter(fake.allows);
+    async requestPermission(asked) {
+      fake.prompts.push(asked);
+      const types = asked.map(({ recordType }) => recordType);
+      fake.granted = [...fake.granted.filter((type) => !types.includes(type)), ...types.filter(fake.allows)];
       return permissions();
-    }),
+    },
 
     async readRecords(recordType, options) {
       admit(recordType);
+      if (fake.rejects(recordType, options))
+        throw refusal('ARGUMENT_VALIDATION_ERROR', 'startTime must be before endTime');
       const {
         timeRangeFilter,
         dataOriginFilter,
@@ -145,13 +158,13 @@ export function fakeHealthConnect(workouts = []) {
     },
     async getChanges({ changesToken }) {
       admit('ExerciseSession');
-      const changesTokenExpired = Boolean(changesToken) && fake.tokensExpired;
-      const from = Number(changesToken ?? log.length);
+      const [from, age] = changesToken?.split('@').map(Number) ?? [log.length, tokenAge];
+      const changesTokenExpired = Boolean(changesToken) && (fake.tokensExpired || age < tokenAge);
       const changes = changesTokenExpired ? [] : log.slice(from, from + CHANGES_A_PAGE);
       return {
         upsertionChanges: changes.flatMap(({ record }) => (record ? { record: withheld(record) } : [])),
         deletionChanges: changes.filter(({ recordId }) => recordId),
-        nextChangesToken: String(from + changes.length),
+        nextChangesToken: `${from + changes.length}@${tokenAge}`,
         hasMore: from + changes.length < log.length,
         changesTokenExpired,
       };

@@ -1,4 +1,5 @@
 const PREFIX = 'HKQuantityTypeIdentifier';
+export const ROUTE_TYPE = 'HKWorkoutRouteTypeIdentifier';
 const ACTIVITIES = { run: 'running', cycle: 'cycling', walk: 'walking', swim: 'swimming' };
 const DISTANCES = { cycle: 'DistanceCycling', swim: 'DistanceSwimming' };
 const LEVELS = {
@@ -94,11 +95,12 @@ export function inHealthKit(recording) {
 
 /**
  * Stands in for modules/health-store. It follows Apple's documentation, and has never been held against a phone.
- * A test sets `isLocked` or `refuses`, and calls `add` and `remove`.
+ * A test sets the fields at its head, and calls `add` and `remove`.
  */
 export function fakeHealthStore(workouts = []) {
   let log = [...workouts].sort((a, b) => a.fields.start - b.fields.start);
   let asked = [];
+  const known = (types) => [ROUTE_TYPE, ...types].filter((type) => !fake.unknownTypes.includes(type));
   const visible = () => (fake.refuses ? [] : log.filter((entry) => entry?.fields));
 
   function find(id) {
@@ -106,6 +108,12 @@ export function fakeHealthStore(workouts = []) {
     if (!workout)
       throw Object.assign(new Error(`There is no workout ${id}`), { code: 'ERR_NO_SUCH_WORKOUT' });
     return workout;
+  }
+
+  function mayRead(type) {
+    if (fake.unknownTypes.includes(type)) return false;
+    if (!asked.includes(type)) throw new Error(`${type} was never asked for`);
+    return !fake.refusedTypes.includes(type);
   }
 
   const reading =
@@ -118,14 +126,29 @@ export function fakeHealthStore(workouts = []) {
   const fake = {
     isLocked: false,
     refuses: false,
+    /** Types that the user has switched off, and those that this version of iOS lacks. */
+    refusedTypes: [],
+    unknownTypes: [],
+    /** The types of each prompt so far. */
+    prompts: [],
     add: (workout) => log.push(workout),
     remove(id) {
       log = [...log.map((entry) => (entry?.fields?.id === id ? null : entry)), { deletedId: id }];
     },
 
     isAvailable: () => true,
-    needsPrompt: async (types) => types.some((type) => !asked.includes(type)),
-    prompt: async (types) => void (asked = types),
+    needsPrompt: async (types) => known(types).some((type) => !asked.includes(type)),
+    async prompt(types) {
+      fake.prompts.push(types);
+      asked = [...asked, ...known(types)];
+    },
+    hasSamples: reading(
+      (type) =>
+        mayRead(type) &&
+        visible().some(({ fixes, quantities }) =>
+          type === ROUTE_TYPE ? fixes.length > 0 : quantities.some((each) => each.type === type),
+        ),
+    ),
     readAnchor: reading(() => String(log.length)),
     readChanges: reading((anchor, limit) => {
       const changes = [];
@@ -148,7 +171,7 @@ export function fakeHealthStore(workouts = []) {
     ),
     readWorkout: reading((id) => ({ ...find(id).fields, events: find(id).events, steps: find(id).steps })),
     readQuantity: reading((id, type, unit, linked) => {
-      if (!asked.includes(type)) throw new Error(`${type} was never asked for`);
+      if (!mayRead(type)) return [];
       const found = find(id).quantities.filter((each) => each.type === type && (each.linked || !linked));
       if (found.some((each) => each.unit !== unit)) throw new Error(`${type} is not in ${unit}`);
       return found;
@@ -157,7 +180,7 @@ export function fakeHealthStore(workouts = []) {
       Object.fromEntries(
         ['time', 'lat', 'lon', 'alt', 'horizontalAccuracy', 'verticalAccuracy'].map((column) => [
           column,
-          find(id).fixes.map((fix) => fix[column]),
+          (fake.refusedTypes.includes(ROUTE_TYPE) ? [] : find(id).fixes).map((fix) => fix[column]),
         ]),
       ),
     ),

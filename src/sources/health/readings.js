@@ -72,9 +72,6 @@ export function rateSeries(readings, workout) {
   return seriesOf(points);
 }
 
-/** @param {[string, Series | null][]} entries */
-export const presentSeries = (entries) => Object.fromEntries(entries.filter(([, series]) => series));
-
 /**
  * @param {{time: number, lat: number, lon: number, alt: number}[]} fixes
  * @returns {import('../contracts').RouteAnswer}

@@ -1,53 +1,90 @@
+import { closeGaps, widenGaps } from './accessGaps';
+
 /**
  * @typedef {object} WorkoutStore The reads that both health stores offer.
  * @property {() => Promise<string>} markNow Marks the point from which changes count
  * @property {(mark: string) => Promise<Changes | null>} readChanges Null if the mark has expired
- * @property {(before: number, limit: number) => Promise<{workouts: Header[], hasMore: boolean}>} readOlder
- *   Those that start before an instant, newest first
+ * @property {(before: number, limit: number, backTo: number) => Promise<Page>} readOlder Those that start
+ *   before an instant, newest first. It may leave out those that start before `backTo`
+ * @property {(workout: Header) => Promise<string[]>} withheldFrom The types that a listed workout is read without
+ * @property {(type: string, workoutId: string) => Promise<boolean>} canRead Whether such a type is allowed by now
  *
  * @typedef {import('@/domain/workout/shapes').WorkoutHeader} Header
+ * @typedef {{workouts: Header[], hasMore: boolean}} Page
  * @typedef {{workouts: Header[], deletedIds: string[], mark: string, hasMore: boolean}} Changes
+ * @typedef {{before: number, seen: string[], backTo?: number}} Place How far a walk back through time has come
+ * @typedef {Place & {mark: string, gaps: import('./accessGaps').AccessGaps, reread?: Place}} Cursor
  */
 
 export const PAGE_SIZE = 20;
 
-const FAR_FUTURE = Date.UTC(2200, 0);
+/** @type {Place} */
+const NEWEST = { before: Date.UTC(2200, 0), seen: [] };
 
 /**
  * A store lists changes oldest first, but the newest workout must show first. So the cursor holds a mark for
  * changes, taken before anything is read, and a place in a walk back through time. That place stays once the
- * walk has ended, so that older history which the user allows later is found.
+ * walk has ended, so that older history which the user allows later is found. A type that is allowed later
+ * starts a second walk, over the workouts that were read without it.
  * @param {WorkoutStore} store
  * @returns {import('../contracts').HealthSource['listWorkouts']}
  */
 export const workoutFeed = (store) =>
   async function listWorkouts(since) {
-    const place = since ? JSON.parse(since) : { before: FAR_FUTURE, seen: [] };
+    /** @type {Cursor} */
+    const cursor = since ? JSON.parse(since) : { ...NEWEST, gaps: {} };
+    // Release 1.0.0 noted no gaps, so any of its workouts may lack something.
+    if (!cursor.gaps) Object.assign(cursor, NEWEST, { gaps: {} });
     const changes = since
-      ? await store.readChanges(place.mark)
+      ? await store.readChanges(cursor.mark)
       : { workouts: [], deletedIds: [], mark: await store.markNow(), hasMore: false };
     if (!changes) return listWorkouts(null);
 
-    const older = await store.readOlder(place.before, PAGE_SIZE + place.seen.length);
+    const older = await walk(store, cursor);
     // A refusal also looks like an empty store, and a mark taken then would hide everything for good.
-    if (!since && older.workouts.length === 0) {
-      return { workouts: [], deletedIds: [], cursor: null, hasMore: false };
-    }
+    if (!since && older.isEmpty) return { workouts: [], deletedIds: [], cursor: null, hasMore: false };
 
-    const unseen = older.workouts.filter(({ id }) => !place.seen.includes(id));
-    const byId = new Map([...changes.workouts, ...unseen].map((workout) => [workout.id, workout]));
+    const { allowed, backTo, gaps: openGaps } = await closeGaps(cursor.gaps, store);
+    const rereadFrom =
+      allowed.length > 0
+        ? { ...NEWEST, backTo: Math.min(backTo, cursor.reread?.backTo ?? Infinity) }
+        : cursor.reread;
+    const again = rereadFrom && (await walk(store, rereadFrom));
+    // Nor does a refusal end the second walk.
+    const isRereading = again && (again.hasMore || (again.isEmpty && older.isEmpty));
+
+    const listed = [...changes.workouts, ...older.unseen, ...(again?.unseen ?? [])];
+    const byId = new Map(listed.map((workout) => [workout.id, workout]));
     changes.deletedIds.forEach((id) => byId.delete(id));
+    const workouts = [...byId.values()].sort((a, b) => b.start - a.start);
+    const { gaps, withheld } = await widenGaps(openGaps, workouts, store);
+    const reread = isRereading ? again.next : undefined;
     return {
-      workouts: [...byId.values()].sort((a, b) => b.start - a.start),
+      workouts,
       deletedIds: changes.deletedIds,
-      cursor: JSON.stringify({ ...place, ...placeAfter(older.workouts), mark: changes.mark }),
-      hasMore: changes.hasMore || (older.hasMore && unseen.length > 0),
+      cursor: JSON.stringify({ ...older.next, mark: changes.mark, gaps, reread }),
+      hasMore: changes.hasMore || older.hasMore || Boolean(again?.hasMore),
+      listedSpan: older.span,
+      accessKey: JSON.stringify([allowed, withheld]),
     };
   };
 
-/** Copies can start in the same instant, so the next page overlaps this one's last. */
-function placeAfter(workouts) {
-  if (workouts.length === 0) return null;
-  const before = workouts[workouts.length - 1].start + 1;
-  return { before, seen: workouts.filter(({ start }) => start <= before).map(({ id }) => id) };
+/** One page of a walk. Copies can start in the same instant, so the next page overlaps this one's last. */
+async function walk(store, { before, seen, backTo }) {
+  const page = await store.readOlder(before, PAGE_SIZE + seen.length, backTo ?? -Infinity);
+  if (page.workouts.length === 0) {
+    return { isEmpty: true, unseen: [], hasMore: false, next: { before, seen, backTo } };
+  }
+  const isWanted = ({ start }) => backTo === undefined || start >= backTo;
+  const idsOf = (workouts) => workouts.map(({ id }) => id);
+  const oldest = page.workouts[page.workouts.length - 1];
+  const unseen = page.workouts.filter((workout) => isWanted(workout) && !seen.includes(workout.id));
+  const overlap = page.workouts.filter(({ start }) => start <= oldest.start + 1);
+  return {
+    isEmpty: false,
+    unseen,
+    hasMore: page.hasMore && unseen.length > 0 && isWanted(oldest),
+    next: { before: oldest.start + 1, seen: idsOf(overlap), backTo },
+    span: { after: oldest.start, before, ids: [...seen, ...idsOf(unseen)] },
+  };
 }

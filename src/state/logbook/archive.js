@@ -1,16 +1,18 @@
 import { STORAGE_KEYS } from '@/storage/keys';
 import { EMPTY_HEAD, logbookRows } from '@/storage/logbookRows';
-import { packWorkout, unpackWorkout } from '@/storage/packedWorkout';
+import { packWorkout } from '@/storage/packedWorkout';
 import { defineSlice } from '../slice';
+import { unpackLogged } from './loggedWorkout';
 import { sliced } from './pacing';
 
 /**
  * @typedef {import('@/storage/packedWorkout').LoggedWorkout} LoggedWorkout
- * @typedef {{cursor: string | null, lastSavedId: string | null}} Bookmark How far the health store is read.
+ * @typedef {{cursor: string | null, lastSavedId: string | null, accessKey?: string, missingIds?: string[]}} Bookmark
+ *   How far the health store is read.
  * @typedef {{put?: LoggedWorkout[], removeIds?: string[], bookmark?: Bookmark}} Change
  */
 
-const FROM_THE_START = { cursor: null, lastSavedId: null };
+const FROM_THE_START = { cursor: null, lastSavedId: null, accessKey: undefined, missingIds: undefined };
 
 /** In UTC, so that a workout stays in its row when the device changes zone. */
 const rowMonthOf = ({ start }) => new Date(start).toISOString().slice(0, 7);
@@ -23,7 +25,7 @@ export const [archiveOf] = defineSlice(({ storage }, set, get) => {
   let isNews = true;
 
   function hold(month, writes, packed) {
-    months.set(month, { writes, workouts: packed.map(unpackWorkout) });
+    months.set(month, { writes, workouts: packed.map(unpackLogged) });
     isNews = true;
   }
 
@@ -60,7 +62,8 @@ export const [archiveOf] = defineSlice(({ storage }, set, get) => {
     // Only a read from the start brings back what a lost month held.
     if (isMonthLost) head = await updateHead(FROM_THE_START);
     tell();
-    return { cursor: head.cursor, lastSavedId: head.lastSavedId };
+    const { cursor, lastSavedId, accessKey, missingIds } = head;
+    return { cursor, lastSavedId, accessKey, missingIds };
   }
 
   /** Months before the head: killed in between, the app reads the same workouts again, and skips none. */

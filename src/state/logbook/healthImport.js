@@ -1,11 +1,13 @@
 import { MOST_APART_MS } from '@/domain/records/duplicates';
 import { archiveOf } from './archive';
 import { removeKeptRoute } from './keptBytes';
-import { digest, isListedAs, newsIn, soundHeader, unreadWorkout } from './loggedWorkout';
+import { digest, isListedAs, newsIn, soundHeader, unreadWorkout, withKnownTotals } from './loggedWorkout';
+import { findMissingIds } from './missingWorkouts';
 import { breathe, inTime, sliced } from './pacing';
 import { pagesOf } from './pages';
 import { readFromHealth, unlessBusy } from './reading';
 import { revisit } from './revisit';
+import { sameJson } from './sameJson';
 
 const SAVE_EVERY_MS = 500;
 
@@ -28,8 +30,7 @@ export async function importFromHealth(services, onProgress) {
     const change = await archive.change((logged, stored) => {
       if (stored.cursor !== bookmark.cursor) throw new Overtaken();
       const removeIds = deletedIds.filter((id) => logged.get(id)?.kept === false);
-      const isMoved = next.cursor !== stored.cursor || next.lastSavedId !== stored.lastSavedId;
-      return { put: newsIn(read, logged), removeIds, bookmark: isMoved ? next : undefined };
+      return { put: newsIn(read, logged), removeIds, bookmark: sameJson(next, stored) ? undefined : next };
     });
     bookmark = next;
     savedAt = performance.now();
@@ -41,7 +42,10 @@ export async function importFromHealth(services, onProgress) {
   async function readOne(header) {
     try {
       const { workout, analysis } = digest(await readFromHealth(services, header), false);
-      if (savedAt === -Infinity) pagesOf(services).getState().add(workout, analysis);
+      // A short read must not replace the page that is cached.
+      if (savedAt === -Infinity && newsIn([workout], loggedBefore)[0]?.stamp === workout.stamp) {
+        pagesOf(services).getState().add(workout, analysis);
+      }
       return workout;
     } catch (error) {
       unlessBusy(error);
@@ -50,9 +54,9 @@ export async function importFromHealth(services, onProgress) {
   }
 
   /** Reads a batch's workouts, saving as it goes, and gives those that are not saved yet. */
-  async function readAll(headers) {
+  async function readAll(headers, accessKey) {
     let unsaved = [];
-    const saveSoFar = () => save(unsaved, [], { ...bookmark, lastSavedId: unsaved.at(-1).id });
+    const saveSoFar = () => save(unsaved, [], { ...bookmark, lastSavedId: unsaved.at(-1).id, accessKey });
     for (const [index, header] of headers.entries()) {
       const workout = await readOne(header).catch(async (busy) => {
         if (unsaved.length > 0) await saveSoFar();
@@ -76,10 +80,17 @@ export async function importFromHealth(services, onProgress) {
   async function readChanges() {
     for (let cursor = bookmark.cursor, hasMore = true; hasMore;) {
       const batch = await inTime(services.health.listWorkouts(cursor));
-      const unsaved = await readAll(headersToRead(batch, bookmark.lastSavedId, await archive.opened()));
+      const logged = await archive.opened();
+      const unsaved = await readAll(headersToRead(batch, bookmark, logged), batch.accessKey);
       // An empty first read is also how a refusal looks. Its cursor would skip all that is allowed later.
       if (bookmark.cursor !== null || batch.workouts.length > 0) {
-        await save(unsaved, batch.deletedIds, { cursor: batch.cursor, lastSavedId: null });
+        const missingIds = findMissingIds(bookmark.missingIds ?? [], batch, logged);
+        await save(unsaved, batch.hasMore ? batch.deletedIds : [...batch.deletedIds, ...missingIds], {
+          cursor: batch.cursor,
+          lastSavedId: null,
+          accessKey: undefined,
+          missingIds: batch.hasMore && missingIds.length > 0 ? missingIds : undefined,
+        });
       }
       hasMore = batch.hasMore && batch.cursor !== cursor;
       cursor = batch.cursor;
@@ -98,11 +109,15 @@ export async function importFromHealth(services, onProgress) {
 }
 
 /** Each once, newest first, without those that an interrupted import has already saved from this batch. */
-function headersToRead({ workouts, deletedIds }, lastSavedId, logged) {
+function headersToRead({ workouts, deletedIds, accessKey }, bookmark, logged) {
   const byId = new Map(workouts.map(soundHeader).flatMap((header) => (header ? [[header.id, header]] : [])));
   deletedIds.forEach((id) => byId.delete(id));
-  const headers = [...byId.values()].sort((a, b) => b.start - a.start);
-  const reached = headers.findIndex(({ id }) => id === lastSavedId);
+  const headers = [...byId.values()]
+    .map((header) => withKnownTotals(header, logged.get(header.id)))
+    .sort((a, b) => b.start - a.start);
+  // What was saved under other permissions is read again.
+  const reached =
+    accessKey === bookmark.accessKey ? headers.findIndex(({ id }) => id === bookmark.lastSavedId) : -1;
   return headers.filter(
     (header, index) =>
       index > reached || !logged.has(header.id) || !isListedAs(logged.get(header.id), header),

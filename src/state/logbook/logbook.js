@@ -4,7 +4,7 @@ import { withDeadline } from '@/sources/withDeadline';
 import { StorageFault } from '@/storage/StorageFault';
 import { noticesOf } from '../notices';
 import { defineSlice } from '../slice';
-import { askForAccess, readAccess } from './access';
+import { askForAccess, askForNewTypes, readAccess } from './access';
 import { archiveOf } from './archive';
 import { choicesOf } from './choices';
 import { importFromHealth } from './healthImport';
@@ -168,6 +168,11 @@ export const [logbookOf, useLogbook] = defineSlice((services, set, get) => {
       if (get().entries.length === 0) set({ status: 'loading' });
       refreshInTurn();
     },
+
+    /** Only for when the app is on screen, since it may prompt. If it fails, the next opening asks. */
+    requestNewTypes: oneAtATime(async () => {
+      if (await askForNewTypes(services).catch(() => false)) await refreshInTurn();
+    }),
 
     show: (id) => set({ shownId: originalOf.get(id) ?? id }),
     setFavourite: (id, isOn) => choose(id, 'favourite', isOn).catch(notices.showFault),

@@ -4,7 +4,8 @@ import { bestEffortsOf } from '@/domain/records/bestEfforts';
 import { RECORD_SPORTS } from '@/domain/records/distances';
 import { analyse } from '@/domain/workout/analyse';
 import { SPORTS } from '@/domain/workout/shapes';
-import { packWorkout, storedFigure } from '@/storage/packedWorkout';
+import { appNameOf } from '@/sources/health/appNames';
+import { packWorkout, storedFigure, unpackWorkout } from '@/storage/packedWorkout';
 import { fingerprintOf } from './fingerprint';
 import { sameJson } from './sameJson';
 
@@ -46,6 +47,13 @@ export function headerOf(workout) {
   return soundHeader({ ...workout, end: workout.start + spanMs, activeSeconds, distanceM, avgHr });
 }
 
+/** @returns {LoggedWorkout} Release 1.0.0 stored an Android app's package as its name */
+export function unpackLogged(packed) {
+  const workout = unpackWorkout(packed);
+  if (workout.sourceName === workout.sourceId) workout.sourceName = appNameOf(workout.sourceId);
+  return workout;
+}
+
 /** @returns {LoggedWorkout} All that is known of a workout whose samples could not be read */
 export const unreadWorkout = (header) => ({
   ...header,
@@ -57,6 +65,7 @@ export const unreadWorkout = (header) => ({
   efforts: [],
   kept: false,
   unread: true,
+  partial: false,
   stamp: '',
   stated: [header.end - header.start, header.activeSeconds, header.distanceM, header.avgHr],
   weather: null,
@@ -80,6 +89,7 @@ export function digest(recording, kept) {
     efforts: isSound ? efforts.map(([seconds, offsetM]) => [storedFigure(seconds), Math.round(offsetM)]) : [],
     kept,
     unread: false,
+    partial: recording.partial === true,
     stamp: fingerprintOf(recording),
   };
   return { workout, analysis };
@@ -93,15 +103,30 @@ export function hoursSpanned({ start, end }) {
 
 export const isListedAs = (workout, header) => sameJson(headerOf(workout), header);
 
+/** A listing that has only lost a total, as when its distance cannot be read, still states the known one. */
+export function withKnownTotals(header, known) {
+  if (!known) return header;
+  const { distanceM, avgHr } = headerOf(known);
+  const filled = { ...header, distanceM: header.distanceM ?? distanceM, avgHr: header.avgHr ?? avgHr };
+  return isListedAs(known, filled) ? filled : header;
+}
+
+const lacksPartOf = (workout, other) =>
+  (other.hasRoute && !workout.hasRoute) ||
+  (other.avgHr !== null && workout.avgHr === null) ||
+  (other.efforts.length > 0 && workout.efforts.length === 0);
+
+/** A summary does not show every series, so a partial read counts as poorer unless it clearly adds something. */
 const isPoorer = (fresh, known) =>
   fresh.unread ||
-  (known.hasRoute && !fresh.hasRoute) ||
-  (known.avgHr !== null && fresh.avgHr === null) ||
-  (known.efforts.length > 0 && fresh.efforts.length === 0);
+  lacksPartOf(fresh, known) ||
+  (fresh.partial && known.stamp !== '' && !lacksPartOf(known, fresh));
 
 function renewal(fresh, known) {
   // A short read is no change: that is also how a withdrawn permission looks.
-  if (isListedAs(known, headerOf(fresh)) && isPoorer(fresh, known)) return { ...known, unread: fresh.unread };
+  if (isListedAs(known, headerOf(fresh)) && isPoorer(fresh, known)) {
+    return { ...known, unread: fresh.unread, partial: fresh.partial };
+  }
   return { ...fresh, weather: sameJson(hoursSpanned(fresh), hoursSpanned(known)) ? known.weather : null };
 }
 

@@ -1,5 +1,6 @@
 import { EMPTY_HEAD, logbookRows } from '@/storage/logbookRows';
-import { packWorkout, unpackWorkout } from '@/storage/packedWorkout';
+import { packWorkout } from '@/storage/packedWorkout';
+import { unpackLogged } from './loggedWorkout';
 import { pagesOf } from './pages';
 import { sameJson } from './sameJson';
 
@@ -11,7 +12,7 @@ const LARGEST_PAGE_BYTES = 22_000;
 export async function readOpening(services, entryOf) {
   const opening = (await logbookRows(services.storage).head.read())?.opening;
   if (!opening) return null;
-  const entries = opening.newest.map(({ workout, ...marks }) => entryOf(unpackWorkout(workout), marks));
+  const entries = opening.newest.map(({ workout, ...marks }) => entryOf(unpackLogged(workout), marks));
   if (opening.firstPage) pagesOf(services).getState().hold(entries[0].id, opening.firstPage);
   return { access: opening.access, hasKept: opening.hasKept, entries };
 }

@@ -7,14 +7,14 @@ const SETTLING_MS = 12 * HOUR_MS;
 const ROUTE_WAIT_MS = 7 * DAY_MS;
 
 /**
- * Asks again for what may have arrived since: unread workouts, the very latest, and recent routes.
+ * Asks again for what may have arrived since: unread and partial workouts, the very latest, and recent routes.
  * @param {import('@/storage/packedWorkout').LoggedWorkout[]} workouts
  */
 export async function revisit(services, workouts) {
   const pause = sliced();
   for (const workout of workouts.filter(({ kept }) => !kept)) {
     const age = Math.abs(services.now() - workout.end);
-    if (workout.unread || age < SETTLING_MS) {
+    if (workout.unread || workout.partial || age < SETTLING_MS) {
       await reread(services, workout.id).then(({ save }) => save(), unlessBusy);
       await pause();
     } else if (mayGetRoute(workout) && age < ROUTE_WAIT_MS) {

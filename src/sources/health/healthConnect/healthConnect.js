@@ -1,15 +1,17 @@
 import { openURL } from 'expo-linking';
 import { HOUR_MS } from '@/domain/measures';
 import { SourceBusy } from '../../contracts';
-import { cumulativeSeries, levelSeries, presentSeries } from '../readings';
+import { readEachSeries } from '../readEachSeries';
+import { cumulativeSeries, levelSeries } from '../readings';
 import { workoutFeed } from '../workoutFeed';
 import * as records from './records';
 
 const SESSION = 'ExerciseSession';
+const ROUTE = 'ExerciseRoute';
 const SDK_AVAILABLE = 3;
 const STORE_PAGE = 'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
-const PERMISSIONS = [
+const TYPES = [
   SESSION,
   'Distance',
   'HeartRate',
@@ -19,10 +21,20 @@ const PERMISSIONS = [
   'CyclingPedalingCadence',
   'ReadHealthDataHistory',
   'BackgroundAccessPermission',
-].map((recordType) => ({ accessType: 'read', recordType }));
+];
+
+const toRead = (types) => types.map((recordType) => ({ accessType: 'read', recordType }));
 
 /** The rate limit, the store being updated, and a read in the background without leave for that. */
 const PASSING_FAULTS = ['SERVICE_UNAVAILABLE', 'UNDERLYING_ERROR', 'IO_EXCEPTION', 'PERMISSION_ERROR'];
+
+const isBusy = (error) => PASSING_FAULTS.includes(error.code);
+
+function unlessBusy(error) {
+  if (isBusy(error)) throw error;
+}
+
+const isRouteWithheld = (session) => session.exerciseRoute.type === 'CONSENT_REQUIRED';
 
 const isoTime = (instant) => new Date(instant).toISOString();
 
@@ -32,9 +44,10 @@ const isoTime = (instant) => new Date(instant).toISOString();
  */
 export function createHealthConnect(library) {
   let isConnected = false;
-  let wasAsked = false;
+  let hasPrompted = false;
   // Reads are rate limited, so what the last page read serves the calls that follow it.
   const listed = new Map();
+  let grantedAtListing = [];
 
   /** Looks again each time, since the user may have gone to install it. */
   async function connect() {
@@ -47,10 +60,19 @@ export function createHealthConnect(library) {
     return granted.filter(({ accessType }) => accessType === 'read').map(({ recordType }) => recordType);
   }
 
-  async function getAccess() {
+  /** Android forgets that it has asked, so after a restart a refusal looks like never having asked. */
+  async function getAccess(wasAsked) {
     if (!(await connect())) return 'unavailable';
     if ((await readableTypes()).includes(SESSION)) return 'granted';
-    return wasAsked ? 'denied' : 'unasked';
+    return hasPrompted || (await wasAsked?.()) ? 'denied' : 'unasked';
+  }
+
+  /** With no list of what was asked for, the first prompt was this release's. */
+  async function requestNewTypes(askedTypes = TYPES) {
+    const newTypes = TYPES.filter((type) => !askedTypes.includes(type));
+    if (newTypes.length === 0 || (await getAccess()) !== 'granted') return { didPrompt: false, askedTypes };
+    await library.requestPermission(toRead(newTypes));
+    return { didPrompt: true, askedTypes: TYPES };
   }
 
   /** What the session's own app recorded around it. A record that covers the start can begin well before. */
@@ -83,7 +105,8 @@ export function createHealthConnect(library) {
   async function headersOf(sessions) {
     const headers = [];
     for (const session of sessions) {
-      const distance = await readDistance(session);
+      // Undefined if it failed, and then it is tried again with the samples.
+      const distance = await readDistance(session).catch(unlessBusy);
       listed.set(session.metadata.id, { session, distance });
       headers.push(records.headerOf(session, distance));
     }
@@ -102,16 +125,31 @@ export function createHealthConnect(library) {
         hasMore: changes.hasMore,
       };
     },
-    async readOlder(before, pageSize) {
+    async readOlder(before, pageSize, backTo) {
       const timeRangeFilter = { operator: 'before', endTime: isoTime(before) };
       const page = await library.readRecords(SESSION, { timeRangeFilter, ascendingOrder: false, pageSize });
-      return { workouts: await headersOf(page.records), hasMore: Boolean(page.pageToken) };
+      const wanted = page.records.filter((session) => records.spanOf(session).start >= backTo);
+      const hasMore = Boolean(page.pageToken) && wanted.length === page.records.length;
+      return { workouts: await headersOf(wanted), hasMore };
+    },
+    async withheldFrom({ id, sport }) {
+      const sampled = Object.values(records.SAMPLED_RECORDS[sport]).map(({ recordType }) => recordType);
+      const refused = ['Distance', ...sampled].filter((type) => !grantedAtListing.includes(type));
+      return isRouteWithheld(listed.get(id).session) ? [...refused, ROUTE] : refused;
+    },
+    async canRead(type, id) {
+      if (type !== ROUTE) return grantedAtListing.includes(type);
+      // The library never reports leave to read routes, so a withheld one is tried. If its session has gone,
+      // reading the others again finds the next one to try.
+      const session = await library.readRecord(SESSION, id).catch(unlessBusy);
+      return !session || !isRouteWithheld(session);
     },
   });
 
   async function listWorkouts(since) {
     listed.clear();
-    if ((await getAccess()) === 'granted') return feed(since);
+    grantedAtListing = await readableTypes();
+    if (grantedAtListing.includes(SESSION)) return feed(since);
     return { workouts: [], deletedIds: [], cursor: since, hasMore: false };
   }
 
@@ -119,14 +157,19 @@ export function createHealthConnect(library) {
 
   async function getSamples(id) {
     const session = await sessionOf(id);
-    const series = [['distance', listed.has(id) ? listed.get(id).distance : await readDistance(session)]];
-    const sampled = records.SAMPLED_RECORDS[records.sportOf(session)];
-    for (const [name, { recordType, valueOf }] of Object.entries(sampled)) {
-      const readings = records.sampledReadings(await readAlongside(session, recordType), valueOf);
-      series.push([name, levelSeries(readings, records.spanOf(session))]);
-    }
+    const distance = listed.get(id)?.distance;
+    const readLevels = async ({ recordType, valueOf }) =>
+      levelSeries(
+        records.sampledReadings(await readAlongside(session, recordType), valueOf),
+        records.spanOf(session),
+      );
+    const sampled = Object.entries(records.SAMPLED_RECORDS[records.sportOf(session)]);
+    const reads = [
+      ['distance', () => (distance === undefined ? readDistance(session) : distance)],
+      ...sampled.map(([name, record]) => [name, () => readLevels(record)]),
+    ];
     return {
-      series: presentSeries(series),
+      ...(await readEachSeries(reads, isBusy)),
       pauses: records.pausesOf(session),
       breaks: [],
       laps: records.lapsOf(session),
@@ -137,8 +180,8 @@ export function createHealthConnect(library) {
     // A route can arrive late, and one that was withheld in the background may be given now.
     const known = listed.get(id)?.session;
     const session = known?.exerciseRoute.type === 'DATA' ? known : await library.readRecord(SESSION, id);
-    const { type, route } = session.exerciseRoute;
-    return type === 'CONSENT_REQUIRED' ? { status: 'consent' } : records.routeOf(route, session);
+    if (isRouteWithheld(session)) return { status: 'consent' };
+    return records.routeOf(session.exerciseRoute.route, session);
   }
 
   async function requestRoute(id) {
@@ -152,7 +195,7 @@ export function createHealthConnect(library) {
       await connect();
       return await read(argument);
     } catch (cause) {
-      throw PASSING_FAULTS.includes(cause.code) ? new SourceBusy(cause.message, { cause }) : cause;
+      throw isBusy(cause) ? new SourceBusy(cause.message, { cause }) : cause;
     }
   };
 
@@ -161,11 +204,12 @@ export function createHealthConnect(library) {
     getAccess: connected(getAccess),
     requestAccess: connected(async () => {
       if (isConnected) {
-        await library.requestPermission(PERMISSIONS);
-        wasAsked = true;
+        await library.requestPermission(toRead(TYPES));
+        hasPrompted = true;
       }
       return getAccess();
     }),
+    requestNewTypes: connected(requestNewTypes),
     async openSettings() {
       if (await connect()) library.openHealthConnectSettings();
       else await openURL(STORE_PAGE);

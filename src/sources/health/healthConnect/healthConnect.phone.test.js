@@ -18,7 +18,7 @@ const run = (...args) => inHealthConnect(shortRun(...args));
 
 test('it asks only to read, and a refusal shows', async () => {
   const { health, library } = await holding([run('run', 1)], { allows: () => false });
-  const [asked] = library.requestPermission.mock.calls[0];
+  const [asked] = library.prompts;
   expect(new Set(asked.map(({ accessType }) => accessType))).toEqual(new Set(['read']));
   expect(await health.getAccess()).toBe('denied');
   expect(await health.listWorkouts('earlier')).toMatchObject({
@@ -27,7 +27,7 @@ test('it asks only to read, and a refusal shows', async () => {
     cursor: 'earlier',
   });
   await health.openSettings();
-  expect(library.openHealthConnectSettings).toHaveBeenCalled();
+  expect(library.settingsOpened).toBe(1);
 });
 
 test.each([1, 2])(
@@ -35,7 +35,7 @@ test.each([1, 2])(
   async (sdkStatus) => {
     const { health, library } = await holding([], { sdkStatus });
     expect(await health.getAccess()).toBe('unavailable');
-    expect(library.requestPermission).not.toHaveBeenCalled();
+    expect(library.prompts).toEqual([]);
     await health.openSettings();
     expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining('com.google.android.apps.healthdata'));
     library.sdkStatus = 3;

@@ -1,3 +1,4 @@
+import { appNameOf } from '../appNames';
 import { routeAnswer, secondsInto, totalSeconds } from '../readings';
 
 // Reads react-native-health-connect's records as its Kotlin writes them, which its typings do not always say.
@@ -65,7 +66,7 @@ export function headerOf(session, distance) {
   return {
     id,
     sourceId: dataOrigin,
-    sourceName: device?.model || device?.manufacturer || dataOrigin,
+    sourceName: device?.model || device?.manufacturer || appNameOf(dataOrigin),
     sport: sportOf(session),
     indoor: EXERCISE_TYPES[session.exerciseType]?.indoor ?? false,
     fromWatch: WRIST_DEVICES.includes(device?.type),

@@ -1,6 +1,7 @@
 import { openSettings, openURL } from 'expo-linking';
 import { SourceBusy } from '../../contracts';
-import { presentSeries, routeAnswer } from '../readings';
+import { readEachSeries } from '../readEachSeries';
+import { routeAnswer } from '../readings';
 import { PAGE_SIZE, workoutFeed } from '../workoutFeed';
 import { QUANTITIES, QUANTITY_TYPES, readingsOfOneSource } from './quantities';
 import { headerOf, lapsOf, pausesOf } from './workoutFields';
@@ -10,8 +11,10 @@ import { headerOf, lapsOf, pausesOf } from './workoutFields';
  *
  * @typedef {object} HealthStoreModule modules/health-store. A read rejects with ERR_HEALTH_LOCKED on a locked phone.
  * @property {() => boolean} isAvailable
- * @property {(types: string[]) => Promise<boolean>} needsPrompt
+ * @property {(types: string[]) => Promise<boolean>} needsPrompt Whether workouts, routes or any of these types
+ *   were never asked for
  * @property {(types: string[]) => Promise<void>} prompt Resolves whatever the user chose
+ * @property {(type: string) => Promise<boolean>} hasSamples Whether the store gives any sample of a type at all
  * @property {() => Promise<string>} readAnchor
  * @property {(anchor: string, limit: number) => Promise<{workouts: WorkoutFields[], deletedIds: string[], anchor: string}>} readChanges
  * @property {(before: number, limit: number) => Promise<WorkoutFields[]>} readOlder Newest first
@@ -22,9 +25,13 @@ import { headerOf, lapsOf, pausesOf } from './workoutFields';
  *   A negative accuracy marks an invalid value
  */
 
+const ROUTE_TYPE = 'HKWorkoutRouteTypeIdentifier';
+
+const isLocked = (error) => error.code === 'ERR_HEALTH_LOCKED';
+
 const busyWhenLocked = (read) => (argument) =>
   read(argument).catch((cause) => {
-    throw cause.code === 'ERR_HEALTH_LOCKED' ? new SourceBusy('The phone is locked', { cause }) : cause;
+    throw isLocked(cause) ? new SourceBusy('The phone is locked', { cause }) : cause;
   });
 
 /**
@@ -34,10 +41,32 @@ const busyWhenLocked = (read) => (argument) =>
 export function createHealthKit(store) {
   async function getAccess() {
     if (!store.isAvailable()) return 'unavailable';
-    return (await store.needsPrompt(QUANTITY_TYPES)) ? 'unasked' : 'unknown';
+    // Only workouts and routes decide: a type that is new since the first prompt takes nothing away.
+    return (await store.needsPrompt([])) ? 'unasked' : 'unknown';
   }
 
-  const listWorkouts = workoutFeed({
+  async function requestNewTypes() {
+    if (!store.isAvailable() || !(await store.needsPrompt(QUANTITY_TYPES))) return { didPrompt: false };
+    const isNew = await Promise.all(QUANTITY_TYPES.map((type) => store.needsPrompt([type])));
+    await store.prompt(QUANTITY_TYPES.filter((_, index) => isNew[index]));
+    return { didPrompt: true };
+  }
+
+  /** By type, for one listing. iOS hides what is allowed, but this app writes nothing, so any sample proves it. */
+  const readable = new Map();
+
+  async function canRead(type) {
+    if (!readable.has(type)) {
+      const hasSamples = await store.hasSamples(type).catch((error) => {
+        if (isLocked(error)) throw error;
+        return false;
+      });
+      readable.set(type, hasSamples);
+    }
+    return readable.get(type);
+  }
+
+  const feed = workoutFeed({
     markNow: () => store.readAnchor(),
     async readChanges(mark) {
       const { workouts, deletedIds, anchor } = await store.readChanges(mark, PAGE_SIZE);
@@ -48,7 +77,19 @@ export function createHealthKit(store) {
       const workouts = await store.readOlder(before, limit);
       return { workouts: workouts.map(headerOf), hasMore: workouts.length >= limit };
     },
+    async withheldFrom({ sport, indoor }) {
+      const types = Object.values(QUANTITIES[sport]).map(({ type }) => type);
+      if (!indoor) types.push(ROUTE_TYPE);
+      const isReadable = await Promise.all(types.map(canRead));
+      return types.filter((_, index) => !isReadable[index]);
+    },
+    canRead,
   });
+
+  function listWorkouts(since) {
+    readable.clear();
+    return feed(since);
+  }
 
   async function readSeries(workout, { type, unit, toSeries }) {
     let sources = await store.readQuantity(workout.id, type, unit, true);
@@ -59,13 +100,10 @@ export function createHealthKit(store) {
 
   async function getSamples(id) {
     const workout = await store.readWorkout(id);
-    const series = await Promise.all(
-      Object.entries(QUANTITIES[headerOf(workout).sport]).map(async ([name, quantity]) => [
-        name,
-        await readSeries(workout, quantity),
-      ]),
-    );
-    return { series: presentSeries(series), pauses: pausesOf(workout), breaks: [], laps: lapsOf(workout) };
+    const quantities = Object.entries(QUANTITIES[headerOf(workout).sport]);
+    const reads = quantities.map(([name, quantity]) => [name, () => readSeries(workout, quantity)]);
+    const read = await readEachSeries(reads, isLocked);
+    return { ...read, pauses: pausesOf(workout), breaks: [], laps: lapsOf(workout) };
   }
 
   async function getRoute(id) {
@@ -88,6 +126,7 @@ export function createHealthKit(store) {
       if (store.isAvailable()) await store.prompt(QUANTITY_TYPES);
       return getAccess();
     },
+    requestNewTypes,
     // The switches are in the Health app; the app's own page in Settings lacks them.
     openSettings: () => openURL('x-apple-health://').then(() => {}, openSettings),
     listWorkouts: busyWhenLocked(listWorkouts),
