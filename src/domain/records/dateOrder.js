@@ -11,5 +11,5 @@ export function inDateOrder(workouts) {
     if (days.has(day)) days.get(day).push(workout);
     else days.set(day, [workout]);
   }
-  return Array.from(Float64Array.from(days.keys()).sort()).flatMap((day) => days.get(day).sort(byStart));
+  return Array.from(Float64Array.from([...days.keys()]).sort()).flatMap((day) => days.get(day).sort(byStart));
 }

@@ -31,7 +31,7 @@ function marksOf(workout) {
   for (const step of markSpacings(workout)) {
     for (let k = 1; k * step < workout.distanceM; k++) marks.add(k * step);
   }
-  return Float64Array.from(marks).sort();
+  return Float64Array.from([...marks]).sort();
 }
 
 /** The active time at each distance. Standing about after the last metre belongs to the end. */
