@@ -1,4 +1,4 @@
-import { lineBetween, METRES_PER_DEGREE, RADIANS, wrapDegrees } from './geo';
+import { cosDegrees, lineBetween, METRES_PER_DEGREE, wrapDegrees } from './geo';
 import { reachM } from './speedLimits';
 
 /** Fewer fixes than this, out of reach of the rest, are a fault and not a part of the way. */
@@ -26,7 +26,7 @@ function measure(route, limits, spanS) {
     if (time > spanS) break;
     if (count > 0) {
       const drift = y - scaledAt;
-      if (drift > 0.01 || drift < -0.01) eastScale = Math.cos((scaledAt = y) * RADIANS);
+      if (drift > 0.01 || drift < -0.01) eastScale = cosDegrees((scaledAt = y));
       let east = x - lastLon;
       if (east > 180 || east < -180) x = lastLon + (east = wrapDegrees(east));
       east *= eastScale;

@@ -1,5 +1,5 @@
 import { lastOf } from './columns';
-import { lineBetween, RADIANS } from './geo';
+import { cosDegrees, lineBetween } from './geo';
 import { profileBetween, profileOf } from './profile';
 import { hourDuring } from './splits';
 import { hasWind } from './wind';
@@ -23,7 +23,7 @@ export function stretchesOf(page, { fromM, toM }, hours) {
     const line = lineBetween({ lat: lat[a], lon: lon[a] }, { lat: lat[b], lon: lon[b] });
     // On a bend only part of the way faces the wind, and without fixes none of it is known to.
     const straightness = Math.min(1, line.lengthM / (distanceM[b] - distanceM[a]));
-    return straightness * hour.windMs * Math.cos((hour.windFromDeg - line.bearingDeg) * RADIANS);
+    return straightness * hour.windMs * cosDegrees(hour.windFromDeg - line.bearingDeg);
   };
 
   const stretches = [];

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../measures';
-import { compassDegrees, RADIANS } from './geo';
+import { compassDegrees, cosDegrees } from './geo';
 
 /**
  * @typedef {object} Wind As the runner met it.
@@ -12,22 +12,20 @@ import { compassDegrees, RADIANS } from './geo';
 
 const CALM_UNDER_MS = 0.5;
 const CROSSWIND_MS = 3;
-/** Keeps a cosine's last digit from tipping a value that is exactly on a limit. */
-const HAIR = 1e-9;
 
 export const hasWind = (hour) => Number.isFinite(hour?.windMs) && Number.isFinite(hour.windFromDeg);
 
 /** @returns {Wind} */
 export function windOnBearing({ windMs, windFromDeg }, bearingDeg) {
-  const angle = (windFromDeg - bearingDeg) * RADIANS;
-  const componentMs = windMs * Math.cos(angle);
-  const crossMs = Math.abs(windMs * Math.sin(angle));
+  const angle = windFromDeg - bearingDeg;
+  const componentMs = windMs * cosDegrees(angle);
+  const crossMs = Math.abs(windMs * cosDegrees(angle - 90));
   const along = componentMs > 0 ? 'head' : 'tail';
   return {
-    kind: Math.abs(componentMs) + HAIR < CALM_UNDER_MS ? 'calm' : along,
+    kind: Math.abs(componentMs) < CALM_UNDER_MS ? 'calm' : along,
     componentMs,
     crossMs,
-    isCrosswind: crossMs + HAIR >= CROSSWIND_MS,
+    isCrosswind: crossMs >= CROSSWIND_MS,
     arrowDeg: compassDegrees(windFromDeg + 180 - bearingDeg),
   };
 }

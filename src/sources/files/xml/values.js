@@ -1,6 +1,11 @@
 import { zoneOrNull } from '../activity';
 
-const INSTANT = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
+// Hermes's Date.parse takes month 13 as January, so only a time that can be one may reach it.
+const DAY = /\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/.source;
+const CLOCK = /(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d|24:00:00/.source;
+const FRACTION_AND_ZONE = /(?:[.,](\d+))? ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?/.source;
+const INSTANT = new RegExp(`^(${DAY})[T ](${CLOCK})${FRACTION_AND_ZONE}$`, 'i');
+const USUAL_INSTANT = new RegExp(`^${DAY}T(?:${CLOCK})(?:\\.\\d{3})?Z$`);
 
 /** NaN where there is no number. Some apps write their language's decimal comma. */
 export function numberFrom(text) {
@@ -12,11 +17,7 @@ const offsetMinutes = ([, , , , sign, hours, minutes = 0]) =>
 
 /** Epoch milliseconds, or NaN. A time without a zone is UTC, as both formats say. */
 export function instantFrom(text) {
-  const { length } = text;
-  if ((length === 20 || length === 24) && text[10] === 'T' && text[length - 1] === 'Z') {
-    const instant = Date.parse(text);
-    if (instant) return instant;
-  }
+  if (USUAL_INSTANT.test(text)) return Date.parse(text);
   const parts = INSTANT.exec(text.trim());
   if (!parts) return NaN;
   const [, day, clock, fraction = 0] = parts;
