@@ -1,28 +1,28 @@
-import { readFileSync } from 'node:fs';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { outlookFor } from '@/domain/score/outlook';
 import { ACTIVITIES } from '@/domain/score/shapes';
 import { RefusedFile } from './readRecordings';
 
-const isTime = (text) => Number.isFinite(Date.parse(text));
+const isTime = (text) => isValid(parseISO(text));
 const Hours = v.pipe(v.array(v.looseObject({ hour: v.pipe(v.string(), v.check(isTime)) })), v.nonEmpty());
 
 const iso = (instant) => new Date(instant).toISOString();
 
-function readHours(path) {
+function readHours(path, { bytes, problem }) {
+  if (problem) throw new RefusedFile(`${path}: The file cannot be read.`);
   try {
-    return v.parse(Hours, JSON.parse(new TextDecoder().decode(readFileSync(path))));
+    return v.parse(Hours, JSON.parse(new TextDecoder().decode(bytes)));
   } catch (cause) {
-    const why = cause.code
-      ? 'The file cannot be read.'
-      : 'This is not a forecast: it must be a JSON list of hours, each with its start in "hour".';
+    const why = 'This is not a forecast: it must be a JSON list of hours, each with its start in "hour".';
     throw new RefusedFile(`${path}: ${why}`, { cause });
   }
 }
 
 /** What Today makes of the forecast in a file at `now`, in the process's zone. */
-export function forecastReport(path, now) {
-  const hours = readHours(path);
+export function forecastReport(path, now, readInput) {
+  const hours = readHours(path, readInput(path));
   function reportFor(activity) {
     const { today, best } = outlookFor(hours, activity, now);
     return {

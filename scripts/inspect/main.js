@@ -2,15 +2,15 @@
 import { parseArgs } from 'node:util';
 import { parseISO } from 'date-fns/parseISO';
 import { METRES_IN } from '@/domain/measures';
-import { writeTcx } from '@/domain/tcx/writeTcx';
 import { SPORTS } from '@/domain/workout/shapes';
-import { forecastReport } from './forecast';
-import { readRecordings, RefusedFile } from './readRecordings';
-import { workoutReport } from './workoutReport';
+import { runOnHermes } from '../hermes/runOnHermes';
+import { answerRequest } from './answerRequest';
+import { readInput } from './readInput';
 
 const USAGE = `Usage: npm run -s inspect -- [--miles] [--sport SPORT] [--wind M/S@DEGREES] FILE…
        npm run -s inspect -- [--miles] [--sport SPORT] --tcx FILE
-       npm run -s inspect -- --forecast FILE --now TIME`;
+       npm run -s inspect -- --forecast FILE --now TIME
+With --engine hermes, any of these is worked out on the Hermes VM.`;
 
 const OPTIONS = {
   miles: { type: 'boolean' },
@@ -19,11 +19,20 @@ const OPTIONS = {
   tcx: { type: 'boolean' },
   forecast: { type: 'string' },
   now: { type: 'string' },
+  engine: { type: 'string', default: 'node' },
 };
 
 class WrongUsage extends Error {}
 
-const asJson = (value) => `${JSON.stringify(value, null, 2)}\n`;
+/** Node reads each file when its turn comes. The VM reads none, so it is given them all. */
+const ENGINES = {
+  node: (request) => answerRequest(request, readInput),
+  hermes: (request) =>
+    runOnHermes('scripts/inspect/onHermes.js', {
+      request,
+      inputs: Object.fromEntries(request.paths.map((path) => [path, readInput(path)])),
+    }),
+};
 
 function windFrom(text) {
   const numbers = /^(\d+(?:[.,]\d+)?)@(\d+(?:[.,]\d+)?)$/.exec(text)?.slice(1);
@@ -47,8 +56,10 @@ function readArguments() {
   }
 }
 
-async function inspect({ values, positionals: paths }) {
-  if (values.forecast !== undefined) return asJson(forecastReport(values.forecast, instantFrom(values.now)));
+/** @returns {import('./answerRequest').Request} */
+function requestFrom({ values, positionals: paths }) {
+  if (values.forecast !== undefined)
+    return { kind: 'forecast', paths: [values.forecast], now: instantFrom(values.now) };
   const sport = values.sport?.toLowerCase();
   if (sport !== undefined && !SPORTS.includes(sport))
     throw new WrongUsage(`--sport takes ${SPORTS.join(', ')}.`);
@@ -56,19 +67,27 @@ async function inspect({ values, positionals: paths }) {
   if (values.tcx && paths.length > 1) throw new WrongUsage('--tcx takes one file.');
   const wind = values.wind === undefined ? null : windFrom(values.wind);
   const unitM = values.miles ? METRES_IN.mi : METRES_IN.km;
+  return { kind: values.tcx ? 'tcx' : 'workouts', paths, sport, wind, unitM };
+}
 
-  const recordings = readRecordings(paths, sport);
-  if (values.tcx) return writeTcx((await recordings.next()).value, { unitM });
-  return asJson(await workoutReport(recordings, { unitM, wind }));
+function engineFrom(name) {
+  const engine = name.toLowerCase();
+  if (!Object.hasOwn(ENGINES, engine)) throw new WrongUsage('--engine takes node or hermes.');
+  return ENGINES[engine];
 }
 
 async function main() {
   try {
-    process.stdout.write(await inspect(readArguments()));
+    const args = readArguments();
+    const { text, refusal } = await engineFrom(args.values.engine)(requestFrom(args));
+    if (refusal) {
+      console.error(refusal);
+      process.exitCode = 1;
+    } else process.stdout.write(text);
   } catch (error) {
-    if (!(error instanceof WrongUsage || error instanceof RefusedFile)) throw error;
-    console.error(error instanceof WrongUsage ? `${error.message}\n${USAGE}` : error.message);
-    process.exitCode = error instanceof WrongUsage ? 2 : 1;
+    if (!(error instanceof WrongUsage)) throw error;
+    console.error(`${error.message}\n${USAGE}`);
+    process.exitCode = 2;
   }
 }
 

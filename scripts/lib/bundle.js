@@ -12,7 +12,9 @@ function bundleForNode(entry) {
     outfile,
     bundle: true,
     platform: 'node',
-    external: ['@playwright/test', 'esbuild'],
+    external: ['@babel/core', '@playwright/test', 'esbuild', 'hermes-engine-cli'],
+    // The bundle lies elsewhere, and scripts find the project's root from their own folder.
+    define: { __dirname: JSON.stringify(__dirname) },
     logLevel: 'error',
   });
   process.on('exit', () => require('node:fs').rmSync(outfile, { force: true }));

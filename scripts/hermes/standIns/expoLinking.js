@@ -1,0 +1,3 @@
+const refuse = () => Promise.reject(new Error('The VM opens no other app.'));
+
+export { refuse as openSettings, refuse as openURL };

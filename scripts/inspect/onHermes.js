@@ -1,0 +1,3 @@
+import { answerRequest } from './answerRequest';
+
+export const main = ({ request, inputs }) => answerRequest(request, (path) => inputs[path]);
