@@ -32,6 +32,20 @@ const zones = [
 
 const TESTS = ['**/*.test.{js,jsx}', 'test/**'];
 const REACT = ['react', 'react-*', '@react-*'];
+/** Jest catches all that Hermes lacks as it runs. These are the likeliest, for lines that no test reaches. */
+const NOT_ON_HERMES = {
+  properties: ['toSorted', 'groupBy', 'fromAsync'].map((property) => ({
+    property,
+    message: 'Hermes lacks it.',
+  })),
+  imports: [
+    {
+      name: 'd3-array',
+      importNames: ['median', 'quantile'],
+      message: 'It fills a typed array from a generator, which Hermes leaves empty.',
+    },
+  ],
+};
 const WORDED_PROPS = [
   '.*[lL]abel',
   'accessibilityHint',
@@ -60,16 +74,27 @@ module.exports = defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones }] },
   },
   {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { paths: NOT_ON_HERMES.imports }],
+      'no-restricted-properties': ['error', ...NOT_ON_HERMES.properties],
+    },
+  },
+  {
     files: ['src/locale/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { patterns: REACT }] },
+    rules: { 'no-restricted-imports': ['error', { paths: NOT_ON_HERMES.imports, patterns: REACT }] },
   },
   {
     files: ['src/domain/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { patterns: [...REACT, 'expo', 'expo-*', 'node:*'] }],
-      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
+      'no-restricted-imports': [
+        'error',
+        { paths: NOT_ON_HERMES.imports, patterns: [...REACT, 'expo', 'expo-*', 'node:*'] },
+      ],
+      'no-restricted-properties': ['error', ...NOT_ON_HERMES.properties, { object: 'Date', property: 'now' }],
     },
   },
   {

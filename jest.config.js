@@ -16,7 +16,7 @@ const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/support/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${transformed.join('|')}))`],
   transform: {
-    '\\.m?jsx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }],
+    '\\.(m?jsx?|ts)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }],
   },
 };
 

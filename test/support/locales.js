@@ -9,8 +9,8 @@ export function deviceLocale(tag, overrides) {
 }
 
 /** Sets the app's language and units, and gives its formatters. */
-export async function speak(tag = 'en-IE', overrides) {
-  await applyConventions(conventionsFrom([deviceLocale(tag, overrides)]));
+export async function speak(tag = 'en-IE', overrides, calendar) {
+  await applyConventions(conventionsFrom([deviceLocale(tag, overrides)], calendar));
   i18n.options.parseMissingKeyHandler = (key) => {
     throw new Error(`No catalogue has ${key}`);
   };

@@ -1,3 +1,4 @@
 import { configureGlobal } from 'fast-check';
+import './hermesLimits';
 
 configureGlobal({ seed: 42195 });

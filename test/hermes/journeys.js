@@ -1,0 +1,118 @@
+// What a runner does, from end to end, without Jest or React. Each journey runs on Node and on the Hermes VM.
+import { totalsOf } from '@/domain/plan/totals';
+import { watchMessage } from '@/domain/plan/watchMessage';
+import { outlookFor } from '@/domain/score/outlook';
+import { ACTIVITIES } from '@/domain/score/shapes';
+import { writeTcx } from '@/domain/tcx/writeTcx';
+import { analyse } from '@/domain/workout/analyse';
+import { detailLine } from '@/domain/workout/chartLines';
+import { explainSplits } from '@/domain/workout/explain';
+import { readingsOf } from '@/domain/workout/readings';
+import { splitsOf } from '@/domain/workout/splits';
+import { currentFormat } from '@/locale/i18n';
+import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
+import { unpack } from '@/sources/files/unpack';
+import { startZips } from '@/sources/files/zip';
+import { createHealthConnect } from '@/sources/health/healthConnect/healthConnect';
+import { createHealthKit } from '@/sources/health/healthKit/healthKit';
+import { planWords } from '@/state/plans/planWords';
+import { fakeHealthConnect, inHealthConnect } from '../support/fakeHealthConnect';
+import { fakeHealthStore, inHealthKit } from '../support/fakeHealthStore';
+import { shortRun } from '../support/healthReads';
+import { speak } from '../support/locales';
+import { openAll, openApp } from '../support/logbook';
+import { memoryBackend } from '../support/memoryBackend';
+import { memoryFiles } from '../support/memoryFiles';
+import { weatherHours } from '../support/recordings';
+
+const newPhone = (overrides) => ({ backend: memoryBackend(), keptFiles: memoryFiles(), ...overrides });
+
+/** All that the screens are drawn from. */
+async function readLog(app) {
+  const hours = weatherHours({ windMs: 4, windFromDeg: 30 });
+  const workouts = [];
+  for (const entry of app.logbook().entries) {
+    const page = await app.page(entry.id);
+    const splits = splitsOf(page, { unitM: 1000, hours });
+    const recording = await app.logbook().readRecording(entry.id);
+    workouts.push({
+      entry,
+      page,
+      splits,
+      explanations: explainSplits(page, splits, { hours }),
+      chart: detailLine(readingsOf(analyse(recording), 'speed'), 'distance'),
+      tcx: writeTcx(recording, { unitM: 1000 }),
+    });
+  }
+  return { workouts, records: app.logbook().records, notice: app.notice() };
+}
+
+async function importFrom(health) {
+  await health.requestAccess();
+  return readLog(await openApp(newPhone({ health })));
+}
+
+const healthRuns = () => [shortRun('newer', 1), shortRun('older', 40, { activeSeconds: 660 })];
+
+const JOURNEYS = {
+  /** Opens the files, restarts the app, and reads what it stored. */
+  async files({ files }) {
+    const phone = newPhone();
+    const app = await openApp(phone);
+    const refusals = [];
+    for (const picked of files) {
+      try {
+        for (const file of (await unpack(picked)).files)
+          await app.logbook().keepFile({ ...file, recordings: await readWorkoutFile(file) });
+      } catch (error) {
+        refusals.push(error.code ?? error.stack);
+      }
+    }
+    await app.logbook().setFavourite(app.ids()[0], true);
+    return { ...(await readLog(await openApp(phone))), refusals };
+  },
+
+  async packing({ files }) {
+    const zips = startZips();
+    files.forEach(zips.add);
+    const unpacked = await unpack({ name: 'all.zip', bytes: zips.finish()[0] });
+    return Array.from(unpacked.files, ({ name, bytes }) => [name, bytes.length]);
+  },
+
+  healthKit: () => importFrom(createHealthKit(fakeHealthStore(healthRuns().map(inHealthKit)))),
+
+  healthConnect: () => importFrom(createHealthConnect(fakeHealthConnect(healthRuns().map(inHealthConnect)))),
+
+  scores: ({ forecast, now }) => ACTIVITIES.map((activity) => outlookFor(forecast, activity, now)),
+
+  /** Saves the plans, restarts the app, and words them for the watch. */
+  async plans({ plans }) {
+    const words = planWords(currentFormat());
+    const phone = newPhone({ watch: { kind: 'none' } });
+    const app = await openAll(phone);
+    const problems = [];
+    for (const plan of plans) problems.push(await app.plans().save(plan));
+    const saved = (await openAll(phone)).plans().plans;
+    return {
+      problems,
+      totals: saved.map(({ blocks }) => totalsOf(blocks)),
+      messages: saved.map((plan) => watchMessage(plan, words)),
+    };
+  },
+
+  /** Opens what a release stored. */
+  async release({ rows, files }) {
+    const backend = memoryBackend(new Map(Object.entries(rows)));
+    const keptFiles = memoryFiles(new Map(Object.entries(files)));
+    const health = createHealthKit(fakeHealthStore());
+    await health.requestAccess();
+    const app = await openAll({ backend, keptFiles, health, watch: { kind: 'none' } });
+    return { entries: app.logbook().entries, plans: app.plans().plans, setAside: app.setAside };
+  },
+};
+
+export async function main({ journey, locale, ...input }) {
+  // A phone states these two itself.
+  await speak(locale, { decimalSeparator: ',' }, { uses24hourClock: true });
+  return JOURNEYS[journey](input);
+}
