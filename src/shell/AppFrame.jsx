@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ExportingSheet } from '@/features/files/components/ExportingSheet';
-import { OpeningFilesSheet } from '@/features/files/components/OpeningFilesSheet';
+import { ExportingSheet } from '@/features/data/components/ExportingSheet';
+import { OpeningFilesSheet } from '@/features/data/components/OpeningFilesSheet';
 import { useStore } from 'zustand';
 import { WelcomeScreen } from '@/features/onboarding/screens/WelcomeScreen';
 import { ground, COLUMN_WIDTH } from '@/shared/theme';
