@@ -4,6 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n, t } from '@/locale/i18n';
 import { Glyph } from '@/shared/components/Glyph';
+import { ModalQueueProvider } from '@/shared/components/QueuedModal';
 import { amber, ground, ink } from '@/shared/theme';
 import { CONTROL_THEME } from '@/shared/theme/controlTheme';
 import { ServicesContext } from '@/state/slice';
@@ -28,7 +29,7 @@ export function AppProviders({ services, children }) {
         <SafeAreaProvider>
           <PaperProvider theme={CONTROL_THEME} settings={PAPER_SETTINGS}>
             <NavigationContainer theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
-              {children}
+              <ModalQueueProvider>{children}</ModalQueueProvider>
             </NavigationContainer>
           </PaperProvider>
         </SafeAreaProvider>

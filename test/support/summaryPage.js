@@ -4,10 +4,6 @@ export const shownPage = async () => within(await screen.findByTestId('workout-p
 
 export async function chooseInMenu(name) {
   fireEvent.press((await shownPage()).getByTestId('summary-menu'));
-  const item = await screen.findByRole('menuitem', { name });
-  const { onDismiss } = screen
-    .UNSAFE_getAllByProps({ visible: true })
-    .find(({ props }) => props.onDismiss).props;
-  fireEvent.press(item);
-  await act(async () => onDismiss());
+  fireEvent.press(await screen.findByRole('menuitem', { name }));
+  await act(async () => {});
 }

@@ -1,29 +1,19 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCalmMotion } from '../hooks/useCalmMotion';
 import { COLUMN_WIDTH, ground, space } from '../theme';
 import { AppText } from './AppText';
+import { QueuedModal } from './QueuedModal';
 import { RoundButton } from './RoundButton';
 
-/**
- * A sheet at the foot of the screen, which scrolls and stays above the keyboard.
- * Its `footer` stays in sight. `onDismiss` is called on iOS once the sheet has gone.
- */
-export function FootSheet({ visible, title, onClose, onDismiss, footer, scrollRef, children }) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visible}
-      aria-label={title}
-      animationType={useCalmMotion() ? 'none' : 'fade'}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
+/** While it waits to leave and fades, a sheet keeps what it last showed. */
+const Panel = memo(
+  function Panel({ title, onClose, footer, scrollRef, children }) {
+    const { t } = useTranslation();
+    const insets = useSafeAreaInsets();
+    return (
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
         <View accessibilityViewIsModal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.head}>
@@ -43,11 +33,38 @@ export function FootSheet({ visible, title, onClose, onDismiss, footer, scrollRe
         </View>
         <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
       </KeyboardAvoidingView>
-    </Modal>
+    );
+  },
+  (_, next) => !next.visible,
+);
+
+/**
+ * A sheet at the foot of the screen, which scrolls and stays above the keyboard.
+ * Its `footer` stays in sight. `onDismiss` is called on iOS once the sheet has gone.
+ * Hide it with `visible`: only the user's own tap in it may unmount it, since it has then finished appearing.
+ */
+export function FootSheet({ visible, onDismiss, ...panel }) {
+  return (
+    <QueuedModal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={visible}
+      aria-label={panel.title}
+      animationType={useCalmMotion() ? 'none' : 'fade'}
+      onRequestClose={panel.onClose}
+      onDismiss={onDismiss}
+    >
+      <View style={[styles.fill, !visible && styles.leaving]}>
+        <Panel visible={visible} {...panel} />
+      </View>
+    </QueuedModal>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  leaving: { pointerEvents: 'none' },
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: ground.scrim },
   sheet: {

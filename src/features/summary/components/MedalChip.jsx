@@ -44,19 +44,17 @@ export function MedalChip({ medals }) {
         </View>
       </Tappable>
 
-      {isOpen && (
-        <FootSheet visible title={t('summary:medal.title')} onClose={() => setOpen(false)}>
-          <Card style={styles.list}>
-            {names.map((name) => (
-              <View key={name} style={styles.medal}>
-                <Glyph name="medal" color={amber.deep} />
-                <AppText style={styles.name}>{name}</AppText>
-              </View>
-            ))}
-          </Card>
-          <AppText variant="small">{t('summary:medal.rule')}</AppText>
-        </FootSheet>
-      )}
+      <FootSheet visible={isOpen} title={t('summary:medal.title')} onClose={() => setOpen(false)}>
+        <Card style={styles.list}>
+          {names.map((name) => (
+            <View key={name} style={styles.medal}>
+              <Glyph name="medal" color={amber.deep} />
+              <AppText style={styles.name}>{name}</AppText>
+            </View>
+          ))}
+        </Card>
+        <AppText variant="small">{t('summary:medal.rule')}</AppText>
+      </FootSheet>
     </>
   );
 }

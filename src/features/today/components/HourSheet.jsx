@@ -17,7 +17,7 @@ export function HourSheet({ outlook, activity, start, onChange }) {
   const { weather } = useServices();
   const hours = hoursOf(outlook);
   const index = hours.findIndex((hour) => hour.start === start);
-  if (index < 0) return null;
+  if (index < 0) return <FootSheet visible={false} />;
 
   const range = format.timeRange(start, start + HOUR_MS);
   const day = index < outlook.today.hours.length ? 'today' : 'tomorrow';
