@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
@@ -6,11 +6,19 @@ import PagerView from 'react-native-pager-view';
 const REACH = 20;
 
 /** Pages side by side, of which only the one at `index` and its neighbours are drawn. */
-export function WorkoutPager({ entries, index, onTurn, renderPage }) {
+export function WorkoutPager({ entries, index, onTurn, onMoving, renderPage }) {
   const [centre, setCentre] = useState(index);
   const [isMoving, setMoving] = useState(false);
   const fromCentre = Math.abs(index - centre);
   if (fromCentre > REACH || (fromCentre >= REACH - 1 && !isMoving)) setCentre(index);
+
+  const reportMoving = useCallback(
+    (moves) => {
+      setMoving(moves);
+      onMoving(moves);
+    },
+    [onMoving],
+  );
 
   const first = Math.max(0, centre - REACH);
   return (
@@ -18,7 +26,7 @@ export function WorkoutPager({ entries, index, onTurn, renderPage }) {
       key={first}
       slot={index - first}
       onSelect={(slot) => onTurn(first + slot)}
-      onMoving={setMoving}
+      onMoving={reportMoving}
     >
       {entries.slice(first, centre + REACH + 1).map((entry, slot) => (
         <View key={entry.id} collapsable={false} aria-hidden={first + slot !== index} style={styles.fill}>
@@ -39,6 +47,9 @@ function PagerStretch({ slot, onSelect, onMoving, children }) {
     selected.current = slot;
     pager.current.setPageWithoutAnimation(slot);
   }, [slot]);
+
+  // A pager that is replaced in mid-swipe never reports that it came to rest.
+  useEffect(() => () => onMoving(false), [onMoving]);
 
   function onPageSelected({ nativeEvent: { position } }) {
     if (position === selected.current) return;

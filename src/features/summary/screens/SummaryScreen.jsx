@@ -8,10 +8,11 @@ import { NoWorkouts } from '../components/NoWorkouts';
 import { WorkoutMenu } from '../components/WorkoutMenu';
 import { WorkoutPage } from '../components/WorkoutPage';
 import { WorkoutPager } from '../components/WorkoutPager';
+import { usePagerEntries } from '../hooks/usePagerEntries';
 
 export function SummaryScreen() {
   const logbook = logbookOf(useServices());
-  const entries = useLogbook((state) => state.entries);
+  const { entries, turnTo, onMoving } = usePagerEntries();
   const shownId = useLogbook((state) => state.shownId);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const index = useMemo(
@@ -26,14 +27,6 @@ export function SummaryScreen() {
   // Someone who left the app on the newest workout comes back to the newest, also if that is a new one.
   useOnReturn(() => index === 0 && !isMenuOpen && logbook.getState().show(null));
 
-  /** Also called with the page's own index on a touch, so that an import cannot take it from under the user. */
-  const turnTo = useCallback(
-    (position) => {
-      const { entries: current, show } = logbook.getState();
-      if (current[position]) show(current[position].id);
-    },
-    [logbook],
-  );
   const openMenu = useCallback(() => setMenuOpen(true), []);
 
   if (entries.length === 0) return <NoWorkouts />;
@@ -44,6 +37,7 @@ export function SummaryScreen() {
         entries={entries}
         index={index}
         onTurn={turnTo}
+        onMoving={onMoving}
         renderPage={(position) => (
           <WorkoutPage
             entry={entries[position]}
