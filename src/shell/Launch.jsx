@@ -1,11 +1,16 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { followDevice } from '@/locale/device';
+import { FaultFence } from '@/shared/components/FaultFence';
 import { FONT_FILES } from '@/shared/theme/fontFiles';
 import { AppFrame } from './AppFrame';
 import { scheduleBackgroundTask } from './backgroundTask';
+import { LaunchError } from './LaunchError';
 import { prepareState } from './lifecycle';
 import { appServices } from './services';
+
+/** A start that takes longer shows the message too, and still goes on if it ends well. */
+const SLOWEST_START_MS = 15_000;
 
 async function prepare() {
   const [services] = await Promise.all([appServices(), followDevice()]);
@@ -13,13 +18,37 @@ async function prepare() {
   return services;
 }
 
-/** Shows nothing but paper until the fonts, the language and the first page are ready. */
+/** Shows nothing but paper until the fonts, the language and the first page are ready, or one of them fails. */
 export function Launch() {
   const [fontsLoaded, fontFault] = useFonts(FONT_FILES);
   const [services, setServices] = useState(null);
-  useEffect(() => {
-    prepare().then(setServices).then(scheduleBackgroundTask);
-  }, []);
+  const [attempt, setAttempt] = useState(0);
+  const [failedAttempt, setFailedAttempt] = useState(-1);
 
-  return services && (fontsLoaded || fontFault) ? <AppFrame services={services} /> : null;
+  useEffect(() => {
+    const fail = () => setFailedAttempt((failed) => Math.max(failed, attempt));
+    const timer = setTimeout(fail, SLOWEST_START_MS);
+    prepare()
+      .then(setServices, (error) => {
+        console.error(error);
+        fail();
+      })
+      .finally(() => clearTimeout(timer));
+    return () => clearTimeout(timer);
+  }, [attempt]);
+
+  useEffect(() => {
+    if (services) scheduleBackgroundTask();
+  }, [services]);
+
+  if (!fontsLoaded && !fontFault) return null;
+  if (services) {
+    return (
+      <FaultFence fallback={LaunchError}>
+        <AppFrame services={services} />
+      </FaultFence>
+    );
+  }
+  if (failedAttempt < 0) return null;
+  return <LaunchError isRetrying={failedAttempt < attempt} onRetry={() => setAttempt(attempt + 1)} />;
 }

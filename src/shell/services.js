@@ -2,5 +2,14 @@ import { pickServices } from './pickServices';
 
 let picked;
 
-/** @returns {Promise<import('@/state/slice').Services>} The same for the screen and the background task */
-export const appServices = () => (picked ??= pickServices());
+/**
+ * The same for the screen and the background task. A failure is not remembered, so the next call tries again.
+ * @returns {Promise<import('@/state/slice').Services>}
+ */
+export function appServices() {
+  picked ??= pickServices().catch((error) => {
+    picked = undefined;
+    throw error;
+  });
+  return picked;
+}

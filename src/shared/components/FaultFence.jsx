@@ -3,7 +3,15 @@ import { t } from '@/locale/i18n';
 import { ActionButton } from './ActionButton';
 import { CentredMessage } from './CentredMessage';
 
-/** Keeps a fault in drawing its children from spoiling anything around them. */
+function CannotShow({ onRetry }) {
+  return (
+    <CentredMessage glyph="warning" title={t('common:cannotShow')} body={t('common:unexpected')}>
+      <ActionButton label={t('common:retry')} onPress={onRetry} />
+    </CentredMessage>
+  );
+}
+
+/** Keeps a fault in drawing its children from spoiling anything around them. A `fallback` is given `onRetry`. */
 export class FaultFence extends Component {
   state = { failed: false };
 
@@ -12,11 +20,7 @@ export class FaultFence extends Component {
   }
 
   render() {
-    if (!this.state.failed) return this.props.children;
-    return (
-      <CentredMessage glyph="warning" title={t('common:cannotShow')} body={t('common:unexpected')}>
-        <ActionButton label={t('common:retry')} onPress={() => this.setState({ failed: false })} />
-      </CentredMessage>
-    );
+    const { children, fallback: Fallback = CannotShow } = this.props;
+    return this.state.failed ? <Fallback onRetry={() => this.setState({ failed: false })} /> : children;
   }
 }
