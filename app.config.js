@@ -63,6 +63,7 @@ module.exports = {
 
   plugins: [
     './plugins/withAndroidStorage',
+    './plugins/withPrivacyLink',
     '@bacons/apple-targets',
     'expo-background-task',
     // Built with Xcode 27, an app without the scene life cycle crashes at launch.

@@ -3,17 +3,13 @@ import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ExportingSheet } from '@/features/data/components/ExportingSheet';
 import { OpeningFilesSheet } from '@/features/data/components/OpeningFilesSheet';
-import { useStore } from 'zustand';
-import { WelcomeScreen } from '@/features/onboarding/screens/WelcomeScreen';
 import { ground, COLUMN_WIDTH } from '@/shared/theme';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useOnReturn } from '@/shared/hooks/useOnReturn';
-import { logbookOf } from '@/state/logbook/logbook';
-import { settingsOf } from '@/state/settings';
 import { AppProviders } from './AppProviders';
 import { afterFirstPage, onReturnToApp } from './lifecycle';
 import { NoticeBar } from './NoticeBar';
-import { TabNavigator } from './TabNavigator';
+import { RootNavigator } from './RootNavigator';
 
 /** The whole app on the given services, as a phone-width column. */
 export function AppFrame({ services }) {
@@ -25,16 +21,12 @@ export function AppFrame({ services }) {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
 
-  const healthAsked = useStore(settingsOf(services), (settings) => settings.healthAsked);
-  const canAsk = useStore(logbookOf(services), (logbook) => logbook.access !== 'unavailable');
-  const isFirstLaunch = !healthAsked && canAsk;
-
   return (
     <AppProviders services={services}>
       <StatusBar style="dark" />
       <View style={styles.window}>
         <View role="main" style={styles.column}>
-          {isFirstLaunch ? <WelcomeScreen /> : <TabNavigator />}
+          <RootNavigator />
           <NoticeBar />
           <OpeningFilesSheet />
           <ExportingSheet />

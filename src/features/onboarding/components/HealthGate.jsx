@@ -5,6 +5,7 @@ import { AppText } from '@/shared/components/AppText';
 import { CentredMessage } from '@/shared/components/CentredMessage';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { YourDataLink } from '@/shared/components/YourDataLink';
 import { amber, space } from '@/shared/theme';
 import { useLogbook } from '@/state/logbook/logbook';
 import { mayRead } from '@/state/logbook/view';
@@ -41,6 +42,7 @@ export function HealthGate({ children }) {
           >
             <ActionButton label={t('common:openSettings')} onPress={openSettings} />
             <ActionButton look="outlined" glyph="file" label={t('common:openFile')} onPress={pickFiles} />
+            <YourDataLink />
           </CentredMessage>
         </ScrollingPage>
       </ScreenFrame>

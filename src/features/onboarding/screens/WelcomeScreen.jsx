@@ -7,6 +7,7 @@ import { Glyph } from '@/shared/components/Glyph';
 import { Ring } from '@/shared/components/Ring';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { YourDataLink } from '@/shared/components/YourDataLink';
 import { amber, ink, space } from '@/shared/theme';
 import { useLogbook } from '@/state/logbook/logbook';
 import { useServices } from '@/state/slice';
@@ -41,10 +42,13 @@ export function WelcomeScreen() {
               <Glyph name={glyph} color={amber.deep} />
               <View style={styles.words}>
                 <AppText variant="strong">{t(`onboarding:promise.${name}.title`)}</AppText>
-                <AppText color={ink.soft}>{t(`onboarding:promise.${name}.body`)}</AppText>
+                <AppText color={ink.soft}>
+                  {t(`onboarding:promise.${name}.body`, { context: health.kind })}
+                </AppText>
               </View>
             </View>
           ))}
+          <YourDataLink style={styles.link} />
         </View>
         {health.kind === 'sample' && <AppText variant="small">{t('onboarding:sampleNote')}</AppText>}
       </ScrollingPage>
@@ -58,6 +62,7 @@ const styles = StyleSheet.create({
   story: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
   title: { gap: space.sm },
   promise: { flexDirection: 'row', gap: 12 },
+  link: { alignSelf: 'flex-start', gap: 14, paddingLeft: 2, marginTop: -space.sm },
   words: { flex: 1 },
   button: {
     minHeight: 52,

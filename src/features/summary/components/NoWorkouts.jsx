@@ -6,6 +6,7 @@ import { CentredMessage } from '@/shared/components/CentredMessage';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { Waiting } from '@/shared/components/Waiting';
+import { YourDataLink } from '@/shared/components/YourDataLink';
 import { useLogbook } from '@/state/logbook/logbook';
 import { describeFault } from '@/state/notices';
 import { useOpeningFiles } from '@/state/openingFiles';
@@ -38,6 +39,7 @@ function WhyNone({ hasFailed }) {
       <CentredMessage glyph="warning" title={t('common:workoutsUnread')} body={describeFault(fault)}>
         <ActionButton label={t('common:retry')} onPress={() => refresh()} />
         {openFile}
+        <YourDataLink />
       </CentredMessage>
     );
   }
@@ -58,6 +60,7 @@ function WhyNone({ hasFailed }) {
           />
         </>
       )}
+      <YourDataLink />
     </CentredMessage>
   );
 }

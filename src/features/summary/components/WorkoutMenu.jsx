@@ -43,6 +43,7 @@ export function WorkoutMenu({ entry, visible, onClose }) {
     },
     { glyph: 'file', label: t('common:openFile'), onPress: pickFiles },
     hasKept && { glyph: 'copy', label: t('summary:menu.exportKept'), onPress: exportAllKept },
+    { glyph: 'lock', label: t('data:title'), onPress: () => navigation.navigate('YourData') },
     entry.kept && { glyph: 'bin', label: t('summary:menu.remove'), onPress: () => setRemovingId(id) },
   ];
 

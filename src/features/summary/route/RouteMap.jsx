@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { wrapDegrees } from '@/domain/workout/geo';
+import { mapProvider } from '@/shared/mapProvider';
 import { amber, ground, ink } from '@/shared/theme';
 import { PlainRoute } from './PlainRoute';
 import { DistanceMark, FinishMark, LoneMark, StartMark } from './routeMarks';
@@ -27,8 +27,7 @@ const Pin = ({ at, zIndex, children }) => (
 export function RouteMap({ layout, selected, interactive }) {
   const [hasDrawn, setHasDrawn] = useState(false);
   const paper = <PlainRoute layout={layout} selected={selected} />;
-  // Without a key, mounting Google's map crashes the app.
-  if (isAndroid && !Constants.expoConfig?.extra?.hasMapsKey) return paper;
+  if (!mapProvider()) return paper;
 
   const { view } = layout;
   // Apple's map never reports its tiles, but it draws the line without them.

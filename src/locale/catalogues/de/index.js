@@ -1,5 +1,6 @@
 import charts from './charts.json';
 import common from './common.json';
+import data from './data.json';
 import files from './files.json';
 import list from './list.json';
 import logbook from './logbook.json';
@@ -10,4 +11,17 @@ import summary from './summary.json';
 import today from './today.json';
 import units from './units.json';
 
-export default { charts, common, files, list, logbook, onboarding, plans, records, summary, today, units };
+export default {
+  charts,
+  common,
+  data,
+  files,
+  list,
+  logbook,
+  onboarding,
+  plans,
+  records,
+  summary,
+  today,
+  units,
+};

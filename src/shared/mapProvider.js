@@ -1,0 +1,11 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+/**
+ * Whose tiles lie under a route. Without a key, mounting Google's map crashes the app.
+ * @returns {'apple' | 'google' | null} Null where routes are drawn on plain paper
+ */
+export function mapProvider() {
+  if (Platform.OS === 'ios') return 'apple';
+  return Platform.OS === 'android' && Constants.expoConfig?.extra?.hasMapsKey ? 'google' : null;
+}
