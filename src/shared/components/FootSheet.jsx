@@ -41,7 +41,7 @@ const Panel = memo(
 /**
  * A sheet at the foot of the screen, which scrolls and stays above the keyboard.
  * Its `footer` stays in sight. `onDismiss` is called on iOS once the sheet has gone.
- * Hide it with `visible`: only the user's own tap in it may unmount it, since it has then finished appearing.
+ * Hide it with `visible`, never by unmounting it, which iOS cannot wait for.
  */
 export function FootSheet({ visible, onDismiss, ...panel }) {
   return (
@@ -55,7 +55,7 @@ export function FootSheet({ visible, onDismiss, ...panel }) {
       onRequestClose={panel.onClose}
       onDismiss={onDismiss}
     >
-      <View style={[styles.fill, !visible && styles.leaving]}>
+      <View inert={!visible} style={[styles.fill, !visible && styles.leaving]}>
         <Panel visible={visible} {...panel} />
       </View>
     </QueuedModal>

@@ -21,7 +21,7 @@ import { BlockFields } from './BlockFields';
 import { DiscardChoice } from './DiscardChoice';
 
 /** Edits a block of the plan, or a new one, which has no key yet. Only a sound block gets out. */
-export function BlockSheet({ block: original, setKey, sets, onChange, onClose }) {
+export function BlockSheet({ visible, block: original, setKey, sets, onChange, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [opened] = useState(() => blockDraftOf(original));
@@ -62,7 +62,7 @@ export function BlockSheet({ block: original, setKey, sets, onChange, onClose })
 
   if (isAsking) {
     return (
-      <FootSheet visible title={t('plans:discard.question')} onClose={() => setAsking(false)}>
+      <FootSheet visible={visible} title={t('plans:discard.question')} onClose={() => setAsking(false)}>
         <DiscardChoice onKeep={() => setAsking(false)} onDiscard={onClose} />
       </FootSheet>
     );
@@ -70,7 +70,7 @@ export function BlockSheet({ block: original, setKey, sets, onChange, onClose })
 
   return (
     <FootSheet
-      visible
+      visible={visible}
       title={t(`plans:kind.${draft.kind}`)}
       scrollRef={scroll}
       footer={<ActionButton label={t('common:done')} onPress={() => keep()} />}

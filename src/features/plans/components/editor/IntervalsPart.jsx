@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { ProblemText } from '@/shared/components/ProblemText';
 import { suggestedBlock } from '../../draft/arranging';
 import { BlockList } from './BlockList';
@@ -18,29 +18,36 @@ export const IntervalsPart = memo(function IntervalsPart({
 }) {
   // In the sheet: a `block` of the plan, or the `kind` of a new one and the `setKey` that it will join.
   const [edited, setEdited] = useState(null);
+  // Each opening is a new sheet with a draft of its own. The last one stays mounted, so that it can fade out.
+  const edit = useCallback(
+    (what) => setEdited((last) => ({ ...what, isOpen: true, opening: (last?.opening ?? 0) + 1 })),
+    [],
+  );
   const [menu, setMenu] = useState({ isOpen: false, key: null });
 
   return (
     <>
       <ProblemText text={error} />
       {sets.length > 0 && <ProfileCard sets={sets} sport={sport} />}
-      <BlockList sets={sets} dragging={dragging} onChange={onChange} onEdit={setEdited} onMenu={setMenu} />
+      <BlockList sets={sets} dragging={dragging} onChange={onChange} onEdit={edit} onMenu={setMenu} />
       {sets.length === 0 && <Classics onChoose={onClassic} />}
       <PartMenu
         visible={menu.isOpen}
         partKey={menu.key}
         sets={sets}
         onChange={onChange}
-        onEdit={setEdited}
+        onEdit={edit}
         onClose={() => setMenu({ ...menu, isOpen: false })}
       />
       {edited && (
         <BlockSheet
+          key={edited.opening}
+          visible={edited.isOpen}
           block={edited.block ?? suggestedBlock(sets, edited.kind, sport)}
           setKey={edited.setKey}
           sets={sets}
           onChange={onChange}
-          onClose={() => setEdited(null)}
+          onClose={() => setEdited({ ...edited, isOpen: false })}
         />
       )}
     </>
