@@ -12,6 +12,12 @@ test('"Your data" opens from the menu, tells what is true in a browser, and lead
   await expect(shownWorkout(page)).toContainText('8.05');
 });
 
+test('the welcome’s link opens it from the keyboard', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('link', { name: 'Your data' }).press('Enter');
+  await expect(page.getByTestId('your-data')).toBeVisible();
+});
+
 test.describe('in German on a small phone', () => {
   test.use({ locale: 'de-DE', viewport: { width: 320, height: 640 } });
 

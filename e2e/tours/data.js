@@ -1,6 +1,6 @@
 module.exports = async ({ page, look, word }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: word('data:title') }).tap();
+  await page.getByRole('link', { name: word('data:title') }).tap();
   await page.getByText(word('data:lead.title')).waitFor();
   await look('policy');
   await page.getByText(word('data:point.inBrowser.body')).scrollIntoViewIfNeeded();

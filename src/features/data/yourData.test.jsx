@@ -9,6 +9,7 @@ import { PRIVACY_URL } from '../../../plugins/withPrivacyLink';
 import { buildPolicy } from './policy';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const followLink = async () => fireEvent.press(await screen.findByRole('link', { name: 'Your data' }));
 const policyHeading = () => screen.findByRole('heading', { name: 'What leaves this device' });
 const unasked = (kind = 'healthKit') =>
   testServices(newPhone([], { kind, getAccess: async () => 'unasked' }));
@@ -51,7 +52,7 @@ test.each([
   const services = await renderApp({ services: unasked(kind), firstLaunch: true });
   expect(screen.getByText(new RegExp(`heart rate from ${name}\\.`))).toBeOnTheScreen();
 
-  await press('Your data');
+  await followLink();
   expect(await screen.findByText(name)).toBeOnTheScreen();
   expect(screen.queryAllByText('To Apple Maps')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   await press('Back');
@@ -72,7 +73,7 @@ test.each([
 ])('%s opens it', async (_, health, text) => {
   await renderApp({ services: testServices(newPhone([], health)) });
   await screen.findByText(text);
-  await press('Your data');
+  await followLink();
   expect(await policyHeading()).toBeOnTheScreen();
 });
 

@@ -20,7 +20,7 @@ test('the first launch explains, asks once, and leads to the newest workout', as
   const phone = phoneThatAnswers('granted');
   await renderApp({ services: testServices(phone), firstLaunch: true });
   expect(screen.getByText(/never writes or changes health data/)).toBeOnTheScreen();
-  expect(screen.getAllByRole('button')).toHaveLength(2);
+  expect(screen.getAllByRole('button')).toHaveLength(1);
   expect(phone.health.requestAccess).not.toHaveBeenCalled();
 
   fireEvent.press(await button('Allow health access'));

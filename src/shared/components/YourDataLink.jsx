@@ -6,13 +6,17 @@ import { ActionButton } from './ActionButton';
 export function YourDataLink({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const open = () => navigation.navigate('YourData');
   return (
     <ActionButton
+      role="link"
       look="plain"
       glyph="lock"
       label={t('data:title')}
       style={style}
-      onPress={() => navigation.navigate('YourData')}
+      onPress={open}
+      // In a browser, Pressable leaves a link's Enter key to an anchor, which this is not.
+      onKeyDown={({ key }) => key === 'Enter' && open()}
     />
   );
 }
