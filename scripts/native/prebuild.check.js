@@ -210,6 +210,14 @@ describe('Android', () => {
     assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
   });
 
+  test('Health Connect’s privacy link reaches JavaScript as a URL', () => {
+    const kotlin = read(`${MAIN}/java/${ID.replaceAll('.', '/')}/MainActivity.kt`);
+    assert.match(kotlin, /rewritePrivacyIntent\(intent\)\s+super\.onCreate/);
+    assert.match(kotlin, /override fun onNewIntent/);
+    for (const action of ['ACTION_SHOW_PERMISSIONS_RATIONALE', 'VIEW_PERMISSION_USAGE'])
+      for (const text of [kotlin, read(`${MAIN}/AndroidManifest.xml`)]) assert.ok(text.includes(action));
+  });
+
   test('the app is told of a Maps key only when there is one', () => {
     const hasMapsKey = (env) => JSON.parse(npx('expo config --type public --json', env)).extra.hasMapsKey;
     assert.match(read(`${MAIN}/AndroidManifest.xml`), /geo\.API_KEY" android:value="maps-key"/);
