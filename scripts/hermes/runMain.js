@@ -1,4 +1,4 @@
-/* global print, HERMES_INPUT */
+/* global HERMES_INPUT */
 import './standIns/globals';
 import { runTimersUntil } from './standIns/timers';
 

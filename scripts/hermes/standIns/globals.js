@@ -1,4 +1,3 @@
-/* global print */
 // What a phone has and the packaged VM lacks. Nothing that a phone lacks may be added here.
 import { TextDecoder } from 'expo/src/winter/TextDecoder';
 
