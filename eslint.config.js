@@ -6,13 +6,14 @@ const globals = require('globals');
 
 /** Each layer, and the layers that it may import. */
 const LAYERS = {
-  features: ['shared', 'state', 'locale', 'domain'],
-  shared: ['locale', 'domain'],
-  state: ['sources', 'storage', 'locale', 'domain'],
-  sources: ['storage', 'domain'],
-  storage: ['domain'],
-  locale: ['domain'],
-  domain: [],
+  features: ['shared', 'state', 'locale', 'domain', 'lib'],
+  shared: ['locale', 'domain', 'lib'],
+  state: ['sources', 'storage', 'locale', 'domain', 'lib'],
+  sources: ['storage', 'domain', 'lib'],
+  storage: ['domain', 'lib'],
+  locale: ['domain', 'lib'],
+  domain: ['lib'],
+  lib: [],
 };
 
 const zones = [

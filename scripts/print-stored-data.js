@@ -3,7 +3,7 @@ import { generateRecording } from '@/sources/health/sample/generateRecording';
 import { SAMPLE_SETS } from '@/sources/health/sample/recipes';
 import { createSampleHealth } from '@/sources/health/sample/sampleHealth';
 import { createSampleWeather } from '@/sources/weather/sampleWeather';
-import { workoutWeatherOf } from '@/state/logbook/workoutWeather';
+import { getWorkoutWeatherStore } from '@/state/detail/workoutWeather';
 import { gpxFile, openAll } from '../test/support/logbook';
 import { speak } from '../test/support/locales';
 import { memoryBackend } from '../test/support/memoryBackend';
@@ -50,7 +50,7 @@ async function main() {
   await app.logbook().setLeftOut(ids[0], true);
   await app.logbook().setFavourite('sample-0', true);
   await app.logbook().requestRoute('sample-1');
-  await workoutWeatherOf(app.services).getState().fetchFor(app.entry('sample-0'), { lat: 52, lon: 5 });
+  await getWorkoutWeatherStore(app.services).getState().fetchFor(app.entry('sample-0'), { lat: 52, lon: 5 });
   await app.logbook().refresh();
 
   const files = [...phone.keptFiles.files].map(([name, bytes]) => [

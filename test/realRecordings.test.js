@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { describeWithOutsideFiles, hasOutsideFiles, outsidePath } from '@test/outsideFiles';
-import { analyse } from '@/domain/workout/analyse';
-import { medianOf } from '@/domain/workout/columns';
-import { explainSplits } from '@/domain/workout/explain';
-import { lapsOf } from '@/domain/workout/laps';
-import { pageOf } from '@/domain/workout/page';
-import { slowestHeadline } from '@/domain/workout/remarks';
-import { splitsOf } from '@/domain/workout/splits';
+import { analyse } from '@/domain/workout/analysis/analyse';
+import { findMedian } from '@/domain/workout/columns';
+import { explainSplits } from '@/domain/workout/splits/explain';
+import { buildLapRows } from '@/domain/workout/splits/laps';
+import { buildDetail } from '@/domain/workout/detail/buildDetail';
+import { slowestHeadline } from '@/domain/workout/story/insights';
+import { buildSplits } from '@/domain/workout/splits/splits';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 
 const read = (name) => readFileSync(outsidePath('recordings', name));
@@ -36,7 +36,7 @@ describeWithOutsideFiles('real recordings', () => {
     // A pool's average leaves out the rests, which the samples do not mark.
     const fromSamples = (await analysisOf(expected.file, { avgHr: null })).summary.avgHr;
     expectWithin(fromSamples, expected.avgHr, summary.sport === 'swim' ? 5 : 2);
-    const splits = splitsOf(pageOf(analysis), { unitM: expected.splitM ?? 1000 });
+    const splits = buildSplits(buildDetail(analysis), { unitM: expected.splitM ?? 1000 });
     expected.splitSeconds?.forEach((seconds, k) => expectWithin(splits[k].seconds, seconds, 3));
   });
 
@@ -44,11 +44,11 @@ describeWithOutsideFiles('real recordings', () => {
     const hilly = EXPECTED.filter(({ ascentM }) => ascentM >= 50);
     const errorOf = async ({ file, ascentM }) =>
       Math.abs((await analysisOf(file)).summary.elevationGainM / ascentM - 1);
-    expect(medianOf(await Promise.all(hilly.map(errorOf)))).toBeLessThanOrEqual(0.1);
+    expect(findMedian(await Promise.all(hilly.map(errorOf)))).toBeLessThanOrEqual(0.1);
   });
 
   test('an interval run has its twelve laps, and a marathon’s mile laps add nothing', async () => {
-    const lapsIn = async (name) => lapsOf(pageOf(await analysisOf(name)), {});
+    const lapsIn = async (name) => buildLapRows(buildDetail(await analysisOf(name)), {});
     expect(await lapsIn('garmin-fr965-run-11km-power-dynamics.fit')).toHaveLength(12);
     expect(await lapsIn('garmin-fr620-marathon.tcx')).toEqual([]);
   });
@@ -57,8 +57,8 @@ describeWithOutsideFiles('real recordings', () => {
     ['garmin-fr620-marathon.tcx', 1609.344],
     ['garmin-fr645-run-6km.fit', 1000],
   ])('the second split of %s is blamed on its climb', async (name, unitM) => {
-    const page = pageOf(await analysisOf(name));
-    const splits = splitsOf(page, { unitM });
+    const page = buildDetail(await analysisOf(name));
+    const splits = buildSplits(page, { unitM });
     const headline = slowestHeadline(splits, explainSplits(page, splits, {}));
     expect(headline).toMatchObject({ split: { index: 2 }, causes: [{ kind: 'climb' }] });
   });

@@ -1,7 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
-import { outlookFor } from '@/domain/score/outlook';
+import { buildOutlook } from '@/domain/score/outlook';
 import { ACTIVITIES } from '@/domain/score/shapes';
 import { RefusedFile } from './readRecordings';
 
@@ -24,7 +24,7 @@ function readHours(path, { bytes, problem }) {
 export function forecastReport(path, now, readInput) {
   const hours = readHours(path, readInput(path));
   function reportFor(activity) {
-    const { today, best } = outlookFor(hours, activity, now);
+    const { today, best } = buildOutlook(hours, activity, now);
     return {
       hours: today.hours.map(({ start, score, reason }) => ({ hour: iso(start), score, reason })),
       best: best && {

@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
-import { MAX_FILE_BYTES } from '@/sources/files/FileRefusal';
+import { MAX_FILE_BYTES } from '@/sources/files/FileError';
 
 /** @returns {{name: string, bytes: Uint8Array} | {problem: 'tooLarge' | 'unreadable'}} */
 export function readInput(path) {

@@ -1,9 +1,9 @@
-import { bestEffortsOf } from '@/domain/records/bestEfforts';
+import { findBestEfforts } from '@/domain/records/bestEfforts';
 import { byStart } from '@/domain/records/dateOrder';
-import { standingsOf } from '@/domain/records/standings';
-import { analyse } from '@/domain/workout/analyse';
-import { pageOf } from '@/domain/workout/page';
-import { splitsOf } from '@/domain/workout/splits';
+import { buildStandings } from '@/domain/records/standings';
+import { analyse } from '@/domain/workout/analysis/analyse';
+import { buildDetail } from '@/domain/workout/detail/buildDetail';
+import { buildSplits } from '@/domain/workout/splits/splits';
 
 const TOTALS = ['activeSeconds', 'distanceM', 'avgHr', 'elevationGainM'];
 const SPLIT_FIELDS = ['distanceM', 'seconds', 'hrAvg', 'bearingDeg', 'windComponentMs'];
@@ -19,12 +19,12 @@ export async function workoutReport(recordings, { unitM, wind }) {
     const { summary, track } = analysis;
     // Each split takes the nearest hour's weather, so one hour serves for them all.
     const hours = wind && [{ hour: new Date(summary.start).toISOString(), ...wind }];
-    const splits = splitsOf(pageOf(analysis), { unitM, hours });
-    byId.set(summary.id, { ...summary, efforts: bestEffortsOf(track), splits });
+    const splits = buildSplits(buildDetail(analysis), { unitM, hours });
+    byId.set(summary.id, { ...summary, efforts: findBestEfforts(track), splits });
   }
 
   const workouts = [...byId.values()].sort(byStart).reverse();
-  const { originalOf, medals, records } = standingsOf(workouts);
+  const { originalOf, medals, records } = buildStandings(workouts);
   return {
     workouts: workouts.map((workout) => ({
       id: workout.id,

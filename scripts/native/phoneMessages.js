@@ -1,10 +1,10 @@
 // Writes what the phone's own code sends to the watch, for the Swift tests to read.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { watchMessage } from '@/domain/plan/watchMessage';
+import { buildWatchMessage } from '@/domain/plan/watchMessage';
 import { createAppleWatch } from '@/sources/watch/appleWatch';
 import { createSampleWeather } from '@/sources/weather/sampleWeather';
 import { planWords } from '@/state/plans/planWords';
-import { watchContext } from '@/state/watchContext';
+import { buildWatchContext } from '@/state/watch/watchContext';
 import { fakeWatchSession } from '../../test/support/fakeWatchSession';
 import { speak } from '../../test/support/locales';
 import { eightHundreds, largestPlan, steadyPlan } from '../../test/support/plans';
@@ -16,7 +16,7 @@ async function writeMessages() {
   const session = fakeWatchSession();
   const watch = createAppleWatch(session);
   [eightHundreds(), steadyPlan(), largestPlan({ id: 'largest' })].forEach((plan, index) =>
-    watch.send(watchMessage({ ...plan, revision: 3, updatedAt: NOW + index }, planWords(format))),
+    watch.send(buildWatchMessage({ ...plan, revision: 3, updatedAt: NOW + index }, planWords(format))),
   );
   const messages = Object.fromEntries(session.queue);
 
@@ -29,7 +29,7 @@ async function writeMessages() {
   messages.stored = session.queue.get('1799233200000.run');
 
   const weatherHours = (await createSampleWeather({ now: () => NOW }).forecast()).slice(0, 3);
-  await watch.shareContext(watchContext({ format, weatherHours, activity: 'run', now: NOW }));
+  await watch.shareContext(buildWatchContext({ format, weatherHours, activity: 'run', now: NOW }));
   messages.context = JSON.stringify(session.context);
 
   mkdirSync('targets/.build', { recursive: true });

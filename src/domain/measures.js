@@ -7,7 +7,7 @@ export const DAY_MS = 24 * HOUR_MS;
 export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 /** Two decimals are about a kilometre: enough for weather, too little to find a house. */
-export const blurred = (degrees) => Math.round(degrees * 100) / 100;
+export const roundCoordinate = (degrees) => Math.round(degrees * 100) / 100;
 
 /**
  * A Date whose UTC fields read as the clock on the wall did.

@@ -25,7 +25,7 @@ const usesClock24 = (tag) =>
  * @param {{uses24hourClock?: boolean | null}} [calendar]
  * @returns {Conventions}
  */
-export function conventionsFrom(locales, calendar) {
+export function resolveConventions(locales, calendar) {
   const [device] = locales;
   const regional = locales.find((locale) => locale.regionCode) ?? device;
   const region = regional.regionCode;

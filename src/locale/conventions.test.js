@@ -1,7 +1,7 @@
 import { deviceLocale } from '@test/locales';
-import { conventionsFrom } from './conventions';
+import { resolveConventions } from './conventions';
 
-const conventionsOf = (...tags) => conventionsFrom(tags.map((tag) => deviceLocale(tag)));
+const conventionsOf = (...tags) => resolveConventions(tags.map((tag) => deviceLocale(tag)));
 
 test.each([
   [['es-MX'], 'es'],
@@ -17,7 +17,7 @@ test.each([
 test('en-GB has miles and °C', () => {
   const expected = { distanceUnit: 'mi', temperatureUnit: 'C' };
   expect(conventionsOf('en-GB')).toMatchObject(expected);
-  expect(conventionsFrom([deviceLocale('en-GB', { measurementSystem: 'uk' })])).toMatchObject(expected);
+  expect(resolveConventions([deviceLocale('en-GB', { measurementSystem: 'uk' })])).toMatchObject(expected);
 });
 
 test('a German phone in the United States has German text, miles and °F', () => {
@@ -30,7 +30,7 @@ test('each of the device’s own settings beats its region', () => {
     temperatureUnit: 'celsius',
     decimalSeparator: ',',
   });
-  expect(conventionsFrom([device], { uses24hourClock: true })).toEqual({
+  expect(resolveConventions([device], { uses24hourClock: true })).toEqual({
     language: 'en',
     tag: 'en-US',
     distanceUnit: 'km',
@@ -52,7 +52,7 @@ test.each([
 
 test('a browser that names a plain language first takes its units from the region after it', () => {
   const locales = [deviceLocale('en', { temperatureUnit: null }), deviceLocale('en-US')];
-  expect(conventionsFrom(locales)).toMatchObject({ distanceUnit: 'mi', temperatureUnit: 'F' });
+  expect(resolveConventions(locales)).toMatchObject({ distanceUnit: 'mi', temperatureUnit: 'F' });
 });
 
 test('a region writes decimals and the time its own way', () => {

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { conventionsFrom } from './conventions';
+import { resolveConventions } from './conventions';
 import { applyConventions } from './i18n';
 
 /** Takes up the device's language and units as they are now. */
-export const followDevice = () => applyConventions(conventionsFrom(getLocales(), getCalendars()[0]));
+export const followDevice = () => applyConventions(resolveConventions(getLocales(), getCalendars()[0]));

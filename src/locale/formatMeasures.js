@@ -17,7 +17,7 @@ const MM_IN_INCH = 25.4;
 const LONGEST_IN_SECONDS = 100;
 
 /** 4:58, or 1:02:03. It rounds first, so there is never a 4:60. */
-function clockOf(seconds) {
+function writeClockTime(seconds) {
   const whole = Math.round(seconds);
   const minutes = Math.floor(whole / 60);
   const lead = whole < 3600 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
@@ -94,7 +94,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   }
 
   function timePer(seconds, per) {
-    return figure(Number.isFinite(seconds) && seconds > 0, clockOf(seconds), symbols[per], () => {
+    return figure(Number.isFinite(seconds) && seconds > 0, writeClockTime(seconds), symbols[per], () => {
       const whole = Math.round(seconds);
       const time =
         whole > 60 && whole < 3600 && whole % 60 > 0
@@ -165,7 +165,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     roundDistance: (metres, unit = distanceUnit, digits = 2) => inUnit(metres, unit, digits, shortNumber),
     /** 59:48 */
     duration: (seconds) =>
-      figure(Number.isFinite(seconds), clockOf(seconds), '', () => spokenDuration(seconds)),
+      figure(Number.isFinite(seconds), writeClockTime(seconds), '', () => spokenDuration(seconds)),
     timeSpan,
     pace,
     speed,

@@ -1,13 +1,13 @@
 import { lazy, Suspense } from 'react';
-import { FaultFence } from './components/FaultFence';
-import { Waiting } from './components/Waiting';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { Spinner } from './components/Spinner';
 
 /** The component that a module exports as `name`, loaded when it is first drawn. */
 export const lazyScreen = (load, name) => lazy(() => load().then((module) => ({ default: module[name] })));
 
 /** A navigator's `screenLayout`: waits for a lazy screen, and keeps its faults to itself. */
-export const fencedScreen = ({ children }) => (
-  <FaultFence>
-    <Suspense fallback={<Waiting />}>{children}</Suspense>
-  </FaultFence>
+export const withScreenBoundary = ({ children }) => (
+  <ErrorBoundary>
+    <Suspense fallback={<Spinner />}>{children}</Suspense>
+  </ErrorBoundary>
 );

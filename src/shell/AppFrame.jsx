@@ -1,20 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ExportingSheet } from '@/features/data/components/ExportingSheet';
-import { OpeningFilesSheet } from '@/features/data/components/OpeningFilesSheet';
+import { ExportFilesSheet } from '@/features/data/components/ExportFilesSheet';
+import { ImportFilesSheet } from '@/features/data/components/ImportFilesSheet';
 import { ground, COLUMN_WIDTH } from '@/shared/theme';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useOnReturn } from '@/shared/hooks/useOnReturn';
+import { useOnForeground } from '@/shared/hooks/useOnForeground';
 import { AppProviders } from './AppProviders';
-import { afterFirstPage, onReturnToApp } from './lifecycle';
+import { afterFirstPage, onForeground } from './lifecycle';
 import { NoticeBar } from './NoticeBar';
 import { RootNavigator } from './RootNavigator';
 
 /** The whole app on the given services, as a phone-width column. */
 export function AppFrame({ services }) {
   useEffect(() => afterFirstPage(services), [services]);
-  useOnReturn(() => onReturnToApp(services));
+  useOnForeground(() => onForeground(services));
 
   const { language } = useFormat().conventions;
   useEffect(() => {
@@ -28,8 +28,8 @@ export function AppFrame({ services }) {
         <View role="main" style={styles.column}>
           <RootNavigator />
           <NoticeBar />
-          <OpeningFilesSheet />
-          <ExportingSheet />
+          <ImportFilesSheet />
+          <ExportFilesSheet />
         </View>
       </View>
     </AppProviders>

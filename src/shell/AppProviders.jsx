@@ -3,13 +3,13 @@ import { I18nextProvider } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n, t } from '@/locale/i18n';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { ModalQueueProvider } from '@/shared/components/QueuedModal';
 import { amber, ground, ink } from '@/shared/theme';
 import { CONTROL_THEME } from '@/shared/theme/controlTheme';
 import { ServicesContext } from '@/state/slice';
 
-const PAPER_SETTINGS = { icon: Glyph };
+const PAPER_SETTINGS = { icon: Icon };
 const DOCUMENT_TITLE = { formatter: () => t('common:appName') };
 const NAVIGATION_THEME = {
   ...DefaultTheme,

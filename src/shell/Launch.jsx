@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { followDevice } from '@/locale/device';
-import { FaultFence } from '@/shared/components/FaultFence';
+import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
 import { FONT_FILES } from '@/shared/theme/fontFiles';
 import { AppFrame } from './AppFrame';
 import { scheduleBackgroundTask } from './backgroundTask';
@@ -44,9 +44,9 @@ export function Launch() {
   if (!fontsLoaded && !fontFault) return null;
   if (services) {
     return (
-      <FaultFence fallback={LaunchError}>
+      <ErrorBoundary fallback={LaunchError}>
         <AppFrame services={services} />
-      </FaultFence>
+      </ErrorBoundary>
     );
   }
   if (failedAttempt < 0) return null;

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { launchWords } from '@/locale/launchWords';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { COLUMN_WIDTH, ground, space } from '@/shared/theme';
 
@@ -13,9 +13,9 @@ export function LaunchError({ isRetrying = false, onRetry }) {
     <View role="main" lang={language} style={styles.window}>
       <StatusBar style="dark" />
       <ScrollingPage contentContainerStyle={styles.page}>
-        <CentredMessage glyph="warning" title={words.title} body={words.body}>
+        <EmptyView icon="warning" title={words.title} body={words.body}>
           <ActionButton label={words.retry} disabled={isRetrying} onPress={onRetry} />
-        </CentredMessage>
+        </EmptyView>
       </ScrollingPage>
     </View>
   );

@@ -45,7 +45,7 @@ export function NoticeBar() {
           </Tappable>
         )}
       </View>
-      <RoundButton bare glyph="close" color={ground.card} label={t('common:close')} onPress={dismiss} />
+      <RoundButton bare icon="close" color={ground.card} label={t('common:close')} onPress={dismiss} />
     </View>
   );
 }

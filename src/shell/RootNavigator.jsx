@@ -2,8 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { YourDataScreen } from '@/features/data/screens/YourDataScreen';
 import { WelcomeScreen } from '@/features/onboarding/screens/WelcomeScreen';
 import { useStackOptions } from '@/shared/hooks/useStackOptions';
-import { useLogbook } from '@/state/logbook/logbook';
-import { useSettingsSlice } from '@/state/settings';
+import { useLogbook } from '@/state/workouts/logbook';
+import { useSettingsSlice } from '@/state/settings/settings';
 import { TabNavigator } from './TabNavigator';
 import { usePrivacyLink } from './usePrivacyLink';
 

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, ink, space } from '@/shared/theme';
 
 export const TAB_BAR_ROW = 60;
 
-const GLYPHS = { Summary: 'pulse', List: 'list', Records: 'medal', Today: 'sun', Plans: 'bars' };
+const ICONS = { Summary: 'pulse', List: 'list', Records: 'medal', Today: 'sun', Plans: 'bars' };
 
 /** The five tabs. It leaves the whole screen to whatever a tab has opened on top of its first screen. */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
-  const { width } = useTextRoom();
+  const { width } = useLayoutMetrics();
   if (state.routes[state.index].state?.index > 0) return null;
 
   return (
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }) {
               if (!chosen) navigation.navigate(route.name);
             }}
           >
-            <Glyph name={GLYPHS[route.name]} color={color} />
+            <Icon name={ICONS[route.name]} color={color} />
             <AppText variant="tabLabel" color={color} style={width >= 360 && styles.capitals}>
               {t(`common:tab.${route.name}`)}
             </AppText>

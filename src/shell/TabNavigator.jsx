@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { HealthGate } from '@/features/onboarding/components/HealthGate';
 import { SummaryStack } from '@/features/summary/SummaryStack';
-import { fencedScreen, lazyScreen } from '@/shared/lazyScreen';
+import { withScreenBoundary, lazyScreen } from '@/shared/lazyScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -14,14 +14,14 @@ const ChartOrderScreen = lazyScreen(() => import('./gestureScreens'), 'ChartOrde
 const SummaryTab = () => <SummaryStack chartOrderScreen={ChartOrderScreen} />;
 
 const tabBar = (props) => <TabBar {...props} />;
-const gated = (screen) => <HealthGate>{fencedScreen(screen)}</HealthGate>;
+const gated = (screen) => <HealthGate>{withScreenBoundary(screen)}</HealthGate>;
 
 /** Every tab but the first is loaded when it is first opened. */
 export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={tabBar}
-      screenLayout={fencedScreen}
+      screenLayout={withScreenBoundary}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
     >

@@ -24,7 +24,7 @@ export const useServices = () => useContext(ServicesContext);
  */
 export function defineSlice(create) {
   const stores = new WeakMap();
-  function storeOf(services) {
+  function getStore(services) {
     if (!stores.has(services)) {
       stores.set(
         services,
@@ -33,6 +33,6 @@ export function defineSlice(create) {
     }
     return stores.get(services);
   }
-  const useSlice = (selector) => useStore(storeOf(useServices()), selector);
-  return [storeOf, useSlice];
+  const useSlice = (selector) => useStore(getStore(useServices()), selector);
+  return [getStore, useSlice];
 }

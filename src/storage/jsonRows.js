@@ -1,10 +1,10 @@
 import { SCHEMA_VERSION, STORAGE_KEYS } from './keys';
 import { announceWrite, lastWriteArrives, watchOtherWindows, withLock } from './locks';
-import { failingAs, StorageFault } from './StorageFault';
+import { wrapStorageErrors, StorageError } from './StorageError';
 
 /**
  * @template Value
- * @typedef {object} Row Every call rejects with a StorageFault rather than guess.
+ * @typedef {object} Row Every call rejects with a StorageError rather than guess.
  * @property {() => Promise<Value | null>} read Null only if the row is absent, or was damaged and is dealt with
  * @property {(change: (stored: Value | null) => Value | null) => Promise<Value | null>} update Reads and writes
  *   under a lock. Returning null removes the row; returning `stored` itself writes nothing
@@ -24,12 +24,14 @@ export function openJsonRows(backend, space) {
   async function dropPages(sparedIds = new Set()) {
     const ids = (await family(STORAGE_KEYS.page).ids()).filter((id) => !sparedIds.has(id));
     if (ids.length === 0) return;
-    await failingAs('unwritable', () => backend.multiRemove(ids.map((id) => nameOf(STORAGE_KEYS.page(id)))));
+    await wrapStorageErrors('unwritable', () =>
+      backend.multiRemove(ids.map((id) => nameOf(STORAGE_KEYS.page(id)))),
+    );
   }
 
   function writeText(name, text) {
     const write = () => (text === null ? backend.removeItem(name) : backend.setItem(name, text));
-    return failingAs('unwritable', () => write().catch(() => dropPages().then(write)));
+    return wrapStorageErrors('unwritable', () => write().catch(() => dropPages().then(write)));
   }
 
   /**
@@ -56,10 +58,10 @@ export function openJsonRows(backend, space) {
 
     async function readValue() {
       await lastWriteArrives(name);
-      const text = await failingAs('unreadable', () => backend.getItem(name));
+      const text = await wrapStorageErrors('unreadable', () => backend.getItem(name));
       if (text === null) return null;
       const stored = parseOrNull(text);
-      if (stored?.schema > SCHEMA_VERSION) throw new StorageFault('newer');
+      if (stored?.schema > SCHEMA_VERSION) throw new StorageError('newer');
       return stored?.schema === SCHEMA_VERSION && isWhole(stored.value) ? stored.value : clearDamaged(text);
     }
 
@@ -89,7 +91,7 @@ export function openJsonRows(backend, space) {
     const idsIn = (names) =>
       names.filter((name) => name.startsWith(prefix)).map((name) => name.slice(prefix.length));
     return {
-      ids: () => failingAs('unreadable', () => backend.getAllKeys()).then(idsIn),
+      ids: () => wrapStorageErrors('unreadable', () => backend.getAllKeys()).then(idsIn),
       watch: (listener) => watchOtherWindows((written) => idsIn([written]).forEach((id) => listener(id))),
     };
   }

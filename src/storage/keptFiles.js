@@ -1,10 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { failingAs } from './StorageFault';
+import { wrapStorageErrors } from './StorageError';
 
 const UNFINISHED = 'unfinished';
 
 /**
- * @typedef {object} KeptFiles Durable bytes by name. A write is whole or absent; calls reject with a StorageFault.
+ * @typedef {object} KeptFiles Durable bytes by name. A write is whole or absent; calls reject with a StorageError.
  * @property {() => Promise<string[]>} list
  * @property {(name: string) => Promise<Uint8Array | null>} read
  * @property {(name: string, bytes: Uint8Array) => Promise<void>} write
@@ -38,10 +38,11 @@ export function openKeptFiles(space) {
   }
 
   return {
-    list: () => failingAs('unreadable', list),
-    read: (name) => failingAs('unreadable', () => (fileNamed(name).exists ? fileNamed(name).bytes() : null)),
-    write: (name, bytes) => failingAs('unwritable', () => write(name, bytes)),
+    list: () => wrapStorageErrors('unreadable', list),
+    read: (name) =>
+      wrapStorageErrors('unreadable', () => (fileNamed(name).exists ? fileNamed(name).bytes() : null)),
+    write: (name, bytes) => wrapStorageErrors('unwritable', () => write(name, bytes)),
     remove: (name) =>
-      failingAs('unwritable', () => void (fileNamed(name).exists && fileNamed(name).delete())),
+      wrapStorageErrors('unwritable', () => void (fileNamed(name).exists && fileNamed(name).delete())),
   };
 }

@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import { failingAs } from './StorageFault';
+import { wrapStorageErrors } from './StorageError';
 
 /** @returns {import('./keptFiles').KeptFiles} */
 export function openKeptFiles(space) {
@@ -12,9 +12,9 @@ export function openKeptFiles(space) {
   }
 
   return {
-    list: () => failingAs('unreadable', () => keys(store)),
-    read: (name) => failingAs('unreadable', async () => (await get(name, store)) ?? null),
-    write: (name, bytes) => failingAs('unwritable', () => write(name, bytes)),
-    remove: (name) => failingAs('unwritable', () => del(name, store)),
+    list: () => wrapStorageErrors('unreadable', () => keys(store)),
+    read: (name) => wrapStorageErrors('unreadable', async () => (await get(name, store)) ?? null),
+    write: (name, bytes) => wrapStorageErrors('unwritable', () => write(name, bytes)),
+    remove: (name) => wrapStorageErrors('unwritable', () => del(name, store)),
   };
 }

@@ -1,4 +1,4 @@
-import { hashOf } from './hashOf';
+import { hashText } from '@/lib/hashText';
 
 const ANNOUNCED_MS = 2000;
 const POLL_MS = 5;
@@ -29,7 +29,7 @@ async function lastAnnounced(name) {
 
 /** Call under the row's lock, after writing it. */
 export async function announceWrite(name, text) {
-  const write = { turn: (await lastAnnounced(name)).turn + 1, hash: hashOf(text ?? '') };
+  const write = { turn: (await lastAnnounced(name)).turn + 1, hash: hashText(text ?? '') };
   await new Promise((announced) => {
     navigator.locks.request(`wrote ${name} ${JSON.stringify(write)}`, () => {
       announced();
@@ -42,6 +42,6 @@ export async function announceWrite(name, text) {
 export async function lastWriteArrives(name) {
   const { hash } = await lastAnnounced(name);
   const deadline = Date.now() + ANNOUNCED_MS;
-  while (hash && hash !== hashOf(localStorage.getItem(name) ?? '') && Date.now() < deadline)
+  while (hash && hash !== hashText(localStorage.getItem(name) ?? '') && Date.now() < deadline)
     await sleep(POLL_MS);
 }

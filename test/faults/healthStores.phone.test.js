@@ -9,10 +9,10 @@ import { runOn } from '@test/scriptedHealth';
 import { TEST_NOW, testServices } from '@test/services';
 import { AppState } from 'react-native';
 import { DAY_MS } from '@/domain/measures';
-import { onReturnToApp, workInBackground } from '@/shell/lifecycle';
+import { onForeground, workInBackground } from '@/shell/lifecycle';
 import { createHealthConnect } from '@/sources/health/healthConnect/healthConnect';
 import { createHealthKit } from '@/sources/health/healthKit/healthKit';
-import { breathe } from '@/state/logbook/pacing';
+import { yieldToUi } from '@/lib/scheduling';
 
 const quantity = (name) => `HKQuantityTypeIdentifier${name}`;
 
@@ -42,7 +42,7 @@ function phoneWith(store, createSource) {
       return health.getSamples(id);
     };
     const app = await openApp({ ...phone, health: { ...health, getSamples } });
-    expect(app.logbook().fault).toMatchObject({ name: 'SourceBusy' });
+    expect(app.logbook().error).toMatchObject({ name: 'SourceBusy' });
     Object.assign(store, { isLocked: false, readsLeft: Infinity });
     return app;
   };
@@ -50,7 +50,7 @@ function phoneWith(store, createSource) {
     const app = await startApp(phone.launch());
     await app.logbook().requestAccess();
     await app.logbook().refresh();
-    await breathe();
+    await yieldToUi();
     return app;
   };
   return phone;
@@ -120,9 +120,9 @@ describe('a type that is new since the first prompt', () => {
 
     async function returnIn(state) {
       AppState.currentState = state;
-      onReturnToApp(app.services);
+      onForeground(app.services);
       await app.logbook().refresh();
-      await breathe();
+      await yieldToUi();
       return phone.store.prompts;
     }
     expect(await returnIn('background')).toEqual([]);
@@ -241,7 +241,7 @@ describe('a series that cannot be read', () => {
     });
     const app = await phone.onboard();
     expect(app.logbook()).toMatchObject({
-      fault: null,
+      error: null,
       entries: [{ distanceM: 1100 }, { distanceM: null, avgHr: expect.any(Number) }, { distanceM: 1100 }],
     });
     expect(await seriesOn(app, 'run-1')).toEqual(expect.arrayContaining(['hr', 'cadence']));
@@ -274,7 +274,7 @@ describe('a series that cannot be read', () => {
 
   test.each([2, 4])('because the store is busy after %d reads stores nothing', async (readsLeft) => {
     const app = await android(runs(1), { readsLeft }).onboard();
-    expect(app.logbook()).toMatchObject({ entries: [], fault: { name: 'SourceBusy' } });
+    expect(app.logbook()).toMatchObject({ entries: [], error: { name: 'SourceBusy' } });
   });
 });
 

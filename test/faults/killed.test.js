@@ -3,7 +3,7 @@ import { speak } from '@test/locales';
 import { gpxFile, newPhone, openAll, openApp, startApp } from '@test/logbook';
 import { eightHundreds, steadyPlan } from '@test/plans';
 import { runOn } from '@test/scriptedHealth';
-import { breathe } from '@/state/logbook/pacing';
+import { yieldToUi } from '@/lib/scheduling';
 
 const keptIds = (app) => app.ids().filter((id) => app.entry(id).kept);
 
@@ -18,7 +18,7 @@ async function afterEachKill(makePhone, open, act) {
     const app = await open(doomed);
     arm();
     await act(app, phone).catch((error) => expect(isDead() || error).toBe(true));
-    await breathe();
+    await yieldToUi();
     const wasKilled = isDead();
     const state = await everythingOn(phone);
     if (!wasKilled) return { killed: found, finished: state };

@@ -139,7 +139,7 @@ test('a workout of nonsense spoils nothing but itself, and is stored soundly', a
       const { entries } = (await openApp(phone)).logbook();
       const app = await openApp(phone);
       await app.page('nonsense').catch(() => {});
-      expect(app.logbook().fault).toBeNull();
+      expect(app.logbook().error).toBeNull();
       expect(app.setAside).toEqual([]);
       expect(entries.map(({ id }) => id)).toEqual(['run-40', 'nonsense', 'run-42']);
       expect(app.logbook().entries).toEqual(entries);

@@ -4,7 +4,7 @@ import { gpxFile, newPhone, openAll, openApp } from '@test/logbook';
 import { steadyPlan } from '@test/plans';
 import { runOn } from '@test/scriptedHealth';
 import { t } from '@/locale/i18n';
-import { ANALYSIS_VERSION } from '@/domain/workout/page';
+import { ANALYSIS_VERSION } from '@/domain/workout/detail/buildDetail';
 
 /** The row that the used phone's file is in. */
 const KEPT_INDEX = 'kept-index/d';
@@ -94,8 +94,8 @@ describe('a read fails', () => {
       const app = await openAll(
         intercepting(phone, (call) => !call.isWrite && call.name === `user/${name}` && fail()),
       );
-      const fault = app.plans().fault ?? app.logbook().fault;
-      expect(fault?.code === 'unreadable' || app.notice() === t('common:storage.unreadable')).toBe(true);
+      const error = app.plans().error ?? app.logbook().error;
+      expect(error?.code === 'unreadable' || app.notice() === t('common:storage.unreadable')).toBe(true);
       await tryEverySave(app);
       expect(phone.backend.rows.get(`user/${name}`)).toBe(text);
     },
@@ -105,10 +105,10 @@ describe('a read fails', () => {
     const phone = await usedPhone();
     let isFailing = true;
     const app = await openApp(intercepting(phone, () => isFailing && fail()));
-    expect(app.logbook()).toMatchObject({ status: 'failed', fault: { code: 'unreadable' } });
+    expect(app.logbook()).toMatchObject({ status: 'failed', error: { code: 'unreadable' } });
     isFailing = false;
     await app.logbook().refresh();
-    expect(app.logbook()).toMatchObject({ status: 'ready', fault: null, entries: whole.entries });
+    expect(app.logbook()).toMatchObject({ status: 'ready', error: null, entries: whole.entries });
   });
 
   test('kept files that cannot be listed or read are not taken for gone', async () => {
@@ -188,8 +188,8 @@ describe('data from a newer version', () => {
     const phone = await usedPhone();
     phone.backend.rows.set(`user/${name}`, NEWER);
     const app = await openAll(phone);
-    const fault = app.plans().fault ?? app.logbook().fault;
-    expect(fault?.code === 'newer' || app.notice() === t('common:storage.newer')).toBe(true);
+    const error = app.plans().error ?? app.logbook().error;
+    expect(error?.code === 'newer' || app.notice() === t('common:storage.newer')).toBe(true);
     await tryEverySave(app);
     expect(phone.backend.rows.get(`user/${name}`)).toBe(NEWER);
   });
@@ -199,7 +199,7 @@ describe('data from a newer version', () => {
     await openApp(phone);
     [...phone.backend.rows.keys()].forEach((name) => phone.backend.rows.set(name, NEWER));
     const before = new Map(phone.backend.rows);
-    expect((await openApp(phone)).logbook()).toMatchObject({ status: 'failed', fault: { code: 'newer' } });
+    expect((await openApp(phone)).logbook()).toMatchObject({ status: 'failed', error: { code: 'newer' } });
     expect(phone.backend.rows).toEqual(before);
   });
 });

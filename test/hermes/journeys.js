@@ -1,18 +1,18 @@
 // What a runner does, from end to end, without Jest or React. Each journey runs on Node and on the Hermes VM.
-import { totalsOf } from '@/domain/plan/totals';
-import { watchMessage } from '@/domain/plan/watchMessage';
-import { outlookFor } from '@/domain/score/outlook';
+import { calculatePlanTotals } from '@/domain/plan/totals';
+import { buildWatchMessage } from '@/domain/plan/watchMessage';
+import { buildOutlook } from '@/domain/score/outlook';
 import { ACTIVITIES } from '@/domain/score/shapes';
 import { writeTcx } from '@/domain/tcx/writeTcx';
-import { analyse } from '@/domain/workout/analyse';
-import { detailLine } from '@/domain/workout/chartLines';
-import { explainSplits } from '@/domain/workout/explain';
-import { readingsOf } from '@/domain/workout/readings';
-import { splitsOf } from '@/domain/workout/splits';
+import { analyse } from '@/domain/workout/analysis/analyse';
+import { detailLine } from '@/domain/workout/charts/chartLines';
+import { explainSplits } from '@/domain/workout/splits/explain';
+import { buildReadings } from '@/domain/workout/charts/metricReadings';
+import { buildSplits } from '@/domain/workout/splits/splits';
 import { currentFormat } from '@/locale/i18n';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
-import { unpack } from '@/sources/files/unpack';
-import { startZips } from '@/sources/files/zip';
+import { unpack } from '@/sources/files/archive/unpack';
+import { startZips } from '@/sources/files/archive/zip';
 import { createHealthConnect } from '@/sources/health/healthConnect/healthConnect';
 import { createHealthKit } from '@/sources/health/healthKit/healthKit';
 import { planWords } from '@/state/plans/planWords';
@@ -33,14 +33,14 @@ async function readLog(app) {
   const workouts = [];
   for (const entry of app.logbook().entries) {
     const page = await app.page(entry.id);
-    const splits = splitsOf(page, { unitM: 1000, hours });
+    const splits = buildSplits(page, { unitM: 1000, hours });
     const recording = await app.logbook().readRecording(entry.id);
     workouts.push({
       entry,
       page,
       splits,
       explanations: explainSplits(page, splits, { hours }),
-      chart: detailLine(readingsOf(analyse(recording), 'speed'), 'distance'),
+      chart: detailLine(buildReadings(analyse(recording), 'speed'), 'distance'),
       tcx: writeTcx(recording, { unitM: 1000 }),
     });
   }
@@ -83,7 +83,7 @@ const JOURNEYS = {
 
   healthConnect: () => importFrom(createHealthConnect(fakeHealthConnect(healthRuns().map(inHealthConnect)))),
 
-  scores: ({ forecast, now }) => ACTIVITIES.map((activity) => outlookFor(forecast, activity, now)),
+  scores: ({ forecast, now }) => ACTIVITIES.map((activity) => buildOutlook(forecast, activity, now)),
 
   /** Saves the plans, restarts the app, and words them for the watch. */
   async plans({ plans }) {
@@ -95,8 +95,8 @@ const JOURNEYS = {
     const saved = (await openAll(phone)).plans().plans;
     return {
       problems,
-      totals: saved.map(({ blocks }) => totalsOf(blocks)),
-      messages: saved.map((plan) => watchMessage(plan, words)),
+      totals: saved.map(({ blocks }) => calculatePlanTotals(blocks)),
+      messages: saved.map((plan) => buildWatchMessage(plan, words)),
     };
   },
 

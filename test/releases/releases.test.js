@@ -34,7 +34,7 @@ describe.each(RELEASES)('what %s stored', (release) => {
   });
 
   test('opens with no fault, and nothing is set aside', () => {
-    expect([app.logbook().fault, app.plans().fault, app.notice(), app.setAside]).toEqual([
+    expect([app.logbook().error, app.plans().error, app.notice(), app.setAside]).toEqual([
       null,
       null,
       null,

@@ -64,11 +64,11 @@ export async function usedPhone() {
 /** All that a user finds on opening the app, with every page and kept recording read. */
 export async function everythingOn(phone) {
   const app = await openAll(phone);
-  const { entries, records, fault } = app.logbook();
+  const { entries, records, error } = app.logbook();
   const { load, change, ...settings } = app.settings();
   const kept = entries.filter((entry) => entry.kept);
   return {
-    fault,
+    error,
     setAside: app.setAside,
     entries,
     records,

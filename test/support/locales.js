@@ -1,4 +1,4 @@
-import { conventionsFrom } from '@/locale/conventions';
+import { resolveConventions } from '@/locale/conventions';
 import { applyConventions, currentFormat, i18n } from '@/locale/i18n';
 
 /** What expo-localization reports for a device set to `tag`, with the region's usual units. */
@@ -10,7 +10,7 @@ export function deviceLocale(tag, overrides) {
 
 /** Sets the app's language and units, and gives its formatters. */
 export async function speak(tag = 'en-IE', overrides, calendar) {
-  await applyConventions(conventionsFrom([deviceLocale(tag, overrides)], calendar));
+  await applyConventions(resolveConventions([deviceLocale(tag, overrides)], calendar));
   i18n.options.parseMissingKeyHandler = (key) => {
     throw new Error(`No catalogue has ${key}`);
   };

@@ -1,11 +1,11 @@
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
-import { withSport } from '@/sources/files/sports';
-import { logbookOf } from '@/state/logbook/logbook';
-import { breathe } from '@/state/logbook/pacing';
-import { pagesOf } from '@/state/logbook/pages';
-import { noticesOf } from '@/state/notices';
-import { plansOf } from '@/state/plans/plans';
-import { settingsOf } from '@/state/settings';
+import { withSport } from '@/sources/files/fileSports';
+import { getLogbookStore } from '@/state/workouts/logbook';
+import { yieldToUi } from '@/lib/scheduling';
+import { getDetailStore } from '@/state/detail/detailStore';
+import { getNoticeStore } from '@/state/notices';
+import { getPlanStore } from '@/state/plans/plans';
+import { getSettingsStore } from '@/state/settings/settings';
 import { memoryBackend } from './memoryBackend';
 import { memoryFiles } from './memoryFiles';
 import { scriptedHealth } from './scriptedHealth';
@@ -23,8 +23,11 @@ export async function startApp(phone) {
   const services = testServices(phone);
   const setAside = [];
   services.storage.onSetAside((key) => setAside.push(key.name));
-  await Promise.all([settingsOf(services).getState().load(), logbookOf(services).getState().load()]);
-  const logbook = () => logbookOf(services).getState();
+  await Promise.all([
+    getSettingsStore(services).getState().load(),
+    getLogbookStore(services).getState().load(),
+  ]);
+  const logbook = () => getLogbookStore(services).getState();
   const entry = (id) => logbook().entries.find((each) => each.id === id);
   return {
     services,
@@ -32,8 +35,8 @@ export async function startApp(phone) {
     logbook,
     entry,
     ids: () => logbook().entries.map(({ id }) => id),
-    page: async (id) => (await pagesOf(services).getState().load(entry(id))).page,
-    notice: () => noticesOf(services).getState().current?.text ?? null,
+    page: async (id) => (await getDetailStore(services).getState().load(entry(id))).page,
+    notice: () => getNoticeStore(services).getState().current?.text ?? null,
   };
 }
 
@@ -41,18 +44,18 @@ export async function startApp(phone) {
 export async function openApp(phone) {
   const app = await startApp(phone);
   await app.logbook().refresh();
-  await breathe();
+  await yieldToUi();
   return app;
 }
 
 /** Opens the app with its plans. */
 export async function openAll(phone) {
   const app = await openApp(phone);
-  await plansOf(app.services).getState().open();
+  await getPlanStore(app.services).getState().open();
   return {
     ...app,
-    plans: () => plansOf(app.services).getState(),
-    settings: () => settingsOf(app.services).getState(),
+    plans: () => getPlanStore(app.services).getState(),
+    settings: () => getSettingsStore(app.services).getState(),
   };
 }
 

@@ -1,6 +1,6 @@
 import { createSampleWatch } from '@/sources/watch/sampleWatch';
-import { noticesOf } from '@/state/notices';
-import { plansOf } from '@/state/plans/plans';
+import { getNoticeStore } from '@/state/notices';
+import { getPlanStore } from '@/state/plans/plans';
 import { memoryBackend } from './memoryBackend';
 import { testServices } from './services';
 
@@ -23,7 +23,7 @@ export async function launch({
   backend = memoryBackend(),
 } = {}) {
   const services = testServices({ backend, watch });
-  const store = plansOf(services);
+  const store = getPlanStore(services);
   const sent = jest.spyOn(watch, 'send');
   await store.getState().open();
   return {
@@ -33,7 +33,7 @@ export async function launch({
     sent,
     state: store.getState,
     first: () => store.getState().plans[0],
-    notice: () => noticesOf(services).getState().current,
+    notice: () => getNoticeStore(services).getState().current,
     /** Kills the app, whose timers die with it, and starts it on what it had stored. */
     restart(options) {
       jest.clearAllTimers();

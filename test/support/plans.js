@@ -1,5 +1,5 @@
 import { measured, timed, times } from '@/domain/plan/classics';
-import { blocksOf } from '@/domain/plan/sets';
+import { flattenSets } from '@/domain/plan/sets';
 
 export const paceTarget = (targetLow, targetHigh) => ({ targetKind: 'pace', targetLow, targetHigh });
 
@@ -24,7 +24,7 @@ export const intervalPlan = (sets, changes) =>
     type: 'interval',
     targetLow: null,
     targetHigh: null,
-    blocks: blocksOf(sets),
+    blocks: flattenSets(sets),
     ...changes,
   });
 

@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { AppFrame } from '@/shell/AppFrame';
 import { AppProviders } from '@/shell/AppProviders';
 import { prepareState } from '@/shell/lifecycle';
-import { settingsOf } from '@/state/settings';
+import { getSettingsStore } from '@/state/settings/settings';
 import { speak } from './locales';
 import { testServices } from './services';
 
@@ -17,7 +17,7 @@ export async function renderInApp(element, { services = testServices(), locale }
 /** Launches the whole app, past its welcome unless this is a `firstLaunch`. */
 export async function renderApp({ services = testServices(), locale, firstLaunch = false } = {}) {
   await speak(locale);
-  if (!firstLaunch) await settingsOf(services).getState().change({ healthAsked: true });
+  if (!firstLaunch) await getSettingsStore(services).getState().change({ healthAsked: true });
   await prepareState(services);
   render(<AppFrame services={services} />);
   await act(async () => {});

@@ -1,4 +1,4 @@
-import { blocksOf } from './sets';
+import { flattenSets } from './sets';
 import { NO_TARGET } from './shapes';
 
 const pace = (targetLow, targetHigh) => ({ targetKind: 'pace', targetLow, targetHigh });
@@ -26,7 +26,7 @@ const classic = (sport, ...sets) => ({
   indoor: false,
   targetLow: null,
   targetHigh: null,
-  blocks: blocksOf([times(1, timed('warmup', 900)), ...sets, times(1, timed('cooldown', 600))]),
+  blocks: flattenSets([times(1, timed('warmup', 900)), ...sets, times(1, timed('cooldown', 600))]),
 });
 
 /** Workouts to start from: plans without an id or a name. Their targets are examples. */

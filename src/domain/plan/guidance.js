@@ -10,7 +10,7 @@ const FULL_LEAN_AT = 0.15;
 const ROUNDING = 1e-6;
 
 /**
- * @typedef {ReturnType<typeof import('./sets').stepsOf>} Steps
+ * @typedef {ReturnType<typeof import('./sets').expandSteps>} Steps
  *
  * @typedef {object} Tick What happened since the last one.
  * @property {number} seconds
@@ -48,7 +48,7 @@ export function smoothed({ readings }, metric) {
   return values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : null;
 }
 
-function needleOf(progress, band) {
+function calculateNeedle(progress, band) {
   const reading = band ? smoothed(progress, band.metric) : null;
   if (reading === null) return { reading, zone: null, needle: null };
   const lean = (edge) =>
@@ -77,7 +77,7 @@ const enteringStep = (steps, progress) => ({
 });
 
 function withBandTap(steps, progress) {
-  const { zone } = needleOf(progress, steps[progress.step]?.block.band);
+  const { zone } = calculateNeedle(progress, steps[progress.step]?.block.band);
   if (zone === 'in') return { ...progress, settlingUntil: 0 };
   const mayTap = progress.seconds >= Math.max(progress.settlingUntil, progress.quietUntil) - ROUNDING;
   return zone && mayTap ? { ...progress, tap: zone, quietUntil: progress.seconds + TAP_GAP_S } : progress;
@@ -109,7 +109,7 @@ export const skipStep = (steps, progress) =>
     : { ...progress, tap: null };
 
 /** What the watch's pages show. `needle` runs from −1 (left) through 0 (up) to 1, and is null at rest. */
-export function guidanceOf(steps, progress) {
+export function getGuidance(steps, progress) {
   const { block = null, repeat = null, repeats = null } = steps[progress.step] ?? {};
   return {
     finished: !block,
@@ -118,6 +118,6 @@ export function guidanceOf(steps, progress) {
     repeats,
     left: block && block.measure !== 'open' ? block.amount - progress.done : null,
     next: steps[progress.step + 1]?.block ?? null,
-    ...needleOf(progress, block?.band),
+    ...calculateNeedle(progress, block?.band),
   };
 }

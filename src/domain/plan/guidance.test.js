@@ -1,6 +1,6 @@
-import { advance, AT_START, guidanceOf, skipStep } from './guidance';
+import { advance, AT_START, getGuidance, skipStep } from './guidance';
 import { cases, plans } from './guidanceCases.json';
-import { stepsOf } from './sets';
+import { expandSteps } from './sets';
 
 const roughly = (expected) =>
   Object.fromEntries(
@@ -11,7 +11,7 @@ const roughly = (expected) =>
   );
 
 test.each(cases)('$name', ({ plan, moves, taps }) => {
-  const steps = stepsOf(plans[plan]);
+  const steps = expandSteps(plans[plan]);
   const felt = [];
   let progress = AT_START;
   for (const move of moves) {
@@ -19,7 +19,7 @@ test.each(cases)('$name', ({ plan, moves, taps }) => {
       progress = move.skip ? skipStep(steps, progress) : advance(steps, progress, move.tick);
       if (progress.tap) felt.push({ at: progress.seconds, tap: progress.tap });
     }
-    const shown = guidanceOf(steps, progress);
+    const shown = getGuidance(steps, progress);
     expect({ ...progress, ...shown, next: shown.next?.kind ?? null }).toMatchObject(
       roughly(move.expect ?? {}),
     );

@@ -2,7 +2,7 @@
 export const canRepeat = ({ kind }) => kind === 'work' || kind === 'recovery';
 
 /** @returns {import('./shapes').BlockSet[]} */
-export function setsOf(blocks) {
+export function groupIntoSets(blocks) {
   const sets = [];
   blocks.forEach((block, index) => {
     const before = blocks[index - 1];
@@ -12,8 +12,8 @@ export function setsOf(blocks) {
   return sets;
 }
 
-/** The reverse of `setsOf`: numbers the sets from 1. */
-export const blocksOf = (sets) =>
+/** The reverse of `groupIntoSets`: numbers the sets from 1. */
+export const flattenSets = (sets) =>
   sets.flatMap(({ repeats, blocks }, index) =>
     blocks.map((block) => ({ ...block, set: index + 1, repeats })),
   );
@@ -22,7 +22,7 @@ export const blocksOf = (sets) =>
  * Each block as often as it is done, in order. Takes a plan's sets or a watch message's.
  * @returns {{block: object, repeat: number, repeats: number}[]} `repeat` counts from 1
  */
-export function stepsOf(sets) {
+export function expandSteps(sets) {
   const steps = [];
   for (const { repeats, blocks } of sets) {
     for (let repeat = 1; repeat <= repeats; repeat++) {

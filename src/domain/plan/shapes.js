@@ -60,5 +60,5 @@ export const PlanShape = v.object({
 });
 
 /** @returns {Target} */
-export const targetOf = ({ type, targetLow, targetHigh }) =>
+export const getPlanTarget = ({ type, targetLow, targetHigh }) =>
   type === 'interval' ? NO_TARGET : { targetKind: type, targetLow, targetHigh };

@@ -5,22 +5,22 @@ import { METRES_IN } from '../measures';
 const KMH_IN_MPS = 3.6;
 
 /** @returns {Span | null} A pace or speed target in metres a second */
-export function speedBandOf({ targetKind, targetLow, targetHigh }) {
+export function toSpeedBand({ targetKind, targetLow, targetHigh }) {
   if (targetKind === 'pace') return { low: METRES_IN.km / targetHigh, high: METRES_IN.km / targetLow };
   if (targetKind === 'speed') return { low: targetLow / KMH_IN_MPS, high: targetHigh / KMH_IN_MPS };
   return null;
 }
 
 /** @returns {Span | null} Null for a distance with no pace to go by */
-export function secondsOf(block) {
+export function estimateSeconds(block) {
   if (block.measure === 'time') return { low: block.amount, high: block.amount };
-  const speed = speedBandOf(block);
+  const speed = toSpeedBand(block);
   return speed && { low: block.amount / speed.high, high: block.amount / speed.low };
 }
 
-function metresOf(block) {
+function estimateMetres(block) {
   if (block.measure === 'distance') return { low: block.amount, high: block.amount };
-  const speed = speedBandOf(block);
+  const speed = toSpeedBand(block);
   return speed && { low: block.amount * speed.low, high: block.amount * speed.high };
 }
 
@@ -40,12 +40,12 @@ function sumOver(blocks, spanOf) {
  * @param {import('./shapes').Block[]} blocks
  * @returns {{steps: number, seconds: Span | null, workMetres: Span | null, workSeconds: Span | null}}
  */
-export function totalsOf(blocks) {
+export function calculatePlanTotals(blocks) {
   const work = blocks.filter((block) => block.kind === 'work');
   return {
     steps: blocks.reduce((steps, block) => steps + block.repeats, 0),
-    seconds: sumOver(blocks, secondsOf),
-    workMetres: sumOver(work, metresOf),
-    workSeconds: sumOver(work, secondsOf),
+    seconds: sumOver(blocks, estimateSeconds),
+    workMetres: sumOver(work, estimateMetres),
+    workSeconds: sumOver(work, estimateSeconds),
   };
 }

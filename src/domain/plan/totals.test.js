@@ -1,19 +1,19 @@
 import { eightHundreds, intervalPlan, measured, paceTarget, timed, times } from '@test/plans';
-import { blocksOf, setsOf, stepsOf } from './sets';
-import { totalsOf } from './totals';
+import { flattenSets, groupIntoSets, expandSteps } from './sets';
+import { calculatePlanTotals } from './totals';
 
 const span = (low, high = low) => ({ low: expect.closeTo(low), high: expect.closeTo(high) });
-const totalsOfSets = (...sets) => totalsOf(blocksOf(sets));
+const totalsOfSets = (...sets) => calculatePlanTotals(flattenSets(sets));
 
 test('a warm-up, 6 × (800 m at 3:50–4:00 + 2 min) and a cool-down are 14 steps and 55:24 to 56:12', () => {
   const { blocks } = eightHundreds();
-  expect(totalsOf(blocks)).toMatchObject({
+  expect(calculatePlanTotals(blocks)).toMatchObject({
     steps: 14,
     seconds: span(55 * 60 + 24, 56 * 60 + 12),
     workMetres: span(4800),
   });
   expect(
-    stepsOf(setsOf(blocks))
+    expandSteps(groupIntoSets(blocks))
       .map(({ block, repeat }) => block.kind[0] + repeat)
       .join(' '),
   ).toBe('w1 w1 r1 w2 r2 w3 r3 w4 r4 w5 r5 w6 r6 c1');
@@ -30,7 +30,7 @@ test('3 × (5 min + 5 min) is 6 steps and 30:00', () => {
 
 test('a pyramid is sets of one', () => {
   const { blocks } = intervalPlan([400, 800, 400].map((metres) => times(1, measured('work', metres))));
-  expect(stepsOf(setsOf(blocks)).map(({ block }) => block.amount)).toEqual([400, 800, 400]);
+  expect(expandSteps(groupIntoSets(blocks)).map(({ block }) => block.amount)).toEqual([400, 800, 400]);
 });
 
 test('only neighbouring work and recovery blocks with one number repeat together', () => {
@@ -43,7 +43,7 @@ test('only neighbouring work and recovery blocks with one number repeat together
     ['cooldown', 1],
   ];
   const blocks = numbered.map(([kind, set]) => ({ ...timed(kind, 60), set, repeats: 1 }));
-  expect(setsOf(blocks).map((set) => set.blocks.length)).toEqual([1, 2, 1, 1, 1]);
+  expect(groupIntoSets(blocks).map((set) => set.blocks.length)).toEqual([1, 2, 1, 1, 1]);
 });
 
 test('the time is left out where a distance has no pace to go by', () => {

@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { canRepeat, setsOf } from './sets';
-import { targetOf } from './shapes';
+import { canRepeat, groupIntoSets } from './sets';
+import { getPlanTarget } from './shapes';
 
 export const LIMITS = {
   name: 40,
@@ -56,7 +56,7 @@ function repeatsAreRight(block, set) {
 }
 
 function intervalProblems({ blocks, targetLow, targetHigh }) {
-  const setAt = setsOf(blocks).flatMap((set) => set.blocks.map(() => set));
+  const setAt = groupIntoSets(blocks).flatMap((set) => set.blocks.map(() => set));
   const hasWork = blocks.some((block) => block.kind === 'work');
   return [
     ...unless(targetLow === null && targetHigh === null, 'blocks', 'ownTarget'),
@@ -85,7 +85,7 @@ export function validatePlan(plan) {
     ...(plan.type === 'interval'
       ? intervalProblems(plan)
       : [
-          ...targetProblems(targetOf(plan)),
+          ...targetProblems(getPlanTarget(plan)),
           ...unless(plan.blocks.length === 0, 'blocks', 'blocksNeedIntervals'),
         ]),
   ];

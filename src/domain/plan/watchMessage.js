@@ -1,6 +1,6 @@
-import { setsOf } from './sets';
-import { targetOf } from './shapes';
-import { speedBandOf } from './totals';
+import { groupIntoSets } from './sets';
+import { getPlanTarget } from './shapes';
+import { toSpeedBand } from './totals';
 
 const MESSAGE_VERSION = 1;
 
@@ -19,9 +19,9 @@ const MESSAGE_VERSION = 1;
  * @typedef {{repeats: number, blocks: WatchBlock[]}} WatchSet
  */
 
-function bandOf(target, words) {
+function buildWatchBand(target, words) {
   if (!target.targetKind) return null;
-  const speed = speedBandOf(target);
+  const speed = toSpeedBand(target);
   return {
     metric: speed ? 'speed' : 'hr',
     ...(speed ?? { low: target.targetLow, high: target.targetHigh }),
@@ -31,12 +31,12 @@ function bandOf(target, words) {
 }
 
 /** @returns {WatchSet[]} A plan without intervals is one open block */
-export function watchSetsOf(plan, words) {
+export function buildWatchSets(plan, words) {
   if (plan.type !== 'interval') {
     const open = { kind: 'work', measure: 'open', amount: 0, label: words.type(plan.type), amountLabel: '' };
-    return [{ repeats: 1, blocks: [{ ...open, band: bandOf(targetOf(plan), words) }] }];
+    return [{ repeats: 1, blocks: [{ ...open, band: buildWatchBand(getPlanTarget(plan), words) }] }];
   }
-  return setsOf(plan.blocks).map(({ repeats, blocks }) => ({
+  return groupIntoSets(plan.blocks).map(({ repeats, blocks }) => ({
     repeats,
     blocks: blocks.map((block) => ({
       kind: block.kind,
@@ -44,7 +44,7 @@ export function watchSetsOf(plan, words) {
       amount: block.amount,
       label: words.kind(block.kind),
       amountLabel: words.amount(block).text,
-      band: bandOf(block, words),
+      band: buildWatchBand(block, words),
     })),
   }));
 }
@@ -53,7 +53,7 @@ export function watchSetsOf(plan, words) {
  * What the watch is sent of a saved plan: see docs/watch-message.md.
  * @param words Words the labels in the user's language and units
  */
-export function watchMessage(plan, words) {
+export function buildWatchMessage(plan, words) {
   const { id, revision, updatedAt, name, sport, indoor } = plan;
   return {
     version: MESSAGE_VERSION,
@@ -64,6 +64,6 @@ export function watchMessage(plan, words) {
     summary: words.line(plan).text,
     sport,
     indoor,
-    sets: watchSetsOf(plan, words),
+    sets: buildWatchSets(plan, words),
   };
 }

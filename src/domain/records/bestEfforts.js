@@ -6,7 +6,7 @@ import { RECORD_METRES } from './distances';
  * @param {import('../workout/shapes').Track | null} track
  * @returns {Effort[]} One for each record distance that the track holds, in the order of DISTANCE_KEYS
  */
-export function bestEffortsOf(track) {
+export function findBestEfforts(track) {
   if (!track) return [];
   const totalM = track.distanceM[track.distanceM.length - 1];
   return Object.values(RECORD_METRES)

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { bestEffortsOf } from './bestEfforts';
+import { findBestEfforts } from './bestEfforts';
 import { DISTANCE_KEYS, RECORD_METRES } from './distances';
 
 /** @param {[metres: number, seconds: number][]} legs */
@@ -12,7 +12,7 @@ function trackOf(legs) {
   return track;
 }
 
-const effortAt = (legs, key) => bestEffortsOf(trackOf(legs))[DISTANCE_KEYS.indexOf(key)];
+const effortAt = (legs, key) => findBestEfforts(trackOf(legs))[DISTANCE_KEYS.indexOf(key)];
 
 /** The time between two distances, from the share of each leg that lies between them. */
 function secondsBetween({ activeS, distanceM }, fromM, toM) {
@@ -55,7 +55,7 @@ test('4.99 km holds no 5 km, and 5 km does', () => {
 test('the half is 21,097.5 m, and a marathon holds eleven distances', () => {
   expect(effortAt([[21_097, 6000]], 'half')).toBeUndefined();
   expect(effortAt([[42_195, 12_000]], 'half')[0]).toBeCloseTo(6000);
-  expect(bestEffortsOf(trackOf([[42_195, 12_000]]))).toHaveLength(11);
+  expect(findBestEfforts(trackOf([[42_195, 12_000]]))).toHaveLength(11);
 });
 
 test('standing still counts inside a stretch, but not at its ends', () => {
@@ -74,7 +74,7 @@ test('standing still counts inside a stretch, but not at its ends', () => {
 });
 
 test('no track holds no efforts', () => {
-  expect(bestEffortsOf(null)).toEqual([]);
+  expect(findBestEfforts(null)).toEqual([]);
 });
 
 test('equals a search of every window', () => {
@@ -91,7 +91,7 @@ test('equals a search of every window', () => {
       const track = trackOf(legs);
       const totalM = track.distanceM.at(-1);
       const lengths = Object.values(RECORD_METRES).filter((metres) => metres <= totalM);
-      const efforts = bestEffortsOf(track);
+      const efforts = findBestEfforts(track);
       expect(efforts).toHaveLength(lengths.length);
       efforts.forEach(([seconds, startOffsetM], index) => {
         let best = Infinity;
@@ -114,7 +114,7 @@ test('equals a search of every window', () => {
 test('distances that floating point cannot hold exactly give the steady pace', () => {
   fc.assert(
     fc.property(fc.double({ min: 2, max: 12, noNaN: true }), (speed) => {
-      const efforts = bestEffortsOf(trackOf(Array(2600).fill([speed, 1])));
+      const efforts = findBestEfforts(trackOf(Array(2600).fill([speed, 1])));
       efforts.forEach(([seconds], index) =>
         expect(seconds).toBeCloseTo(RECORD_METRES[DISTANCE_KEYS[index]] / speed, 5),
       );

@@ -36,7 +36,7 @@ const TIE_S = 1e-6;
  * @param {Record<string, Choice>} [choices] By workout id
  * @returns {Standings}
  */
-export function standingsOf(workouts, choices = {}) {
+export function buildStandings(workouts, choices = {}) {
   const inOrder = inDateOrder(workouts);
   const originalOf = findDuplicates(inOrder);
   const idsWith = (choice) =>

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { areDuplicates } from './duplicates';
-import { standingsOf } from './standings';
+import { buildStandings } from './standings';
 
 const DAY_MS = 86_400_000;
 
@@ -22,7 +22,7 @@ const workout = (id, overrides) => ({
 const days = (...times) =>
   times.map((seconds, day) => workout('abcdef'[day], { start: day * DAY_MS, efforts: [[seconds, 0]] }));
 
-const shownIds = (...workouts) => standingsOf(workouts).shown.map(({ id }) => id);
+const shownIds = (...workouts) => buildStandings(workouts).shown.map(({ id }) => id);
 const holders = ({ records }) => records.map(({ workoutId }) => workoutId);
 
 describe('duplicates', () => {
@@ -56,7 +56,7 @@ describe('duplicates', () => {
 
   test('a choice on a duplicate counts for the one kept', () => {
     const pair = [workout('watch', { fromWatch: true, efforts: [[240, 0]] }), workout('copy')];
-    const standings = standingsOf(pair, { copy: { favourite: true, leftOut: true } });
+    const standings = buildStandings(pair, { copy: { favourite: true, leftOut: true } });
     expect([...standings.favourites]).toEqual(['watch']);
     expect(standings.records).toEqual([]);
   });
@@ -64,28 +64,28 @@ describe('duplicates', () => {
 
 describe('records and medals', () => {
   test('keeps the top three, and a medal stays when its record is beaten', () => {
-    const standings = standingsOf(days(300, 290, 280, 270, 310));
+    const standings = buildStandings(days(300, 290, 280, 270, 310));
     expect(holders(standings)).toEqual(['d', 'c', 'b']);
     expect(standings.medals.get('a')).toEqual([{ distanceKey: '1k', rank: 1 }]);
     expect(standings.medals.has('e')).toBe(false);
   });
 
   test('on a tie the earlier ranks higher', () => {
-    const standings = standingsOf(days(300, 300 - 1e-9, 300, 300));
+    const standings = buildStandings(days(300, 300 - 1e-9, 300, 300));
     expect(holders(standings)).toEqual(['a', 'b', 'c']);
     expect(standings.medals.has('d')).toBe(false);
   });
 
   test('duplicates and workouts left out hold nothing', () => {
     const workouts = [...days(300, 100), workout('copy', { start: 1000, efforts: [[200, 0]] })];
-    const standings = standingsOf(workouts, { b: { leftOut: true } });
+    const standings = buildStandings(workouts, { b: { leftOut: true } });
     expect(holders(standings)).toEqual(['a']);
     expect([...standings.medals.keys()]).toEqual(['a']);
   });
 
   test('runs and rides rank apart, and other sports not at all', () => {
     const workouts = ['walk', 'cycle', 'run'].map((sport) => workout(sport, { sport, efforts: [[200, 50]] }));
-    expect(standingsOf(workouts).records).toMatchObject([
+    expect(buildStandings(workouts).records).toMatchObject([
       { sport: 'run', distanceKey: '1k', rank: 1, seconds: 200, workoutId: 'run', startOffsetM: 50 },
       { sport: 'cycle', rank: 1, workoutId: 'cycle' },
     ]);
@@ -115,7 +115,7 @@ describe('any logbook', () => {
     );
     fc.assert(
       fc.property(twoOrders, ([one, other]) => {
-        expect(standingsOf(other, choices)).toEqual(standingsOf(one, choices));
+        expect(buildStandings(other, choices)).toEqual(buildStandings(one, choices));
       }),
     );
   });
@@ -123,7 +123,7 @@ describe('any logbook', () => {
   test('shows no pair of duplicates, and hides only duplicates of what it shows', () => {
     fc.assert(
       fc.property(crowded, (workouts) => {
-        const { shown } = standingsOf(workouts);
+        const { shown } = buildStandings(workouts);
         for (const one of workouts) {
           expect(shown.some((other) => areDuplicates(one, other))).toBe(!shown.includes(one));
         }

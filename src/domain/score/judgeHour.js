@@ -26,7 +26,7 @@ const roundedTo = (parts, value) => ifKnown(value, () => Math.round(value * part
 const flag = (value) => (typeof value === 'boolean' ? value : null);
 const stepsOver = (value, easy, step) => Math.max(0, Math.ceil((value - easy) / step));
 
-function figuresOf(hour) {
+function roundFigures(hour) {
   return {
     // Left unrounded, or °F would be rounded twice.
     feelsC: within(hour.feelsC, -100, 100),
@@ -63,7 +63,7 @@ export const rankPenalties = (penalties) =>
  */
 export function judgeHour(hour, activity) {
   const { easyFeelsC, windStepMs } = TOLERANCES[activity];
-  const weather = figuresOf(hour);
+  const weather = roundFigures(hour);
   const wholeFeelsC = roundedTo(1, weather.feelsC);
   const penalties = {
     heat: ifKnown(wholeFeelsC, (feels) => stepsOver(feels, easyFeelsC, HEAT_STEP_C)),

@@ -12,7 +12,7 @@ const deviceZone = () => null;
 export const dayNumber = (instant, zone = deviceZone) =>
   Math.floor(wallClock(instant, zone(instant)) / DAY_MS);
 
-function lightOf(hours) {
+function getLight(hours) {
   const daylight = new Set(hours.map((hour) => hour.weather.daylight));
   if (daylight.has(false)) return daylight.size === 1 ? 'dark' : 'mixed';
   return daylight.has(null) ? null : 'day';
@@ -34,7 +34,7 @@ function bestWindow(hours, tomorrow) {
     score,
     tomorrow,
     cautions: CAUTIONS.filter((name) => longest.some((hour) => hour.cautions.includes(name))),
-    light: lightOf(longest),
+    light: getLight(longest),
   };
 }
 
@@ -71,7 +71,7 @@ function alternativesTo(best, today, tomorrow) {
  * @param {(instant: number) => number} [zone] Minutes east of UTC at an instant; the device's if left out
  * @returns {import('./shapes').Outlook}
  */
-export function outlookFor(forecast, activity, now, zone = deviceZone) {
+export function buildOutlook(forecast, activity, now, zone = deviceZone) {
   const byStart = new Map(forecast.map((hour) => [Date.parse(hour.hour), hour]));
   // The forecast sets where hours begin: in a half-hour zone that may be at :30.
   const anyStart = [...byStart.keys()].find(Number.isFinite) ?? 0;
@@ -95,7 +95,7 @@ export function outlookFor(forecast, activity, now, zone = deviceZone) {
 }
 
 /** Every hour from the current one to the end of tomorrow. */
-export const hoursOf = ({ today, tomorrow }) => [...today.hours, ...tomorrow.hours];
+export const listOutlookHours = ({ today, tomorrow }) => [...today.hours, ...tomorrow.hours];
 
 /** Whether the forecast gives any score at all. One that has run out gives none. */
-export const hasScores = (outlook) => hoursOf(outlook).some((hour) => hour.score !== null);
+export const hasScores = (outlook) => listOutlookHours(outlook).some((hour) => hour.score !== null);

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { forecastFrom } from '@test/forecasts';
 import { describeWithOutsideFiles, outsidePath } from '@test/outsideFiles';
 import { HOUR_MS, MINUTE_MS, wallClock } from '../measures';
-import { hasScores, hoursOf, outlookFor } from './outlook';
+import { hasScores, listOutlookHours, buildOutlook } from './outlook';
 
 const MIDNIGHT = '2027-07-06T00:00+02:00';
 const at = (time) => Date.parse(`2027-07-06T${time}+02:00`);
@@ -21,7 +21,7 @@ const days = (scores = {}, changes = {}) =>
     daylight: hour % 24 >= 6 && hour % 24 < 21,
     ...changes[hour],
   }));
-const outlookAt = (time, ...weather) => outlookFor(days(...weather), 'run', at(time));
+const outlookAt = (time, ...weather) => buildOutlook(days(...weather), 'run', at(time));
 
 describe('the day line', () => {
   test('hours 17 and 18 read 17:00–19:00', () => {
@@ -88,16 +88,16 @@ describe('the further lines', () => {
 describe('a forecast with holes', () => {
   test('a missing hour is listed without a score, and breaks a run', () => {
     const forecast = days({ 10: 9, 11: 9, 12: 9, 13: 9 }).filter((_, hour) => hour !== 11);
-    const { today, best } = outlookFor(forecast.reverse(), 'run', at('10:00'));
+    const { today, best } = buildOutlook(forecast.reverse(), 'run', at('10:00'));
     expect(today.hours.slice(0, 3).map((hour) => hour.score)).toEqual([9, null, 9]);
     expect(read(best)).toBe('12:00–14:00 9');
   });
 
   test('one that has run out never shows a past hour as now', () => {
-    const outlook = outlookFor(days().slice(0, 12), 'run', at('12:00'));
+    const outlook = buildOutlook(days().slice(0, 12), 'run', at('12:00'));
     expect(outlook.today.hours[0]).toMatchObject({ start: at('12:00'), score: null });
     expect([hasScores(outlook), outlook.best]).toEqual([false, null]);
-    expect(hasScores(outlookFor([], 'run', at('12:00')))).toBe(false);
+    expect(hasScores(buildOutlook([], 'run', at('12:00')))).toBe(false);
   });
 });
 
@@ -108,16 +108,16 @@ describe('zones', () => {
   ])('the day from %s has %i hours', (midnight, length) => {
     const start = Date.parse(midnight);
     const forecast = forecastFrom(new Date(start - HOUR_MS).toISOString());
-    const onTheDay = outlookFor(forecast, 'run', start);
+    const onTheDay = buildOutlook(forecast, 'run', start);
     expect([onTheDay.today.hours.length, onTheDay.tomorrow.hours.length]).toEqual([length, 24]);
     expect(onTheDay.best.end - start).toBe(length * HOUR_MS);
-    expect(outlookFor(forecast, 'run', start - MINUTE_MS).tomorrow.hours).toHaveLength(length);
+    expect(buildOutlook(forecast, 'run', start - MINUTE_MS).tomorrow.hours).toHaveLength(length);
   });
 
   test('half an hour off the hour, hours begin at :30 and the day still ends at 23:30', () => {
     const india = () => 330;
     const inIndia = (time) =>
-      outlookFor(forecastFrom('2027-07-05T00:00Z'), 'run', Date.parse(`2027-07-06T${time}+05:30`), india);
+      buildOutlook(forecastFrom('2027-07-05T00:00Z'), 'run', Date.parse(`2027-07-06T${time}+05:30`), india);
     const starts = (time) => inIndia(time).today.hours.map((hour) => clockOf(hour.start, india));
     expect(starts('21:10')).toEqual(['20:30', '21:30', '22:30', '23:30']);
     expect(starts('00:10').slice(0, 2)).toEqual(['23:30', '00:30']);
@@ -131,10 +131,10 @@ test('no hour left beats the best window, and all of its hours have its score', 
   fc.assert(
     fc.property(scores, fc.integer({ min: 0, max: 1439 }), (byHour, minute) => {
       const now = at('00:00') + minute * MINUTE_MS;
-      const outlook = outlookFor(days(byHour), 'run', now);
+      const outlook = buildOutlook(days(byHour), 'run', now);
       const { start, end, score, tomorrow } = outlook.best;
       const left = tomorrow ? byHour.slice(24) : byHour.slice(Math.round(minute / 60), 24);
-      const inside = hoursOf(outlook).filter((hour) => hour.start >= start && hour.start < end);
+      const inside = listOutlookHours(outlook).filter((hour) => hour.start >= start && hour.start < end);
       const runs = left.map((each) => (each === score ? 'x' : ' ')).join('');
       expect(tomorrow).toBe(minute >= 1410);
       expect(score).toBe(Math.max(...left));
@@ -152,7 +152,7 @@ describeWithOutsideFiles('a recorded July forecast for New York', () => {
     ['23:30', 'tomorrow 00:00–08:00 8', ['daylight tomorrow 06:00–08:00 8']],
   ])('at %s says %s', (time, best, further) => {
     const forecast = JSON.parse(readFileSync(outsidePath('weather/new-york-2022-07.json'), 'utf8'));
-    const outlook = outlookFor(forecast, 'run', Date.parse(`2022-07-05T${time}-04:00`), newYork);
+    const outlook = buildOutlook(forecast, 'run', Date.parse(`2022-07-05T${time}-04:00`), newYork);
     expect([read(outlook.best, newYork), alternatives(outlook, newYork)]).toEqual([best, further]);
   });
 });

@@ -1,7 +1,7 @@
 import { valuesAt } from '../workout/columns';
-import { meansBetween } from '../workout/metrics';
-import { pageOf } from '../workout/page';
-import { splitsOf } from '../workout/splits';
+import { meansBetween } from '../workout/analysis/timedSeries';
+import { buildDetail } from '../workout/detail/buildDetail';
+import { buildSplits } from '../workout/splits/splits';
 
 /**
  * @typedef {object} ExportLap Laps follow one another without a gap, and add up to the workout's totals.
@@ -39,7 +39,7 @@ function ownLaps({ summary, track, clock, laps }) {
 
 function splitLaps(analysis, points, unitM) {
   const { summary, track } = analysis;
-  const startsM = splitsOf(pageOf(analysis), { unitM }).map((split) => split.fromM);
+  const startsM = buildSplits(buildDetail(analysis), { unitM }).map((split) => split.fromM);
   if (startsM.length === 0) return null;
   const activeStartsS = valuesAt(track.distanceM, track.activeS, startsM);
   return {
@@ -65,7 +65,7 @@ const across = (edges, index) =>
  * The workout's own laps, else one for each split, else one for the whole.
  * @returns {ExportLap[]}
  */
-export function exportLapsOf(analysis, points, unitM) {
+export function buildExportLaps(analysis, points, unitM) {
   const { summary, series } = analysis;
   const { startsS, edgesS, edgesM, rests, trigger } =
     ownLaps(analysis) ?? splitLaps(analysis, points, unitM) ?? oneLap(summary);

@@ -1,6 +1,6 @@
 import { valuesAt } from '../workout/columns';
 import { wrapDegrees } from '../workout/geo';
-import { METRIC_RULES } from '../workout/metrics';
+import { METRIC_RULES } from '../workout/analysis/timedSeries';
 
 /** A sample this near to a trackpoint shares it. */
 const SHARED_S = 0.5;
@@ -21,7 +21,7 @@ function mergeTimes(times, others, apartS) {
 }
 
 /** One time for each fix, then for what else was sampled between them, and for each stop and restart. */
-function timesOf({ summary, clock, path, series }, distanceTimes) {
+function collectTimes({ summary, clock, path, series }, distanceTimes) {
   const spanS = (summary.end - summary.start) / 1000;
   const columns = new Set([distanceTimes, ...Object.values(series).map(({ t }) => t)]);
   let times = path ? mergeTimes([], path.t, 0) : [];
@@ -61,9 +61,9 @@ function readings(metric, { t, v }, times) {
  * @returns {Record<string, ArrayLike<number>>} Columns `t` and `activeS`, and those that the workout has
  *   of `lat`, `lon`, `distance` and the metrics
  */
-export function trackpointsOf(analysis, distanceTimes) {
+export function buildTrackpoints(analysis, distanceTimes) {
   const { track, clock, path, series } = analysis;
-  const t = timesOf(analysis, track ? distanceTimes : []);
+  const t = collectTimes(analysis, track ? distanceTimes : []);
   const activeS = clock.activeTimes(t);
   const fixes = (column) => valuesHeld(path.t, column, t, { aheadS: 0, heldS: 0 });
   return {

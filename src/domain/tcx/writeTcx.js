@@ -1,8 +1,8 @@
 import { METRES_IN } from '../measures';
-import { analyse } from '../workout/analyse';
-import { inTimeOrder } from '../workout/timeOrder';
-import { exportLapsOf } from './exportLaps';
-import { trackpointsOf } from './trackpoints';
+import { analyse } from '../workout/analysis/analyse';
+import { inTimeOrder } from '../workout/analysis/timeOrder';
+import { buildExportLaps } from './exportLaps';
+import { buildTrackpoints } from './trackpoints';
 
 const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 <TrainingCenterDatabase xmlns="http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2" \
@@ -89,9 +89,9 @@ export function writeTcx(recording, { unitM = METRES_IN.km } = {}) {
   const analysis = analyse(recording);
   const { summary, clock } = analysis;
   const timeAt = (seconds) => new Date(summary.start + Math.round(seconds * 1000)).toISOString();
-  const points = trackpointsOf(analysis, inTimeOrder(recording).series.distance?.t ?? []);
+  const points = buildTrackpoints(analysis, inTimeOrder(recording).series.distance?.t ?? []);
   const trackpoint = trackpointWriter(points, summary.sport, timeAt);
-  const laps = exportLapsOf(analysis, points, unitM);
+  const laps = buildExportLaps(analysis, points, unitM);
 
   const lines = [HEAD, `<Activities><Activity Sport="${TCX_SPORTS[summary.sport] ?? 'Other'}">`];
   lines.push(wrap('Id', timeAt(0)));

@@ -8,7 +8,7 @@ import { buildRecording } from '@test/recordings';
 import { TEST_NOW } from '@test/services';
 import { schemaErrors } from '@test/tcxSchema';
 import { fileOf } from '@test/xmlFiles';
-import { analyse } from '../workout/analyse';
+import { analyse } from '../workout/analysis/analyse';
 import { writeTcx } from './writeTcx';
 
 const valuesOf = (tcx, name) =>

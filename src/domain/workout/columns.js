@@ -18,7 +18,7 @@ export function valuesAt(xs, ys, targets) {
   return values;
 }
 
-export const lastOf = (column) => column[column.length - 1];
+export const lastItem = (column) => column[column.length - 1];
 
 /** The edges of `parts` equal parts of 0 to `total`. */
 export function evenEdges(total, parts) {
@@ -28,7 +28,7 @@ export function evenEdges(total, parts) {
   return edges;
 }
 
-export function medianOf(values) {
+export function findMedian(values) {
   const sorted = Float64Array.from(values).sort();
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }
@@ -40,7 +40,7 @@ export function typicalStep(t) {
   const stride = Math.ceil(t.length / STEPS_SAMPLED);
   const steps = [];
   for (let i = 1; i < t.length; i += stride) if (t[i] > t[i - 1]) steps.push(t[i] - t[i - 1]);
-  return steps.length ? medianOf(steps) : Infinity;
+  return steps.length ? findMedian(steps) : Infinity;
 }
 
 /** Rounds to `1 / per` and keeps only each change, which is short in JSON. */
@@ -61,7 +61,7 @@ export function unpackColumn(changes, per) {
 }
 
 /** Works something out once for each column or page that it is given. */
-export function oncePer(work) {
+export function memoiseByRef(work) {
   const known = new WeakMap();
   return (subject) => {
     if (!known.has(subject)) known.set(subject, work(subject));

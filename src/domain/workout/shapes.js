@@ -81,7 +81,7 @@
  * @typedef {object} Analysis
  * @property {Summary} summary
  * @property {Track | null} track
- * @property {import('./clock').Clock} clock
+ * @property {import('./analysis/clock').Clock} clock
  * @property {Path | null} path
  * @property {Partial<Record<Metric, TimedSeries>>} series In time order
  * @property {Relief | null} relief
@@ -90,7 +90,7 @@
  * @typedef {[fromM: number | null, toM: number | null, distanceM: number, seconds: number, pausedS: number,
  *   hrAvg: number | null, rest: 0 | 1]} PackedLap
  *
- * @typedef {object} Page What a summary page is drawn from: small, free of units, and safe as JSON.
+ * @typedef {object} WorkoutDetail What a summary page is drawn from: small, free of units, and safe as JSON.
  * @property {Sport} sport
  * @property {number} movingStart The instant at which active time begins
  * @property {number} activeSeconds

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { logbookOf } from '@/state/logbook/logbook';
+import { getLogbookStore } from '@/state/workouts/logbook';
 import { newPhone } from '@test/logbook';
 import { renderApp } from '@test/renderApp';
 import { testScenario } from '@test/scenario';
@@ -15,7 +15,7 @@ const list = () => within(screen.getByTestId('workout-list'));
 
 async function openList(services, locale) {
   await renderApp({ services, locale });
-  await act(() => logbookOf(services).getState().refresh());
+  await act(() => getLogbookStore(services).getState().refresh());
   await press('tab', 'List');
   await screen.findByTestId('workout-list');
   return services;
@@ -37,7 +37,7 @@ test('acceptance 6: a watch run and another app’s copy a minute later are one 
 
 test('workouts stand under their months, are spoken whole, and open Summary', async () => {
   const services = await openList(testServices(threeWorkouts()));
-  await act(() => logbookOf(services).getState().setFavourite('run-10', true));
+  await act(() => getLogbookStore(services).getState().setFavourite('run-10', true));
   expect(screen.getByTestId('workout-list')).toHaveTextContent(
     /January 2027.*5\.00 km.*December 2026.*12\.00 km.*30\.0 km\/h/,
   );
@@ -76,7 +76,7 @@ test('filters combine and are remembered, and an empty result offers to clear th
 
 test('a long import shows its progress', async () => {
   const services = await openList(testServices(threeWorkouts()));
-  act(() => logbookOf(services).setState({ importing: { done: 120 } }));
+  act(() => getLogbookStore(services).setState({ importing: { done: 120 } }));
   expect(list().getByText('Importing: 120 so far')).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
 /**
  * @typedef {object} Line One line of the list, at a known place, so that any year is a single jump away.
  * @property {string} key
- * @property {import('@/state/logbook/view').Entry} entry For a heading, the first of its month
+ * @property {import('@/state/workouts/entries').Entry} entry For a heading, the first of its month
  * @property {boolean} isHeading
  * @property {boolean} [isFirst] Of its month
  * @property {boolean} [isLast]

@@ -5,7 +5,7 @@ import { eightHundreds, steadyPlan } from '@test/plans';
 import { renderInApp } from '@test/renderApp';
 import { testServices } from '@test/services';
 import { createSampleWatch } from '@/sources/watch/sampleWatch';
-import { plansOf } from '@/state/plans/plans';
+import { getPlanStore } from '@/state/plans/plans';
 import { PlansStack } from './PlansStack';
 
 jest.mock('expo-haptics', () => ({
@@ -29,10 +29,10 @@ async function press(name, role = 'button') {
 
 async function openPlans({ plan, locale, ...options } = {}) {
   const services = testServices(options);
-  if (plan) await plansOf(services).getState().save(plan);
+  if (plan) await getPlanStore(services).getState().save(plan);
   await renderInApp(<PlansStack />, { services, locale });
   await pass(0);
-  return () => plansOf(services).getState().plans;
+  return () => getPlanStore(services).getState().plans;
 }
 
 beforeEach(() => jest.useFakeTimers());

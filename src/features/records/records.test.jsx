@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { logbookOf } from '@/state/logbook/logbook';
+import { getLogbookStore } from '@/state/workouts/logbook';
 import { newPhone } from '@test/logbook';
 import { renderApp } from '@test/renderApp';
 import { runOn } from '@test/scriptedHealth';
@@ -17,7 +17,7 @@ const ride = () => runOn(1, { sport: 'cycle', legs: [{ distanceM: 12_000, paceS:
 async function launchWith(recordings) {
   const services = testServices(newPhone(recordings));
   await renderApp({ services });
-  await act(() => logbookOf(services).getState().refresh());
+  await act(() => getLogbookStore(services).getState().refresh());
 }
 
 test('acceptance 5: 10 km lists the fast stretch of a 12 km run, and that run has a medal', async () => {

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fencedScreen, lazyScreen } from '@/shared/lazyScreen';
+import { withScreenBoundary, lazyScreen } from '@/shared/lazyScreen';
 import { useStackOptions } from '@/shared/hooks/useStackOptions';
 import { SummaryScreen } from './screens/SummaryScreen';
 
@@ -11,7 +11,7 @@ const ChartDetailScreen = lazyScreen(() => import('./charts/ChartDetailScreen'),
 /** The shell gives the chart order screen, since it decides how that is loaded. */
 export function SummaryStack({ chartOrderScreen }) {
   return (
-    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={fencedScreen}>
+    <Stack.Navigator screenOptions={useStackOptions()} screenLayout={withScreenBoundary}>
       <Stack.Screen name="Workouts" component={SummaryScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
       <Stack.Screen name="ChartDetail" component={ChartDetailScreen} />

@@ -6,7 +6,7 @@ import { renderApp } from '@test/renderApp';
 import { runOn } from '@test/scriptedHealth';
 import { testServices } from '@test/services';
 import { shownPage } from '@test/summaryPage';
-import { logbookOf } from '@/state/logbook/logbook';
+import { getLogbookStore } from '@/state/workouts/logbook';
 
 const runOf = (km, daysAgo) => runOn(daysAgo, { legs: [{ distanceM: km * 1000 }] });
 const pageCount = () => Children.count(screen.UNSAFE_getByType(PagerView).props.children);
@@ -18,7 +18,7 @@ const selectSecond = () => report('pageSelected', { position: 1 });
 async function importUnderSwipe(change) {
   const phone = newPhone([runOf(3, 3), runOf(4, 4), runOf(5, 5)]);
   const services = await renderApp({ services: testServices(phone) });
-  const refresh = () => act(() => logbookOf(services).getState().refresh());
+  const refresh = () => act(() => getLogbookStore(services).getState().refresh());
   await refresh();
   scrollState('dragging');
   change(phone.health);

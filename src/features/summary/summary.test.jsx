@@ -6,7 +6,7 @@ import { runOn } from '@test/scriptedHealth';
 import { testServices } from '@test/services';
 import { chooseInMenu, shownPage } from '@test/summaryPage';
 import { createSampleWeather } from '@/sources/weather/sampleWeather';
-import { logbookOf } from '@/state/logbook/logbook';
+import { getLogbookStore } from '@/state/workouts/logbook';
 
 const swipeTo = (position) =>
   fireEvent(screen.getByTestId('workout-pager'), 'pageSelected', { nativeEvent: { position } });
@@ -51,8 +51,8 @@ test('only the neighbouring pages are drawn, also after a jump far back', async 
   );
   const services = testServices(newPhone(runs));
   await renderApp({ services });
-  await act(() => logbookOf(services).getState().refresh());
-  await act(async () => logbookOf(services).getState().show('run-50'));
+  await act(() => getLogbookStore(services).getState().refresh());
+  await act(async () => getLogbookStore(services).getState().show('run-50'));
 
   const drawn = screen.getAllByTestId('large-figure', { includeHiddenElements: true });
   expect(drawn.map(({ props }) => props['aria-label'])).toEqual(
@@ -68,7 +68,7 @@ test('a page that the user has touched stays when a newer workout arrives', asyn
   await renderApp({ services });
   fireEvent(await screen.findByTestId('workout-page'), 'touchStart');
   phone.health.put(runOn(1, { legs: [{ distanceM: 3000 }] }));
-  await act(() => logbookOf(services).getState().refresh());
+  await act(() => getLogbookStore(services).getState().refresh());
   expect((await shownPage()).getByLabelText('5.00 kilometres')).toBeOnTheScreen();
   expect((await shownPage()).getByRole('button', { name: 'Newer workout' })).toBeEnabled();
 });

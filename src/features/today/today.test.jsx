@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { AppState, RefreshControl } from 'react-native';
 import { MINUTE_MS } from '@/domain/measures';
-import { settingsOf } from '@/state/settings';
+import { getSettingsStore } from '@/state/settings/settings';
 import { forecastFrom } from '@test/forecasts';
 import { memoryBackend } from '@test/memoryBackend';
 import { renderApp, renderInApp } from '@test/renderApp';
@@ -33,7 +33,7 @@ async function openToday({
   const locate = jest.fn(async () => place);
   const weather = { kind, forecast, getAttribution: async () => null };
   const services = testServices({ backend, now: () => Date.now(), weather, location: { locate } });
-  await settingsOf(services).getState().load();
+  await getSettingsStore(services).getState().load();
   await renderInApp(<TodayStack />, { services, locale });
   return { forecast, locate };
 }

@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { amber, ground, ink, space } from '../theme';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 const TEXT_COLOR = { filled: ground.card, outlined: ink.full, plain: amber.deep, quiet: ink.soft };
 
 /** @param {{look?: 'filled' | 'outlined' | 'plain' | 'quiet'}} props One filled button a screen, at most */
-export function ActionButton({ label, glyph, look = 'filled', style, ...rest }) {
+export function ActionButton({ label, icon, look = 'filled', style, ...rest }) {
   return (
     <Tappable style={[styles.button, styles[look], style]} {...rest}>
-      {glyph && <Glyph name={glyph} size={18} color={TEXT_COLOR[look]} />}
+      {icon && <Icon name={icon} size={18} color={TEXT_COLOR[look]} />}
       <AppText variant="strong" color={TEXT_COLOR[look]} style={styles.label}>
         {label}
       </AppText>

@@ -3,7 +3,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { amber, ground, ink, space, TOUCH_TARGET } from '../theme';
 import { hapticTick } from '../touchFeedback';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 
 /**
  * A chip that is on or off; a tick shows which, besides the colour. Paper's own Chip cuts long labels short
@@ -25,7 +25,7 @@ export function ChoiceChip({ label, checked, role = 'radio', testID, onPress }) 
       }}
     >
       <>
-        {checked && <Glyph name="check" size={14} color={color} />}
+        {checked && <Icon name="check" size={14} color={color} />}
         <AppText variant="smallStrong" color={color} style={styles.label}>
           {label}
         </AppText>

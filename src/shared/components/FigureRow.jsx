@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { useTextRoom } from '../hooks/useTextRoom';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { ground, space, TEXT_PRESETS } from '../theme';
 import { AppText } from './AppText';
-import { Spoken } from './Spoken';
+import { AccessibleGroup } from './AccessibleGroup';
 
 const CARD_MARGINS = 40;
 const longestWord = (text) => Math.max(...text.split(' ').map((word) => word.length));
 
-function widthOf({ value, label }, textScale) {
+function estimateWidth({ value, label }, textScale) {
   const scaleOf = (variant) => Math.min(textScale, TEXT_PRESETS[variant].maxScale);
   return (
     12 + Math.max(value.length * 12.1 * scaleOf('bigFigure'), longestWord(label) * 8 * scaleOf('tinyLabel'))
@@ -19,16 +19,16 @@ function widthOf({ value, label }, textScale) {
  * @param {{figures: {label: string, value: string, spoken: string}[]}} props `spoken` names the figure too
  */
 export function FigureRow({ figures }) {
-  const { width, textScale } = useTextRoom();
+  const { width, textScale } = useLayoutMetrics();
   const room = width - CARD_MARGINS;
-  const widths = figures.map((figure) => widthOf(figure, textScale));
+  const widths = figures.map((figure) => estimateWidth(figure, textScale));
   const fitsOneRow = widths.reduce((sum, each) => sum + each, 0) <= room;
   const columns = fitsOneRow ? figures.length : Math.max(...widths) * 2 <= room ? 2 : 1;
 
   return (
     <View style={[styles.row, !fitsOneRow && styles.folded]}>
       {figures.map((figure, index) => (
-        <Spoken
+        <AccessibleGroup
           key={figure.label}
           label={figure.spoken}
           style={[
@@ -41,7 +41,7 @@ export function FigureRow({ figures }) {
           <AppText variant="tinyLabel" style={styles.label}>
             {figure.label}
           </AppText>
-        </Spoken>
+        </AccessibleGroup>
       ))}
     </View>
   );

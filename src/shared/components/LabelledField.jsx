@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { amber, corner, ground, ink, space, TEXT_PRESETS } from '../theme';
 import { AppText } from './AppText';
-import { ProblemText } from './ProblemText';
+import { ErrorText } from './ErrorText';
 
 /** A text field with its label above and its error below. Other props go to the input. */
 export function LabelledField({ label, error, variant = 'body', style, ...input }) {
@@ -26,7 +26,7 @@ export function LabelledField({ label, error, variant = 'body', style, ...input 
         contentStyle={[styles.content, { fontFamily }]}
         {...input}
       />
-      <ProblemText text={error} />
+      <ErrorText text={error} />
     </View>
   );
 }

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from './ActionButton';
-import { CentredMessage } from './CentredMessage';
-import { Waiting } from './Waiting';
+import { EmptyView } from './EmptyView';
+import { Spinner } from './Spinner';
 
 /** In place of workouts that are still being read, or could not be. */
 export function LogbookPending({ failed, onRetry }) {
   const { t } = useTranslation();
-  if (!failed) return <Waiting />;
+  if (!failed) return <Spinner />;
   return (
-    <CentredMessage glyph="warning" title={t('common:workoutsUnread')} body={t('common:unexpected')}>
+    <EmptyView icon="warning" title={t('common:workoutsUnread')} body={t('common:unexpected')}>
       <ActionButton label={t('common:retry')} onPress={() => onRetry()} />
-    </CentredMessage>
+    </EmptyView>
   );
 }

@@ -2,11 +2,11 @@ import { useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { amber, ground, panels, space } from '../theme';
 import { AppText } from './AppText';
-import { FootSheet } from './FootSheet';
-import { Glyph } from './Glyph';
+import { BottomSheet } from './BottomSheet';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-/** @param {{items: ({glyph: string, label: string, onPress: () => void} | false)[]}} props */
+/** @param {{items: ({icon: string, label: string, onPress: () => void} | false)[]}} props */
 export function MenuSheet({ visible, title, items, onClose }) {
   const chosen = useRef(null);
 
@@ -23,7 +23,7 @@ export function MenuSheet({ visible, title, items, onClose }) {
   }
 
   return (
-    <FootSheet visible={visible} title={title} onClose={onClose} onDismiss={runChosen}>
+    <BottomSheet visible={visible} title={title} onClose={onClose} onDismiss={runChosen}>
       <View role="menu" style={panels.card}>
         {items.filter(Boolean).map((item, index) => (
           <Tappable
@@ -32,12 +32,12 @@ export function MenuSheet({ visible, title, items, onClose }) {
             style={[styles.item, index > 0 && styles.divided]}
             onPress={() => choose(item)}
           >
-            <Glyph name={item.glyph} color={amber.deep} />
+            <Icon name={item.icon} color={amber.deep} />
             <AppText style={styles.label}>{item.label}</AppText>
           </Tappable>
         ))}
       </View>
-    </FootSheet>
+    </BottomSheet>
   );
 }
 

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { corner, ground } from '../theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
 /** An icon button; `label` is its accessible name. */
-export function RoundButton({ glyph, label, color, bare = false, style, ...rest }) {
+export function RoundButton({ icon, label, color, bare = false, style, ...rest }) {
   return (
     <Tappable aria-label={label} style={[styles.button, !bare && styles.disc, style]} {...rest}>
-      <Glyph name={glyph} size={20} color={color} />
+      <Icon name={icon} size={20} color={color} />
     </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { amber, ground, ink } from '../theme';
 import { hapticTick } from '../touchFeedback';
@@ -18,7 +18,7 @@ export function TickRow({ label, checked, onChange }) {
       }}
     >
       <View style={[styles.box, checked && styles.ticked]}>
-        {checked && <Glyph name="check" size={16} color={ground.card} />}
+        {checked && <Icon name="check" size={16} color={ground.card} />}
       </View>
       <AppText style={styles.label}>{label}</AppText>
     </Tappable>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTextRoom } from '../hooks/useTextRoom';
+import { useLayoutMetrics } from '../hooks/useLayoutMetrics';
 import { space, TOUCH_TARGET } from '../theme';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -8,10 +8,10 @@ import { RoundButton } from './RoundButton';
 /** A screen's large title, with its children at the far end. With `onBack` it is smaller, behind a back button. */
 export function TitleRow({ title, onBack, style, children }) {
   const { t } = useTranslation();
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   return (
-    <View style={[styles.row, (cramped || !onBack) && styles.wrapping, style]}>
-      {onBack && <RoundButton glyph="left" label={t('common:back')} onPress={onBack} />}
+    <View style={[styles.row, (isCompact || !onBack) && styles.wrapping, style]}>
+      {onBack && <RoundButton icon="left" label={t('common:back')} onPress={onBack} />}
       <AppText variant={onBack ? 'heading' : 'title'} role="heading" aria-level={1} style={styles.title}>
         {title}
       </AppText>

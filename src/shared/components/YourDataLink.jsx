@@ -11,7 +11,7 @@ export function YourDataLink({ style }) {
     <ActionButton
       role="link"
       look="plain"
-      glyph="lock"
+      icon="lock"
       label={t('data:title')}
       style={style}
       onPress={open}

@@ -5,7 +5,7 @@ import { modalSystem } from '@test/fakeModal';
 import { speak } from '@test/locales';
 import { i18n } from '@/locale/i18n';
 import { LONGEST_FADE_MS } from '../modalQueue';
-import { FootSheet } from './FootSheet';
+import { BottomSheet } from './BottomSheet';
 import { MenuSheet } from './MenuSheet';
 import { ModalQueueProvider } from './QueuedModal';
 
@@ -18,7 +18,7 @@ const Providers = ({ children }) => (
 );
 const draw = (element) => render(element, { wrapper: Providers });
 const sheets = (...open) =>
-  ['A', 'B'].map((name) => <FootSheet key={name} title={name} visible={open.includes(name)} />);
+  ['A', 'B'].map((name) => <BottomSheet key={name} title={name} visible={open.includes(name)} />);
 const onPlatform = (name) => (Platform.OS === name ? describe : () => {});
 
 beforeAll(() => speak());
@@ -31,9 +31,9 @@ afterEach(() => jest.useRealTimers());
 onPlatform('ios')('on iOS', () => {
   test('a sheet that is closed after 30 ms finishes appearing first, with what it showed', () => {
     const sheet = (visible, text) => (
-      <FootSheet title="A" visible={visible}>
+      <BottomSheet title="A" visible={visible}>
         <Text>{text}</Text>
-      </FootSheet>
+      </BottomSheet>
     );
     draw(sheet(true, 'Reading'));
     pass(30);
@@ -82,7 +82,7 @@ test('a menu’s choice, which may open the picker or the share sheet, runs once
     <MenuSheet
       title="Menu"
       visible={visible}
-      items={[{ glyph: 'share', label: 'Export', onPress }]}
+      items={[{ icon: 'share', label: 'Export', onPress }]}
       onClose={() => screen.rerender(menu(false))}
     />
   );

@@ -1,7 +1,7 @@
-import { useCalmMotion } from './useCalmMotion';
+import { useReducedMotion } from './useReducedMotion';
 
 /** The options of every tab's stack. Screens draw their own titles. */
 export const useStackOptions = () => ({
   headerShown: false,
-  animation: useCalmMotion() ? 'none' : 'default',
+  animation: useReducedMotion() ? 'none' : 'default',
 });

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/domain/measures';
-import { withSport } from './sports';
+import { withSport } from './fileSports';
 
 /** Route planners, and devices whose clock is not set, write the year 1, 1970 or 9999. */
 const [EARLIEST, LATEST] = [Date.UTC(1980, 0), Date.UTC(2200, 0)];
@@ -52,7 +52,7 @@ function tidyColumn(name, values) {
   return hasReading;
 }
 
-function routeOf(t, lat, lon) {
+function assembleRoute(t, lat, lon) {
   let hasFix = false;
   for (let i = 0; i < t.length; i++) {
     const north = lat[i];
@@ -64,7 +64,7 @@ function routeOf(t, lat, lon) {
   return hasFix ? { t, lat, lon } : null;
 }
 
-function lapsOf(laps, start, end) {
+function assembleLaps(laps, start, end) {
   const inOrder = laps
     .filter((lap) => lap.start >= start && lap.start <= end)
     .sort((a, b) => a.start - b.start);
@@ -96,7 +96,7 @@ export function assembleRecording(activity) {
   for (const { points } of tables) {
     const { time, lat, lon, ...columns } = points;
     const t = time.map(secondsIn);
-    if (lat && lon) route = routeOf(t, lat, lon);
+    if (lat && lon) route = assembleRoute(t, lat, lon);
     for (const [name, v] of Object.entries(columns)) if (tidyColumn(name, v)) series[name] = { t, v };
   }
 
@@ -118,7 +118,7 @@ export function assembleRecording(activity) {
       .map(([pause, resume]) => [secondsIn(Math.max(pause, start)), secondsIn(Math.min(resume, end))])
       .filter(([pause, resume]) => resume > pause),
     breaks: breaks.filter((time) => time > start && time <= end).map(secondsIn),
-    laps: lapsOf(activity.laps, start, end),
+    laps: assembleLaps(activity.laps, start, end),
   };
   return withSport(recording, sport);
 }

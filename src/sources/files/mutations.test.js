@@ -1,13 +1,13 @@
-import { bestEffortsOf } from '@/domain/records/bestEfforts';
+import { findBestEfforts } from '@/domain/records/bestEfforts';
 import { writeTcx } from '@/domain/tcx/writeTcx';
-import { analyse } from '@/domain/workout/analyse';
-import { pageOf } from '@/domain/workout/page';
-import { splitsOf } from '@/domain/workout/splits';
+import { analyse } from '@/domain/workout/analysis/analyse';
+import { buildDetail } from '@/domain/workout/detail/buildDetail';
+import { buildSplits } from '@/domain/workout/splits/splits';
 import { fitOf, resealFit } from '@test/fitFiles';
 import { buildRecording } from '@test/recordings';
 import { fileOf, gpxOf, tcxOf } from '@test/xmlFiles';
 import { seededRandom } from '../health/sample/waves';
-import { FileRefusal } from './FileRefusal';
+import { FileError } from './FileError';
 import { readWorkoutFile } from './readWorkoutFile';
 
 const MUTANTS = 1000;
@@ -79,9 +79,9 @@ const fitMutant = (bytes) => (below) => {
 function expectSoundFigures(recording) {
   const analysis = analyse(recording);
   const { start, end, activeSeconds, distanceM, avgHr, elevationGainM } = analysis.summary;
-  const splits = splitsOf(pageOf(analysis), { unitM: 1000 });
+  const splits = buildSplits(buildDetail(analysis), { unitM: 1000 });
   const figures = [start, end, activeSeconds, distanceM ?? 0, avgHr ?? 0, elevationGainM ?? 0];
-  figures.push(...splits.map((split) => split.seconds), ...bestEffortsOf(analysis.track).flat());
+  figures.push(...splits.map((split) => split.seconds), ...findBestEfforts(analysis.track).flat());
   expect(figures.filter((figure) => !(figure >= 0 && figure < 1e13))).toEqual([]);
   expect(writeTcx(recording)).not.toMatch(/>(NaN|-?Infinity|undefined)</);
 }
@@ -99,7 +99,7 @@ test.each([
       (await readWorkoutFile({ name: 'spoilt', bytes })).forEach(expectSoundFigures);
       outcomes.opened++;
     } catch (error) {
-      if (!(error instanceof FileRefusal)) throw new Error(`Seed ${seed}: ${error.stack}`);
+      if (!(error instanceof FileError)) throw new Error(`Seed ${seed}: ${error.stack}`);
       outcomes.refused++;
     }
   }

@@ -1,5 +1,5 @@
 import { assembleRecording } from './assembleRecording';
-import { FileRefusal, refuseIfTooLarge } from './FileRefusal';
+import { FileError, refuseIfTooLarge } from './FileError';
 import { sha256 } from './sha256';
 
 const MAX_SOURCE_NAME = 80;
@@ -12,32 +12,32 @@ const isWatchRun = (bytes) =>
 /** The content decides the format, since names are often wrong. Each parser loads on first use. */
 async function readActivities(bytes) {
   if (isFit(bytes)) return (await import('./fit/readFit')).readFit(bytes);
-  if (isWatchRun(bytes)) return (await import('./readWatchRun')).readWatchRun(bytes);
+  if (isWatchRun(bytes)) return (await import('./watchRun/readWatchRun')).readWatchRun(bytes);
   return (await import('./xml/readXml')).readXml(bytes);
 }
 
 /** The same for the same bytes, under any name and on any device. */
-async function sourceIdOf(bytes) {
+async function createSourceId(bytes) {
   const hash = new Uint8Array(await sha256(bytes), 0, 10);
   return `file-${Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('')}`;
 }
 
 /**
- * Reads a TCX, GPX or FIT file, or a run from our watch app. Rejects with a FileRefusal.
+ * Reads a TCX, GPX or FIT file, or a run from our watch app. Rejects with a FileError.
  * @param {{name: string, bytes: Uint8Array}} file
  * @returns {Promise<import('@/domain/workout/shapes').Recording[]>} At least one, in the file's order.
  *   Give one whose sport is null its answer through `withSport`
  */
 export async function readWorkoutFile({ name, bytes }) {
-  if (bytes.length === 0) throw new FileRefusal('empty');
+  if (bytes.length === 0) throw new FileError('empty');
   refuseIfTooLarge(bytes.length);
 
   const activities = await readActivities(bytes);
-  if (activities.length === 0) throw new FileRefusal('notWorkout');
+  if (activities.length === 0) throw new FileError('notWorkout');
   const recordings = activities.map(assembleRecording).filter(Boolean);
-  if (recordings.length === 0) throw new FileRefusal('noTimes');
+  if (recordings.length === 0) throw new FileError('noTimes');
 
-  const sourceId = await sourceIdOf(bytes);
+  const sourceId = await createSourceId(bytes);
   return recordings.map((recording, index) => ({
     ...recording,
     id: `${sourceId}-${index}`,

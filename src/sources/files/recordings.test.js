@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { analyse } from '@/domain/workout/analyse';
-import { medianOf } from '@/domain/workout/columns';
-import { pageOf } from '@/domain/workout/page';
-import { splitsOf } from '@/domain/workout/splits';
+import { analyse } from '@/domain/workout/analysis/analyse';
+import { findMedian } from '@/domain/workout/columns';
+import { buildDetail } from '@/domain/workout/detail/buildDetail';
+import { buildSplits } from '@/domain/workout/splits/splits';
 import { describeWithOutsideFiles, outsidePath } from '@test/outsideFiles';
 import { readWorkoutFile } from './readWorkoutFile';
 
@@ -46,7 +46,7 @@ describeWithOutsideFiles('real recordings agree with their devices', () => {
 
   test('on each split within 3 s', () => {
     const gaps = files.flatMap(({ expected: { splitM, splitSeconds }, analysis }) => {
-      const splits = splitM && splitsOf(pageOf(analysis), { unitM: splitM });
+      const splits = splitM && buildSplits(buildDetail(analysis), { unitM: splitM });
       return (splitSeconds ?? []).map((seconds, index) => Math.abs(splits[index].seconds - seconds));
     });
     expect(gaps.length).toBeGreaterThan(0);
@@ -58,7 +58,7 @@ describeWithOutsideFiles('real recordings agree with their devices', () => {
     const errors = hilly.map(({ expected, summary }) =>
       Math.abs(summary.elevationGainM / expected.ascentM - 1),
     );
-    expect(medianOf(errors)).toBeLessThanOrEqual(0.1);
+    expect(findMedian(errors)).toBeLessThanOrEqual(0.1);
   });
 
   test('on laps, and on the heart rate that a strap stored under water', () => {

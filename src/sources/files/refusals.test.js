@@ -1,7 +1,7 @@
 import { fitBytes, fitOf, resealFit, WATCH_ID } from '@test/fitFiles';
 import { buildRecording } from '@test/recordings';
 import { fileOf, gpxOf, tcxOf } from '@test/xmlFiles';
-import { MAX_FILE_BYTES } from './FileRefusal';
+import { MAX_FILE_BYTES } from './FileError';
 import { readWorkoutFile } from './readWorkoutFile';
 
 const RUN = buildRecording({ legs: [{ seconds: 2, hr: 150 }] });

@@ -24,7 +24,7 @@ const PACKAGE = /^[a-z]\w*(\.[a-z]\w*)+$/i;
 const FILLER = /^(com|co|org|net|android|apps?|mobile|github|gitlab)$/i;
 
 /** The name that a user knows an Android app by. Failing that, its maker: `com.strava` is Strava. */
-export function appNameOf(packageName) {
+export function getAppName(packageName) {
   if (APP_NAMES.has(packageName)) return APP_NAMES.get(packageName);
   if (!PACKAGE.test(packageName)) return packageName;
   const [, ...words] = packageName.split('.');

@@ -1,4 +1,4 @@
-import { appNameOf } from './appNames';
+import { getAppName } from './appNames';
 
 test.each([
   ['com.strava', 'Strava'],
@@ -10,5 +10,5 @@ test.each([
   ['My watch', 'My watch'],
   ['', ''],
 ])('%j shows as %j', (packageName, name) => {
-  expect(appNameOf(packageName)).toBe(name);
+  expect(getAppName(packageName)).toBe(name);
 });

@@ -14,13 +14,13 @@ const inOrder = (readings) => [...readings].sort((a, b) => a.start - b.start || 
 export const secondsInto = (workout, instant) =>
   (Math.min(Math.max(instant, workout.start), workout.end) - workout.start) / 1000;
 
-const seriesOf = (points) =>
+const toSeries = (points) =>
   points.length > 0 ? { t: points.map(([t]) => t), v: points.map(([, v]) => v) } : null;
 
 /** @returns {Series | null} */
 export function levelSeries(readings, workout) {
   const inside = readings.filter(({ start, end }) => end >= workout.start && start <= workout.end);
-  return seriesOf(inOrder(inside).map(({ start, value }) => [secondsInto(workout, start), value]));
+  return toSeries(inOrder(inside).map(({ start, value }) => [secondsInto(workout, start), value]));
 }
 
 /**
@@ -53,7 +53,7 @@ export function cumulativeSeries(readings, workout) {
     reached = Math.max(reached, end);
     points.push([secondsInto(workout, reached), total]);
   }
-  return seriesOf(points);
+  return toSeries(points);
 }
 
 /** @returns {Series | null} Counts as a rate a minute */
@@ -69,7 +69,7 @@ export function rateSeries(readings, workout) {
     points.push([secondsInto(workout, end), (count / countedMs) * 60_000]);
     count = countedMs = 0;
   }
-  return seriesOf(points);
+  return toSeries(points);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/domain/measures';
-import { withDeadline } from '../withDeadline';
+import { withTimeout } from '@/lib/withTimeout';
 
 const FIX_DEADLINE_MS = 15_000;
 const RECENT_MS = 10 * MINUTE_MS;
@@ -19,7 +19,7 @@ async function locate(mayAsk) {
   const coarse = { accuracy: system.Accuracy.Low, maximumAge: RECENT_MS };
   const { coords } =
     (await system.getLastKnownPositionAsync({ maxAge: RECENT_MS })) ??
-    (await withDeadline(system.getCurrentPositionAsync(coarse), FIX_DEADLINE_MS));
+    (await withTimeout(system.getCurrentPositionAsync(coarse), FIX_DEADLINE_MS));
   return { status: 'found', lat: coords.latitude, lon: coords.longitude };
 }
 

@@ -67,7 +67,7 @@ function hourAt(instant, dayOf) {
   };
 }
 
-const hoursFrom = (start, count, dayOf) =>
+const generateHours = (start, count, dayOf) =>
   Array.from({ length: count }, (_, index) => hourAt(start + index * HOUR_MS, dayOf));
 
 /**
@@ -89,13 +89,13 @@ export function createSampleWeather({ now, preset = 'usual' }) {
     async history(lat, lon, hourStart, hours) {
       reach();
       const wind = preset === 'north-wind' && { windMs: 4, gustMs: 6, windFromDeg: 0 };
-      return hoursFrom(hourStart, hours, usualDay).map((hour) => ({ ...hour, ...wind }));
+      return generateHours(hourStart, hours, usualDay).map((hour) => ({ ...hour, ...wind }));
     },
     async forecast() {
       reach();
       const instant = now();
       const thisHour = instant - (wallClock(instant) % HOUR_MS);
-      return hoursFrom(thisHour, FORECAST_HOURS, preset === 'hot-afternoon' ? () => HOT_DAY : usualDay);
+      return generateHours(thisHour, FORECAST_HOURS, preset === 'hot-afternoon' ? () => HOT_DAY : usualDay);
     },
     getAttribution: async () => null,
   };

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { HOUR_MS } from '@/domain/measures';
-import { withDeadline } from '../withDeadline';
+import { withTimeout } from '@/lib/withTimeout';
 
 /**
  * @typedef {object} SystemWeatherModule modules/system-weather
@@ -15,9 +15,9 @@ const MOST_HOURS_A_CALL = 240;
 const THUNDER = ['thunderstorms', 'isolatedThunderstorms', 'scatteredThunderstorms', 'strongStorms'];
 
 /** To about a kilometre. Every coordinate that leaves the app passes here. */
-const blurred = (degrees) => Math.round(degrees * 100) / 100;
+const roundCoordinate = (degrees) => Math.round(degrees * 100) / 100;
 
-const inTime = (call) => withDeadline(call, WEATHER_TIMEOUT_MS);
+const inTime = (call) => withTimeout(call, WEATHER_TIMEOUT_MS);
 
 const weatherHour = ({ start, condition, gustMs = null, ...measures }) => ({
   hour: new Date(start).toISOString(),
@@ -37,7 +37,7 @@ export function createSystemWeather(service, now) {
   async function readHours(lat, lon, from, to) {
     const start = from - HOUR_MS;
     const end = Math.min(to, start + MOST_HOURS_A_CALL * HOUR_MS);
-    const answer = await inTime(service.readHours(blurred(lat), blurred(lon), start, end));
+    const answer = await inTime(service.readHours(roundCoordinate(lat), roundCoordinate(lon), start, end));
     const hours = answer.filter((hour) => hour.start > start);
     if (hours.length === 0) throw new Error('The weather service has no such hours');
     return hours.map(weatherHour);

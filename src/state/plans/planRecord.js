@@ -62,7 +62,7 @@ export function acknowledged(stored, revision) {
 }
 
 /** Names the one send that a record is waiting for, or null if it waits for none. */
-export const attemptOf = (record) =>
+export const getAttemptKey = (record) =>
   record?.syncState === 'pending' ? `${record.revision}/${record.failures}/${record.removed}` : null;
 
 /**
@@ -70,7 +70,7 @@ export const attemptOf = (record) =>
  * A deletion has no Retry button, so it never gives up.
  */
 export function unreached(stored, attempt) {
-  if (attemptOf(stored) !== attempt) return stored;
+  if (getAttemptKey(stored) !== attempt) return stored;
   const failures = stored.failures + 1;
   return {
     ...stored,

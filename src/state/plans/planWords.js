@@ -1,5 +1,5 @@
-import { targetOf } from '@/domain/plan/shapes';
-import { speedBandOf, totalsOf } from '@/domain/plan/totals';
+import { getPlanTarget } from '@/domain/plan/shapes';
+import { toSpeedBand, calculatePlanTotals } from '@/domain/plan/totals';
 import { t } from '@/locale/i18n';
 
 /** @typedef {{text: string, spoken: string}} Phrase */
@@ -28,7 +28,7 @@ export function planWords(format) {
     const { targetKind, targetLow, targetHigh } = band;
     if (targetKind === 'pace') return [targetLow, targetHigh].map(format.pace);
     if (targetKind === 'hr') return [targetLow, targetHigh].map((bpm) => format.heartRate(bpm));
-    const { low, high } = speedBandOf(band);
+    const { low, high } = toSpeedBand(band);
     return [low, high].map(format.speed);
   }
 
@@ -54,10 +54,11 @@ export function planWords(format) {
     const work = plan.blocks.filter((block) => block.kind === 'work');
     return phrase((voice) => {
       if (plan.type !== 'interval') {
-        const values = { target: target(targetOf(plan))[voice] };
+        const values = { target: target(getPlanTarget(plan))[voice] };
         return plan.indoor ? t('plans:line.indoor', values) : t(`plans:line.${plan.type}`, values);
       }
-      if (work.length > MOST_LISTED) return t('plans:line.efforts', { count: totalsOf(work).steps });
+      if (work.length > MOST_LISTED)
+        return t('plans:line.efforts', { count: calculatePlanTotals(work).steps });
       const efforts = work.map((block) => repeated(block, voice)).join(voice === 'text' ? ' + ' : ', ');
       const targets = new Set(work.map((block) => target(block).text));
       return targets.size === 1 && work[0].targetKind

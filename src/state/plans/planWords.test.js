@@ -1,11 +1,11 @@
 import { speak } from '@test/locales';
 import { eightHundreds, intervalPlan, largestPlan, measured, steadyPlan, timed, times } from '@test/plans';
-import { watchMessage } from '@/domain/plan/watchMessage';
+import { buildWatchMessage } from '@/domain/plan/watchMessage';
 import { planWords } from './planWords';
 
 const SAVED = { revision: 3, updatedAt: 1_799_233_200_000 };
 const plain = (value) => JSON.parse(JSON.stringify(value).replaceAll('\u00a0', ' '));
-const messageIn = async (tag, plan) => watchMessage({ ...plan, ...SAVED }, planWords(await speak(tag)));
+const messageIn = async (tag, plan) => buildWatchMessage({ ...plan, ...SAVED }, planWords(await speak(tag)));
 
 test.each([
   ['en-IE', eightHundreds(), '6 × 800 m at 3:50–4:00 /km'],

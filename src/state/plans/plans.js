@@ -1,7 +1,7 @@
 import { validatePlan } from '@/domain/plan/validate';
 import { currentFormat, localeStore, t } from '@/locale/i18n';
 import { STORAGE_KEYS } from '@/storage/keys';
-import { noticesOf } from '../notices';
+import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
 import { isWholeRecord, removed, retried, reworded, sentAgain, written } from './planRecord';
 import { createSyncQueue } from './syncQueue';
@@ -14,10 +14,10 @@ function currentWording() {
 
 const newestFirst = (a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1);
 
-export const [plansOf, usePlans] = defineSlice((services, set, get) => {
+export const [getPlanStore, usePlans] = defineSlice((services, set, get) => {
   const family = services.storage.family(STORAGE_KEYS.plan);
   const rowOf = (id) => services.storage.row(STORAGE_KEYS.plan(id), isWholeRecord);
-  const { show, showFault } = noticesOf(services).getState();
+  const { show, showError } = getNoticeStore(services).getState();
   const hasWatch = services.watch.kind !== 'none';
   const records = new Map();
   let opening = null;
@@ -41,12 +41,12 @@ export const [plansOf, usePlans] = defineSlice((services, set, get) => {
   function reword() {
     const wording = currentWording();
     for (const plan of listed().filter((each) => each.wording !== wording)) {
-      change(plan.id, (stored) => reworded(stored, wording)).catch(showFault);
+      change(plan.id, (stored) => reworded(stored, wording)).catch(showError);
     }
   }
 
   function startSync() {
-    follow = createSyncQueue(services.watch, change, showFault);
+    follow = createSyncQueue(services.watch, change, showError);
     records.forEach((record, id) => follow(id, record));
     services.watch.onEmpty?.(() => Promise.all(listed().map(({ id }) => change(id, sentAgain))));
     localeStore.subscribe(reword);
@@ -55,24 +55,24 @@ export const [plansOf, usePlans] = defineSlice((services, set, get) => {
 
   async function load() {
     await Promise.all((await family.ids()).map(read));
-    set({ status: 'ready', fault: null, plans: listed() });
+    set({ status: 'ready', error: null, plans: listed() });
     if (hasWatch) startSync();
   }
 
-  family.watch((id) => read(id).catch(showFault));
+  family.watch((id) => read(id).catch(showError));
 
   return {
     /** @type {'loading' | 'ready' | 'failed'} */
     status: 'loading',
-    fault: null,
+    error: null,
     /** @type {import('./planRecord').PlanRecord[]} The last edited first */
     plans: [],
 
     /** Reads the plans and starts to sync them: once, or again after it failed. */
     open: () =>
-      (opening ??= load().catch((fault) => {
+      (opening ??= load().catch((error) => {
         opening = null;
-        set({ status: 'failed', fault });
+        set({ status: 'failed', error });
       })),
 
     /** Resolves with the plan's problems, and saves only if there are none. Rejects if storage fails. */
@@ -86,22 +86,22 @@ export const [plansOf, usePlans] = defineSlice((services, set, get) => {
     duplicate(plan, id) {
       const copy = { ...plan, id, revision: 0 };
       const renamed = { ...copy, name: t('plans:list.copyOf', { name: plan.name }) };
-      return write(validatePlan(renamed).length === 0 ? renamed : copy, services.now()).catch(showFault);
+      return write(validatePlan(renamed).length === 0 ? renamed : copy, services.now()).catch(showError);
     },
 
     /** Resolves with whether the plan is gone. */
     async remove(plan) {
       try {
         await change(plan.id, hasWatch ? removed : () => null);
-      } catch (fault) {
-        showFault(fault);
+      } catch (error) {
+        showError(error);
         return false;
       }
-      const undo = { label: t('common:undo'), onPress: () => write(plan, plan.updatedAt).catch(showFault) };
+      const undo = { label: t('common:undo'), onPress: () => write(plan, plan.updatedAt).catch(showError) };
       show({ text: t('plans:list.deleted', { name: plan.name }), action: undo });
       return true;
     },
 
-    retry: (id) => change(id, retried).catch(showFault),
+    retry: (id) => change(id, retried).catch(showError),
   };
 });

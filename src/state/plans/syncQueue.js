@@ -1,6 +1,6 @@
-import { watchMessage } from '@/domain/plan/watchMessage';
+import { buildWatchMessage } from '@/domain/plan/watchMessage';
 import { currentFormat } from '@/locale/i18n';
-import { acknowledged, attemptOf, unreached } from './planRecord';
+import { acknowledged, getAttemptKey, unreached } from './planRecord';
 import { planWords } from './planWords';
 
 /** The wait before a send, by the failures so far. Only a deletion gets past the third. */
@@ -20,7 +20,7 @@ export function createSyncQueue(watch, change, onFault) {
     try {
       await (record.removed
         ? watch.remove(id)
-        : watch.send(watchMessage(record, planWords(currentFormat()))));
+        : watch.send(buildWatchMessage(record, planWords(currentFormat()))));
     } catch {
       return change(id, (stored) => unreached(stored, attempt));
     }
@@ -30,7 +30,7 @@ export function createSyncQueue(watch, change, onFault) {
   watch.onAcknowledged(({ id, revision }) => change(id, (stored) => acknowledged(stored, revision)));
 
   return function follow(id, record) {
-    const attempt = attemptOf(record);
+    const attempt = getAttemptKey(record);
     if (underWay.get(id)?.attempt === attempt) return;
     clearTimeout(underWay.get(id)?.timer);
     underWay.delete(id);

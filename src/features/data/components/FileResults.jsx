@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { amber, ground, ink, panels, space } from '@/shared/theme';
 import { FileName } from './FileName';
 
@@ -11,7 +11,7 @@ const MOST_NAMED = 5;
 function ResultRow({ isFirst, isProblem, name, title, text }) {
   return (
     <View accessible style={[styles.row, !isFirst && styles.divided]}>
-      <Glyph name={isProblem ? 'warning' : 'check'} color={isProblem ? amber.deep : ink.soft} />
+      <Icon name={isProblem ? 'warning' : 'check'} color={isProblem ? amber.deep : ink.soft} />
       <View style={styles.words}>
         {name ? <FileName name={name} /> : <AppText variant="strong">{title}</AppText>}
         {text && <AppText color={ink.soft}>{text}</AppText>}
@@ -20,7 +20,7 @@ function ResultRow({ isFirst, isProblem, name, title, text }) {
   );
 }
 
-/** @param {{results: import('@/state/openingFiles').FileResult[]}} props */
+/** @param {{results: import('@/state/files/importFiles').FileResult[]}} props */
 export function FileResults({ results }) {
   const { t } = useTranslation();
   const added = results.reduce((sum, result) => sum + result.added, 0);

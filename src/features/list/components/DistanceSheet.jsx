@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { FootSheet } from '@/shared/components/FootSheet';
+import { BottomSheet } from '@/shared/components/BottomSheet';
 import { LabelledField } from '@/shared/components/LabelledField';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
 import { ANY_DISTANCE, readRange } from '../filters';
 
@@ -13,7 +13,7 @@ import { ANY_DISTANCE, readRange } from '../filters';
 export function DistanceSheet({ visible, current, onChange, onClose }) {
   const { t } = useTranslation();
   const { conventions, roundDistance } = useFormat();
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   const [edits, setEdits] = useState({});
   const [problems, setProblems] = useState({});
   const typed = { ...current, ...edits };
@@ -35,8 +35,8 @@ export function DistanceSheet({ visible, current, onChange, onClose }) {
     problem && (problem === 'reversed' ? t('list:distance.reversed') : t(`units:typed.${problem}`));
 
   return (
-    <FootSheet visible={visible} title={t('list:distance.title')} onClose={onClose}>
-      <View style={[styles.fields, !cramped && styles.sideBySide]}>
+    <BottomSheet visible={visible} title={t('list:distance.title')} onClose={onClose}>
+      <View style={[styles.fields, !isCompact && styles.sideBySide]}>
         {['from', 'to'].map((end) => (
           <LabelledField
             key={end}
@@ -47,7 +47,7 @@ export function DistanceSheet({ visible, current, onChange, onClose }) {
             label={t(`list:distance.${end}`, { unit: roundDistance(0).unit })}
             value={typed[end]}
             error={errorOf(problems[end])}
-            style={!cramped && styles.half}
+            style={!isCompact && styles.half}
             onChangeText={(text) => {
               setEdits({ ...edits, [end]: text });
               setProblems({});
@@ -58,7 +58,7 @@ export function DistanceSheet({ visible, current, onChange, onClose }) {
       </View>
       <ActionButton label={t('list:distance.apply')} onPress={apply} />
       <ActionButton look="plain" label={t('list:distance.any')} onPress={() => finish(ANY_DISTANCE)} />
-    </FootSheet>
+    </BottomSheet>
   );
 }
 

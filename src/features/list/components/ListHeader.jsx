@@ -8,8 +8,8 @@ import { LogbookNote } from '@/shared/components/LogbookNote';
 import { TitleRow } from '@/shared/components/TitleRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
-import { useLogbook } from '@/state/logbook/logbook';
-import { useSettingsSlice } from '@/state/settings';
+import { useLogbook } from '@/state/workouts/logbook';
+import { useSettingsSlice } from '@/state/settings/settings';
 import { isLimited } from '../filters';
 import { DistanceSheet } from './DistanceSheet';
 

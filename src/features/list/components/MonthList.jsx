@@ -3,7 +3,7 @@ import { memo, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
 import { monthLines } from '../monthLines';
 import { rowHeight, WorkoutRow } from './WorkoutRow';
@@ -13,7 +13,7 @@ const HEADING_HEIGHT = 50;
 /** Workouts under their months. Only those near the screen are mounted, a few at a time. */
 export function MonthList({ entries, header, empty, onOpen }) {
   const format = useFormat();
-  const room = useTextRoom();
+  const room = useLayoutMetrics();
   const row = rowHeight(room);
   const lines = useMemo(() => monthLines(entries, { heading: HEADING_HEIGHT, row }), [entries, row]);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -24,7 +24,7 @@ export function MonthList({ entries, header, empty, onOpen }) {
     isHeading ? (
       <MonthHeading entry={entry} format={format} />
     ) : (
-      <WorkoutRow {...{ entry, format, isFirst, isLast, onOpen }} height={row} stacked={room.cramped} />
+      <WorkoutRow {...{ entry, format, isFirst, isLast, onOpen }} height={row} stacked={room.isCompact} />
     );
 
   return (

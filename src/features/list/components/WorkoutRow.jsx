@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/locale/i18n';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { amber, corner, ground, space } from '@/shared/theme';
 
 /** Two lines of text, or four where they are stacked, and the room around them. */
-export const rowHeight = ({ textScale, cramped }) =>
-  Math.ceil((cramped ? 72 : 40) * Math.max(1, textScale)) + 22;
+export const rowHeight = ({ textScale, isCompact }) =>
+  Math.ceil((isCompact ? 72 : 40) * Math.max(1, textScale)) + 22;
 
 /** It takes `format` and uses no hook, since a fling mounts hundreds. */
 export const WorkoutRow = memo(function WorkoutRow({
@@ -36,8 +36,8 @@ export const WorkoutRow = memo(function WorkoutRow({
   ];
   const marks = (
     <>
-      {hasMedal && <Glyph name="medal" size={16} color={amber.deep} />}
-      {favourite && <Glyph name="star" size={15} color={amber.line} filled />}
+      {hasMedal && <Icon name="medal" size={16} color={amber.deep} />}
+      {favourite && <Icon name="star" size={15} color={amber.line} filled />}
     </>
   );
 

@@ -1,12 +1,12 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { LogbookPending } from '@/shared/components/LogbookPending';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useLogbook } from '@/state/logbook/logbook';
-import { useSettingsSlice } from '@/state/settings';
+import { useLogbook } from '@/state/workouts/logbook';
+import { useSettingsSlice } from '@/state/settings/settings';
 import { ListHeader } from '../components/ListHeader';
 import { MonthList } from '../components/MonthList';
 import { filterEntries, NO_FILTERS } from '../filters';
@@ -38,14 +38,14 @@ export function ListScreen({ navigation }) {
 
 function NothingListed() {
   const { t } = useTranslation();
-  const { status, complete, fault, entries, refresh } = useLogbook((logbook) => logbook);
+  const { status, complete, error, entries, refresh } = useLogbook((logbook) => logbook);
   const change = useSettingsSlice((settings) => settings.change);
 
-  if (status !== 'ready' || !complete) return <LogbookPending failed={Boolean(fault)} onRetry={refresh} />;
-  if (entries.length === 0) return <CentredMessage glyph="watch" title={t('common:noWorkouts')} />;
+  if (status !== 'ready' || !complete) return <LogbookPending failed={Boolean(error)} onRetry={refresh} />;
+  if (entries.length === 0) return <EmptyView icon="watch" title={t('common:noWorkouts')} />;
   return (
-    <CentredMessage glyph="list" title={t('list:noMatch')}>
+    <EmptyView icon="list" title={t('list:noMatch')}>
       <ActionButton label={t('list:clearFilters')} onPress={() => change(NO_FILTERS)} />
-    </CentredMessage>
+    </EmptyView>
   );
 }

@@ -2,48 +2,48 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { YourDataLink } from '@/shared/components/YourDataLink';
 import { amber, space } from '@/shared/theme';
-import { useLogbook } from '@/state/logbook/logbook';
-import { mayRead } from '@/state/logbook/view';
-import { noticesOf } from '@/state/notices';
-import { useOpeningFiles } from '@/state/openingFiles';
+import { useLogbook } from '@/state/workouts/logbook';
+import { mayRead } from '@/state/workouts/entries';
+import { getNoticeStore } from '@/state/notices';
+import { useImportStore } from '@/state/files/importFiles';
 import { useServices } from '@/state/slice';
 
 /** Blocks a workout screen while health access is missing. Kept workouts need no access, so they still show. */
 export function HealthGate({ children }) {
   const { t } = useTranslation();
   const services = useServices();
-  const pickFiles = useOpeningFiles((files) => files.pick);
+  const pickFiles = useImportStore((files) => files.pick);
   const access = useLogbook((logbook) => logbook.access);
   const hasKept = useLogbook((logbook) => logbook.hasKept);
   const { health } = services;
   const problem = access === 'unavailable' ? 'unavailable' : 'denied';
 
   function openSettings() {
-    const notices = noticesOf(services).getState();
+    const notices = getNoticeStore(services).getState();
     if (health.kind === 'sample') notices.show({ text: t('onboarding:blocked.noSettings') });
-    else health.openSettings().catch(notices.showFault);
+    else health.openSettings().catch(notices.showError);
   }
 
   if (!mayRead(access) && !hasKept) {
     return (
       <ScreenFrame>
         <ScrollingPage>
-          <CentredMessage
-            glyph="heart"
+          <EmptyView
+            icon="heart"
             title={t(`onboarding:blocked.${problem}.title`)}
             body={t(
               `onboarding:blocked.${problem}.${health.kind === 'healthConnect' ? 'healthConnect' : 'body'}`,
             )}
           >
             <ActionButton label={t('common:openSettings')} onPress={openSettings} />
-            <ActionButton look="outlined" glyph="file" label={t('common:openFile')} onPress={pickFiles} />
+            <ActionButton look="outlined" icon="file" label={t('common:openFile')} onPress={pickFiles} />
             <YourDataLink />
-          </CentredMessage>
+          </EmptyView>
         </ScrollingPage>
       </ScreenFrame>
     );

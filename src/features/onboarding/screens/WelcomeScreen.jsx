@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { Ring } from '@/shared/components/Ring';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { YourDataLink } from '@/shared/components/YourDataLink';
 import { amber, ink, space } from '@/shared/theme';
-import { useLogbook } from '@/state/logbook/logbook';
+import { useLogbook } from '@/state/workouts/logbook';
 import { useServices } from '@/state/slice';
 
 const PROMISES = { readOnly: 'heart', onPhone: 'place', noAccount: 'check' };
@@ -37,9 +37,9 @@ export function WelcomeScreen() {
               {t('onboarding:title')}
             </AppText>
           </View>
-          {Object.entries(PROMISES).map(([name, glyph]) => (
+          {Object.entries(PROMISES).map(([name, icon]) => (
             <View key={name} style={styles.promise}>
-              <Glyph name={glyph} color={amber.deep} />
+              <Icon name={icon} color={amber.deep} />
               <View style={styles.words}>
                 <AppText variant="strong">{t(`onboarding:promise.${name}.title`)}</AppText>
                 <AppText color={ink.soft}>

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { profileOf } from '@/domain/plan/profile';
+import { buildEffortProfile } from '@/domain/plan/effortProfile';
 import { amber, ground } from '@/shared/theme';
 
 const NARROWEST_BAR = 3;
 
-function outlineOf(bar, width, height) {
+function drawOutline(bar, width, height) {
   const room = bar.width * width;
   const gap = Math.min(2, room / 3);
   const [across, tall] = [Math.max(1, room - gap), bar.height * height];
@@ -18,11 +18,11 @@ function outlineOf(bar, width, height) {
 
 /** A workout as bars: work is tall and amber. It is decoration, since the totals and the blocks say the same. */
 export const ProfileBars = memo(function ProfileBars({ sets, sport, width, height }) {
-  const bars = profileOf(sets, sport, width / NARROWEST_BAR);
+  const bars = buildEffortProfile(sets, sport, width / NARROWEST_BAR);
   const pathOf = (isWork) =>
     bars
       .filter((bar) => bar.isWork === isWork)
-      .map((bar) => outlineOf(bar, width, height))
+      .map((bar) => drawOutline(bar, width, height))
       .join('');
   return (
     <Svg aria-hidden width={width} height={height}>

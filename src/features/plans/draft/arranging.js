@@ -1,5 +1,5 @@
 import { measured, timed } from '@/domain/plan/classics';
-import { canRepeat, setsOf } from '@/domain/plan/sets';
+import { canRepeat, groupIntoSets } from '@/domain/plan/sets';
 
 // The editor's sets and blocks have a `key`. Each change leaves the sets that it does not touch as they are,
 // so that only the changed ones redraw, and keeps the warm-up first and the cool-down last.
@@ -8,9 +8,9 @@ let lastKey = 0;
 const keyed = (part) => ({ ...part, key: ++lastKey });
 const keyedSet = (set) => keyed({ ...set, blocks: set.blocks.map(keyed) });
 
-export const keyedSets = (blocks) => setsOf(blocks).map(keyedSet);
+export const keyedSets = (blocks) => groupIntoSets(blocks).map(keyedSet);
 export const isRepeating = (set) => canRepeat(set.blocks[0]);
-export const blocksIn = (sets) => sets.flatMap((set) => set.blocks);
+export const countBlocks = (sets) => sets.flatMap((set) => set.blocks);
 
 const holding = (key) => (set) => set.blocks.some((block) => block.key === key);
 
@@ -38,7 +38,7 @@ const withoutEmpty = (sets) => sets.filter((set) => set.blocks.length > 0);
 
 /** A block to start from: like the last of its kind, since workouts tend to keep their pace. */
 export function suggestedBlock(sets, kind, sport) {
-  const { key, ...last } = blocksIn(sets).findLast((block) => block.kind === kind) ?? {};
+  const { key, ...last } = countBlocks(sets).findLast((block) => block.kind === kind) ?? {};
   if (key) return last;
   if (kind === 'work') return sport === 'run' ? measured(kind, 400) : timed(kind, 300);
   return timed(kind, kind === 'recovery' ? 120 : 600);
@@ -73,7 +73,7 @@ export const removeSet = (sets, key) => sets.filter((set) => set.key !== key);
  * @typedef {{setKey?: number, beforeKey?: number}} Slot Where a block (in a set) or a set (no `setKey`) can go
  * @returns {(Slot & {afterKey?: number})[]} From top to bottom
  */
-export function slotsFor(sets, key) {
+export function listDropSlots(sets, key) {
   const repeating = sets.filter(isRepeating);
   const among = (parts, setKey) =>
     [...parts, null].map((part, index) => ({
@@ -90,7 +90,7 @@ const isOwnPlace = (slot, key) => slot.beforeKey === key || slot.afterKey === ke
 
 /** The nearest other place above and below, where there is one. */
 export function slotsBeside(sets, key) {
-  const slots = slotsFor(sets, key);
+  const slots = listDropSlots(sets, key);
   const own = slots.findIndex((slot) => isOwnPlace(slot, key));
   return own < 0 ? {} : { up: slots[own - 1], down: slots[own + 2] };
 }
@@ -98,7 +98,7 @@ export function slotsBeside(sets, key) {
 /** Moves a block or a set. */
 export function moveTo(sets, key, slot) {
   if (isOwnPlace(slot, key)) return sets;
-  const mover = [...sets, ...blocksIn(sets)].find((part) => part.key === key);
+  const mover = [...sets, ...countBlocks(sets)].find((part) => part.key === key);
   if (!slot.setKey) return inOrder(inserted(removeSet(sets, key), mover, slot.beforeKey));
   const lifted = swapBlock(sets, key, () => []);
   return withoutEmpty(

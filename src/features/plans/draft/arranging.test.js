@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import { eightHundreds, intervalPlan, measured, timed, times } from '@test/plans';
 import { CLASSICS } from '@/domain/plan/classics';
-import { blocksOf } from '@/domain/plan/sets';
+import { flattenSets } from '@/domain/plan/sets';
 import { validatePlan } from '@/domain/plan/validate';
 import {
   addBlock,
-  blocksIn,
+  countBlocks,
   duplicateSet,
   isRepeating,
   keyedSets,
   moveTo,
   slotsBeside,
-  slotsFor,
+  listDropSlots,
 } from './arranging';
 
 const amountsOf = (sets) => sets.map((set) => set.blocks.map((block) => block.amount));
@@ -28,13 +28,13 @@ test('the warm-up goes first and the cool-down last, in whatever order they are 
 });
 
 test('moving down goes through a set and into the next, and an emptied set goes', () => {
-  let sets = keyedSets(blocksOf([times(2, work(100)), times(3, work(200))]));
+  let sets = keyedSets(flattenSets([times(2, work(100)), times(3, work(200))]));
   const { key } = sets[0].blocks[0];
   expect(slotsBeside(sets, key).up).toBeUndefined();
   sets = moveTo(sets, key, slotsBeside(sets, key).down);
   expect(amountsOf(sets)).toEqual([[100, 200]]);
   sets = moveTo(sets, key, slotsBeside(sets, key).down);
-  expect(blocksOf(sets)).toMatchObject([
+  expect(flattenSets(sets)).toMatchObject([
     { amount: 200, repeats: 3 },
     { amount: 100, repeats: 3 },
   ]);
@@ -43,7 +43,7 @@ test('moving down goes through a set and into the next, and an emptied set goes'
 
 test('a duplicated set stays a set of its own once it is saved', () => {
   const sets = keyedSets(eightHundreds().blocks);
-  const saved = blocksOf(duplicateSet(sets, sets[1].key));
+  const saved = flattenSets(duplicateSet(sets, sets[1].key));
   expect(amountsOf(keyedSets(saved))).toEqual([[900], [800, 120], [800, 120], [600]]);
 });
 
@@ -51,12 +51,12 @@ test.each(Object.keys(CLASSICS))('no series of moves loses a block of %s or make
   fc.assert(
     fc.property(fc.array(fc.tuple(fc.nat(), fc.nat())), (moves) => {
       let sets = keyedSets(CLASSICS[name].blocks);
-      const keysOf = () => new Set(blocksIn(sets).map((block) => block.key));
+      const keysOf = () => new Set(countBlocks(sets).map((block) => block.key));
       const keys = keysOf();
       for (const [which, where] of moves) {
         const movers = sets.filter(isRepeating).flatMap((set) => [set, ...set.blocks]);
         const { key } = movers[which % movers.length];
-        const slots = slotsFor(sets, key);
+        const slots = listDropSlots(sets, key);
         sets = moveTo(sets, key, slots[where % slots.length]);
       }
       expect(keysOf()).toEqual(keys);

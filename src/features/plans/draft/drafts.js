@@ -1,8 +1,8 @@
-import { blocksOf } from '@/domain/plan/sets';
-import { NO_TARGET, TARGET_KINDS, targetOf } from '@/domain/plan/shapes';
+import { flattenSets } from '@/domain/plan/sets';
+import { NO_TARGET, TARGET_KINDS, getPlanTarget } from '@/domain/plan/shapes';
 import { validateBlock, validatePlan } from '@/domain/plan/validate';
 import { keyedSets } from './arranging';
-import { entryOf, readEntry } from './entries';
+import { createFieldEntry, readEntry } from './entries';
 import { wordProblems } from './problemWords';
 
 /**
@@ -11,16 +11,19 @@ import { wordProblems } from './problemWords';
  * @typedef {import('./entries').Entry} Entry
  */
 
-const bandsOf = (target) =>
+const buildBandEntries = (target) =>
   Object.fromEntries(
     TARGET_KINDS.map((kind) => {
       const { targetLow, targetHigh } = target.targetKind === kind ? target : NO_TARGET;
-      return [kind, { targetLow: entryOf(kind, targetLow), targetHigh: entryOf(kind, targetHigh) }];
+      return [
+        kind,
+        { targetLow: createFieldEntry(kind, targetLow), targetHigh: createFieldEntry(kind, targetHigh) },
+      ];
     }),
   );
 
 /** An entry that holds no number is null, which validation refuses. */
-const valuesOf = (entries, format) =>
+const getDraftValues = (entries, format) =>
   Object.fromEntries(
     Object.entries(entries).map(([field, entry]) => [field, readEntry(entry, format).value ?? null]),
   );
@@ -35,12 +38,12 @@ export const BLANK_PLAN = {
   blocks: [],
 };
 
-export const planDraftOf = (plan) => ({
+export const createPlanDraft = (plan) => ({
   name: plan.name,
   type: plan.type,
   sport: plan.sport,
   indoor: plan.indoor,
-  bands: bandsOf(targetOf(plan)),
+  bands: buildBandEntries(getPlanTarget(plan)),
   sets: keyedSets(plan.blocks),
 });
 
@@ -53,26 +56,30 @@ export function readPlanDraft({ name, type, sport, indoor, bands, sets }, format
     type,
     sport,
     indoor: indoor && type === 'hr',
-    ...valuesOf(entries, format),
-    blocks: type === 'interval' ? blocksOf(sets).map(({ key, ...block }) => block) : [],
+    ...getDraftValues(entries, format),
+    blocks: type === 'interval' ? flattenSets(sets).map(({ key, ...block }) => block) : [],
   };
   return { plan, errors: wordProblems(validatePlan(plan), entries, format) };
 }
 
-export const blockDraftOf = (block) => ({
+export const createBlockDraft = (block) => ({
   kind: block.kind,
   measure: block.measure,
-  time: entryOf('time', block.measure === 'time' ? block.amount : null),
-  distance: entryOf('distance', block.measure === 'distance' ? block.amount : null, block.unit ?? 'm'),
+  time: createFieldEntry('time', block.measure === 'time' ? block.amount : null),
+  distance: createFieldEntry(
+    'distance',
+    block.measure === 'distance' ? block.amount : null,
+    block.unit ?? 'm',
+  ),
   targetKind: block.targetKind,
-  bands: bandsOf(block),
+  bands: buildBandEntries(block),
 });
 
 export function readBlockDraft(draft, format) {
   const { kind, measure, targetKind } = draft;
   const entries = { amount: draft[measure], ...draft.bands[targetKind] };
   const unit = draft[measure].unit ?? null;
-  const block = { kind, measure, unit, ...NO_TARGET, targetKind, ...valuesOf(entries, format) };
+  const block = { kind, measure, unit, ...NO_TARGET, targetKind, ...getDraftValues(entries, format) };
   return { block, errors: wordProblems(validateBlock(block), entries, format) };
 }
 

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { speak } from '@test/locales';
 import { eightHundreds, measured, paceTarget, steadyPlan, timed } from '@test/plans';
-import { blockDraftOf, planDraftOf, readBlockDraft, readPlanDraft } from './drafts';
-import { textsOf, withTexts, withUnit } from './entries';
+import { createBlockDraft, createPlanDraft, readBlockDraft, readPlanDraft } from './drafts';
+import { getEntryTexts, withTexts, withUnit } from './entries';
 
 const plain = (text) => text?.replaceAll('\u00a0', ' ');
 
 async function readTyped(tag, type, low, high) {
   const format = await speak(tag);
-  const draft = { ...planDraftOf(eightHundreds()), type };
+  const draft = { ...createPlanDraft(eightHundreds()), type };
   const band = draft.bands[type];
   band.targetLow = withTexts(band.targetLow, low, format);
   band.targetHigh = withTexts(band.targetHigh, high, format);
@@ -21,16 +21,16 @@ test('saving an untouched value never changes it, whatever the units', async () 
   fc.assert(
     fc.property(between(10, 200_000), between(120, 600), between(601, 1200), (metres, fastest, slowest) => {
       const block = measured('work', metres, paceTarget(fastest, slowest));
-      expect(readBlockDraft(blockDraftOf(block), format)).toEqual({ block, errors: {} });
+      expect(readBlockDraft(createBlockDraft(block), format)).toEqual({ block, errors: {} });
     }),
   );
 });
 
 test('a value that is changed and typed back is untouched', async () => {
   const format = await speak('en-US');
-  const draft = planDraftOf(steadyPlan());
+  const draft = createPlanDraft(steadyPlan());
   const { pace } = draft.bands;
-  expect(textsOf(pace.targetHigh, format)).toEqual(['6', '26']);
+  expect(getEntryTexts(pace.targetHigh, format)).toEqual(['6', '26']);
   pace.targetHigh = withTexts(withTexts(pace.targetHigh, ['6', '2'], format), ['6', '26'], format);
   expect(readPlanDraft(draft, format).plan.targetHigh).toBe(240);
 });
@@ -61,14 +61,14 @@ test.each([
   [['360', '00'], 21_600],
 ])('the time %j is %i s', async (texts, seconds) => {
   const format = await speak();
-  const draft = blockDraftOf(timed('work', 60));
+  const draft = createBlockDraft(timed('work', 60));
   draft.time = withTexts(draft.time, texts, format);
   expect(readBlockDraft(draft, format)).toEqual({ block: timed('work', seconds), errors: {} });
 });
 
 test('"0,8" and then km is 800 m, and a change of measure and back keeps it', async () => {
   const format = await speak();
-  const draft = blockDraftOf(measured('work', 400));
+  const draft = createBlockDraft(measured('work', 400));
   draft.distance = withUnit(withTexts(draft.distance, ['0,8'], format), 'km', format);
   expect(plain(readBlockDraft({ ...draft, measure: 'time' }, format).errors.amount)).toBe(
     'Enter 5 s to 6 h.',

@@ -38,14 +38,14 @@ const KINDS = {
 export const isClock = ({ kind }) => kind === 'time' || kind === 'pace';
 
 /** @returns {Entry} */
-export const entryOf = (kind, value = null, unit) => ({ kind, value, typed: null, unit });
+export const createFieldEntry = (kind, value = null, unit) => ({ kind, value, typed: null, unit });
 
 function savedTexts(entry, format) {
   if (entry.value !== null) return KINDS[entry.kind].show(entry, format);
   return isClock(entry) ? ['', ''] : [''];
 }
 
-export const textsOf = (entry, format) => entry.typed ?? savedTexts(entry, format);
+export const getEntryTexts = (entry, format) => entry.typed ?? savedTexts(entry, format);
 
 /** Typing back what was there makes the entry untouched again. */
 export function withTexts(entry, texts, format) {
@@ -55,7 +55,7 @@ export function withTexts(entry, texts, format) {
 
 /** The number stays and its meaning changes, as when "1" is typed first and "km" chosen after. */
 export const withUnit = (entry, unit, format) =>
-  unit === entry.unit ? entry : { ...entry, unit, value: null, typed: textsOf(entry, format) };
+  unit === entry.unit ? entry : { ...entry, unit, value: null, typed: getEntryTexts(entry, format) };
 
 /** @returns {import('@/locale/parse').Parsed} */
 export function readEntry(entry, format) {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Dimensions } from 'react-native';
 import { createStore } from 'zustand';
 import { hapticTick } from '@/shared/touchFeedback';
-import { moveTo, slotsFor } from '../draft/arranging';
+import { moveTo, listDropSlots } from '../draft/arranging';
 
 /** The page scrolls by itself while the finger is this near to the top or the bottom of the window. */
 const SCROLL_ZONE = { top: 140, bottom: 70 };
@@ -90,7 +90,7 @@ function createDragging(changeSets, page) {
         timer: setInterval(scrollAtEdges, FRAME_MS),
       };
       drag = started;
-      const slots = slotsFor(sets, key).filter((slot) => views.has(slot.beforeKey ?? slot.afterKey));
+      const slots = listDropSlots(sets, key).filter((slot) => views.has(slot.beforeKey ?? slot.afterKey));
       const [box, ...places] = await Promise.all([boxOf(key), ...slots.map(placed)]);
       if (drag !== started) return;
       Object.assign(drag, { box, places });

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { FootSheet } from '@/shared/components/FootSheet';
+import { BottomSheet } from '@/shared/components/BottomSheet';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { useFormat } from '@/shared/hooks/useFormat';
@@ -16,9 +16,9 @@ import { NameField } from '../components/editor/NameField';
 import { SteadyPart } from '../components/editor/SteadyPart';
 import { TypeAndSport } from '../components/editor/TypeAndSport';
 import { keyedSets } from '../draft/arranging';
-import { BLANK_PLAN, draftsDiffer, planDraftOf, readPlanDraft } from '../draft/drafts';
+import { BLANK_PLAN, draftsDiffer, createPlanDraft, readPlanDraft } from '../draft/drafts';
 import { useDragging } from '../hooks/useDragging';
-import { useLeavingQuestion } from '../hooks/useLeavingQuestion';
+import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 
 export function EditorScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -26,10 +26,10 @@ export function EditorScreen({ navigation, route }) {
   const savePlan = usePlans((state) => state.save);
   const saved = route.params?.plan;
   const [identity] = useState(() => ({ id: saved?.id ?? randomUUID(), revision: saved?.revision }));
-  const [opened] = useState(() => planDraftOf(saved ?? BLANK_PLAN));
+  const [opened] = useState(() => createPlanDraft(saved ?? BLANK_PLAN));
   const [draft, setDraft] = useState(opened);
   const [refusedType, setRefusedType] = useState(null);
-  const [fault, setFault] = useState(null);
+  const [error, setFault] = useState(null);
   const page = useRef(null);
 
   const change = useCallback((patch) => setDraft((now) => ({ ...now, ...patch })), []);
@@ -46,7 +46,7 @@ export function EditorScreen({ navigation, route }) {
   );
   const dragging = useDragging(draft.sets, changeSets, page);
   // Looking through the types of a new plan is nothing to lose.
-  const leaving = useLeavingQuestion(draftsDiffer(opened, saved ? draft : { ...draft, type: opened.type }));
+  const leaving = useDiscardPrompt(draftsDiffer(opened, saved ? draft : { ...draft, type: opened.type }));
 
   const { plan, errors } = readPlanDraft(draft, format);
   // Until Save is refused, only a name that has grown too long is pointed out.
@@ -76,7 +76,7 @@ export function EditorScreen({ navigation, route }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScreenFrame full>
-        <EditorBar fault={fault} onCancel={() => navigation.goBack()} onSave={save} />
+        <EditorBar error={error} onCancel={() => navigation.goBack()} onSave={save} />
         <ScrollingPage
           ref={page}
           testID="editor"
@@ -100,16 +100,16 @@ export function EditorScreen({ navigation, route }) {
           )}
           <ActionButton
             look="plain"
-            glyph="watch"
+            icon="watch"
             label={t('plans:preview.title')}
             style={styles.preview}
             onPress={preview}
           />
         </ScrollingPage>
       </ScreenFrame>
-      <FootSheet visible={leaving.isAsking} title={t('plans:discard.question')} onClose={leaving.stay}>
+      <BottomSheet visible={leaving.isAsking} title={t('plans:discard.question')} onClose={leaving.stay}>
         <DiscardChoice onKeep={leaving.stay} onDiscard={leaving.leave} />
-      </FootSheet>
+      </BottomSheet>
     </KeyboardAvoidingView>
   );
 }

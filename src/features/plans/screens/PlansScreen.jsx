@@ -4,34 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { MenuSheet } from '@/shared/components/MenuSheet';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { TitleRow } from '@/shared/components/TitleRow';
-import { Waiting } from '@/shared/components/Waiting';
+import { Spinner } from '@/shared/components/Spinner';
 import { panels, space } from '@/shared/theme';
-import { describeFault } from '@/state/notices';
+import { describeError } from '@/state/notices';
 import { usePlans } from '@/state/plans/plans';
 import { useServices } from '@/state/slice';
 import { PlanRow } from '../components/list/PlanRow';
 
-function NoPlans({ status, fault, onRetry }) {
+function NoPlans({ status, error, onRetry }) {
   const { t } = useTranslation();
-  if (status === 'loading') return <Waiting />;
+  if (status === 'loading') return <Spinner />;
   if (status === 'ready') {
-    return <CentredMessage glyph="bars" title={t('plans:list.empty')} body={t('plans:list.emptyHelp')} />;
+    return <EmptyView icon="bars" title={t('plans:list.empty')} body={t('plans:list.emptyHelp')} />;
   }
   return (
-    <CentredMessage glyph="warning" title={t('common:cannotShow')} body={describeFault(fault)}>
+    <EmptyView icon="warning" title={t('common:cannotShow')} body={describeError(error)}>
       <ActionButton label={t('common:retry')} onPress={onRetry} />
-    </CentredMessage>
+    </EmptyView>
   );
 }
 
 export function PlansScreen({ navigation }) {
   const { t } = useTranslation();
   const { watch } = useServices();
-  const { status, fault, plans, open, duplicate, remove } = usePlans((state) => state);
+  const { status, error, plans, open, duplicate, remove } = usePlans((state) => state);
   const [menu, setMenu] = useState({ isOpen: false, plan: null });
   useEffect(() => void open(), [open]);
 
@@ -52,12 +52,12 @@ export function PlansScreen({ navigation }) {
         maxToRenderPerBatch={2}
         windowSize={5}
         contentContainerStyle={styles.page}
-        ListEmptyComponent={<NoPlans status={status} fault={fault} onRetry={open} />}
+        ListEmptyComponent={<NoPlans status={status} error={error} onRetry={open} />}
         ListHeaderComponent={
           <View style={styles.head}>
             <TitleRow title={t('common:tab.Plans')}>
               {status === 'ready' && (
-                <ActionButton glyph="plus" label={t('plans:list.new')} onPress={() => edit()} />
+                <ActionButton icon="plus" label={t('plans:list.new')} onPress={() => edit()} />
               )}
             </TitleRow>
             {watch.kind !== 'appleWatch' && (
@@ -71,14 +71,14 @@ export function PlansScreen({ navigation }) {
         title={plan?.name}
         onClose={() => setMenu({ isOpen: false, plan })}
         items={[
-          { glyph: 'pencil', label: t('plans:action.edit'), onPress: () => edit(plan) },
+          { icon: 'pencil', label: t('plans:action.edit'), onPress: () => edit(plan) },
           {
-            glyph: 'watch',
+            icon: 'watch',
             label: t('plans:preview.title'),
             onPress: () => navigation.navigate('PlanPreview', { plan }),
           },
-          { glyph: 'copy', label: t('plans:action.duplicate'), onPress: () => duplicate(plan, randomUUID()) },
-          { glyph: 'bin', label: t('plans:action.delete'), onPress: () => remove(plan) },
+          { icon: 'copy', label: t('plans:action.duplicate'), onPress: () => duplicate(plan, randomUUID()) },
+          { icon: 'bin', label: t('plans:action.delete'), onPress: () => remove(plan) },
         ]}
       />
     </ScreenFrame>

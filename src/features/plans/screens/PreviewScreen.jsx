@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { smoothed } from '@/domain/plan/guidance';
-import { stepsOf } from '@/domain/plan/sets';
-import { watchSetsOf } from '@/domain/plan/watchMessage';
+import { expandSteps } from '@/domain/plan/sets';
+import { buildWatchSets } from '@/domain/plan/watchMessage';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
@@ -19,7 +19,7 @@ import { Playhead } from '../components/preview/Playhead';
 import { WatchCase } from '../components/preview/WatchCase';
 import { readingFigure, WATCH_PAGES } from '../components/preview/WatchPages';
 import { usePlanWords } from '../hooks/usePlanWords';
-import { useRehearsal } from '../hooks/useRehearsal';
+import { useSimulation } from '../hooks/useSimulation';
 
 /** The watch's three pages, playing a plan by the rules that the watch follows. */
 export function PreviewScreen({ navigation, route }) {
@@ -27,11 +27,11 @@ export function PreviewScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePlanWords();
-  const steps = useMemo(() => stepsOf(watchSetsOf(plan, words)), [plan, words]);
-  const rehearsal = useRehearsal(steps, plan.sport);
+  const steps = useMemo(() => expandSteps(buildWatchSets(plan, words)), [plan, words]);
+  const simulation = useSimulation(steps, plan.sport);
   const [page, setPage] = useState('speedometer');
 
-  const { guidance, progress, tick, tap } = rehearsal;
+  const { guidance, progress, tick, tap } = simulation;
   const band = guidance.block?.band;
   const Page = WATCH_PAGES[page];
   const metric = band?.metric ?? 'speed';
@@ -53,7 +53,7 @@ export function PreviewScreen({ navigation, route }) {
           onChange={setPage}
         />
         <WatchCase isTapping={Boolean(tap)}>
-          <Page guidance={guidance} progress={progress} sport={plan.sport} isPaused={rehearsal.isPaused} />
+          <Page guidance={guidance} progress={progress} sport={plan.sport} isPaused={simulation.isPaused} />
         </WatchCase>
         <View aria-live="polite">
           <AppText variant={tap ? 'smallStrong' : 'small'} color={tap && amber.deep} style={styles.centred}>
@@ -66,9 +66,9 @@ export function PreviewScreen({ navigation, route }) {
           </AppText>
         </View>
         {plan.type === 'interval' && <Playhead plan={plan} progress={progress} />}
-        <PlayControls rehearsal={rehearsal} canSkip={plan.type === 'interval'} />
+        <PlayControls simulation={simulation} canSkip={plan.type === 'interval'} />
         <Card style={styles.card}>
-          <EffortSlider effort={rehearsal.effort} onChange={rehearsal.setEffort} />
+          <EffortSlider effort={simulation.effort} onChange={simulation.setEffort} />
           <FigureRow figures={figures} />
         </Card>
         {guidance.block && !band && (

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { RECORD_METRES } from '@/domain/records/distances';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, ink, space } from '@/shared/theme';
 
 /** One distance's best times, from the fastest. */
@@ -32,7 +32,7 @@ export function DistancePodium({ distanceKey, records, onOpen }) {
 function RecordRow({ record: { sport, distanceKey, rank, seconds, start, utcOffsetMin }, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   const isBest = rank === 1;
   const time = format.duration(seconds);
   const tempo = format.tempo(RECORD_METRES[distanceKey] / seconds, sport);
@@ -48,16 +48,16 @@ function RecordRow({ record: { sport, distanceKey, rank, seconds, start, utcOffs
     <Tappable aria-label={spoken} style={[styles.row, !isBest && styles.divided]} onPress={onPress}>
       <View style={styles.rank}>
         {isBest ? (
-          <Glyph name="medal" size={20} color={amber.deep} />
+          <Icon name="medal" size={20} color={amber.deep} />
         ) : (
           <AppText variant="figure" color={ink.soft}>
             {rank}
           </AppText>
         )}
       </View>
-      <View style={[styles.figures, !cramped && styles.inLine]}>
+      <View style={[styles.figures, !isCompact && styles.inLine]}>
         <AppText variant={isBest ? 'bigFigure' : 'figure'}>{time.text}</AppText>
-        <View style={!cramped && styles.details}>
+        <View style={!isCompact && styles.details}>
           <AppText variant="small">{format.date(start, utcOffsetMin)}</AppText>
           <AppText variant="smallFigure">{tempo.text}</AppText>
         </View>

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { DISTANCE_KEYS, RECORD_SPORTS } from '@/domain/records/distances';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { LogbookNote } from '@/shared/components/LogbookNote';
 import { LogbookPending } from '@/shared/components/LogbookPending';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { TitleRow } from '@/shared/components/TitleRow';
-import { useLogbook } from '@/state/logbook/logbook';
-import { useSettingsSlice } from '@/state/settings';
+import { useLogbook } from '@/state/workouts/logbook';
+import { useSettingsSlice } from '@/state/settings/settings';
 import { DistancePodium } from '../components/DistancePodium';
 
 export function RecordsScreen({ navigation }) {
@@ -61,7 +61,7 @@ function Note() {
 
 function NoRecords({ sport }) {
   const { t } = useTranslation();
-  const { status, complete, fault, refresh } = useLogbook((logbook) => logbook);
-  if (status !== 'ready' || !complete) return <LogbookPending failed={Boolean(fault)} onRetry={refresh} />;
-  return <CentredMessage glyph="medal" title={t('records:none.title')} body={t(`records:none.${sport}`)} />;
+  const { status, complete, error, refresh } = useLogbook((logbook) => logbook);
+  if (status !== 'ready' || !complete) return <LogbookPending failed={Boolean(error)} onRetry={refresh} />;
+  return <EmptyView icon="medal" title={t('records:none.title')} body={t(`records:none.${sport}`)} />;
 }

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { overviewLine } from '@/domain/workout/chartLines';
+import { overviewLine } from '@/domain/workout/charts/chartLines';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { ink, panels, space } from '@/shared/theme';
-import { rangeOf } from './axes';
+import { getChartRange } from './axes';
 import { layOutPlot } from './layOutPlot';
 import { metricName } from './metricName';
 import { Plot } from './Plot';
@@ -15,22 +15,22 @@ import { usePlotSize } from './usePlotSize';
 
 const PLOT_HEIGHT = 112;
 
-export function ChartCard({ metric, page, climbM, selection, onOpen }) {
+export function ChartCard({ metric, detail, climbM, selection, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { width, textScale } = usePlotSize();
-  const { sport } = page;
+  const { sport } = detail;
 
   const { plot, range } = useMemo(() => {
-    const line = overviewLine(page, metric);
-    const range = rangeOf(line.y, metric, sport);
+    const line = overviewLine(detail, metric);
+    const range = getChartRange(line.y, metric, sport);
     const height = PLOT_HEIGHT * Math.sqrt(textScale);
     return { range, plot: layOutPlot({ line, range, metric, sport, format, width, height, textScale }) };
-  }, [page, metric, sport, format, width, textScale]);
+  }, [detail, metric, sport, format, width, textScale]);
 
   const name = metricName(t, metric, sport);
   const isAltitude = metric === 'altitude';
-  const figure = format.metric(metric, isAltitude ? climbM : page.overviews[metric].average, sport);
+  const figure = format.metric(metric, isAltitude ? climbM : detail.overviews[metric].average, sport);
   const [low, high] = range.map((value) => format.metric(metric, value, sport).spoken);
   const spoken = isAltitude
     ? t('charts:card.spokenAltitude', { climb: figure.spoken, low, high })
@@ -49,7 +49,7 @@ export function ChartCard({ metric, page, climbM, selection, onOpen }) {
           {name}
         </AppText>
         <View style={styles.figure}>
-          {isAltitude && <Glyph name="arrow" size={16} color={ink.soft} turnDeg={45} />}
+          {isAltitude && <Icon name="arrow" size={16} color={ink.soft} turnDeg={45} />}
           <AppText variant="bigFigure">
             {figure.value}
             <AppText variant="small" style={styles.unit}>
@@ -59,7 +59,7 @@ export function ChartCard({ metric, page, climbM, selection, onOpen }) {
           </AppText>
         </View>
       </View>
-      <Plot plot={plot} band={selection && page.profile && [selection.fromM, selection.toM]} />
+      <Plot plot={plot} band={selection && detail.profile && [selection.fromM, selection.toM]} />
     </Tappable>
   );
 }

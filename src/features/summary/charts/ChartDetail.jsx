@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { readingsOf } from '@/domain/workout/readings';
+import { buildReadings } from '@/domain/workout/charts/metricReadings';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { FigureRow } from '@/shared/components/FigureRow';
 import { useFormat } from '@/shared/hooks/useFormat';
@@ -40,16 +40,15 @@ export function ChartDetail({ analysis, metric, selection }) {
   const { t } = useTranslation();
   const [axis, setAxis] = useState(analysis.track ? 'distance' : 'time');
   const [readings, ground] = useMemo(
-    () => [readingsOf(analysis, metric), metric === 'altitude' ? null : readingsOf(analysis, 'altitude')],
+    () => [
+      buildReadings(analysis, metric),
+      metric === 'altitude' ? null : buildReadings(analysis, 'altitude'),
+    ],
     [analysis, metric],
   );
   if (!readings) {
     return (
-      <CentredMessage
-        glyph="pulse"
-        title={t('charts:detail.noSamples')}
-        body={t('charts:detail.noSamplesBody')}
-      />
+      <EmptyView icon="pulse" title={t('charts:detail.noSamples')} body={t('charts:detail.noSamplesBody')} />
     );
   }
   const choices = ['distance', 'time'].map((value) => ({ value, label: t(`charts:detail.by.${value}`) }));

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { TitleRow } from '@/shared/components/TitleRow';
-import { Waiting } from '@/shared/components/Waiting';
+import { Spinner } from '@/shared/components/Spinner';
 import { useEdgeSwipeOnly } from '../hooks/useEdgeSwipeOnly';
 import { useEntry } from '../hooks/useEntry';
 import { useFullAnalysis } from '../hooks/useFullAnalysis';
@@ -24,11 +24,11 @@ export function ChartDetailScreen({ navigation, route }) {
         <TitleRow title={metricName(t, metric, sport)} onBack={navigation.goBack} />
         {analysis && <ChartDetail analysis={analysis} metric={metric} selection={selection} />}
         {failed && (
-          <CentredMessage glyph="warning" title={t('charts:unread.title')} body={t('charts:unread.body')}>
+          <EmptyView icon="warning" title={t('charts:unread.title')} body={t('charts:unread.body')}>
             <ActionButton label={t('common:retry')} onPress={retry} />
-          </CentredMessage>
+          </EmptyView>
         )}
-        {!analysis && !failed && <Waiting />}
+        {!analysis && !failed && <Spinner />}
       </ScrollingPage>
     </ScreenFrame>
   );

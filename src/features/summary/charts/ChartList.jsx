@@ -4,9 +4,9 @@ import { ChartCard } from './ChartCard';
 import { useChartOrder } from './useChartOrder';
 
 /** A heading and a card for each metric that the workout has, as siblings, so that the page spaces them. */
-export function ChartList({ entry, page, selection, onOpen }) {
+export function ChartList({ entry, detail, selection, onOpen }) {
   const { t } = useTranslation();
-  const metrics = useChartOrder().filter((metric) => page.overviews[metric]);
+  const metrics = useChartOrder().filter((metric) => detail.overviews[metric]);
   if (!metrics.length) return null;
   return (
     <>
@@ -15,7 +15,7 @@ export function ChartList({ entry, page, selection, onOpen }) {
         <ChartCard
           key={metric}
           metric={metric}
-          page={page}
+          detail={detail}
           climbM={entry.elevationGainM}
           selection={selection}
           onOpen={onOpen}

@@ -1,35 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { RoundButton } from '@/shared/components/RoundButton';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ground, ink, panels, space, TOUCH_TARGET } from '@/shared/theme';
 import { metricName } from './metricName';
 
 /** The arrows stay enabled at the ends of the list, since a disabled one would drop the keyboard's focus. */
 export function ChartOrderRow({ metric, isFirst, isLast, isHeld, onGrab, onMove }) {
   const { t } = useTranslation();
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   const name = metricName(t, metric);
   return (
     <View
       testID={`order-${metric}`}
-      style={[styles.row, isHeld && panels.highlight, cramped && styles.stacked]}
+      style={[styles.row, isHeld && panels.highlight, isCompact && styles.stacked]}
     >
-      <AppText variant="strong" style={cramped ? styles.nameAbove : styles.name}>
+      <AppText variant="strong" style={isCompact ? styles.nameAbove : styles.name}>
         {name}
       </AppText>
       <RoundButton
         bare
-        glyph="up"
+        icon="up"
         color={isFirst ? ground.rule : ink.soft}
         label={t('charts:order.up', { metric: name })}
         onPress={() => onMove(-1)}
       />
       <RoundButton
         bare
-        glyph="down"
+        icon="down"
         color={isLast ? ground.rule : ink.soft}
         label={t('charts:order.down', { metric: name })}
         onPress={() => onMove(1)}
@@ -41,7 +41,7 @@ export function ChartOrderRow({ metric, isFirst, isLast, isHeld, onGrab, onMove 
         onTouchStart={onGrab}
         onMouseDown={onGrab}
       >
-        <Glyph name="grip" />
+        <Icon name="grip" />
       </View>
     </View>
   );

@@ -7,10 +7,10 @@ import { clamp } from '@/domain/measures';
 import { AppText } from '@/shared/components/AppText';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { TitleRow } from '@/shared/components/TitleRow';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ink, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
-import { useSettingsSlice } from '@/state/settings';
+import { useSettingsSlice } from '@/state/settings/settings';
 import { ChartOrderRow } from './ChartOrderRow';
 import { metricName } from './metricName';
 import { useChartOrder } from './useChartOrder';
@@ -19,7 +19,7 @@ export function ChartOrderScreen({ navigation }) {
   const { t } = useTranslation();
   const order = useChartOrder();
   const change = useSettingsSlice((settings) => settings.change);
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   const [news, setNews] = useState('');
 
   function place(metric, index) {
@@ -71,7 +71,7 @@ export function ChartOrderScreen({ navigation }) {
             </AppText>
           }
         />
-        <View aria-live="polite" style={cramped ? styles.onlySpoken : styles.news}>
+        <View aria-live="polite" style={isCompact ? styles.onlySpoken : styles.news}>
           <AppText variant="small">{news}</AppText>
         </View>
       </ScreenFrame>

@@ -2,22 +2,22 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from '@/domain/measures';
-import { detailLine } from '@/domain/workout/chartLines';
+import { detailLine } from '@/domain/workout/charts/chartLines';
 import { valuesAt } from '@/domain/workout/columns';
-import { readingAt } from '@/domain/workout/readings';
+import { readingAt } from '@/domain/workout/charts/metricReadings';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ink, space } from '@/shared/theme';
-import { rangeOf } from './axes';
+import { getChartRange } from './axes';
 import { ChartScrubber } from './ChartScrubber';
 import { layOutPlot } from './layOutPlot';
 import { metricName } from './metricName';
 import { usePlotSize } from './usePlotSize';
 
 /** The selection on either axis. */
-function bandOf(selection, track, axis) {
+function getSelectedBand(selection, track, axis) {
   if (!selection || !track) return null;
   const band = [selection.fromM, selection.toM];
   return axis === 'distance' ? band : Array.from(valuesAt(track.distanceM, track.activeS, band));
@@ -30,11 +30,11 @@ export function ChartReader({ analysis, metric, readings, ground, axis, selectio
   const { width, textScale } = usePlotSize();
   const height = clamp(useWindowDimensions().height * 0.44, 220, 440);
   // The line under the value must not wrap, or the chart would jump under the finger.
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   const [share, setShare] = useState(null);
   const { sport } = analysis.summary;
 
-  const range = useMemo(() => rangeOf(readings.values, metric, sport), [readings, metric, sport]);
+  const range = useMemo(() => getChartRange(readings.values, metric, sport), [readings, metric, sport]);
   const plot = useMemo(() => {
     const lines = { line: detailLine(readings, axis), ground: ground && detailLine(ground, axis) };
     return layOutPlot({ ...lines, range, metric, sport, format, width, height, textScale });
@@ -54,13 +54,13 @@ export function ChartReader({ analysis, metric, readings, ground, axis, selectio
         <AppText variant="display">
           {value.value} <AppText color={ink.soft}>{value.unit}</AppText>
         </AppText>
-        <AppText variant={cramped ? 'smallFigure' : reading ? 'figure' : 'body'} color={ink.soft}>
+        <AppText variant={isCompact ? 'smallFigure' : reading ? 'figure' : 'body'} color={ink.soft}>
           {reading ? [distance?.text, time.text].filter(Boolean).join(' · ') : t('charts:detail.average')}
         </AppText>
       </View>
       <ChartScrubber
         plot={plot}
-        band={bandOf(selection, analysis.track, axis)}
+        band={getSelectedBand(selection, analysis.track, axis)}
         reading={reading}
         share={share}
         onMove={setShare}

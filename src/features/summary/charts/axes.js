@@ -1,5 +1,5 @@
 import { METRES_IN } from '@/domain/measures';
-import { robustPaceRange, robustRange } from '@/domain/workout/chartLines';
+import { robustPaceRange, robustRange } from '@/domain/workout/charts/chartLines';
 import { showsPace } from '@/locale/formatMeasures';
 
 const ROUND_NUMBERS = [0.01, 0.1, 1, 10, 100, 1000, 10_000].flatMap((ten) => [ten, 2 * ten, 5 * ten]);
@@ -13,18 +13,18 @@ const OVERHANG = 0.3;
 const multiples = (step, first, last) =>
   Array.from({ length: last - first + 1 }, (_, k) => (first + k) * step);
 const scaled = (factor) => ({ toShown: (value) => value * factor, isPace: false });
-const poolUnitOf = (format) => (format.conventions.distanceUnit === 'mi' ? 'yd' : 'm');
+const getPoolUnit = (format) => (format.conventions.distanceUnit === 'mi' ? 'yd' : 'm');
 
 export const isPaceChart = (metric, sport) => metric === 'speed' && showsPace(sport);
 
 /** The SI values that a chart's scale must show. */
-export const rangeOf = (values, metric, sport) =>
+export const getChartRange = (values, metric, sport) =>
   (isPaceChart(metric, sport) ? robustPaceRange : robustRange)(values);
 
 /** From a metric's SI value to the number that the user reads. */
-function conversionOf(metric, sport, format) {
+function getConversion(metric, sport, format) {
   if (isPaceChart(metric, sport)) {
-    const perM = sport === 'swim' ? 100 * METRES_IN[poolUnitOf(format)] : format.unitM;
+    const perM = sport === 'swim' ? 100 * METRES_IN[getPoolUnit(format)] : format.unitM;
     return { toShown: (speedMs) => perM / speedMs, isPace: true };
   }
   if (metric === 'speed') return scaled(3600 / format.unitM);
@@ -38,7 +38,7 @@ function conversionOf(metric, sport, format) {
  * @returns {{toShown: (si: number) => number, bottomToTop: number[], ticks: {at: number, label: string}[]}}
  */
 export function valueAxis({ metric, sport, format, range, mostSteps }) {
-  const { toShown, isPace } = conversionOf(metric, sport, format);
+  const { toShown, isPace } = getConversion(metric, sport, format);
   const [least, most] = range.map(toShown).sort((a, b) => a - b);
   const leastSpan = metric === 'altitude' ? toShown(LEAST_ALTITUDE_SPAN_M) : most * LEAST_SPAN || 1;
   const margin = Math.max(0, leastSpan - (most - least)) / 2;
@@ -48,7 +48,7 @@ export function valueAxis({ metric, sport, format, range, mostSteps }) {
   const step = (isPace ? ROUND_SECONDS : ROUND_NUMBERS).find(fits) ?? high;
   const values = multiples(step, ...outerTicks(step)).filter((at) => at > 0 || !isPace);
   const ends = [Math.min(low, values[0]), Math.max(high, values[values.length - 1])];
-  const labelOf = (at) => (isPace ? format.duration(at).value : format.number(at, decimalsOf(step)));
+  const labelOf = (at) => (isPace ? format.duration(at).value : format.number(at, countDecimals(step)));
   return {
     toShown,
     bottomToTop: isPace ? ends.reverse() : ends,
@@ -56,11 +56,11 @@ export function valueAxis({ metric, sport, format, range, mostSteps }) {
   };
 }
 
-const decimalsOf = (step) => Math.max(0, Math.ceil(-Math.log10(step) - 1e-9));
+const countDecimals = (step) => Math.max(0, Math.ceil(-Math.log10(step) - 1e-9));
 
 /** Round marks along a line's distance or time, and their unit. */
 export function alongAxis({ axis, length }, { sport, format, mostSteps }) {
-  const distanceUnit = sport === 'swim' ? poolUnitOf(format) : format.conventions.distanceUnit;
+  const distanceUnit = sport === 'swim' ? getPoolUnit(format) : format.conventions.distanceUnit;
   const timeUnit = length > 3 * 3600 ? 'h' : 'min';
   const [unit, size] =
     axis === 'distance' ? [distanceUnit, METRES_IN[distanceUnit]] : [timeUnit, timeUnit === 'h' ? 3600 : 60];

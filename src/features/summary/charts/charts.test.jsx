@@ -3,7 +3,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { newPhone, openApp } from '@test/logbook';
 import { renderInApp } from '@test/renderApp';
 import { runOn } from '@test/scriptedHealth';
-import { settingsOf } from '@/state/settings';
+import { getSettingsStore } from '@/state/settings/settings';
 import { ChartDetailScreen } from './ChartDetailScreen';
 import { ChartList } from './ChartList';
 import { ChartOrderScreen } from './ChartOrderScreen';
@@ -19,7 +19,7 @@ const phoneWithRun = (recipe) => newPhone([runOn(1, { legs, stepS: 5, ...recipe 
 
 async function showList(phone, props) {
   const { services, entry, page } = await openApp(phone);
-  await renderInApp(<ChartList entry={entry(ID)} page={await page(ID)} {...props} />, { services });
+  await renderInApp(<ChartList entry={entry(ID)} detail={await page(ID)} {...props} />, { services });
 }
 const cards = () => screen.queryAllByRole('button').map((card) => card.props.testID);
 
@@ -105,7 +105,7 @@ describe('the chart order', () => {
   async function showOrder(phone) {
     const { services } = await openApp(phone);
     await renderInApp(<ChartOrderScreen navigation={navigation} />, { services });
-    return () => settingsOf(services).getState().chartOrder;
+    return () => getSettingsStore(services).getState().chartOrder;
   }
 
   test('changes by the arrows, says so, and holds after a restart', async () => {

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line as lineShape } from 'd3-shape';
-import { robustRange } from '@/domain/workout/chartLines';
+import { robustRange } from '@/domain/workout/charts/chartLines';
 import { space, TEXT_PRESETS } from '@/shared/theme';
 import { alongAxis, valueAxis } from './axes';
 
@@ -29,7 +29,7 @@ function backdropPath(ground, scaleX, top, bottom) {
 
 /**
  * Where everything on a chart goes. Values beyond `range` rest on its edge.
- * @param {{line: import('@/domain/workout/chartLines').ChartLine, ground?: object, range: number[]}} chart
+ * @param {{line: import('@/domain/workout/charts/chartLines').ChartLine, ground?: object, range: number[]}} chart
  */
 export function layOutPlot({ line, ground, range, metric, sport, format, width, height, textScale }) {
   const fontSize = LABEL_SIZE * Math.min(textScale, TEXT_PRESETS.smallFigure.maxScale);

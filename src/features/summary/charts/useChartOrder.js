@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { METRICS } from '@/domain/workout/shapes';
-import { useSettingsSlice } from '@/state/settings';
+import { useSettingsSlice } from '@/state/settings/settings';
 
 /** Every metric once, in the user's order; any that the stored order lacks come last. */
 export function useChartOrder() {

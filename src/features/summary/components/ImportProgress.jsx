@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { LogbookNote } from '@/shared/components/LogbookNote';
 import { amber, space } from '@/shared/theme';
-import { useLogbook } from '@/state/logbook/logbook';
+import { useLogbook } from '@/state/workouts/logbook';
 
 /** A line under the pager during a long import. It lies at the foot, so that the page never moves for it. */
 export function ImportProgress() {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { RECORD_METRES } from '@/domain/records/distances';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { FootSheet } from '@/shared/components/FootSheet';
-import { Glyph } from '@/shared/components/Glyph';
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, space } from '@/shared/theme';
@@ -36,7 +36,7 @@ export function MedalChip({ medals }) {
         onPress={() => setOpen(true)}
       >
         <View style={styles.chip}>
-          <Glyph name="medal" size={16} color={amber.deep} />
+          <Icon name="medal" size={16} color={amber.deep} />
           <AppText variant="smallStrong" color={amber.deep} style={styles.name}>
             {names[0]}
             {names.length > 1 && `  +${names.length - 1}`}
@@ -44,17 +44,17 @@ export function MedalChip({ medals }) {
         </View>
       </Tappable>
 
-      <FootSheet visible={isOpen} title={t('summary:medal.title')} onClose={() => setOpen(false)}>
+      <BottomSheet visible={isOpen} title={t('summary:medal.title')} onClose={() => setOpen(false)}>
         <Card style={styles.list}>
           {names.map((name) => (
             <View key={name} style={styles.medal}>
-              <Glyph name="medal" color={amber.deep} />
+              <Icon name="medal" color={amber.deep} />
               <AppText style={styles.name}>{name}</AppText>
             </View>
           ))}
         </Card>
         <AppText variant="small">{t('summary:medal.rule')}</AppText>
-      </FootSheet>
+      </BottomSheet>
     </>
   );
 }

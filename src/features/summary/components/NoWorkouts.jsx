@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
-import { Waiting } from '@/shared/components/Waiting';
+import { Spinner } from '@/shared/components/Spinner';
 import { YourDataLink } from '@/shared/components/YourDataLink';
-import { useLogbook } from '@/state/logbook/logbook';
-import { describeFault } from '@/state/notices';
-import { useOpeningFiles } from '@/state/openingFiles';
+import { useLogbook } from '@/state/workouts/logbook';
+import { describeError } from '@/state/notices';
+import { useImportStore } from '@/state/files/importFiles';
 import { useServices } from '@/state/slice';
 
 export function NoWorkouts() {
@@ -17,7 +17,7 @@ export function NoWorkouts() {
   return (
     <ScreenFrame>
       <ScrollingPage>
-        {status === 'loading' ? <Waiting /> : <WhyNone hasFailed={status === 'failed'} />}
+        {status === 'loading' ? <Spinner /> : <WhyNone hasFailed={status === 'failed'} />}
       </ScrollingPage>
     </ScreenFrame>
   );
@@ -26,26 +26,26 @@ export function NoWorkouts() {
 function WhyNone({ hasFailed }) {
   const { t } = useTranslation();
   const services = useServices();
-  const pickFiles = useOpeningFiles((files) => files.pick);
+  const pickFiles = useImportStore((files) => files.pick);
   const access = useLogbook((logbook) => logbook.access);
-  const fault = useLogbook((logbook) => logbook.fault);
+  const error = useLogbook((logbook) => logbook.error);
   const refresh = useLogbook((logbook) => logbook.refresh);
   const openFile = (
-    <ActionButton look="outlined" glyph="file" label={t('common:openFile')} onPress={pickFiles} />
+    <ActionButton look="outlined" icon="file" label={t('common:openFile')} onPress={pickFiles} />
   );
 
   if (hasFailed) {
     return (
-      <CentredMessage glyph="warning" title={t('common:workoutsUnread')} body={describeFault(fault)}>
+      <EmptyView icon="warning" title={t('common:workoutsUnread')} body={describeError(error)}>
         <ActionButton label={t('common:retry')} onPress={() => refresh()} />
         {openFile}
         <YourDataLink />
-      </CentredMessage>
+      </EmptyView>
     );
   }
 
   return (
-    <CentredMessage glyph="watch" title={t('common:noWorkouts')} body={t('summary:empty.body')}>
+    <EmptyView icon="watch" title={t('common:noWorkouts')} body={t('summary:empty.body')}>
       {openFile}
       {/* iOS hides a refusal, which looks just like this. */}
       {access === 'unknown' && (
@@ -61,7 +61,7 @@ function WhyNone({ hasFailed }) {
         </>
       )}
       <YourDataLink />
-    </CentredMessage>
+    </EmptyView>
   );
 }
 

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { ink, space } from '@/shared/theme';
 
 /** A line that says why the page lacks something, with what can be done about it as its children. */
-export function QuietNote({ glyph, text, children }) {
+export function QuietNote({ icon, text, children }) {
   return (
     <View style={styles.note}>
-      <Glyph name={glyph} size={18} color={ink.soft} />
+      <Icon name={icon} size={18} color={ink.soft} />
       <View style={styles.words}>
         <AppText variant="small">{text}</AppText>
         {children}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { Glyph } from '@/shared/components/Glyph';
-import { Spoken } from '@/shared/components/Spoken';
-import { Waiting } from '@/shared/components/Waiting';
+import { Icon } from '@/shared/components/Icon';
+import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
+import { Spinner } from '@/shared/components/Spinner';
 import { WeatherCredit } from '@/shared/components/WeatherCredit';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ink, space } from '@/shared/theme';
@@ -16,12 +16,12 @@ import { QuietNote } from './QuietNote';
 export const WeatherCard = memo(function WeatherCard({ status, hours }) {
   const { t } = useTranslation();
   if (!['ready', 'loading', 'unavailable'].includes(status)) {
-    return <QuietNote glyph="sun" text={t(`summary:weather.none.${status}`)} />;
+    return <QuietNote icon="sun" text={t(`summary:weather.none.${status}`)} />;
   }
   return (
     <Card testID="weather-card" style={styles.card}>
       {status === 'ready' && <StartHour hour={hours[0]} />}
-      {status === 'loading' && <Waiting />}
+      {status === 'loading' && <Spinner />}
       {status === 'unavailable' && (
         <>
           <AppText variant="strong">{t('summary:weather.unavailable')}</AppText>
@@ -63,7 +63,7 @@ function StartHour({ hour }) {
 
   return (
     <>
-      <Spoken
+      <AccessibleGroup
         label={[temperature.spoken, heard.feels, heardWind].filter(Boolean).join(', ')}
         style={styles.line}
       >
@@ -73,7 +73,7 @@ function StartHour({ hour }) {
         </View>
         {isKnown(hour.windMs) && (
           <View style={styles.wind}>
-            <Glyph name="wind" size={20} color={amber.line} />
+            <Icon name="wind" size={20} color={amber.line} />
             <AppText variant="smallStrong">{wind.text}</AppText>
             {shown.from && (
               <AppText variant="small" color={ink.full}>
@@ -82,11 +82,11 @@ function StartHour({ hour }) {
             )}
           </View>
         )}
-      </Spoken>
+      </AccessibleGroup>
       <View style={styles.line}>
-        <Spoken label={heard.details.join(', ')} style={styles.details}>
+        <AccessibleGroup label={heard.details.join(', ')} style={styles.details}>
           <AppText variant="small">{shown.details.join(' · ')}</AppText>
-        </Spoken>
+        </AccessibleGroup>
         <WeatherCredit weather={weather} />
       </View>
     </>

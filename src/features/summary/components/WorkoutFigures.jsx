@@ -5,9 +5,9 @@ import { showsPace } from '@/locale/formatMeasures';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { FigureRow } from '@/shared/components/FigureRow';
-import { Spoken } from '@/shared/components/Spoken';
+import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ink, space, TEXT_PRESETS } from '@/shared/theme';
 
 const DIGIT_EM = 0.52;
@@ -17,7 +17,7 @@ const UNIT_AND_MARGINS = 104;
 export const WorkoutFigures = memo(function WorkoutFigures({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width } = useTextRoom();
+  const { width } = useLayoutMetrics();
   const { sport, distanceM, activeSeconds, avgHr, elevationGainM } = entry;
 
   const cell = (name, { value, unit, spoken }) => ({
@@ -52,14 +52,14 @@ export const WorkoutFigures = memo(function WorkoutFigures({ entry }) {
 
   return (
     <>
-      <Spoken testID="large-figure" label={large.spoken} style={styles.large}>
+      <AccessibleGroup testID="large-figure" label={large.spoken} style={styles.large}>
         <AppText variant="giant" style={{ fontSize }}>
           {large.value}
         </AppText>
         <AppText variant="statement" color={ink.soft}>
           {large.unit}
         </AppText>
-      </Spoken>
+      </AccessibleGroup>
       <Card style={styles.card}>
         <FigureRow figures={figures} />
       </Card>

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { wallClock } from '@/domain/measures';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { RoundButton } from '@/shared/components/RoundButton';
-import { Spoken } from '@/shared/components/Spoken';
+import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ink, space } from '@/shared/theme';
 import { useServices } from '@/state/slice';
 import { MedalChip } from './MedalChip';
@@ -17,7 +17,7 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { now } = useServices();
-  const { cramped, room } = useTextRoom();
+  const { isCompact, room } = useLayoutMetrics();
   const { start, utcOffsetMin } = entry;
   const isThisYear = wallClock(start, utcOffsetMin).getUTCFullYear() === wallClock(now()).getUTCFullYear();
   const dayThisYear = room < ROOM_FOR_LONG_DAY ? format.shortDay : format.day;
@@ -31,17 +31,17 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
 
   return (
     <View>
-      <View style={cramped ? styles.stacked : styles.row}>
-        <View style={!cramped && styles.grown}>
+      <View style={isCompact ? styles.stacked : styles.row}>
+        <View style={!isCompact && styles.grown}>
           <AppText variant="label" testID="workout-date">
             {day}
           </AppText>
           <AppText variant="small">{origin.filter(Boolean).join(' · ')}</AppText>
         </View>
         <View style={styles.controls}>
-          <TurnButton testID="newer-workout" glyph="left" label={t('summary:newer')} onPress={onNewer} />
-          <TurnButton testID="older-workout" glyph="right" label={t('summary:older')} onPress={onOlder} />
-          <RoundButton testID="summary-menu" glyph="more" label={t('summary:menu.open')} onPress={onMenu} />
+          <TurnButton testID="newer-workout" icon="left" label={t('summary:newer')} onPress={onNewer} />
+          <TurnButton testID="older-workout" icon="right" label={t('summary:older')} onPress={onOlder} />
+          <RoundButton testID="summary-menu" icon="more" label={t('summary:menu.open')} onPress={onMenu} />
         </View>
       </View>
 
@@ -51,9 +51,9 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
             {t(`common:workout.${entry.sport}`)}
           </AppText>
           {entry.favourite && (
-            <Spoken label={t('summary:favourite')}>
-              <Glyph name="star" filled color={amber.line} />
-            </Spoken>
+            <AccessibleGroup label={t('summary:favourite')}>
+              <Icon name="star" filled color={amber.line} />
+            </AccessibleGroup>
           )}
         </View>
         {entry.medals.length > 0 && <MedalChip medals={entry.medals} />}

@@ -1,16 +1,16 @@
 import { memo, useCallback, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { FaultFence } from '@/shared/components/FaultFence';
+import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
-import { Waiting } from '@/shared/components/Waiting';
-import { useCalmMotion } from '@/shared/hooks/useCalmMotion';
+import { Spinner } from '@/shared/components/Spinner';
+import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useWorkoutPage } from '@/state/logbook/useWorkoutPage';
-import { useWorkoutWeather } from '@/state/logbook/useWorkoutWeather';
+import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';
+import { useWorkoutWeather } from '@/state/detail/useWorkoutWeather';
 import { QuietNote } from './QuietNote';
 import { WeatherCard } from './WeatherCard';
-import { WorkoutDetails } from './WorkoutDetails';
+import { WorkoutSections } from './WorkoutSections';
 import { WorkoutFigures } from './WorkoutFigures';
 import { WorkoutHeading } from './WorkoutHeading';
 
@@ -22,15 +22,15 @@ export const WorkoutPage = memo(function WorkoutPage(props) {
 
 function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
   const { t } = useTranslation();
-  const { status, page, routeNeedsConsent, retry } = useWorkoutPage(entry);
-  const weather = useWorkoutWeather(entry, page, isShown);
+  const { status, detail, routeNeedsConsent, retry } = useWorkoutDetail(entry);
+  const weather = useWorkoutWeather(entry, detail, isShown);
   // What arrives later is drawn in slices, so that a swipe goes on meanwhile.
-  const drawnPage = useDeferredValue(page);
+  const drawnDetail = useDeferredValue(detail);
   const drawnHours = useDeferredValue(weather.hours);
-  const isWaiting = !drawnPage && status !== 'failed';
+  const isWaiting = !drawnDetail && status !== 'failed';
   const scroller = useRef(null);
   const { unitM } = useFormat();
-  const animated = !useCalmMotion();
+  const animated = !useReducedMotion();
   const scrollTo = useCallback((y) => scroller.current.scrollTo({ y, animated }), [animated]);
   const hold = () => isShown && onTurn(position);
 
@@ -49,24 +49,24 @@ function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
       />
       <WorkoutFigures entry={entry} />
       {status === 'failed' ? (
-        <QuietNote glyph="warning" text={t('summary:note.unreadable')}>
+        <QuietNote icon="warning" text={t('summary:note.unreadable')}>
           <ActionButton look="plain" label={t('common:retry')} onPress={retry} />
         </QuietNote>
       ) : (
         <WeatherCard {...weather} />
       )}
-      {isWaiting && <Waiting />}
-      {drawnPage && (
+      {isWaiting && <Spinner />}
+      {drawnDetail && (
         // An opened kilometre means nothing once the splits are miles.
-        <FaultFence key={unitM}>
-          <WorkoutDetails
+        <ErrorBoundary key={unitM}>
+          <WorkoutSections
             entry={entry}
-            page={drawnPage}
+            detail={drawnDetail}
             hours={drawnHours}
             routeNeedsConsent={routeNeedsConsent}
             onScrollTo={scrollTo}
           />
-        </FaultFence>
+        </ErrorBoundary>
       )}
     </ScrollingPage>
   );

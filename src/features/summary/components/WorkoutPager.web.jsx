@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 
 const STEP_BY_KEY = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** The browser's own snapping scroll, with the arrow keys. Only the page at `index` and its neighbours exist. */
 export function WorkoutPager({ entries, index, onTurn, renderPage }) {
-  const { width } = useTextRoom();
+  const { width } = useLayoutMetrics();
   const isFocused = useIsFocused();
   const scroller = useRef(null);
   const scrolledTo = useRef(null);

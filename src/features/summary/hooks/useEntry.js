@@ -1,4 +1,4 @@
-import { useLogbook } from '@/state/logbook/logbook';
+import { useLogbook } from '@/state/workouts/logbook';
 
 /** One workout of the logbook; undefined once it has been removed. */
 export const useEntry = (id) => useLogbook((logbook) => logbook.entries.find((entry) => entry.id === id));

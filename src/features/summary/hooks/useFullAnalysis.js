@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { analyse } from '@/domain/workout/analyse';
-import { useLogbook } from '@/state/logbook/logbook';
+import { analyse } from '@/domain/workout/analysis/analyse';
+import { useLogbook } from '@/state/workouts/logbook';
 
 /**
  * A workout at full resolution, read from its source again.

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { logbookOf, useLogbook } from '@/state/logbook/logbook';
+import { getLogbookStore, useLogbook } from '@/state/workouts/logbook';
 import { useServices } from '@/state/slice';
 
 /** The pager may name its new page just after it has come to rest, and one swipe often follows another. */
@@ -10,7 +10,7 @@ const REST_MS = 300;
  * so what an import adds or removes waits until the pager is at rest.
  */
 export function usePagerEntries() {
-  const logbook = logbookOf(useServices());
+  const logbook = getLogbookStore(useServices());
   const [held, setHeld] = useState(null);
   const entries = useLogbook((state) => held ?? state.entries);
   const drawn = useRef(entries);

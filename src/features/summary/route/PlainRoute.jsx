@@ -8,17 +8,17 @@ const drawPiece = line(
   (point) => point.x,
   (point) => point.y,
 ).digits(1);
-const pathOf = (pieces) => pieces.map((piece) => drawPiece(piece)).join('');
+const drawPath = (pieces) => pieces.map((piece) => drawPiece(piece)).join('');
 
 /** The route on plain paper. `selected` holds the pieces that are pointed out. */
 export function PlainRoute({ layout, selected }) {
-  const wholePath = useMemo(() => pathOf(layout.pieces), [layout]);
+  const wholePath = useMemo(() => drawPath(layout.pieces), [layout]);
   return (
     <Svg testID="plain-route" width={layout.width} height={layout.height} aria-hidden>
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Path d={wholePath} stroke={amber.line} strokeWidth={3.5} />
         {selected.length > 0 && (
-          <Path testID="route-selection" d={pathOf(selected)} stroke={ink.full} strokeWidth={5.5} />
+          <Path testID="route-selection" d={drawPath(selected)} stroke={ink.full} strokeWidth={5.5} />
         )}
       </G>
       {layout.marks.map(({ number, x, y }) => (

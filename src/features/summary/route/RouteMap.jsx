@@ -10,15 +10,15 @@ import { DistanceMark, FinishMark, LoneMark, StartMark } from './routeMarks';
 const CENTRED = { x: 0.5, y: 0.5 };
 const isAndroid = Platform.OS === 'android';
 
-const coordinateOf = ({ lat, lon }) => ({ latitude: lat, longitude: wrapDegrees(lon) });
+const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: wrapDegrees(lon) });
 
 function Lines({ pieces, ...stroke }) {
-  const lines = useMemo(() => pieces.map((piece) => piece.map(coordinateOf)), [pieces]);
+  const lines = useMemo(() => pieces.map((piece) => piece.map(toCoordinate)), [pieces]);
   return lines.map((coordinates, k) => <Polyline key={k} coordinates={coordinates} {...stroke} />);
 }
 
 const Pin = ({ at, zIndex, children }) => (
-  <Marker coordinate={coordinateOf(at)} anchor={CENTRED} zIndex={zIndex}>
+  <Marker coordinate={toCoordinate(at)} anchor={CENTRED} zIndex={zIndex}>
     <LoneMark>{children}</LoneMark>
   </Marker>
 );
@@ -39,7 +39,7 @@ export function RouteMap({ layout, selected, interactive }) {
         key={interactive ? 'moved by the user' : `${view.lat} ${view.lon} ${layout.width}`}
         testID="route-map"
         style={StyleSheet.absoluteFill}
-        initialRegion={{ ...coordinateOf(view), latitudeDelta: view.latSpan, longitudeDelta: view.lonSpan }}
+        initialRegion={{ ...toCoordinate(view), latitudeDelta: view.latSpan, longitudeDelta: view.lonSpan }}
         mapType={isAndroid ? 'standard' : 'mutedStandard'}
         userInterfaceStyle="light"
         liteMode={!interactive}

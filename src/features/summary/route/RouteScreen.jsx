@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { routeLineOf, traceRoute } from '@/domain/workout/routeLine';
+import { unpackRouteLine, traceRoute } from '@/domain/workout/detail/routeLine';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
-import { Spoken } from '@/shared/components/Spoken';
+import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
 import { TitleRow } from '@/shared/components/TitleRow';
-import { Waiting } from '@/shared/components/Waiting';
+import { Spinner } from '@/shared/components/Spinner';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { ground, panels, space } from '@/shared/theme';
-import { useWorkoutPage } from '@/state/logbook/useWorkoutPage';
+import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';
 import { useEdgeSwipeOnly } from '../hooks/useEdgeSwipeOnly';
 import { useEntry } from '../hooks/useEntry';
 import { useFullAnalysis } from '../hooks/useFullAnalysis';
@@ -21,30 +21,30 @@ const FINE_STEPS = 3000;
 
 function NoRoute() {
   const { t } = useTranslation();
-  return <CentredMessage glyph="place" title={t('charts:route.none')} />;
+  return <EmptyView icon="place" title={t('charts:route.none')} />;
 }
 
 /** The page's own line shows at once, and the finer one from the source replaces it if that can be read. */
 function WholeRoute({ entry, selection, windFromDeg }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { status, page, retry } = useWorkoutPage(entry);
+  const { status, detail, retry } = useWorkoutDetail(entry);
   const { analysis } = useFullAnalysis(entry.id);
   const fineLine = useMemo(() => analysis?.path && traceRoute(analysis, FINE_STEPS), [analysis]);
   const [size, setSize] = useState(null);
 
-  if (status === 'loading') return <Waiting />;
+  if (status === 'loading') return <Spinner />;
   if (status === 'failed') {
     return (
-      <CentredMessage glyph="warning" title={t('charts:unread.title')} body={t('charts:unread.body')}>
+      <EmptyView icon="warning" title={t('charts:unread.title')} body={t('charts:unread.body')}>
         <ActionButton label={t('common:retry')} onPress={retry} />
-      </CentredMessage>
+      </EmptyView>
     );
   }
-  if (!page.route) return <NoRoute />;
+  if (!detail.route) return <NoRoute />;
   return (
     <>
-      <Spoken label={spokenRoute(t, format, page, windFromDeg)} style={styles.card}>
+      <AccessibleGroup label={spokenRoute(t, format, detail, windFromDeg)} style={styles.card}>
         <View
           testID="route-frame"
           style={StyleSheet.absoluteFill}
@@ -53,8 +53,8 @@ function WholeRoute({ entry, selection, windFromDeg }) {
           {size?.width > 0 && (
             <RouteView
               interactive
-              line={fineLine ?? routeLineOf(page)}
-              hasTrack={page.profile !== null}
+              line={fineLine ?? unpackRouteLine(detail)}
+              hasTrack={detail.profile !== null}
               selection={selection}
               windFromDeg={windFromDeg}
               width={size.width}
@@ -62,8 +62,8 @@ function WholeRoute({ entry, selection, windFromDeg }) {
             />
           )}
         </View>
-      </Spoken>
-      <RouteLegend selection={selection} windFromDeg={windFromDeg} sport={page.sport} />
+      </AccessibleGroup>
+      <RouteLegend selection={selection} windFromDeg={windFromDeg} sport={detail.sport} />
     </>
   );
 }

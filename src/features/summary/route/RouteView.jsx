@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, corner, ground, space } from '@/shared/theme';
 import { layOutRoute } from './layOutRoute';
 import { RouteMap } from './RouteMap';
 
 /** North is up, and the arrow points where the wind blows. */
-export const WindArrow = ({ fromDeg }) => <Glyph name="arrow" size={18} turnDeg={fromDeg + 180} />;
+export const WindArrow = ({ fromDeg }) => <Icon name="arrow" size={18} turnDeg={fromDeg + 180} />;
 
 /** What a screen reader says for a route. */
-export function spokenRoute(t, format, page, windFromDeg) {
-  const distance = format.distance(page.distanceM ?? page.route.lengthM, page.sport).spoken;
+export function spokenRoute(t, format, detail, windFromDeg) {
+  const distance = format.distance(detail.distanceM ?? detail.route.lengthM, detail.sport).spoken;
   return Number.isFinite(windFromDeg)
     ? t('charts:route.spokenWithWind', { distance, from: format.compass(windFromDeg).spoken })
     : t('charts:route.spoken', { distance });
@@ -33,7 +33,7 @@ export function RouteView({ line, hasTrack, selection, windFromDeg, width, heigh
       <RouteMap layout={layout} selected={selected} interactive={interactive} />
       {Number.isFinite(windFromDeg) && (
         <View testID="route-wind" style={[styles.wind, styles.untouchable]}>
-          <Glyph name="wind" size={15} color={amber.line} />
+          <Icon name="wind" size={15} color={amber.line} />
           <WindArrow fromDeg={windFromDeg} />
         </View>
       )}

@@ -1,5 +1,5 @@
 import { RADIANS } from '@/domain/workout/geo';
-import { piecesOf, placeAlong } from '@/domain/workout/routeLine';
+import { sliceRoute, placeAlong } from '@/domain/workout/detail/routeLine';
 
 const ROUTE_MARGIN = 24;
 export const MARK_RADIUS = 10;
@@ -9,7 +9,7 @@ const ROOM_PER_MARK = 80;
 /** A route smaller than this, about 150 m, is not blown up to fill the frame. */
 const LEAST_SPAN_DEG = 0.0014;
 
-function extentOf(column) {
+function measureExtent(column) {
   let [low, high] = [Infinity, -Infinity];
   for (const value of column) [low, high] = [Math.min(low, value), Math.max(high, value)];
   return { middle: (low + high) / 2, span: high - low };
@@ -30,11 +30,11 @@ function marksAlong(line, { unitM, most, locate, ends }) {
 
 /**
  * Fits a route into a frame, north up. Each point has its place, for a map, and its x and y, for paper.
- * @param {import('@/domain/workout/routeLine').RouteLine} line
+ * @param {import('@/domain/workout/detail/routeLine').RouteLine} line
  * @param {{unitM: number | null}} frame No unit, no distance marks
  */
 export function layOutRoute(line, { width, height, unitM }) {
-  const [lat, lon] = [extentOf(line.lat), extentOf(line.lon)];
+  const [lat, lon] = [measureExtent(line.lat), measureExtent(line.lon)];
   const eastScale = Math.cos(lat.middle * RADIANS);
   const perDegree = Math.min(
     (width - 2 * ROUTE_MARGIN) / Math.max(lon.span * eastScale, LEAST_SPAN_DEG),
@@ -46,7 +46,7 @@ export function layOutRoute(line, { width, height, unitM }) {
     x: width / 2 + (place.lon - lon.middle) * eastScale * perDegree,
     y: height / 2 - (place.lat - lat.middle) * perDegree,
   });
-  const between = (fromM, toM) => piecesOf(line, fromM, toM).map((piece) => piece.map(locate));
+  const between = (fromM, toM) => sliceRoute(line, fromM, toM).map((piece) => piece.map(locate));
   const [start, finish] = [0, line.lengthM].map((distanceM) => locate(placeAlong(line, distanceM)));
   const most = (width + height) / ROOM_PER_MARK;
   return {

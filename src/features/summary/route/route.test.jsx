@@ -5,9 +5,9 @@ import { newPhone, openApp } from '@test/logbook';
 import { buildRecording } from '@test/recordings';
 import { renderInApp } from '@test/renderApp';
 import { runOn } from '@test/scriptedHealth';
-import { analyse } from '@/domain/workout/analyse';
-import { pageOf } from '@/domain/workout/page';
-import { routeLineOf } from '@/domain/workout/routeLine';
+import { analyse } from '@/domain/workout/analysis/analyse';
+import { buildDetail } from '@/domain/workout/detail/buildDetail';
+import { unpackRouteLine } from '@/domain/workout/detail/routeLine';
 import { layOutRoute } from './layOutRoute';
 import { RouteCard } from './RouteCard';
 import { RouteScreen } from './RouteScreen';
@@ -15,7 +15,7 @@ import { RouteScreen } from './RouteScreen';
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 
 const HIDDEN = { includeHiddenElements: true };
-const pageFor = (recipe) => pageOf(analyse(buildRecording({ stepS: 10, ...recipe })));
+const pageFor = (recipe) => buildDetail(analyse(buildRecording({ stepS: 10, ...recipe })));
 const shown = (testID) => screen.queryByTestId(testID, HIDDEN);
 
 beforeEach(() => (Constants.expoConfig.extra.hasMapsKey = true));
@@ -23,14 +23,14 @@ beforeEach(() => (Constants.expoConfig.extra.hasMapsKey = true));
 describe('the route card', () => {
   test('says its length and the wind, and opens', async () => {
     const onOpen = jest.fn();
-    await renderInApp(<RouteCard page={pageFor()} windFromDeg={0} onOpen={onOpen} />);
+    await renderInApp(<RouteCard detail={pageFor()} windFromDeg={0} onOpen={onOpen} />);
     fireEvent.press(screen.getByLabelText('Map of the route, 5.00 kilometres. Wind from the north.'));
     expect(onOpen).toHaveBeenCalled();
     expect(shown('route-wind')).not.toBeNull();
   });
 
   test('shows the line on paper until the map has drawn, and then on the map', async () => {
-    await renderInApp(<RouteCard page={pageFor()} selection={{ fromM: 1112, toM: 2224 }} />);
+    await renderInApp(<RouteCard detail={pageFor()} selection={{ fromM: 1112, toM: 2224 }} />);
     expect([shown('plain-route'), shown('route-selection')]).not.toContain(null);
     fireEvent(shown('route-map'), Platform.OS === 'android' ? 'mapLoaded' : 'mapReady');
     expect(shown('plain-route')).toBeNull();
@@ -42,20 +42,20 @@ describe('the route card', () => {
 
   test('mounts no map on Android without a key', async () => {
     Constants.expoConfig.extra.hasMapsKey = false;
-    await renderInApp(<RouteCard page={pageFor()} />);
+    await renderInApp(<RouteCard detail={pageFor()} />);
     expect(shown('route-map') === null).toBe(Platform.OS === 'android');
     expect(shown('plain-route')).not.toBeNull();
   });
 
   test('is absent without a route', async () => {
-    await renderInApp(<RouteCard page={pageFor({ without: ['route'] })} />);
+    await renderInApp(<RouteCard detail={pageFor({ without: ['route'] })} />);
     expect(shown('route-card')).toBeNull();
   });
 });
 
 describe('the layout', () => {
   const layOut = (legs) =>
-    layOutRoute(routeLineOf(pageFor({ legs })), { width: 356, height: 214, unitM: 1000 });
+    layOutRoute(unpackRouteLine(pageFor({ legs })), { width: 356, height: 214, unitM: 1000 });
 
   test('has north up, and marks at a round step', () => {
     const { start, finish, marks } = layOut([{ distanceM: 12_000, headingDeg: 70 }]);

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
-import { useOnReturn } from '@/shared/hooks/useOnReturn';
-import { logbookOf, useLogbook } from '@/state/logbook/logbook';
+import { useOnForeground } from '@/shared/hooks/useOnForeground';
+import { getLogbookStore, useLogbook } from '@/state/workouts/logbook';
 import { useServices } from '@/state/slice';
 import { ImportProgress } from '../components/ImportProgress';
 import { NoWorkouts } from '../components/NoWorkouts';
@@ -11,7 +11,7 @@ import { WorkoutPager } from '../components/WorkoutPager';
 import { usePagerEntries } from '../hooks/usePagerEntries';
 
 export function SummaryScreen() {
-  const logbook = logbookOf(useServices());
+  const logbook = getLogbookStore(useServices());
   const { entries, turnTo, onMoving } = usePagerEntries();
   const shownId = useLogbook((state) => state.shownId);
   const [isMenuOpen, setMenuOpen] = useState(false);
@@ -25,7 +25,7 @@ export function SummaryScreen() {
   );
 
   // Someone who left the app on the newest workout comes back to the newest, also if that is a new one.
-  useOnReturn(() => index === 0 && !isMenuOpen && logbook.getState().show(null));
+  useOnForeground(() => index === 0 && !isMenuOpen && logbook.getState().show(null));
 
   const openMenu = useCallback(() => setMenuOpen(true), []);
 

@@ -2,14 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
-import { Spoken } from '@/shared/components/Spoken';
+import { Icon } from '@/shared/components/Icon';
+import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, corner, ground, ink, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
-import { rowStyles } from './columns';
-import { speakRow, tellStory } from './wording';
+import { rowStyles } from './splitColumns';
+import { speakRow, tellStory } from './splitText';
 
 /** A split or lap, which opens in place to say why it took as long as it did. */
 export const SplitRow = memo(function SplitRow({ row, table, columns, isOpen, onOpen }) {
@@ -35,7 +35,7 @@ export const SplitRow = memo(function SplitRow({ row, table, columns, isOpen, on
       return (
         <View key={name} style={[style, styles.wind]}>
           {row.wind && (
-            <Glyph
+            <Icon
               name="arrow"
               size={14}
               turnDeg={row.wind.arrowDeg}
@@ -79,12 +79,12 @@ function Story({ row, table }) {
   const { lead, reasons, facts } = tellStory(row, table, 'text', format, t);
   const heard = Object.values(tellStory(row, table, 'spoken', format, t)).flat();
   return (
-    <Spoken testID="split-story" label={heard.join(' ')} aria-live="polite" style={rowStyles.story}>
+    <AccessibleGroup testID="split-story" label={heard.join(' ')} aria-live="polite" style={rowStyles.story}>
       <AppText>
         <AppText variant="strong">{lead}</AppText> {reasons.join(' ')}
       </AppText>
       {facts.length > 0 && <AppText variant="small">{facts.join(' ')}</AppText>}
-    </Spoken>
+    </AccessibleGroup>
   );
 }
 

@@ -6,9 +6,9 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
-import { columnsOf, rowStyles } from './columns';
+import { buildSplitColumns, rowStyles } from './splitColumns';
 import { SplitRow } from './SplitRow';
 
 /** A marathon shows whole. Anything longer starts folded, so that the charts stay within reach. */
@@ -19,11 +19,11 @@ const SHOWN_FOLDED = 20;
 export function SplitRows({ table, openedIndex, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, textScale } = useTextRoom();
+  const { width, textScale } = useLayoutMetrics();
   const [isFolded, setFolded] = useState(table.rows.length > MOST_UNFOLDED);
   if (isFolded && openedIndex > SHOWN_FOLDED) setFolded(false);
   const columns = useMemo(
-    () => columnsOf(table, { width, textScale }, format, t),
+    () => buildSplitColumns(table, { width, textScale }, format, t),
     [table, width, textScale, format, t],
   );
 

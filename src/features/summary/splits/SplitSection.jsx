@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { heatNote, slowestHeadline } from '@/domain/workout/remarks';
+import { heatNote, slowestHeadline } from '@/domain/workout/story/insights';
 import { AppText } from '@/shared/components/AppText';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { SectionHeading } from '@/shared/components/SectionHeading';
@@ -11,16 +11,16 @@ import { amber, panels, space } from '@/shared/theme';
 import { QuietNote } from '../components/QuietNote';
 import { SplitRows } from './SplitRows';
 import { useSplitTables } from './useSplitTables';
-import { wordHeadline } from './wording';
+import { wordHeadline } from './splitText';
 
 /** Room above a row that the headline scrolls to, so that its neighbours show too. */
 const ABOVE_ROW = 200;
 
 /** The slowest split in a line, and the table of splits or laps. `opened` is one of its rows. */
-export function SplitSection({ entry, page, hours, opened, onOpen, onScrollTo }) {
+export function SplitSection({ entry, detail, hours, opened, onOpen, onScrollTo }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { splits, laps } = useSplitTables(page, hours);
+  const { splits, laps } = useSplitTables(detail, hours);
   const [chosen, setChosen] = useState('splits');
   const box = useRef(null);
 
@@ -30,7 +30,7 @@ export function SplitSection({ entry, page, hours, opened, onOpen, onScrollTo })
   const headline = !laps.rows.some((lap) => lap.rest) && slowestHeadline(splits.rows, splits.explanations);
   const heat = heatNote(entry, hours);
   const note = heat && (
-    <QuietNote glyph="heat" text={t('summary:note.heat', { value: format.temperature(heat.peakC).text })} />
+    <QuietNote icon="heat" text={t('summary:note.heat', { value: format.temperature(heat.peakC).text })} />
   );
   if (table.rows.length === 0) return note;
 

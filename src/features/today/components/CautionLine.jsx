@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { corner, ground, ink, space } from '@/shared/theme';
-import { WEATHER_GLYPHS } from '../glyphs';
+import { WEATHER_ICONS } from '../weatherIcons';
 
 /** What the score leaves out. Thunder is the one thing in the app that is set in reverse, so it cannot be missed. */
 export function CautionLine({ caution, text }) {
@@ -10,7 +10,7 @@ export function CautionLine({ caution, text }) {
   const color = grave ? ground.card : ink.full;
   return (
     <View style={[styles.line, grave && styles.grave]}>
-      <Glyph name={WEATHER_GLYPHS[caution]} size={18} color={color} />
+      <Icon name={WEATHER_ICONS[caution]} size={18} color={color} />
       <AppText variant={grave ? 'smallStrong' : 'small'} color={color} style={styles.text}>
         {text}
       </AppText>

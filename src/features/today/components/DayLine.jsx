@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { hoursOf } from '@/domain/score/outlook';
+import { listOutlookHours } from '@/domain/score/outlook';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { amber, ground, space } from '@/shared/theme';
-import { windowSentence } from '../wording';
+import { windowSentence } from '../todayText';
 import { CautionLine } from './CautionLine';
 
 /** When to go. A window with thunder is only "the highest score": it is not offered as the best time. */
@@ -12,7 +12,9 @@ export function DayLine({ outlook }) {
   const { t } = useTranslation();
   const { best, alternatives, today } = outlook;
   const stormy = best.cautions.includes('thunder');
-  const hasHoles = (best.tomorrow ? hoursOf(outlook) : today.hours).some((hour) => hour.score === null);
+  const hasHoles = (best.tomorrow ? listOutlookHours(outlook) : today.hours).some(
+    (hour) => hour.score === null,
+  );
 
   return (
     <Card testID="day-line" highlight={!stormy} style={styles.card}>

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { space } from '@/shared/theme';
 
 /** A browser's settings cannot be opened from a page. */
@@ -40,13 +40,13 @@ export function NoForecast({ problem, ranOut, ...remedies }) {
   const { t } = useTranslation();
   const title = ranOut && problem === 'unreachable' ? t('today:ranOut') : t(`today:problem.${problem}.title`);
   return (
-    <CentredMessage
-      glyph={problem === 'unreachable' ? 'warning' : 'place'}
+    <EmptyView
+      icon={problem === 'unreachable' ? 'warning' : 'place'}
       title={title}
       body={wayForward(problem, t)}
     >
       <Remedies problem={problem} look="filled" {...remedies} />
-    </CentredMessage>
+    </EmptyView>
   );
 }
 

@@ -2,17 +2,17 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, ink, space, TOUCH_TARGET } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
-import { WEATHER_GLYPHS } from '../glyphs';
-import { spokenHour } from '../wording';
+import { WEATHER_ICONS } from '../weatherIcons';
+import { spokenHour } from '../todayText';
 
 const MARGINS = 2 * (space.md + space.sm + 1);
-const GLYPH_SIZE = 14;
+const ICON_SIZE = 14;
 const POINT_HEIGHT = 4;
 /** Of the mono figures under the bars, at the usual text size. */
 const LETTER_WIDTH = 6.7;
@@ -26,7 +26,7 @@ const isWithin = (window, hour) => hour.start >= window?.start && hour.start < w
  */
 export const HourBars = memo(function HourBars({ day, onOpen }) {
   const format = useFormat();
-  const { width, textScale } = useTextRoom();
+  const { width, textScale } = useLayoutMetrics();
   const labels = day.hours.map((hour) => format.hour(hour.start));
   const labelWidth =
     Math.max(...labels.map((label) => label.length)) * LETTER_WIDTH * Math.min(textScale, 1.4);
@@ -55,8 +55,8 @@ export const HourBars = memo(function HourBars({ day, onOpen }) {
             </AppText>
             <Bar hour={hour} isBest={isBest} isBestByDay={isSafe && isWithin(day.bestInDaylight, hour)} />
             <View style={styles.reason}>
-              {WEATHER_GLYPHS[hour.reason] && (
-                <Glyph name={WEATHER_GLYPHS[hour.reason]} size={GLYPH_SIZE + 2} color={ink.soft} />
+              {WEATHER_ICONS[hour.reason] && (
+                <Icon name={WEATHER_ICONS[hour.reason]} size={ICON_SIZE + 2} color={ink.soft} />
               )}
             </View>
             <AppText variant="smallFigure">{labels[index]}</AppText>
@@ -70,14 +70,14 @@ export const HourBars = memo(function HourBars({ day, onOpen }) {
 /** As tall as the score, with the gravest caution inside. */
 function Bar({ hour: { score, cautions }, isBest, isBestByDay }) {
   const stormy = cautions[0] === 'thunder';
-  const height = GLYPH_SIZE + space.xs + ((score ?? 1) - 1) * POINT_HEIGHT;
+  const height = ICON_SIZE + space.xs + ((score ?? 1) - 1) * POINT_HEIGHT;
   const look = [isBestByDay && styles.bestByDay, isBest && styles.best, score === null && styles.unknown];
   return (
     <View style={[styles.bar, { height }, look, stormy && styles.stormy]}>
       {cautions.length > 0 && (
-        <Glyph
-          name={WEATHER_GLYPHS[cautions[0]]}
-          size={GLYPH_SIZE}
+        <Icon
+          name={WEATHER_ICONS[cautions[0]]}
+          size={ICON_SIZE}
           color={isBest || stormy ? ground.card : ink.soft}
         />
       )}
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   best: { backgroundColor: amber.line },
   unknown: { backgroundColor: 'transparent', borderColor: ink.soft, borderStyle: 'dashed' },
   stormy: { backgroundColor: ink.full },
-  reason: { height: GLYPH_SIZE + 2, marginTop: 2 },
+  reason: { height: ICON_SIZE + 2, marginTop: 2 },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HOUR_MS } from '@/domain/measures';
-import { hoursOf } from '@/domain/score/outlook';
-import { FootSheet } from '@/shared/components/FootSheet';
+import { listOutlookHours } from '@/domain/score/outlook';
+import { BottomSheet } from '@/shared/components/BottomSheet';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { WeatherCredit } from '@/shared/components/WeatherCredit';
 import { useFormat } from '@/shared/hooks/useFormat';
@@ -15,16 +15,16 @@ export function HourSheet({ outlook, activity, start, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { weather } = useServices();
-  const hours = hoursOf(outlook);
+  const hours = listOutlookHours(outlook);
   const index = hours.findIndex((hour) => hour.start === start);
-  if (index < 0) return <FootSheet visible={false} />;
+  if (index < 0) return <BottomSheet visible={false} />;
 
   const range = format.timeRange(start, start + HOUR_MS);
   const day = index < outlook.today.hours.length ? 'today' : 'tomorrow';
   const stepTo = (hour) => ({ disabled: !hour, onPress: () => onChange(hour.start) });
 
   return (
-    <FootSheet visible title={t(`today:hourTitle.${day}`, { range })} onClose={() => onChange(null)}>
+    <BottomSheet visible title={t(`today:hourTitle.${day}`, { range })} onClose={() => onChange(null)}>
       <ScoreCard
         testID="hour-score"
         hour={hours[index]}
@@ -36,11 +36,11 @@ export function HourSheet({ outlook, activity, start, onChange }) {
           <WeatherCredit weather={weather} modified />
         </View>
         <View style={styles.steps}>
-          <RoundButton glyph="left" label={t('today:earlierHour')} {...stepTo(hours[index - 1])} />
-          <RoundButton glyph="right" label={t('today:laterHour')} {...stepTo(hours[index + 1])} />
+          <RoundButton icon="left" label={t('today:earlierHour')} {...stepTo(hours[index - 1])} />
+          <RoundButton icon="right" label={t('today:laterHour')} {...stepTo(hours[index + 1])} />
         </View>
       </View>
-    </FootSheet>
+    </BottomSheet>
   );
 }
 

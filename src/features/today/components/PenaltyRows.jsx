@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LOWEST_SCORE, pointsLost, rankPenalties, TOP_SCORE } from '@/domain/score/judgeHour';
 import { AppText } from '@/shared/components/AppText';
-import { Spoken } from '@/shared/components/Spoken';
+import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ground, ink, space } from '@/shared/theme';
-import { evidenceOf } from '../wording';
+import { describeEvidence } from '../todayText';
 
 /** All four penalties, the largest first, so that the score can be checked by eye. */
 export function PenaltyRows({ hour }) {
@@ -18,7 +18,7 @@ export function PenaltyRows({ hour }) {
 
   function spokenRow(penalty) {
     const count = hour.penalties[penalty];
-    const values = { name: nameOf(penalty), evidence: evidenceOf(penalty, hour, 'spoken') };
+    const values = { name: nameOf(penalty), evidence: describeEvidence(penalty, hour, 'spoken') };
     return count
       ? t('today:spokenPenalty.costs', { ...values, count })
       : t('today:spokenPenalty.free', values);
@@ -27,14 +27,14 @@ export function PenaltyRows({ hour }) {
   return (
     <View>
       {rankPenalties(hour.penalties).map((penalty) => (
-        <Spoken key={penalty} label={spokenRow(penalty)} style={styles.row}>
+        <AccessibleGroup key={penalty} label={spokenRow(penalty)} style={styles.row}>
           <AppText variant="small" style={styles.words}>
-            <AppText variant="strong">{nameOf(penalty)}</AppText> {evidenceOf(penalty, hour, 'text')}
+            <AppText variant="strong">{nameOf(penalty)}</AppText> {describeEvidence(penalty, hour, 'text')}
           </AppText>
           <AppText variant="figure" color={hour.penalties[penalty] ? amber.deep : ink.soft}>
             {format.number(-(hour.penalties[penalty] ?? NaN))}
           </AppText>
-        </Spoken>
+        </AccessibleGroup>
       ))}
       {hour.score !== null && TOP_SCORE - lost < LOWEST_SCORE && (
         <AppText variant="small" style={styles.row}>

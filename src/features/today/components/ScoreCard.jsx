@@ -4,11 +4,11 @@ import { TOP_SCORE } from '@/domain/score/judgeHour';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { Ring } from '@/shared/components/Ring';
-import { Spoken } from '@/shared/components/Spoken';
+import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ink, space } from '@/shared/theme';
-import { headlineOf, reasonOf } from '../wording';
+import { describeScore, describeReason } from '../todayText';
 import { CautionLine } from './CautionLine';
 import { PenaltyRows } from './PenaltyRows';
 
@@ -16,20 +16,23 @@ import { PenaltyRows } from './PenaltyRows';
 export function ScoreCard({ hour, activity, label, testID }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, cramped } = useTextRoom();
+  const { width, isCompact } = useLayoutMetrics();
   const { score, cautions } = hour;
   const muted = cautions.includes('thunder') ? ink.soft : undefined;
-  const headline = headlineOf(hour);
+  const headline = describeScore(hour);
   const spoken = [
     score !== null && t('today:spokenHour.scored', { time: label, score }),
     headline,
-    reasonOf(hour, activity, 'spoken'),
+    describeReason(hour, activity, 'spoken'),
   ];
 
   return (
     <Card testID={testID} style={styles.card}>
-      <Spoken label={spoken.filter(Boolean).join('. ')} style={[styles.lead, cramped && styles.stacked]}>
-        <Ring size={width < 360 && !cramped ? 112 : 132} share={score / TOP_SCORE} color={muted}>
+      <AccessibleGroup
+        label={spoken.filter(Boolean).join('. ')}
+        style={[styles.lead, isCompact && styles.stacked]}
+      >
+        <Ring size={width < 360 && !isCompact ? 112 : 132} share={score / TOP_SCORE} color={muted}>
           <AppText variant="score" color={muted}>
             {format.number(score)}
           </AppText>
@@ -37,12 +40,12 @@ export function ScoreCard({ hour, activity, label, testID }) {
             {t('today:outOf')}
           </AppText>
         </Ring>
-        <View style={cramped ? styles.wordsBelow : styles.words}>
+        <View style={isCompact ? styles.wordsBelow : styles.words}>
           <AppText variant="label">{label}</AppText>
           <AppText variant="statement">{headline}</AppText>
-          <AppText color={ink.soft}>{reasonOf(hour, activity, 'text')}</AppText>
+          <AppText color={ink.soft}>{describeReason(hour, activity, 'text')}</AppText>
         </View>
-      </Spoken>
+      </AccessibleGroup>
       {cautions.map((caution) => (
         <CautionLine key={caution} caution={caution} text={t(`today:advice.${caution}`)} />
       ))}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { dayNumber } from '@/domain/score/outlook';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { ink, space } from '@/shared/theme';
@@ -34,7 +34,7 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
       {refreshing ? (
         <ActivityIndicator aria-hidden color={ink.soft} style={styles.spinner} />
       ) : (
-        <Glyph name="refresh" size={ICON} color={ink.soft} />
+        <Icon name="refresh" size={ICON} color={ink.soft} />
       )}
     </Tappable>
   );

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useOnReturn } from '@/shared/hooks/useOnReturn';
-import { useForecast } from '@/state/forecast';
+import { useOnForeground } from '@/shared/hooks/useOnForeground';
+import { useForecast } from '@/state/forecast/forecast';
 
 /** The forecast's state, kept fresh for as long as the screen is in view. `now` moving on checks its age again. */
 export function useFreshForecast(now) {
@@ -13,7 +13,7 @@ export function useFreshForecast(now) {
   useEffect(() => {
     if (inView && AppState.currentState !== 'background') open();
   }, [inView, now, open]);
-  useOnReturn(() => inView && refresh());
+  useOnForeground(() => inView && refresh());
 
   return state;
 }

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
-import { dayNumber, hasScores, outlookFor } from '@/domain/score/outlook';
+import { dayNumber, hasScores, buildOutlook } from '@/domain/score/outlook';
 import { ACTIVITIES } from '@/domain/score/shapes';
-import { CentredMessage } from '@/shared/components/CentredMessage';
+import { EmptyView } from '@/shared/components/EmptyView';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { TitleRow } from '@/shared/components/TitleRow';
-import { Waiting } from '@/shared/components/Waiting';
+import { Spinner } from '@/shared/components/Spinner';
 import { WeatherCredit } from '@/shared/components/WeatherCredit';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber } from '@/shared/theme';
-import { useSettingsSlice } from '@/state/settings';
+import { useSettingsSlice } from '@/state/settings/settings';
 import { useServices } from '@/state/slice';
 import { DayLine } from '../components/DayLine';
 import { NoForecast, StaleForecastNote } from '../components/ForecastTrouble';
@@ -32,7 +32,7 @@ function NoWeatherService() {
   return (
     <ScrollingPage>
       <TitleRow title={t('common:tab.Today')} />
-      <CentredMessage glyph="sun" title={t('today:noService.title')} body={t('today:noService.body')} />
+      <EmptyView icon="sun" title={t('today:noService.title')} body={t('today:noService.body')} />
     </ScrollingPage>
   );
 }
@@ -48,7 +48,7 @@ function ForecastPage() {
   const changeSettings = useSettingsSlice((settings) => settings.change);
   const [pulled, setPulled] = useState(false);
 
-  const outlook = forecast && outlookFor(forecast.hours, activity, now);
+  const outlook = forecast && buildOutlook(forecast.hours, activity, now);
   const retry = () => refresh({ byUser: true });
   const trouble = { problem, busy: refreshing, onRetry: retry };
 
@@ -96,7 +96,7 @@ function ForecastPage() {
       ) : problem && !refreshing ? (
         <NoForecast ranOut={Boolean(forecast)} {...trouble} />
       ) : (
-        <Waiting />
+        <Spinner />
       )}
     </ScrollingPage>
   );

@@ -11,7 +11,7 @@ function packedTicks(bytes, index) {
  * They run on the strap's own clock, which a message with a timestamp ties to the watch's.
  * @returns {{time: number, bpm: number}[]}
  */
-export function heartbeatsOf(messages) {
+export function readHeartbeats(messages) {
   const beats = [];
   let [ticks, clockStart] = [0, NaN];
   for (const message of messages) {

@@ -1,12 +1,12 @@
 import FitParser, { getFitGarminProductDisplayName } from 'fit-file-parser';
 import { MINUTE_MS } from '@/domain/measures';
 import { zoneOrNull } from '../activity';
-import { FileRefusal } from '../FileRefusal';
-import { soundsIndoor, sportNamed } from '../sports';
+import { FileError } from '../FileError';
+import { soundsIndoor, sportNamed } from '../fileSports';
 import { isWatchName } from '../watches';
 import { countMessages } from './countMessages';
-import { heartbeatsOf } from './heartbeats';
-import { lengthPoints, recordPoints, tableOf } from './tables';
+import { readHeartbeats } from './heartbeats';
+import { lengthPoints, recordPoints, buildTable } from './tables';
 
 const PLANNED_TYPES = ['course', 'workout', 'segment', 'schedules'];
 /** The parser holds every message as an object, so 50 MB of them would exhaust a phone. */
@@ -20,7 +20,7 @@ async function decode(bytes) {
     const files = await new FitParser({ force: false }).parseFilesAsync(bytes);
     return files.map((file) => file.messages ?? {});
   } catch (cause) {
-    throw new FileRefusal(CUT_OFF.test(cause.message) ? 'cutOff' : 'damaged', { cause });
+    throw new FileError(CUT_OFF.test(cause.message) ? 'cutOff' : 'damaged', { cause });
   }
 }
 
@@ -35,7 +35,7 @@ function activityFiles(chain) {
   return files.filter((file) => (file.file_id?.[0].type ?? 'activity') === 'activity');
 }
 
-function deviceOf({ file_id: [id] = [{}] }) {
+function readDevice({ file_id: [id] = [{}] }) {
   const maker = typeof id.manufacturer === 'string' ? id.manufacturer.replace(/_/g, ' ') : '';
   const model = maker === 'garmin' ? getFitGarminProductDisplayName(id.product) : null;
   const madeBy = maker.replace(/\b\w/g, (letter) => letter.toUpperCase());
@@ -48,14 +48,14 @@ function deviceOf({ file_id: [id] = [{}] }) {
   };
 }
 
-function utcOffsetOf({ activity: [activity] = [{}] }, maker) {
+function readUtcOffset({ activity: [activity] = [{}] }, maker) {
   const minutes = Math.round((activity.local_timestamp - activity.timestamp) / MINUTE_MS / 15) * 15;
   // Other makers fill in UTC where they do not know the zone.
   if (minutes === 0) return maker === 'garmin' ? 0 : null;
   return zoneOrNull(minutes);
 }
 
-function sportOf({ sport, sub_sport: detail }) {
+function readFitSport({ sport, sub_sport: detail }) {
   if (sport === undefined) return null;
   const isBroad = ['generic', 'fitness_equipment', 'training'].includes(sport);
   return sportNamed(String(isBroad ? detail : sport)) ?? 'other';
@@ -76,18 +76,18 @@ function timerPauses(events) {
   return { pauses, stoppedAt };
 }
 
-const endOf = (message) => +message.start_time + Math.round(message.total_elapsed_time * 1000);
+const readEnd = (message) => +message.start_time + Math.round(message.total_elapsed_time * 1000);
 
-const readLap = (lap) => ({
+const readFitLap = (lap) => ({
   start: +lap.start_time,
-  end: endOf(lap),
+  end: readEnd(lap),
   activeSeconds: lap.total_timer_time,
   distanceM: lap.total_distance,
   rest: lap.intensity === 'rest' || lap.intensity === 'recovery',
 });
 
 /** A file whose device never wrote its summary still has its points, and may name its sport elsewhere. */
-function sessionsOf(file) {
+function listSessions(file) {
   if (file.session) return [...file.session].sort((a, b) => a.start_time - b.start_time);
   const named = file.sport?.[0] ?? file.lap?.[0];
   return [{ sport: named?.sport ?? file.record[0].activity_type, sub_sport: named?.sub_sport }];
@@ -95,30 +95,30 @@ function sessionsOf(file) {
 
 function readSessions(file) {
   const { record: records = [], lap: laps = [], length: lengths = [], event: events = [], hr = [] } = file;
-  const { maker, ...device } = deviceOf(file);
+  const { maker, ...device } = readDevice(file);
   const { pauses, stoppedAt } = timerPauses(events);
-  const beats = heartbeatsOf(hr);
-  const sessions = sessionsOf(file);
+  const beats = readHeartbeats(hr);
+  const sessions = listSessions(file);
 
   return sessions.flatMap((session, index) => {
     if (`${session.sport} ${session.sub_sport}`.includes('transition')) return [];
-    const [start, end] = [+session.start_time, endOf(session)];
+    const [start, end] = [+session.start_time, readEnd(session)];
     const from = index === 0 ? -Infinity : start;
     const to = +(sessions[index + 1]?.start_time ?? Infinity);
     const startsInside = (message) => message.start_time >= from && message.start_time < to;
 
     const points = [recordPoints(records, from, to)];
     const ownBeats = beats.filter(({ time }) => time >= start && time <= end);
-    if (ownBeats.length > 0) points.push(tableOf(ownBeats, { time: 'time', hr: 'bpm' }));
+    if (ownBeats.length > 0) points.push(buildTable(ownBeats, { time: 'time', hr: 'bpm' }));
     if (session.pool_length > 0) points.push(lengthPoints(lengths.filter(startsInside), session.pool_length));
 
     // A last stop counts only if the timer's total agrees that nothing was recorded after it.
     const endsStopped = stoppedAt !== null && !(session.total_timer_time > (stoppedAt - start) / 1000);
     return {
       ...device,
-      sport: sportOf(session),
+      sport: readFitSport(session),
       indoor: soundsIndoor(`${session.sub_sport} ${maker}`) || session.sport === 'fitness_equipment',
-      utcOffsetMin: utcOffsetOf(file, maker),
+      utcOffsetMin: readUtcOffset(file, maker),
       start,
       end,
       activeSeconds: session.total_timer_time,
@@ -126,17 +126,17 @@ function readSessions(file) {
       avgHr: session.avg_heart_rate,
       points,
       pauses: endsStopped ? [...pauses, [stoppedAt, Infinity]] : pauses,
-      laps: laps.filter(startsInside).map(readLap),
+      laps: laps.filter(startsInside).map(readFitLap),
     };
   });
 }
 
 /** @returns {Promise<import('../activity').Activity[]>} */
 export async function readFit(bytes) {
-  if (countMessages(bytes, MAX_MESSAGES) > MAX_MESSAGES) throw new FileRefusal('tooLong');
+  if (countMessages(bytes, MAX_MESSAGES) > MAX_MESSAGES) throw new FileError('tooLong');
   const chain = await decode(bytes);
   const files = activityFiles(chain);
   if (files.length === 0 && PLANNED_TYPES.includes(chain[0].file_id?.[0].type))
-    throw new FileRefusal('planned');
+    throw new FileError('planned');
   return files.flatMap(readSessions);
 }

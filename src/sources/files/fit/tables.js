@@ -4,7 +4,7 @@ import { unknownColumn } from '../activity';
  * @param {Record<string, string | ((row: object) => number)>} columns Each one's field, or how to work it out
  * @returns {import('../activity').Points}
  */
-export function tableOf(rows, columns) {
+export function buildTable(rows, columns) {
   const table = {};
   for (const [name, source] of Object.entries(columns)) {
     const column = (table[name] = unknownColumn(rows.length));
@@ -50,7 +50,7 @@ export function recordPoints(records, from, to) {
     if (time < from) distanceBefore = record.distance ?? distanceBefore;
     else if (time <= to) own.push(record);
   }
-  const points = tableOf(own, RECORD_COLUMNS);
+  const points = buildTable(own, RECORD_COLUMNS);
   unpackSpeedAndDistance(own, points);
 
   // In a multisport file, some devices count on through the legs and others start each at 0.
@@ -74,5 +74,5 @@ export function lengthPoints(lengths, poolLengthM) {
     distance += poolLengthM;
     rows.push({ ...swum, time, distance });
   }
-  return tableOf(rows, { time: 'time', distance: 'distance', speed: 'speed', cadence: 'cadence' });
+  return buildTable(rows, { time: 'time', distance: 'distance', speed: 'speed', cadence: 'cadence' });
 }

@@ -1,4 +1,4 @@
-import { FileRefusal, MAX_XML_DEPTH } from '../FileRefusal';
+import { FileError, MAX_XML_DEPTH } from '../FileError';
 import { localName } from './nodes';
 
 const POINT_NAMES = new Set(['trackpoint', 'trkpt', 'rtept', 'wpt']);
@@ -23,7 +23,7 @@ function isEmptyElement(text, at) {
 
 function after(text, mark, from) {
   const at = text.indexOf(mark, from);
-  if (at < 0) throw new FileRefusal('cutOff');
+  if (at < 0) throw new FileError('cutOff');
   return at + mark.length;
 }
 
@@ -48,7 +48,7 @@ export function findRoot(text) {
  * deeply before any tree is built, and lifts the points out.
  * @returns The document with each run of points as one empty element, `<trkpt run="3"/>`, and those runs
  */
-export function outlineOf(text, root) {
+export function scanOutline(text, root) {
   const runs = [];
   let outline = '';
   let copiedTo = root.at;
@@ -78,7 +78,7 @@ export function outlineOf(text, root) {
 
   let at = root.at;
   do {
-    if (at < 0) throw new FileRefusal(text.trimEnd().endsWith(`</${root.name}>`) ? 'damaged' : 'cutOff');
+    if (at < 0) throw new FileError(text.trimEnd().endsWith(`</${root.name}>`) ? 'damaged' : 'cutOff');
     const sign = text.charCodeAt(at + 1);
     if (sign === BANG || sign === QUESTION) {
       at = text.indexOf('<', afterAside(text, at));
@@ -89,9 +89,9 @@ export function outlineOf(text, root) {
       depth--;
       if (pointDepth < 0) run = null;
     } else {
-      if (depth === MAX_XML_DEPTH) throw new FileRefusal('tooDeep');
+      if (depth === MAX_XML_DEPTH) throw new FileError('tooDeep');
       if (pointDepth < 0) enterElement(at);
-      if (++elements > MAX_ELEMENTS) throw new FileRefusal('notWorkout');
+      if (++elements > MAX_ELEMENTS) throw new FileError('notWorkout');
       if (emptyEnd >= 0 && emptyEnd < at) emptyEnd = text.indexOf('/>', at);
       if (emptyEnd < 0 || (next >= 0 && next < emptyEnd) || !isEmptyElement(text, at)) depth++;
     }
@@ -105,7 +105,7 @@ export function outlineOf(text, root) {
   } while (depth > 0);
 
   while (at >= 0) {
-    if (text[at + 1] !== '!' && text[at + 1] !== '?') throw new FileRefusal('damaged');
+    if (text[at + 1] !== '!' && text[at + 1] !== '?') throw new FileError('damaged');
     at = text.indexOf('<', afterAside(text, at));
   }
   return { outline, runs };

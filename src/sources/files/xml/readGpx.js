@@ -1,11 +1,11 @@
 import { HOUR_MS } from '@/domain/measures';
 import { unknownColumn } from '../activity';
-import { FileRefusal } from '../FileRefusal';
-import { soundsIndoor, sportNamed } from '../sports';
+import { FileError } from '../FileError';
+import { soundsIndoor, sportNamed } from '../fileSports';
 import { isWatchName } from '../watches';
-import { attributeOf, childAt, childrenNamed, descendantsNamed, textAt } from './nodes';
+import { readAttribute, childAt, childrenNamed, descendantsNamed, textAt } from './nodes';
 import { readPoints } from './readPoints';
-import { instantFrom, numberFrom } from './values';
+import { parseInstant, parseXmlNumber } from './values';
 
 /** Some apps start a new track at each pause; others keep a month of workouts in one file. */
 const LONGEST_PAUSE_MS = HOUR_MS;
@@ -32,12 +32,14 @@ function joinPoints(tables) {
   return joined;
 }
 
-const activityIn = (node) => textAt(descendantsNamed(node, 'activity')[0]);
+const readActivityName = (node) => textAt(descendantsNamed(node, 'activity')[0]);
 
 /** The track's word for its sport. Only Runkeeper's track names are sure to start with one. */
-function kindOf(track, creator) {
+function readTrackKind(track, creator) {
   return (
-    textAt(track, 'type') || activityIn(track) || (/runkeeper/i.test(creator) ? textAt(track, 'name') : '')
+    textAt(track, 'type') ||
+    readActivityName(track) ||
+    (/runkeeper/i.test(creator) ? textAt(track, 'name') : '')
   );
 }
 
@@ -61,23 +63,23 @@ function groupIntoWorkouts(tracks) {
 }
 
 /** GPX has no laps of its own; Suunto and others use Cluetrust's extension. */
-const readLap = (lap) => ({
-  start: instantFrom(textAt(lap, 'starttime')),
-  activeSeconds: numberFrom(textAt(lap, 'elapsedtime')),
-  distanceM: numberFrom(textAt(lap, 'distance')),
+const readGpxLap = (lap) => ({
+  start: parseInstant(textAt(lap, 'starttime')),
+  activeSeconds: parseXmlNumber(textAt(lap, 'elapsedtime')),
+  distanceM: parseXmlNumber(textAt(lap, 'distance')),
   rest: /rest/i.test(textAt(lap, 'intensity')),
 });
 
 /** @returns {import('../activity').Activity[]} */
 export function readGpx(gpx, runsIn) {
-  const sourceName = attributeOf(gpx, 'creator').trim();
-  const fileKind = activityIn(childAt(gpx, 'metadata'));
+  const sourceName = readAttribute(gpx, 'creator').trim();
+  const fileKind = readActivityName(childAt(gpx, 'metadata'));
   const tracks = childrenNamed(gpx, 'trk')
-    .map((track) => readTrack(track, kindOf(track, sourceName) || fileKind, runsIn))
+    .map((track) => readTrack(track, readTrackKind(track, sourceName) || fileKind, runsIn))
     .filter(({ points }) => points.time.length > 0);
-  if (tracks.length === 0 && childAt(gpx, 'rte')) throw new FileRefusal('planned');
+  if (tracks.length === 0 && childAt(gpx, 'rte')) throw new FileError('planned');
 
-  const laps = childrenNamed(childAt(gpx, 'extensions'), 'lap').map(readLap);
+  const laps = childrenNamed(childAt(gpx, 'extensions'), 'lap').map(readGpxLap);
   return groupIntoWorkouts(tracks).map((group) => {
     const [{ sport, kind, utcOffsetMin }] = group;
     const { distance, ...points } = joinPoints(group.map((track) => track.points));

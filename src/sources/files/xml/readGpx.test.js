@@ -1,6 +1,6 @@
 import { fileOf } from '@test/xmlFiles';
 import { readWorkoutFile } from '../readWorkoutFile';
-import { withSport } from '../sports';
+import { withSport } from '../fileSports';
 
 const START = Date.UTC(2026, 4, 10, 7);
 

@@ -1,6 +1,6 @@
 import { unknownColumn } from '../activity';
-import { attributeOf, localName, textAt } from './nodes';
-import { instantFrom, numberFrom, utcOffsetFrom } from './values';
+import { readAttribute, localName, textAt } from './nodes';
+import { parseInstant, parseXmlNumber, parseUtcOffset } from './values';
 
 /** What the two formats, and the extensions of devices and apps, call each column. */
 const ELEMENT_NAMES = {
@@ -57,9 +57,9 @@ export function readPoints(segments) {
       if (inside.length === 1) inside = inside[0].children ?? inside;
       const text = inside.length === 1 && typeof inside[0] === 'string' ? inside[0] : textAt(node);
       if (column === time) {
-        time[row] = instantFrom(text);
+        time[row] = parseInstant(text);
         firstTime ||= text;
-      } else column[row] = +text || numberFrom(text);
+      } else column[row] = +text || parseXmlNumber(text);
     }
   }
 
@@ -70,8 +70,8 @@ export function readPoints(segments) {
         if (point.tagName === undefined) continue;
         const { lat, lon } = point.attributes;
         if (lat !== undefined || point.tagName.includes(':')) {
-          columnFor('lat')[row] = numberFrom(lat ?? attributeOf(point, 'lat'));
-          columnFor('lon')[row] = numberFrom(lon ?? attributeOf(point, 'lon'));
+          columnFor('lat')[row] = parseXmlNumber(lat ?? readAttribute(point, 'lat'));
+          columnFor('lon')[row] = parseXmlNumber(lon ?? readAttribute(point, 'lon'));
         }
         readValues(point.children);
         row++;
@@ -82,5 +82,5 @@ export function readPoints(segments) {
 
   const { runCadence, ...columns } = points;
   if (runCadence?.some((strides) => strides > 0)) columns.cadence = runCadence;
-  return { points: columns, starts, utcOffsetMin: utcOffsetFrom(firstTime) };
+  return { points: columns, starts, utcOffsetMin: parseUtcOffset(firstTime) };
 }

@@ -1,23 +1,23 @@
 import { zoneOrNull } from '../activity';
-import { FileRefusal } from '../FileRefusal';
-import { soundsIndoor, sportNamed } from '../sports';
+import { FileError } from '../FileError';
+import { soundsIndoor, sportNamed } from '../fileSports';
 import { isWatchName } from '../watches';
-import { attributeOf, childAt, childrenNamed, descendantsNamed, textAt } from './nodes';
+import { readAttribute, childAt, childrenNamed, descendantsNamed, textAt } from './nodes';
 import { readPoints } from './readPoints';
-import { instantFrom, numberFrom, utcOffsetFrom } from './values';
+import { parseInstant, parseXmlNumber, parseUtcOffset } from './values';
 
 const total = (laps, valueOf) => laps.reduce((sum, lap) => sum + valueOf(lap), 0);
 
-const readLap = (lap) => ({
-  start: instantFrom(attributeOf(lap, 'starttime')),
-  activeSeconds: numberFrom(textAt(lap, 'totaltimeseconds')),
-  distanceM: numberFrom(textAt(lap, 'distancemeters')),
-  avgHr: numberFrom(textAt(lap, 'averageheartratebpm')) || NaN,
+const readTcxLap = (lap) => ({
+  start: parseInstant(readAttribute(lap, 'starttime')),
+  activeSeconds: parseXmlNumber(textAt(lap, 'totaltimeseconds')),
+  distanceM: parseXmlNumber(textAt(lap, 'distancemeters')),
+  avgHr: parseXmlNumber(textAt(lap, 'averageheartratebpm')) || NaN,
   rest: /rest/i.test(textAt(lap, 'intensity')),
 });
 
 /** The totals of the laps. One lap that leaves a figure out makes its total unknown. */
-function totalsOf(laps) {
+function sumLaps(laps) {
   const activeSeconds = total(laps, (lap) => lap.activeSeconds);
   const beats = total(laps, (lap) => (lap.activeSeconds === 0 ? 0 : lap.avgHr * lap.activeSeconds));
   const last = laps.at(-1);
@@ -31,7 +31,7 @@ function totalsOf(laps) {
 
 function readActivity(activity, author, runsIn) {
   const lapNodes = childrenNamed(activity, 'lap');
-  const laps = lapNodes.map(readLap);
+  const laps = lapNodes.map(readTcxLap);
   // Every lap opens a Track of its own, so only a further one in the same lap is a break.
   const tracks = [...lapNodes, activity].flatMap((parent) =>
     childrenNamed(parent, 'track').map((track, index) => ({ track, isBreak: index > 0 })),
@@ -40,20 +40,20 @@ function readActivity(activity, author, runsIn) {
 
   // This app's own export adds what TCX has no place for.
   const exported = (name) => textAt(activity, 'extensions', 'workout', name);
-  const kind = exported('sport') || attributeOf(activity, 'sport');
+  const kind = exported('sport') || readAttribute(activity, 'sport');
   const device = textAt(activity, 'creator', 'name') || author;
-  const exportedOffset = numberFrom(exported('utcoffsetminutes'));
-  const totals = totalsOf(laps);
+  const exportedOffset = parseXmlNumber(exported('utcoffsetminutes'));
+  const totals = sumLaps(laps);
   return {
     sport: sportNamed(kind),
     indoor: exported('indoor') === 'true' || soundsIndoor(`${kind} ${device}`),
     sourceName: device || exported('source'),
     fromWatch: isWatchName(device),
     utcOffsetMin:
-      zoneOrNull(exportedOffset) ?? utcOffsetMin ?? utcOffsetFrom(attributeOf(lapNodes[0], 'starttime')),
+      zoneOrNull(exportedOffset) ?? utcOffsetMin ?? parseUtcOffset(readAttribute(lapNodes[0], 'starttime')),
     start: laps[0]?.start,
     ...totals,
-    avgHr: numberFrom(exported('averagebpm')) || totals.avgHr,
+    avgHr: parseXmlNumber(exported('averagebpm')) || totals.avgHr,
     points: [points],
     breaks: starts.filter((_, index) => tracks[index].isBreak),
     laps,
@@ -67,7 +67,7 @@ export function readTcx(database, runsIn) {
     descendantsNamed(list, 'activity'),
   );
   if (activities.length === 0 && (childAt(database, 'courses') || childAt(database, 'workouts'))) {
-    throw new FileRefusal('planned');
+    throw new FileError('planned');
   }
   const author = textAt(database, 'author', 'name');
   return activities.map((activity) => readActivity(activity, author, runsIn));

@@ -1,6 +1,6 @@
-import { FileRefusal } from '../FileRefusal';
+import { FileError } from '../FileError';
 import { childrenNamed, localName, parseNodes } from './nodes';
-import { findRoot, outlineOf } from './outline';
+import { findRoot, scanOutline } from './outline';
 import { readGpx } from './readGpx';
 import { readTcx } from './readTcx';
 
@@ -22,17 +22,17 @@ const withoutHtmlNames = (text) =>
 
 /** @returns {import('../activity').Activity[]} */
 export function readXml(bytes) {
-  if (isUtf16(bytes)) throw new FileRefusal('utf16');
+  if (isUtf16(bytes)) throw new FileError('utf16');
   const text = withoutHtmlNames(new TextDecoder().decode(bytes));
   const root = findRoot(text);
   const read = root && READERS.get(localName(root.name));
   if (!read) return [];
 
-  const { outline, runs } = outlineOf(text, root);
+  const { outline, runs } = scanOutline(text, root);
   const runsIn = (segment, pointName) =>
     childrenNamed(segment, pointName).map(({ attributes }) => {
       const run = runs[attributes.run];
-      if (!run) throw new FileRefusal('damaged');
+      if (!run) throw new FileError('damaged');
       return {
         count: run.count,
         parse: () => parseNodes(text.slice(run.from, run.to).replace(WRAPPERS, '')),

@@ -8,7 +8,7 @@ const INSTANT = new RegExp(`^(${DAY})[T ](${CLOCK})${FRACTION_AND_ZONE}$`, 'i');
 const USUAL_INSTANT = new RegExp(`^${DAY}T(?:${CLOCK})(?:\\.\\d{3})?Z$`);
 
 /** NaN where there is no number. Some apps write their language's decimal comma. */
-export function numberFrom(text) {
+export function parseXmlNumber(text) {
   return Number(text) || (text?.trim() ? Number(text.replace(',', '.')) : NaN);
 }
 
@@ -16,7 +16,7 @@ const offsetMinutes = ([, , , , sign, hours, minutes = 0]) =>
   sign ? Number(`${sign}1`) * (hours * 60 + Number(minutes)) : 0;
 
 /** Epoch milliseconds, or NaN. A time without a zone is UTC, as both formats say. */
-export function instantFrom(text) {
+export function parseInstant(text) {
   if (USUAL_INSTANT.test(text)) return Date.parse(text);
   const parts = INSTANT.exec(text.trim());
   if (!parts) return NaN;
@@ -25,7 +25,7 @@ export function instantFrom(text) {
 }
 
 /** The zone that a time is written in. Null for UTC, which says nothing of where the workout was. */
-export function utcOffsetFrom(text) {
+export function parseUtcOffset(text) {
   const parts = INSTANT.exec(text.trim());
   return (parts && zoneOrNull(offsetMinutes(parts))) || null;
 }

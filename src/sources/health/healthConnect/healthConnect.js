@@ -30,7 +30,7 @@ const PASSING_FAULTS = ['SERVICE_UNAVAILABLE', 'UNDERLYING_ERROR', 'IO_EXCEPTION
 
 const isBusy = (error) => PASSING_FAULTS.includes(error.code);
 
-function unlessBusy(error) {
+function rethrowIfBusy(error) {
   if (isBusy(error)) throw error;
 }
 
@@ -78,7 +78,7 @@ export function createHealthConnect(library) {
   /** What the session's own app recorded around it. A record that covers the start can begin well before. */
   async function readAlongside(session, recordType) {
     if (!(await readableTypes()).includes(recordType)) return [];
-    const { start, end } = records.spanOf(session);
+    const { start, end } = records.readSpan(session);
     const request = {
       timeRangeFilter: {
         operator: 'between',
@@ -99,16 +99,16 @@ export function createHealthConnect(library) {
 
   async function readDistance(session) {
     const readings = records.distanceReadings(await readAlongside(session, 'Distance'));
-    return cumulativeSeries(readings, records.spanOf(session));
+    return cumulativeSeries(readings, records.readSpan(session));
   }
 
   async function headersOf(sessions) {
     const headers = [];
     for (const session of sessions) {
       // Undefined if it failed, and then it is tried again with the samples.
-      const distance = await readDistance(session).catch(unlessBusy);
+      const distance = await readDistance(session).catch(rethrowIfBusy);
       listed.set(session.metadata.id, { session, distance });
-      headers.push(records.headerOf(session, distance));
+      headers.push(records.readSessionHeader(session, distance));
     }
     return headers;
   }
@@ -128,7 +128,7 @@ export function createHealthConnect(library) {
     async readOlder(before, pageSize, backTo) {
       const timeRangeFilter = { operator: 'before', endTime: isoTime(before) };
       const page = await library.readRecords(SESSION, { timeRangeFilter, ascendingOrder: false, pageSize });
-      const wanted = page.records.filter((session) => records.spanOf(session).start >= backTo);
+      const wanted = page.records.filter((session) => records.readSpan(session).start >= backTo);
       const hasMore = Boolean(page.pageToken) && wanted.length === page.records.length;
       return { workouts: await headersOf(wanted), hasMore };
     },
@@ -141,7 +141,7 @@ export function createHealthConnect(library) {
       if (type !== ROUTE) return grantedAtListing.includes(type);
       // The library never reports leave to read routes, so a withheld one is tried. If its session has gone,
       // reading the others again finds the next one to try.
-      const session = await library.readRecord(SESSION, id).catch(unlessBusy);
+      const session = await library.readRecord(SESSION, id).catch(rethrowIfBusy);
       return !session || !isRouteWithheld(session);
     },
   });
@@ -161,18 +161,18 @@ export function createHealthConnect(library) {
     const readLevels = async ({ recordType, valueOf }) =>
       levelSeries(
         records.sampledReadings(await readAlongside(session, recordType), valueOf),
-        records.spanOf(session),
+        records.readSpan(session),
       );
-    const sampled = Object.entries(records.SAMPLED_RECORDS[records.sportOf(session)]);
+    const sampled = Object.entries(records.SAMPLED_RECORDS[records.readSessionSport(session)]);
     const reads = [
       ['distance', () => (distance === undefined ? readDistance(session) : distance)],
       ...sampled.map(([name, record]) => [name, () => readLevels(record)]),
     ];
     return {
       ...(await readEachSeries(reads, isBusy)),
-      pauses: records.pausesOf(session),
+      pauses: records.readSessionPauses(session),
       breaks: [],
-      laps: records.lapsOf(session),
+      laps: records.readSessionLaps(session),
     };
   }
 
@@ -181,13 +181,13 @@ export function createHealthConnect(library) {
     const known = listed.get(id)?.session;
     const session = known?.exerciseRoute.type === 'DATA' ? known : await library.readRecord(SESSION, id);
     if (isRouteWithheld(session)) return { status: 'consent' };
-    return records.routeOf(session.exerciseRoute.route, session);
+    return records.readSessionRoute(session.exerciseRoute.route, session);
   }
 
   async function requestRoute(id) {
     const session = await sessionOf(id);
     const locations = await library.requestExerciseRoute(id).catch(() => null);
-    return locations ? records.routeOf(locations, session) : { status: 'consent' };
+    return locations ? records.readSessionRoute(locations, session) : { status: 'consent' };
   }
 
   const connected = (read) => async (argument) => {

@@ -1,4 +1,4 @@
-import { appNameOf } from '../appNames';
+import { getAppName } from '../appNames';
 import { routeAnswer, secondsInto, totalSeconds } from '../readings';
 
 // Reads react-native-health-connect's records as its Kotlin writes them, which its typings do not always say.
@@ -35,23 +35,26 @@ export const SAMPLED_RECORDS = {
   other: { hr },
 };
 
-export const spanOf = (record) => ({ start: Date.parse(record.startTime), end: Date.parse(record.endTime) });
+export const readSpan = (record) => ({
+  start: Date.parse(record.startTime),
+  end: Date.parse(record.endTime),
+});
 
-export const sportOf = (session) => EXERCISE_TYPES[session.exerciseType]?.sport ?? 'other';
+export const readSessionSport = (session) => EXERCISE_TYPES[session.exerciseType]?.sport ?? 'other';
 
-function secondsOf(part, session) {
-  const { start, end } = spanOf(part);
-  return [start, end].map((instant) => secondsInto(spanOf(session), instant));
+function readPartSeconds(part, session) {
+  const { start, end } = readSpan(part);
+  return [start, end].map((instant) => secondsInto(readSpan(session), instant));
 }
 
-export const pausesOf = (session) =>
+export const readSessionPauses = (session) =>
   session.segments
     .filter(({ segmentType }) => segmentType === PAUSE_SEGMENT)
-    .map((segment) => secondsOf(segment, session));
+    .map((segment) => readPartSeconds(segment, session));
 
-export const lapsOf = (session) =>
+export const readSessionLaps = (session) =>
   session.laps.map((lap) => {
-    const [startS, endS] = secondsOf(lap, session);
+    const [startS, endS] = readPartSeconds(lap, session);
     return { startS, endS, activeSeconds: null, distanceM: lap.length.inMeters || null };
   });
 
@@ -59,15 +62,15 @@ export const lapsOf = (session) =>
  * @param {import('@/domain/workout/shapes').Series | null} distance A session has no total of its own
  * @returns {import('@/domain/workout/shapes').WorkoutHeader}
  */
-export function headerOf(session, distance) {
+export function readSessionHeader(session, distance) {
   const { id, dataOrigin, device } = session.metadata;
-  const { start, end } = spanOf(session);
-  const pauses = pausesOf(session);
+  const { start, end } = readSpan(session);
+  const pauses = readSessionPauses(session);
   return {
     id,
     sourceId: dataOrigin,
-    sourceName: device?.model || device?.manufacturer || appNameOf(dataOrigin),
-    sport: sportOf(session),
+    sourceName: device?.model || device?.manufacturer || getAppName(dataOrigin),
+    sport: readSessionSport(session),
     indoor: EXERCISE_TYPES[session.exerciseType]?.indoor ?? false,
     fromWatch: WRIST_DEVICES.includes(device?.type),
     start,
@@ -89,15 +92,15 @@ export const sampledReadings = (records, valueOf) =>
   );
 
 export const distanceReadings = (records) =>
-  records.map((record) => ({ ...spanOf(record), value: record.distance.inMeters }));
+  records.map((record) => ({ ...readSpan(record), value: record.distance.inMeters }));
 
 /** An absent altitude arrives as exactly 0. */
-export function routeOf(locations, session) {
+export function readSessionRoute(locations, session) {
   const fixes = locations.map(({ time, latitude, longitude, altitude }) => ({
     time: Date.parse(time),
     lat: latitude,
     lon: longitude,
     alt: altitude.inMeters || NaN,
   }));
-  return routeAnswer(fixes, spanOf(session));
+  return routeAnswer(fixes, readSpan(session));
 }

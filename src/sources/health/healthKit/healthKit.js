@@ -4,7 +4,7 @@ import { readEachSeries } from '../readEachSeries';
 import { routeAnswer } from '../readings';
 import { PAGE_SIZE, workoutFeed } from '../workoutFeed';
 import { QUANTITIES, QUANTITY_TYPES, readingsOfOneSource } from './quantities';
-import { headerOf, lapsOf, pausesOf } from './workoutFields';
+import { readHealthKitHeader, readHealthKitLaps, readHealthKitPauses } from './workoutFields';
 
 /**
  * @typedef {import('./workoutFields').WorkoutFields} WorkoutFields
@@ -71,11 +71,11 @@ export function createHealthKit(store) {
     async readChanges(mark) {
       const { workouts, deletedIds, anchor } = await store.readChanges(mark, PAGE_SIZE);
       const hasMore = workouts.length + deletedIds.length >= PAGE_SIZE;
-      return { workouts: workouts.map(headerOf), deletedIds, mark: anchor, hasMore };
+      return { workouts: workouts.map(readHealthKitHeader), deletedIds, mark: anchor, hasMore };
     },
     async readOlder(before, limit) {
       const workouts = await store.readOlder(before, limit);
-      return { workouts: workouts.map(headerOf), hasMore: workouts.length >= limit };
+      return { workouts: workouts.map(readHealthKitHeader), hasMore: workouts.length >= limit };
     },
     async withheldFrom({ sport, indoor }) {
       const types = Object.values(QUANTITIES[sport]).map(({ type }) => type);
@@ -100,10 +100,10 @@ export function createHealthKit(store) {
 
   async function getSamples(id) {
     const workout = await store.readWorkout(id);
-    const quantities = Object.entries(QUANTITIES[headerOf(workout).sport]);
+    const quantities = Object.entries(QUANTITIES[readHealthKitHeader(workout).sport]);
     const reads = quantities.map(([name, quantity]) => [name, () => readSeries(workout, quantity)]);
     const read = await readEachSeries(reads, isLocked);
-    return { ...read, pauses: pausesOf(workout), breaks: [], laps: lapsOf(workout) };
+    return { ...read, pauses: readHealthKitPauses(workout), breaks: [], laps: readHealthKitLaps(workout) };
   }
 
   async function getRoute(id) {

@@ -30,7 +30,7 @@ export const isWatch = (productType) => productType?.startsWith('Watch') ?? fals
  * @param {WorkoutFields} fields
  * @returns {import('@/domain/workout/shapes').WorkoutHeader}
  */
-export const headerOf = (fields) => ({
+export const readHealthKitHeader = (fields) => ({
   id: fields.id,
   sourceId: fields.sourceId,
   sourceName: fields.sourceName,
@@ -45,7 +45,7 @@ export const headerOf = (fields) => ({
   avgHr: fields.avgHr || null,
 });
 
-const eventsOf = (details) => [...details.events].sort((a, b) => a.start - b.start);
+const sortEvents = (details) => [...details.events].sort((a, b) => a.start - b.start);
 
 const BY_HAND = { pause: 'resume' };
 const BY_HAND_OR_MOTION = { pause: 'resume', motionPaused: 'motionResumed' };
@@ -54,7 +54,7 @@ const BY_HAND_OR_MOTION = { pause: 'resume', motionPaused: 'motionResumed' };
 function stoppedSpans(details, endings) {
   const spans = [];
   const awaited = new Set();
-  for (const { type, start } of eventsOf(details)) {
+  for (const { type, start } of sortEvents(details)) {
     const atS = secondsInto(details, start);
     if (endings[type]) {
       if (awaited.size === 0) spans.push([atS, secondsInto(details, details.end)]);
@@ -67,7 +67,7 @@ function stoppedSpans(details, endings) {
 }
 
 /** Stops that the watch sensed count only where the stated active time agrees with that. */
-export function pausesOf(details) {
+export function readHealthKitPauses(details) {
   const pausedS = (details.end - details.start) / 1000 - details.duration;
   const error = (spans) => Math.abs(totalSeconds(spans) - pausedS);
   const byHand = stoppedSpans(details, BY_HAND);
@@ -76,7 +76,7 @@ export function pausesOf(details) {
 }
 
 /** An interval workout has a step for each lap. Any other has one step in all, and perhaps lap events. */
-export function lapsOf(details) {
+export function readHealthKitLaps(details) {
   const lap = ({ start, end = details.end, duration = null, distanceM = null }) => ({
     startS: secondsInto(details, start),
     endS: secondsInto(details, end),
@@ -86,7 +86,7 @@ export function lapsOf(details) {
   if (details.steps.length > 1) return details.steps.map(lap);
 
   // An older lap event has no length, and marks where the lap ends.
-  return eventsOf(details)
+  return sortEvents(details)
     .filter(({ type }) => type === 'lap')
     .map(({ start, end }, index, events) =>
       lap({ start: end > start ? start : (events[index - 1]?.end ?? details.start), end }),

@@ -23,7 +23,7 @@ const SENSORS = {
 };
 
 /** @returns {import('@/domain/workout/shapes').WorkoutHeader} */
-export function headerOf({
+export function generateHeader({
   id,
   sport,
   start,
@@ -56,7 +56,7 @@ export function headerOf({
  * @returns {import('@/domain/workout/shapes').Recording}
  */
 export function generateRecording(recipe) {
-  const blank = { ...headerOf(recipe), series: {}, pauses: [], breaks: [], laps: [], route: null };
+  const blank = { ...generateHeader(recipe), series: {}, pauses: [], breaks: [], laps: [], route: null };
   if (recipe.totalsOnly) return blank;
 
   const { sport, activeSeconds, indoor, stops = [], everyS = 1 } = recipe;

@@ -73,7 +73,7 @@ const RECENT_WEEKS = [
   [41, '18:05', run(5210, 1610)],
 ];
 
-function startOf(now, daysAgo, time) {
+function startDaysAgo(now, daysAgo, time) {
   return new Date(now - daysAgo * DAY_MS).setHours(...time.split(':').map(Number), 0, 0);
 }
 
@@ -81,7 +81,7 @@ const dated = (now, rows) =>
   rows.map(([daysAgo, time, workout], index) => ({
     id: `sample-${index}`,
     seed: index + 1,
-    start: startOf(now, daysAgo, time),
+    start: startDaysAgo(now, daysAgo, time),
     ...workout,
   }));
 

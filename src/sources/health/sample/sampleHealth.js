@@ -1,4 +1,4 @@
-import { generateRecording, headerOf } from './generateRecording';
+import { generateRecording, generateHeader } from './generateRecording';
 
 const BATCH = 50;
 
@@ -33,7 +33,7 @@ export function createSampleHealth({ workouts, access = 'granted' }) {
       const batch = readable().slice(from, from + BATCH);
       const read = from + batch.length;
       return {
-        workouts: batch.map(headerOf),
+        workouts: batch.map(generateHeader),
         deletedIds: [],
         cursor: read > 0 ? String(read) : null,
         hasMore: read < readable().length,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
 import { EntryField } from './EntryField';
 
@@ -15,11 +15,11 @@ const ENDS = {
 export function BandFields({ kind, bands, errors, autoFocus, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   const headingOf = (title) =>
     kind === 'pace' ? t('plans:entry.per', { title, per: format.pace(null).unit }) : title;
   return (
-    <View style={[styles.ends, !cramped && styles.sideBySide]}>
+    <View style={[styles.ends, !isCompact && styles.sideBySide]}>
       {Object.entries(ENDS[kind]).map(([field, end], index) => (
         <EntryField
           key={field}
@@ -29,7 +29,7 @@ export function BandFields({ kind, bands, errors, autoFocus, onChange }) {
           entry={bands[kind][field]}
           error={errors[field]}
           autoFocus={autoFocus && index === 0}
-          style={!cramped && styles.half}
+          style={!isCompact && styles.half}
           onChange={(entry) => onChange({ bands: { ...bands, [kind]: { ...bands[kind], [field]: entry } } })}
         />
       ))}

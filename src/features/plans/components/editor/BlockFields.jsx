@@ -6,7 +6,7 @@ import { DISTANCE_UNITS, TARGET_KINDS } from '@/domain/plan/shapes';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
 import { withUnit } from '../../draft/entries';
 import { BandFields } from './BandFields';
@@ -18,7 +18,7 @@ const NONE = 'none';
 export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   // The keypad comes up for what the user has just asked for, and for a new block's length.
   const [asked, setAsked] = useState(isNew ? 'measure' : null);
   const { kind, measure, targetKind, distance } = draft;
@@ -47,7 +47,7 @@ export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
       <View
         ref={errors.amount ? firstWrongRef : null}
         collapsable={false}
-        style={[styles.amount, !cramped && styles.sideBySide]}
+        style={[styles.amount, !isCompact && styles.sideBySide]}
       >
         <EntryField
           key={measure}
@@ -56,7 +56,7 @@ export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
           entry={draft[measure]}
           error={errors.amount}
           autoFocus={asked === 'measure'}
-          style={!cramped && styles.half}
+          style={!isCompact && styles.half}
           onChange={(entry) => onChange({ [measure]: entry })}
         />
         {measure === 'distance' && (
@@ -64,7 +64,7 @@ export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
             label={t('plans:block.unit')}
             choices={DISTANCE_UNITS.map((value) => ({ value, label: t(`units:symbol.${value}`) }))}
             value={distance.unit}
-            style={!cramped && styles.units}
+            style={!isCompact && styles.units}
             onChange={(unit) => onChange({ distance: withUnit(distance, unit, format) })}
           />
         )}

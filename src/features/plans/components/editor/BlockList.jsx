@@ -7,7 +7,7 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { amber, corner, ink, panels, space } from '@/shared/theme';
-import { blocksIn, isRepeating } from '../../draft/arranging';
+import { countBlocks, isRepeating } from '../../draft/arranging';
 import { BlockRow } from './BlockRow';
 import { SetCard } from './SetCard';
 
@@ -24,7 +24,7 @@ function DropMarker({ dragging }) {
 /** The warm-up, the sets and the cool-down, with a button wherever one can be added. */
 export const BlockList = memo(function BlockList({ sets, dragging, onChange, onEdit, onMenu }) {
   const { t } = useTranslation();
-  const blocks = blocksIn(sets);
+  const blocks = countBlocks(sets);
   const hasRoom = blocks.length < LIMITS.blocks;
   // A long plan opens at once, and the rest of it is drawn in the background.
   const mostDrawn = useDeferredValue(LIMITS.blocks, SETS_IN_SIGHT);
@@ -33,7 +33,7 @@ export const BlockList = memo(function BlockList({ sets, dragging, onChange, onE
     hasRoom && (
       <ActionButton
         look={kind === 'work' ? 'outlined' : 'quiet'}
-        glyph="plus"
+        icon="plus"
         label={t(`plans:add.${kind}`)}
         style={kind === 'work' && styles.add}
         onPress={() => onEdit({ kind })}

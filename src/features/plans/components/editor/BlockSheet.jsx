@@ -4,19 +4,19 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { canRepeat } from '@/domain/plan/sets';
 import { LIMITS } from '@/domain/plan/validate';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { FootSheet } from '@/shared/components/FootSheet';
+import { BottomSheet } from '@/shared/components/BottomSheet';
 import { TickRow } from '@/shared/components/TickRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import {
   addBlock,
   aimAllWork,
-  blocksIn,
+  countBlocks,
   duplicateBlock,
   removeBlock,
   replaceBlock,
 } from '../../draft/arranging';
-import { blockDraftOf, draftsDiffer, readBlockDraft } from '../../draft/drafts';
+import { createBlockDraft, draftsDiffer, readBlockDraft } from '../../draft/drafts';
 import { BlockFields } from './BlockFields';
 import { DiscardChoice } from './DiscardChoice';
 
@@ -24,7 +24,7 @@ import { DiscardChoice } from './DiscardChoice';
 export function BlockSheet({ visible, block: original, setKey, sets, onChange, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [opened] = useState(() => blockDraftOf(original));
+  const [opened] = useState(() => createBlockDraft(original));
   const [draft, setDraft] = useState(opened);
   const [aimsAll, setAimsAll] = useState(false);
   const [refusals, setRefusals] = useState(0);
@@ -40,7 +40,7 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
 
   const { key } = original;
   const { block, errors } = readBlockDraft(draft, format);
-  const blocks = blocksIn(sets);
+  const blocks = countBlocks(sets);
   const canAimAll =
     block.kind === 'work' && blocks.some((other) => other.kind === 'work' && other.key !== key);
 
@@ -62,14 +62,14 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
 
   if (isAsking) {
     return (
-      <FootSheet visible={visible} title={t('plans:discard.question')} onClose={() => setAsking(false)}>
+      <BottomSheet visible={visible} title={t('plans:discard.question')} onClose={() => setAsking(false)}>
         <DiscardChoice onKeep={() => setAsking(false)} onDiscard={onClose} />
-      </FootSheet>
+      </BottomSheet>
     );
   }
 
   return (
-    <FootSheet
+    <BottomSheet
       visible={visible}
       title={t(`plans:kind.${draft.kind}`)}
       scrollRef={scroll}
@@ -89,20 +89,20 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
           {canRepeat(block) && blocks.length < LIMITS.blocks && (
             <ActionButton
               look="plain"
-              glyph="copy"
+              icon="copy"
               label={t('plans:action.duplicate')}
               onPress={() => keep((kept) => duplicateBlock(kept, key))}
             />
           )}
           <ActionButton
             look="plain"
-            glyph="bin"
+            icon="bin"
             label={t('plans:action.delete')}
             onPress={() => finish((now) => removeBlock(now, key))}
           />
         </View>
       )}
-    </FootSheet>
+    </BottomSheet>
   );
 }
 

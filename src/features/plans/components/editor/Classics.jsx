@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CLASSICS } from '@/domain/plan/classics';
-import { setsOf } from '@/domain/plan/sets';
+import { groupIntoSets } from '@/domain/plan/sets';
 import { AppText } from '@/shared/components/AppText';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { Tappable } from '@/shared/components/Tappable';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ground, panels, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
 import { usePlanWords } from '../../hooks/usePlanWords';
@@ -15,7 +15,7 @@ import { ProfileBars } from '../ProfileBars';
 export function Classics({ onChoose }) {
   const { t } = useTranslation();
   const words = usePlanWords();
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   return (
     <>
       <SectionHeading title={t('plans:classics.title')} />
@@ -37,8 +37,13 @@ export function Classics({ onChoose }) {
                 <AppText variant="strong">{name}</AppText>
                 <AppText variant="small">{line.text}</AppText>
               </View>
-              {!cramped && (
-                <ProfileBars sets={setsOf(classic.blocks)} sport={classic.sport} width={96} height={26} />
+              {!isCompact && (
+                <ProfileBars
+                  sets={groupIntoSets(classic.blocks)}
+                  sport={classic.sport}
+                  width={96}
+                  height={26}
+                />
               )}
             </Tappable>
           );

@@ -41,7 +41,7 @@ export function Grip({ dragging, partKey, label, onMenu }) {
       <View collapsable={false}>
         <RoundButton
           bare
-          glyph="grip"
+          icon="grip"
           testID="grip"
           color={ink.soft}
           label={label}

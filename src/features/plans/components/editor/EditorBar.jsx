@@ -1,27 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/shared/components/ActionButton';
-import { ProblemText } from '@/shared/components/ProblemText';
+import { ErrorText } from '@/shared/components/ErrorText';
 import { RoundButton } from '@/shared/components/RoundButton';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
-import { describeFault } from '@/state/notices';
+import { describeError } from '@/state/notices';
 
 /** Cancel and Save, which stay in sight, and why saving failed if it did. */
-export function EditorBar({ fault, onCancel, onSave }) {
+export function EditorBar({ error, onCancel, onSave }) {
   const { t } = useTranslation();
-  const { cramped } = useTextRoom();
+  const { isCompact } = useLayoutMetrics();
   return (
     <View style={styles.bar}>
       <View style={styles.buttons}>
-        {cramped ? (
-          <RoundButton glyph="close" label={t('common:cancel')} onPress={onCancel} />
+        {isCompact ? (
+          <RoundButton icon="close" label={t('common:cancel')} onPress={onCancel} />
         ) : (
           <ActionButton look="quiet" label={t('common:cancel')} onPress={onCancel} />
         )}
         <ActionButton label={t('plans:editor.save')} onPress={onSave} />
       </View>
-      <ProblemText text={fault && describeFault(fault)} />
+      <ErrorText text={error && describeError(error)} />
     </View>
   );
 }

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { LabelledField } from '@/shared/components/LabelledField';
-import { ProblemText } from '@/shared/components/ProblemText';
+import { ErrorText } from '@/shared/components/ErrorText';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ground, space } from '@/shared/theme';
-import { isClock, textsOf, withTexts } from '../../draft/entries';
+import { isClock, getEntryTexts, withTexts } from '../../draft/entries';
 
 const KEYPADS = { distance: 'decimal', speed: 'decimal' };
 
@@ -16,7 +16,7 @@ function tidyClock(texts) {
 }
 
 /** The symbol of each of an entry's inputs. */
-function unitsOf(entry, { conventions }) {
+function listUnits(entry, { conventions }) {
   if (isClock(entry)) return ['min', 's'];
   if (entry.kind === 'speed') return [conventions.distanceUnit === 'mi' ? 'mph' : 'kmh'];
   return [entry.unit ?? 'bpm'];
@@ -31,17 +31,17 @@ function unitsOf(entry, { conventions }) {
 export function EntryField({ title, heading, entry, error, autoFocus, testID, style, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const texts = textsOf(entry, format);
+  const texts = getEntryTexts(entry, format);
   const take = (next) => onChange(withTexts(entry, next, format));
 
   return (
     <View style={[styles.field, style]}>
       <View>
         {heading && <AppText variant="strong">{heading}</AppText>}
-        <ProblemText text={error} />
+        <ErrorText text={error} />
       </View>
       <View style={styles.inputs}>
-        {unitsOf(entry, format).map((unit, index) => (
+        {listUnits(entry, format).map((unit, index) => (
           <LabelledField
             key={index}
             selectTextOnFocus

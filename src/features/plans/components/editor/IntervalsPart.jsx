@@ -1,5 +1,5 @@
 import { memo, useCallback, useState } from 'react';
-import { ProblemText } from '@/shared/components/ProblemText';
+import { ErrorText } from '@/shared/components/ErrorText';
 import { suggestedBlock } from '../../draft/arranging';
 import { BlockList } from './BlockList';
 import { BlockSheet } from './BlockSheet';
@@ -27,7 +27,7 @@ export const IntervalsPart = memo(function IntervalsPart({
 
   return (
     <>
-      <ProblemText text={error} />
+      <ErrorText text={error} />
       {sets.length > 0 && <ProfileCard sets={sets} sport={sport} />}
       <BlockList sets={sets} dragging={dragging} onChange={onChange} onEdit={edit} onMenu={setMenu} />
       {sets.length === 0 && <Classics onChoose={onClassic} />}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { ProblemText } from '@/shared/components/ProblemText';
+import { ErrorText } from '@/shared/components/ErrorText';
 import { amber, ground, ink, space, TEXT_PRESETS, TOUCH_TARGET } from '@/shared/theme';
 
 /** The plan's name, set as the screen's title. It grows with a long name. */
@@ -35,7 +35,7 @@ export function NameField({ name, error, onChange }) {
           onChangeText={(text) => onChange({ name: text.replace(/[\r\n\t]+/g, ' ') })}
         />
       </View>
-      <ProblemText text={error} />
+      <ErrorText text={error} />
     </View>
   );
 }

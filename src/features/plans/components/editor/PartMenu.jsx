@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/domain/plan/validate';
 import { MenuSheet } from '@/shared/components/MenuSheet';
 import {
-  blocksIn,
+  countBlocks,
   duplicateBlock,
   duplicateSet,
   isRepeating,
@@ -15,15 +15,15 @@ import {
 /** What can be done with the block or set that has `partKey`, moving it too. */
 export function PartMenu({ visible, partKey, sets, onChange, onEdit, onClose }) {
   const { t } = useTranslation();
-  const blocks = blocksIn(sets);
+  const blocks = countBlocks(sets);
   const block = blocks.find(({ key }) => key === partKey);
   const repeating = sets.filter(isRepeating);
   const set = repeating.find(({ key }) => key === partKey);
   const room = LIMITS.blocks - blocks.length;
   const { up, down } = slotsBeside(sets, partKey);
 
-  const item = (glyph, label, change, ...args) => ({
-    glyph,
+  const item = (icon, label, change, ...args) => ({
+    icon,
     label,
     onPress: () => onChange((now) => change(now, partKey, ...args)),
   });
@@ -41,7 +41,7 @@ export function PartMenu({ visible, partKey, sets, onChange, onEdit, onClose }) 
         down && item('down', t('plans:action.moveDown'), moveTo, down),
         set &&
           room > 0 && {
-            glyph: 'plus',
+            icon: 'plus',
             label: t('plans:set.add'),
             onPress: () =>
               onEdit({ kind: set.blocks.at(-1).kind === 'work' ? 'recovery' : 'work', setKey: partKey }),

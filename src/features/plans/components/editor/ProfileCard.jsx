@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { blocksOf } from '@/domain/plan/sets';
-import { totalsOf } from '@/domain/plan/totals';
+import { flattenSets } from '@/domain/plan/sets';
+import { calculatePlanTotals } from '@/domain/plan/totals';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { FigureRow } from '@/shared/components/FigureRow';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
 import { ProfileBars } from '../ProfileBars';
 
 const isExact = (span) => span !== null && span.low === span.high;
-const middleOf = ({ low, high }) => (low + high) / 2;
+const midpoint = ({ low, high }) => (low + high) / 2;
 
 /** An estimate is no finer than a minute, unless it is under two. */
 function roughTime(seconds, format) {
@@ -26,9 +26,9 @@ function workDistance(metres, blocks, format) {
   return format.roundDistance(metres, metres < 1000 ? 'm' : 'km');
 }
 
-function figuresOf(blocks, { steps, seconds, workMetres, workSeconds }, format, t) {
+function buildTotalFigures(blocks, { steps, seconds, workMetres, workSeconds }, format, t) {
   const time =
-    seconds && (isExact(seconds) ? format.duration(seconds.low) : roughTime(middleOf(seconds), format));
+    seconds && (isExact(seconds) ? format.duration(seconds.low) : roughTime(midpoint(seconds), format));
   const work = isExact(workMetres)
     ? workDistance(workMetres.low, blocks, format)
     : isExact(workSeconds) && format.duration(workSeconds.low);
@@ -60,9 +60,9 @@ function figuresOf(blocks, { steps, seconds, workMetres, workSeconds }, format, 
 export function ProfileCard({ sets, sport }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width } = useTextRoom();
-  const blocks = blocksOf(sets);
-  const totals = totalsOf(blocks);
+  const { width } = useLayoutMetrics();
+  const blocks = flattenSets(sets);
+  const totals = calculatePlanTotals(blocks);
   const { seconds } = totals;
   const [from, to] = seconds ? [seconds.low, seconds.high].map(format.duration) : [];
 
@@ -70,7 +70,7 @@ export function ProfileCard({ sets, sport }) {
     <Card testID="profile" style={styles.card}>
       <ProfileBars sets={sets} sport={sport} width={width - 4 * space.md - 2} height={52} />
       <View style={styles.figures}>
-        <FigureRow figures={figuresOf(blocks, totals, format, t)} />
+        <FigureRow figures={buildTotalFigures(blocks, totals, format, t)} />
       </View>
       {!isExact(seconds) && (
         <AppText variant="small" style={styles.note}>

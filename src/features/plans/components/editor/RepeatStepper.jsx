@@ -5,7 +5,7 @@ import { clamp } from '@/domain/measures';
 import { LIMITS } from '@/domain/plan/validate';
 import { AppText } from '@/shared/components/AppText';
 import { RoundButton } from '@/shared/components/RoundButton';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, space, TEXT_PRESETS, TOUCH_TARGET } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
 
@@ -14,7 +14,7 @@ const { maxScale, style: FIGURE } = TEXT_PRESETS.bigFigure;
 /** How often a set repeats: stepped, or typed. Left empty or at 0, it goes back to the last count. */
 export function RepeatStepper({ number, repeats, onChange }) {
   const { t } = useTranslation();
-  const { textScale } = useTextRoom();
+  const { textScale } = useLayoutMetrics();
   const [unfinished, setUnfinished] = useState(null);
 
   function step(by) {
@@ -32,7 +32,7 @@ export function RepeatStepper({ number, repeats, onChange }) {
   return (
     <View style={styles.stepper}>
       <RoundButton
-        glyph="minus"
+        icon="minus"
         label={t('plans:set.fewer', { number })}
         disabled={repeats <= 1}
         onPress={() => step(-1)}
@@ -54,7 +54,7 @@ export function RepeatStepper({ number, repeats, onChange }) {
         ×
       </AppText>
       <RoundButton
-        glyph="plus"
+        icon="plus"
         label={t('plans:set.more', { number })}
         disabled={repeats >= LIMITS.repeats}
         onPress={() => step(1)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '@/domain/plan/validate';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { ProblemText } from '@/shared/components/ProblemText';
+import { ErrorText } from '@/shared/components/ErrorText';
 import { amber, ground, panels, space } from '@/shared/theme';
 import { repeatSet } from '../../draft/arranging';
 import { BlockRow } from './BlockRow';
@@ -52,7 +52,7 @@ export const SetCard = memo(function SetCard({ set, number, hasRoom, dragging, o
           <Grip dragging={dragging} partKey={key} label={t('plans:set.grip', { number })} onMenu={onMenu} />
         </View>
         {repeats > LIMITS.repeats && (
-          <ProblemText text={t('plans:problem.repeatsRange', { most: LIMITS.repeats })} />
+          <ErrorText text={t('plans:problem.repeatsRange', { most: LIMITS.repeats })} />
         )}
       </View>
       {blocks.map((block) => (
@@ -68,7 +68,7 @@ export const SetCard = memo(function SetCard({ set, number, hasRoom, dragging, o
       {lacksRecovery && hasRoom && (
         <ActionButton
           look="plain"
-          glyph="plus"
+          icon="plus"
           label={t('plans:add.recovery')}
           style={styles.add}
           onPress={() => onEdit({ kind: 'recovery', setKey: key })}

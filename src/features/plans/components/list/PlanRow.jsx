@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { Glyph } from '@/shared/components/Glyph';
+import { Icon } from '@/shared/components/Icon';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { Tappable } from '@/shared/components/Tappable';
 import { amber, corner, ground, ink, panels, space } from '@/shared/theme';
@@ -12,13 +12,13 @@ import { usePlans } from '@/state/plans/plans';
 import { useServices } from '@/state/slice';
 import { usePlanWords } from '../../hooks/usePlanWords';
 
-const SYNC_GLYPHS = { pending: 'clock', sent: 'check', failed: 'warning' };
+const SYNC_ICONS = { pending: 'clock', sent: 'check', failed: 'warning' };
 const SWIPE_TO_DELETE = 110;
 const SLIP = 8;
 
 const renderBin = () => (
   <View style={styles.bin}>
-    <Glyph name="bin" color={ground.card} />
+    <Icon name="bin" color={ground.card} />
   </View>
 );
 
@@ -61,7 +61,7 @@ export const PlanRow = memo(function PlanRow({ plan, onEdit, onMenu }) {
             <AppText>{line.text}</AppText>
             {sync && (
               <View style={styles.sync}>
-                <Glyph name={SYNC_GLYPHS[plan.syncState]} size={16} color={syncColor} />
+                <Icon name={SYNC_ICONS[plan.syncState]} size={16} color={syncColor} />
                 <AppText
                   variant={hasFailed ? 'smallStrong' : 'small'}
                   color={syncColor}
@@ -74,7 +74,7 @@ export const PlanRow = memo(function PlanRow({ plan, onEdit, onMenu }) {
           </Tappable>
           <RoundButton
             bare
-            glyph="more"
+            icon="more"
             testID="plan-menu"
             label={t('plans:list.menu', { name: plan.name })}
             style={styles.menu}

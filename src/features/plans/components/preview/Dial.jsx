@@ -1,21 +1,21 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useCalmMotion } from '@/shared/hooks/useCalmMotion';
+import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { amber, ground, ink } from '@/shared/theme';
 
 const SIZE = 156;
 const RADIUS = SIZE / 2 - 6;
 const BAND_DEG = 15;
 
-function arcOf(degrees) {
+function drawArc(degrees) {
   const [across, up] = [Math.sin, Math.cos].map((part) => RADIUS * part((degrees * Math.PI) / 180));
   return `M${SIZE / 2 - across} ${SIZE / 2 - up}a${RADIUS} ${RADIUS} 0 0 1 ${2 * across} 0`;
 }
 
 /** The speedometer. `needle` is −1 at the left, 0 upright and 1 at the right; at rest it is null, and unseen. */
 export function Dial({ needle }) {
-  const isCalm = useCalmMotion();
+  const isCalm = useReducedMotion();
   const [lean] = useState(() => new Animated.Value(needle ?? 0));
   useEffect(() => {
     const swing = Animated.timing(lean, {
@@ -31,9 +31,15 @@ export function Dial({ needle }) {
   return (
     <View aria-hidden style={styles.dial}>
       <Svg width={SIZE} height={SIZE / 2 + 8}>
-        <Path d={arcOf(90)} stroke={ink.soft} strokeWidth={8} strokeLinecap="round" fill="none" />
+        <Path d={drawArc(90)} stroke={ink.soft} strokeWidth={8} strokeLinecap="round" fill="none" />
         {needle !== null && (
-          <Path d={arcOf(BAND_DEG)} stroke={amber.line} strokeWidth={11} strokeLinecap="round" fill="none" />
+          <Path
+            d={drawArc(BAND_DEG)}
+            stroke={amber.line}
+            strokeWidth={11}
+            strokeLinecap="round"
+            fill="none"
+          />
         )}
       </Svg>
       {needle !== null && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '@/domain/measures';
-import { MOST_EFFORT } from '@/domain/plan/rehearsal';
+import { MOST_EFFORT } from '@/domain/plan/simulation';
 import { AppText } from '@/shared/components/AppText';
 import { amber, ground, ink, space, TOUCH_TARGET } from '@/shared/theme';
 

@@ -4,17 +4,17 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { space } from '@/shared/theme';
-import { RATES } from '../../hooks/useRehearsal';
+import { RATES } from '@/features/plans/hooks/useSimulation';
 
-export function PlayControls({ rehearsal, canSkip }) {
+export function PlayControls({ simulation, canSkip }) {
   const { t } = useTranslation();
-  const { guidance, isPaused, rate, setRate, togglePause, skip, restart } = rehearsal;
-  if (guidance.finished) return <ActionButton glyph="play" label={t('plans:play.again')} onPress={restart} />;
+  const { guidance, isPaused, rate, setRate, togglePause, skip, restart } = simulation;
+  if (guidance.finished) return <ActionButton icon="play" label={t('plans:play.again')} onPress={restart} />;
 
   return (
     <View style={styles.row}>
       <RoundButton
-        glyph={isPaused ? 'play' : 'pause'}
+        icon={isPaused ? 'play' : 'pause'}
         label={isPaused ? t('plans:play.resume') : t('plans:play.pause')}
         onPress={togglePause}
       />
@@ -25,7 +25,7 @@ export function PlayControls({ rehearsal, canSkip }) {
         style={styles.rates}
         onChange={setRate}
       />
-      {canSkip && <RoundButton glyph="skip" label={t('plans:play.skip')} onPress={skip} />}
+      {canSkip && <RoundButton icon="skip" label={t('plans:play.skip')} onPress={skip} />}
     </View>
   );
 }

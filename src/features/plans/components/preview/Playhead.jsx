@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shareAt } from '@/domain/plan/profile';
-import { setsOf } from '@/domain/plan/sets';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { shareAt } from '@/domain/plan/effortProfile';
+import { groupIntoSets } from '@/domain/plan/sets';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ink, space } from '@/shared/theme';
 import { ProfileBars } from '../ProfileBars';
 
 /** The plan's profile, with a line where the preview is. */
 export function Playhead({ plan: { blocks, sport }, progress }) {
-  const width = useTextRoom().width - 2 * space.md;
-  const sets = useMemo(() => setsOf(blocks), [blocks]);
+  const width = useLayoutMetrics().width - 2 * space.md;
+  const sets = useMemo(() => groupIntoSets(blocks), [blocks]);
   return (
     <View style={styles.profile}>
       <ProfileBars sets={sets} sport={sport} width={width} height={32} />

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTextRoom } from '@/shared/hooks/useTextRoom';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, ink, space } from '@/shared/theme';
 
 const FACE = { width: 208, height: 248 };
@@ -7,7 +7,7 @@ const MARGINS = 52;
 
 /** A watch of about true size, which grows with the text. Its rim lights up while it taps. */
 export function WatchCase({ isTapping, children }) {
-  const { width, textScale } = useTextRoom();
+  const { width, textScale } = useLayoutMetrics();
   const faceWidth = Math.min(FACE.width * Math.max(1, textScale), width - MARGINS);
   return (
     <View style={styles.watch}>

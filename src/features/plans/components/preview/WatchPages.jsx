@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { METRES_IN } from '@/domain/measures';
 import { smoothed } from '@/domain/plan/guidance';
 import { AppText } from '@/shared/components/AppText';
-import { Spoken } from '@/shared/components/Spoken';
+import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ground, ink, space } from '@/shared/theme';
 import { Dial } from './Dial';
@@ -21,16 +21,16 @@ const Line = ({ variant = 'small', color = ground.rule, ...rest }) => (
 
 function Reading({ figure, variant = 'display' }) {
   return (
-    <Spoken label={figure.spoken} style={styles.reading}>
+    <AccessibleGroup label={figure.spoken} style={styles.reading}>
       <Line variant={variant} color={ground.card}>
         {figure.value}
       </Line>
       {figure.unit !== '' && <Line>{figure.unit}</Line>}
-    </Spoken>
+    </AccessibleGroup>
   );
 }
 
-function verdictOf({ finished, block, zone }, isPaused, t) {
+function getVerdict({ finished, block, zone }, isPaused, t) {
   if (finished) return t('plans:watch.finished');
   if (isPaused) return t('plans:watch.paused');
   if (!block.band) return t('plans:target.none');
@@ -47,7 +47,7 @@ function SpeedometerPage({ guidance, progress, sport, isPaused }) {
       <Dial needle={needle} />
       <Reading figure={readingFigure(smoothed(progress, band?.metric ?? 'speed'), band, sport, format)} />
       <Line variant="strong" color={amber.tint}>
-        {verdictOf(guidance, isPaused, t)}
+        {getVerdict(guidance, isPaused, t)}
       </Line>
       <Line>{band?.label ?? block?.label}</Line>
     </View>

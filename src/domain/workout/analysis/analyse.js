@@ -1,0 +1,77 @@
+import { createActiveClock } from './clock';
+import { lastItem } from '../columns';
+import { hasAltitude, buildRelief } from './elevation';
+import { meansBetween, METRIC_RULES, timedSeries } from './timedSeries';
+import { buildPath } from './path';
+import { findPauses } from './pauses';
+import { buildProgress } from './progress';
+import { SPEED_LIMITS } from './speedLimits';
+import { inTimeOrder, measureSpan } from './timeOrder';
+import { buildTrack } from './track';
+
+/** In water and on a treadmill, an altimeter measures only the air's pressure. */
+function pickAltitude(series, route, { sport, indoor }) {
+  if (sport === 'swim' || (indoor && sport !== 'cycle')) return undefined;
+  return [series.altitude, route?.alt && { t: route.t, v: route.alt }].find(hasAltitude);
+}
+
+function averageHeartRate(statedHr, series, activeSeconds) {
+  if (statedHr >= METRIC_RULES.hr.low && statedHr <= METRIC_RULES.hr.high) return statedHr;
+  return series ? meansBetween(series, 'hr', [0, activeSeconds]).mean : null;
+}
+
+const pickFullest = (tables) => tables.reduce((a, b) => (b.t.length > (a?.t.length ?? 1) ? b : a), null);
+
+/**
+ * @param {import('../shapes').Recording} recording
+ * @returns {import('../shapes').Analysis}
+ */
+export function analyse(recording) {
+  const { id, sourceId, sourceName, indoor, fromWatch, start, utcOffsetMin } = recording;
+  const sport = recording.sport in SPEED_LIMITS ? recording.sport : 'other';
+  const limits = SPEED_LIMITS[sport];
+  const statedM = recording.distanceM > 0 && recording.distanceM < Infinity ? recording.distanceM : null;
+
+  const { series, route } = inTimeOrder(recording);
+  const moving = [series.distance, route].filter(Boolean);
+  const spanS = measureSpan(recording, moving) || measureSpan(recording, Object.values(series));
+  const path = buildPath(route, limits, spanS);
+  const counted = series.distance?.v ? series.distance : null;
+  const progress = buildProgress({ series: counted, path, statedM, limits, spanS });
+
+  const unplacedM = progress && statedM ? Math.max(0, statedM - lastItem(progress.distanceM)) : 0;
+  const timing = findPauses(recording, progress ?? pickFullest(Object.values(series)), { spanS, unplacedM });
+  const { activeSeconds } = timing;
+  const clock = createActiveClock(timing, spanS);
+  const { distanceM, track } = buildTrack(progress, clock, { statedM, activeSeconds, indoor, limits });
+
+  const altitude = pickAltitude(series, route, { sport, indoor });
+  const timed = timedSeries({ ...series, altitude }, clock, activeSeconds);
+  const relief = timed.altitude ? buildRelief(timed.altitude, clock.pauses) : null;
+  const outdoorPath = indoor ? null : path;
+
+  return {
+    summary: {
+      id,
+      sourceId,
+      sourceName,
+      sport,
+      indoor,
+      fromWatch,
+      start,
+      end: start + Math.round(spanS * 1000),
+      utcOffsetMin,
+      activeSeconds,
+      distanceM,
+      elevationGainM: relief?.gainM ?? null,
+      avgHr: averageHeartRate(recording.avgHr, timed.hr, activeSeconds),
+      hasRoute: outdoorPath !== null,
+    },
+    track,
+    clock,
+    path: outdoorPath,
+    series: timed,
+    relief,
+    laps: recording.laps ?? [],
+  };
+}

@@ -1,0 +1,94 @@
+import { cosDegrees, lineBetween, METRES_PER_DEGREE, wrapDegrees } from '../geo';
+import { reachM } from './speedLimits';
+
+/** Fewer fixes than this, out of reach of the rest, are a fault and not a part of the way. */
+const FEWEST_FIXES = 10;
+/** Among tall buildings, the whole way can shift by this much. */
+const SHIFT_M = 500;
+/** How many groups back the way may pick up again after a fault. */
+const LOOK_BACK = 8;
+
+/** Measures along the fixes. A step out of reach has no length, and its index is listed in `jumps`. */
+function measure(route, limits, spanS) {
+  const { t: times, lat: lats, lon: lons } = route;
+  const rows = times.length;
+  const [t, lat, lon, distanceM] = [0, 0, 0, 0].map(() => new Float64Array(rows));
+  const jumps = [];
+  const { sqrt } = Math;
+  const { burst } = limits;
+  let [count, total, lastT, lastLat, lastLon, scaledAt, eastScale] = [0, 0, 0, 0, 0, Infinity, 1];
+  for (let i = 0; i < rows; i++) {
+    const time = times[i];
+    const y = lats[i];
+    let x = lons[i];
+    // Devices write 0, 0 while they have no fix.
+    if (!(y >= -90 && y <= 90 && x >= -360 && x <= 360) || (y === 0 && x === 0) || y === null) continue;
+    if (time > spanS) break;
+    if (count > 0) {
+      const drift = y - scaledAt;
+      if (drift > 0.01 || drift < -0.01) eastScale = cosDegrees((scaledAt = y));
+      let east = x - lastLon;
+      if (east > 180 || east < -180) x = lastLon + (east = wrapDegrees(east));
+      east *= eastScale;
+      const north = y - lastLat;
+      const step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
+      if (step <= burst || step <= reachM(limits, time - lastT)) total += step;
+      else jumps.push(count);
+    }
+    t[count] = lastT = time;
+    lat[count] = lastLat = y;
+    lon[count] = lastLon = x;
+    distanceM[count++] = total;
+  }
+  const [y, x, along] = [lat, lon, distanceM].map((column) => column.subarray(0, count));
+  // Where no row was dropped, what is worked out for the source's times serves the path too.
+  return {
+    path: { t: count === rows ? times : t.subarray(0, count), lat: y, lon: x, distanceM: along },
+    jumps,
+  };
+}
+
+/** Of the runs of fixes between jumps, those that belong to the way: each as `[first, after last]`. */
+function soundRuns({ t, lat, lon }, jumps, limits) {
+  const placeOf = (i) => ({ lat: lat[i], lon: lon[i] });
+  const reaches = (a, b, slackM = 0) =>
+    lineBetween(placeOf(a), placeOf(b)).lengthM <= reachM(limits, t[b] - t[a]) + slackM;
+  const groups = [];
+  [0, ...jumps].forEach((from, k) => {
+    const to = jumps[k] ?? t.length;
+    // The way may pick up an earlier group again, if that leaves out less than it joins.
+    const earliest = Math.max(0, groups.length - LOOK_BACK);
+    let best = -1;
+    for (let g = groups.length - 1, between = 0; g >= earliest; between += groups[g--].fixes) {
+      const isBetter = between <= groups[g].fixes && (best < 0 || groups[g].fixes > groups[best].fixes);
+      if (isBetter && reaches(groups[g].last, from)) best = g;
+    }
+    if (best < 0) groups.push({ runs: [], fixes: 0, last: 0 });
+    else groups.length = best + 1;
+    const group = groups[groups.length - 1];
+    group.runs.push([from, to]);
+    group.fixes += to - from;
+    group.last = to - 1;
+  });
+  const main = groups.reduce((a, b) => (b.fixes > a.fixes ? b : a));
+  const belongs = (group) => {
+    const [a, b] = group.last < main.last ? [group.last, main.runs[0][0]] : [main.last, group.runs[0][0]];
+    return group.fixes >= FEWEST_FIXES && (group.fixes * 10 > main.fixes || reaches(a, b, SHIFT_M));
+  };
+  return groups.filter((group) => group === main || belongs(group)).flatMap((group) => group.runs);
+}
+
+/**
+ * The route without its GPS faults, or null if that leaves no line.
+ * @returns {import('../shapes').Path | null}
+ */
+export function buildPath(route, limits, spanS) {
+  if (!route?.lat || !route.lon) return null;
+  let { path, jumps } = measure(route, limits, spanS);
+  if (jumps.length) {
+    const lat = new Float64Array(path.t.length).fill(NaN);
+    for (const [from, to] of soundRuns(path, jumps, limits)) lat.set(path.lat.subarray(from, to), from);
+    ({ path, jumps } = measure({ t: path.t, lat, lon: path.lon.map(wrapDegrees) }, limits, spanS));
+  }
+  return path.distanceM[path.t.length - 1] > 0 ? path : null;
+}

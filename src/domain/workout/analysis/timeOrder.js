@@ -1,0 +1,45 @@
+import { lastItem, memoiseByRef } from '../columns';
+
+/** A sample that comes this long after the stated end, and after the sample before it, has a broken clock. */
+const STRAY_S = 3600;
+
+/** The rows that have a time since the start, earliest first; null if the column is like that already. */
+function rowsInOrder(t) {
+  const count = t.length;
+  let i = 0;
+  for (let before = 0; i < count && t[i] >= before; i++) before = t[i];
+  if (i === count && lastItem(t) !== Infinity) return null;
+  return Array.from(t, (_, row) => row)
+    .filter((row) => t[row] >= 0 && t[row] < Infinity)
+    .sort((a, b) => t[a] - t[b] || a - b);
+}
+
+const pick = (column, rows) => Float64Array.from(rows, (row) => column[row] ?? NaN);
+
+/** A recording's series and route with their rows in time order, and without those that are empty. */
+export function inTimeOrder(recording) {
+  const orderOf = memoiseByRef((t) => {
+    const rows = rowsInOrder(t);
+    return { rows, t: rows ? pick(t, rows) : t };
+  });
+  const ordered = (table) => {
+    if (!table?.t?.length) return null;
+    const { rows, t } = orderOf(table.t);
+    if (!rows) return table;
+    const columns = Object.entries(table).filter(([name, column]) => column && name !== 't');
+    return t.length ? { t, ...Object.fromEntries(columns.map(([name, v]) => [name, pick(v, rows)])) } : null;
+  };
+  const series = Object.entries(recording.series ?? {}).map(([name, table]) => [name, ordered(table)]);
+  return { series: Object.fromEntries(series.filter(([, table]) => table)), route: ordered(recording.route) };
+}
+
+/** The seconds from start to end. Samples that run on past the stated end move it. */
+export function measureSpan({ start, end }, tables) {
+  let spanS = end > start && end < Infinity ? (end - start) / 1000 : 0;
+  for (const { t } of tables) {
+    let i = t.length;
+    while (i > 0 && t[i - 1] > spanS) i--;
+    for (; i < t.length && t[i] - spanS < STRAY_S; i++) spanS = t[i];
+  }
+  return spanS;
+}

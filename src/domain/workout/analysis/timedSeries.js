@@ -1,0 +1,102 @@
+import { memoiseByRef, typicalStep } from '../columns';
+
+/** For each metric, the values that a body can give, and the steps in one unit that a page keeps. */
+export const METRIC_RULES = {
+  speed: { low: 0, high: 100, per: 1000 },
+  hr: { low: 25, high: 250, per: 1 },
+  cadence: { low: 1, high: 320, per: 2 },
+  runPower: { low: 0, high: 2500, per: 1 },
+  stride: { low: 0.05, high: 4, per: 200 },
+  gct: { low: 50, high: 1500, per: 1 },
+  vertOsc: { low: 0.5, high: 30, per: 20 },
+  altitude: { low: -450, high: 9000, per: 10 },
+  cyclePower: { low: 0, high: 3000, per: 1 },
+  cycleCadence: { low: 1, high: 250, per: 2 },
+};
+
+/** The average that the head of the page gives for a metric, so that its chart gives the same. */
+export const headlineAverage = ({ avgHr, distanceM, activeSeconds }, metric) =>
+  ({ hr: avgHr, speed: distanceM && distanceM / activeSeconds })[metric];
+
+/** A sample stands for the time until the next one, but not through a long silence. */
+const LONGEST_HOLD_S = 60;
+const NO_TIME_S = 1e-3;
+const SAME_STEP_S = 1e-6;
+
+/**
+ * Places each series on the active clock.
+ * @returns {Partial<Record<import('../shapes').Metric, import('../shapes').TimedSeries>>}
+ */
+export function timedSeries(series, clock, activeSeconds) {
+  const timingOf = memoiseByRef((t) => {
+    const activeS = clock.activeTimes(t);
+    const last = t.length - 1;
+    const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * typicalStep(t) : 0);
+    const runs = { ends: [], heldS: [] };
+    for (let i = 0, time = activeS[0], least = 0, most = -1; i <= last; i++) {
+      const next = i < last ? activeS[i + 1] : activeSeconds;
+      const step = next - time;
+      time = next;
+      if (step >= least && step <= most) continue;
+      if (i > 0) runs.ends.push(i);
+      runs.heldS.push(step < longestS ? step : longestS);
+      least = step - SAME_STEP_S;
+      most = step + SAME_STEP_S;
+    }
+    runs.ends.push(last + 1);
+    return { activeS, runs };
+  });
+  const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_RULES);
+  return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...timingOf(t) }]));
+}
+
+/** The last sample at or before each edge. Metrics that share their times share this too. */
+const samplesAt = memoiseByRef((edgesS) =>
+  memoiseByRef((activeS) => {
+    const rows = [];
+    for (let k = 0, i = 0, last = activeS.length - 1; k < edgesS.length; k++) {
+      const edge = edgesS[k];
+      while (i + 8 < last && activeS[i + 8] <= edge) i += 8;
+      while (i < last && activeS[i + 1] <= edge) i++;
+      rows.push(i);
+    }
+    return rows;
+  }),
+);
+
+/**
+ * A metric's mean by active time between each edge and the next (NaN where it is unknown), and over them all.
+ * @param {ArrayLike<number>} edgesS Rising active times
+ */
+export function meansBetween({ activeS, runs, v }, metric, edgesS) {
+  const { low, high } = METRIC_RULES[metric];
+  const { ends, heldS } = runs;
+  const rows = samplesAt(edgesS)(activeS);
+  const means = new Float64Array(rows.length - 1);
+  let [i, run, sum, seconds, sumBefore, secondsBefore] = [0, 0, 0, 0, 0, 0];
+  for (let k = 0; k < rows.length; k++) {
+    for (const row = rows[k]; i < row;) {
+      const to = ends[run] < row ? ends[run] : row;
+      let total = 0;
+      let known = to - i;
+      for (; i < to; i++) {
+        const value = v[i];
+        if (value >= low && value <= high) total += value;
+        else known--;
+      }
+      sum += total * heldS[run];
+      seconds += known * heldS[run];
+      if (i === ends[run]) run++;
+    }
+    // The sample at the edge counts for as long as it has been held there.
+    const value = v[i];
+    const sinceS = value >= low && value <= high ? edgesS[k] - activeS[i] : 0;
+    const partS = sinceS > 0 ? (sinceS < heldS[run] ? sinceS : heldS[run]) : 0;
+    const sumHere = partS > 0 ? sum + partS * value : sum;
+    const knownS = seconds + partS - secondsBefore;
+    if (k > 0) means[k - 1] = knownS > NO_TIME_S ? (sumHere - sumBefore) / knownS : NaN;
+    sumBefore = sumHere;
+    secondsBefore += knownS;
+  }
+  return { means, mean: secondsBefore > NO_TIME_S ? sumBefore / secondsBefore : null };
+}

@@ -1,0 +1,95 @@
+import { bisectCenter } from 'd3-array';
+import { typicalStep, valuesAt } from '../columns';
+import { headlineAverage, meansBetween, METRIC_RULES } from '../analysis/timedSeries';
+import { SPEED_LIMITS } from '../analysis/speedLimits';
+
+/**
+ * @typedef {object} Readings Every sound sample of one metric, outside pauses.
+ * @property {Float64Array} values
+ * @property {Float64Array} time Active seconds
+ * @property {Float64Array | null} distance Metres; null without a track
+ * @property {Uint8Array} afterGap 1 where a pause or a silence came before the sample
+ * @property {{time: number, distance: number | null}} lengths
+ * @property {number} min
+ * @property {number} average
+ * @property {number} max
+ */
+
+const SHORTEST_GAP_S = 15;
+/** Speed from positions is averaged over this long before and after, since each fix is metres off. */
+const SPEED_REACH_S = 8;
+/** Slower than this is standing, which has no pace. */
+const STANDING_MS = { run: 0.5, walk: 0.3, swim: 0.15 };
+
+function speedAlong({ activeS, distanceM }, activeSeconds) {
+  const fromS = activeS.map((time) => Math.max(0, time - SPEED_REACH_S));
+  const toS = activeS.map((time) => Math.min(activeSeconds, time + SPEED_REACH_S));
+  const [fromM, toM] = [fromS, toS].map((times) => valuesAt(activeS, distanceM, times));
+  return { t: activeS, activeS, v: toM.map((reached, i) => (reached - fromM[i]) / (toS[i] - fromS[i])) };
+}
+
+function validSamples({ t, activeS, v }, low, high) {
+  const rows = [];
+  for (let i = 0; i < v.length; i++) {
+    const isPaused = activeS[i] === activeS[i + 1];
+    if (v[i] >= low && v[i] <= high && !isPaused) rows.push(i);
+  }
+  return [t, activeS, v].map((column) => new Float64Array(rows.length).map((_, k) => column[rows[k]]));
+}
+
+function pickSamples({ summary, series, track }, metric) {
+  const { low, high } = METRIC_RULES[metric];
+  if (metric !== 'speed') return series[metric] && validSamples(series[metric], low, high);
+  const range = [STANDING_MS[summary.sport] ?? 0, SPEED_LIMITS[summary.sport].burst];
+  const sensed = series.speed && validSamples(series.speed, ...range);
+  const isSensed =
+    sensed && (!track || (sensed[0].length * 4 > track.activeS.length && sensed[2].some(Boolean)));
+  return isSensed ? sensed : track && validSamples(speedAlong(track, summary.activeSeconds), ...range);
+}
+
+/** @returns {Readings | null} Null if the workout has fewer than two samples of the metric */
+export function buildReadings(analysis, metric) {
+  const [t, time, values] = pickSamples(analysis, metric) ?? [];
+  if (!(values?.length > 1)) return null;
+  const { track, summary, series } = analysis;
+  const gapS = Math.max(SHORTEST_GAP_S, 5 * typicalStep(t));
+  const afterGap = new Uint8Array(values.length);
+  let [min, max] = [values[0], values[0]];
+  for (let i = 1; i < values.length; i++) {
+    if (t[i] - t[i - 1] > gapS) afterGap[i] = 1;
+    if (values[i] < min) min = values[i];
+    if (values[i] > max) max = values[i];
+  }
+  const distance = track && valuesAt(track.activeS, track.distanceM, time);
+  const lengths = { time: summary.activeSeconds, distance: track && summary.distanceM };
+  const average =
+    headlineAverage(summary, metric) ?? meansBetween(series[metric], metric, [0, lengths.time]).mean;
+  return { values, time, distance, afterGap, lengths, min, average, max };
+}
+
+/**
+ * What the workout read at a point of either axis. Inside a gap the value is null.
+ * @returns {{x: number, value: number | null, time: number, distance: number | null}}
+ */
+export function readingAt(readings, axis, x) {
+  const along = readings[axis];
+  const nearest = bisectCenter(along, x);
+  const after = along[nearest] < x ? nearest + 1 : nearest;
+  const isBetween = after === 0 || after === along.length || readings.afterGap[after];
+  const isInGap = isBetween && Math.abs(along[nearest] - x) > readings.lengths[axis] / 200;
+  const on = (name) => {
+    if (!readings[name]) return null;
+    if (!isInGap) return readings[name][nearest];
+    const ends = (column) => [
+      readings[column][after - 1] ?? 0,
+      readings[column][after] ?? readings.lengths[column],
+    ];
+    return valuesAt(ends(axis), ends(name), [x])[0];
+  };
+  return {
+    x: on(axis),
+    value: isInGap ? null : readings.values[nearest],
+    time: on('time'),
+    distance: on('distance'),
+  };
+}

@@ -1,0 +1,103 @@
+import { METRES_IN } from '@/domain/measures';
+import { lastItem, memoiseByRef, packColumn, unpackColumn, valuesAt } from '../columns';
+import { meansBetween } from '../analysis/timedSeries';
+
+/**
+ * @typedef {object} Profile A workout at marks along its distance: about every 100 m, and at each whole
+ *   kilometre and mile, so that splits in either unit are exact.
+ * @property {number[]} distanceM
+ * @property {number[]} activeS
+ * @property {number[]} pausedS Since the start
+ * @property {number[] | null} hr The mean since the mark before, and 0 where that is unknown
+ * @property {number[] | null} heightM
+ * @property {number[] | null} lat
+ * @property {number[] | null} lon
+ */
+
+/** The steps in one unit that a page keeps of each column. */
+const KEPT_PER = { activeS: 100, pausedS: 1, hr: 10, heightM: 10, lat: 1e5, lon: 1e5 };
+const MOST_STRETCHES = 450;
+const LONGEST_EXACT_M = 1_000_000;
+const LONGEST_POOL_SWIM_M = 20_000;
+
+function markSpacings({ sport, distanceM }) {
+  if (distanceM > LONGEST_EXACT_M) return [distanceM / 1000];
+  if (sport === 'swim' && distanceM < LONGEST_POOL_SWIM_M) return [100, 100 * METRES_IN.yd, METRES_IN.mi];
+  return [[100, 200, 250, 500].find((step) => distanceM / step <= MOST_STRETCHES) ?? 1000, METRES_IN.mi];
+}
+
+function placeMarks(workout) {
+  const marks = new Set([0, workout.distanceM]);
+  for (const step of markSpacings(workout)) {
+    for (let k = 1; k * step < workout.distanceM; k++) marks.add(k * step);
+  }
+  return Float64Array.from([...marks]).sort();
+}
+
+/** The active time at each distance. Standing about after the last metre belongs to the end. */
+export function activeTimesAt(track, distancesM) {
+  const times = valuesAt(track.distanceM, track.activeS, distancesM);
+  times[times.length - 1] = lastItem(track.activeS);
+  return times;
+}
+
+/** The seconds paused before each active time. Pauses before the first step or after the last are left out. */
+export function pausedBefore({ clock, summary }, activeTimesS) {
+  const { pauses } = clock;
+  const startsS = clock.activeTimes(pauses.map(([from]) => from));
+  let [next, total] = [0, 0];
+  return Array.from(activeTimesS, (time) => {
+    for (; next < pauses.length && startsS[next] < Math.min(time, summary.activeSeconds - 1); next++) {
+      if (startsS[next] > 0) total += pauses[next][1] - pauses[next][0];
+    }
+    return total;
+  });
+}
+
+/** The profile as a page keeps it. Its marks follow from the distance, so they are not stored. */
+export function packProfile(analysis) {
+  const { summary, track, clock, path, series, relief } = analysis;
+  const activeS = activeTimesAt(track, placeMarks(summary));
+  const fixesS = path && clock.activeTimes(path.t);
+  const columns = {
+    activeS,
+    pausedS: pausedBefore(analysis, activeS),
+    hr: series.hr && [0, ...meansBetween(series.hr, 'hr', activeS).means.map((mean) => mean || 0)],
+    heightM: relief && valuesAt(relief.activeS, relief.heightM, activeS),
+    lat: path && valuesAt(fixesS, path.lat, activeS),
+    lon: path && valuesAt(fixesS, path.lon, activeS),
+  };
+  return Object.fromEntries(
+    Object.entries(KEPT_PER).map(([name, per]) => [
+      name,
+      columns[name] ? packColumn(columns[name], per) : null,
+    ]),
+  );
+}
+
+/** @type {(detail: import('../shapes').WorkoutDetail) => Profile} */
+export const unpackProfile = memoiseByRef((detail) => {
+  const profile = { distanceM: Array.from(placeMarks(detail)) };
+  for (const [name, per] of Object.entries(KEPT_PER)) {
+    profile[name] = detail.profile[name] && unpackColumn(detail.profile[name], per);
+  }
+  profile.activeS = profile.activeS.map((time) => Math.min(time, detail.activeSeconds));
+  profile.activeS[profile.activeS.length - 1] = detail.activeSeconds;
+  return profile;
+});
+
+/** The part of a profile between two distances, with a mark at each of them. */
+export function profileBetween(profile, fromM, toM) {
+  const { distanceM } = profile;
+  let first = 0;
+  while (first < distanceM.length - 2 && distanceM[first + 1] <= fromM) first++;
+  let last = first + 1;
+  while (last < distanceM.length - 1 && distanceM[last] < toM) last++;
+  const around = distanceM.slice(first, last + 1);
+  const marks = [fromM, ...around.slice(1, -1), toM];
+  const cut = ([name, column]) => {
+    const near = column?.slice(first, last + 1) ?? null;
+    return [name, near && name !== 'hr' ? Array.from(valuesAt(around, near, marks)) : near];
+  };
+  return Object.fromEntries(Object.entries(profile).map(cut));
+}

@@ -1,0 +1,46 @@
+import { evenEdges } from '../columns';
+import { headlineAverage, meansBetween, METRIC_RULES } from '../analysis/timedSeries';
+import { activeTimesAt } from './distanceProfile';
+import { METRICS } from '../shapes';
+
+const MOST_PARTS = 110;
+const FEWEST_PARTS = 2;
+const SHORTEST_PART_S = 10;
+
+function speedsBetween(edgesS, { distanceM, activeSeconds }) {
+  const partM = distanceM / (edgesS.length - 1);
+  return {
+    means: edgesS.subarray(1).map((end, k) => partM / (end - edgesS[k])),
+    mean: distanceM / activeSeconds,
+  };
+}
+
+/**
+ * For each metric that the workout has, its means over equal parts of the distance, or of the time
+ * where there is no track.
+ */
+export function packOverviews({ summary, track, series }) {
+  const { activeSeconds, distanceM } = summary;
+  const parts = Math.min(MOST_PARTS, Math.floor(activeSeconds / SHORTEST_PART_S));
+  if (parts < FEWEST_PARTS) return {};
+  const edgesS = track ? activeTimesAt(track, evenEdges(distanceM, parts)) : evenEdges(activeSeconds, parts);
+  const overviews = {};
+  for (const metric of METRICS) {
+    const fromTrack = metric === 'speed' && track;
+    if (!fromTrack && !series[metric]) continue;
+    const { means, mean } = fromTrack
+      ? speedsBetween(edgesS, summary)
+      : meansBetween(series[metric], metric, edgesS);
+    const { per } = METRIC_RULES[metric];
+    const values = [];
+    let known = 0;
+    for (let k = 0; k < parts; k++) {
+      const isKnown = means[k] < Infinity;
+      values.push(isKnown ? Math.round(means[k] * per) || 0 : null);
+      if (isKnown) known++;
+    }
+    if (known >= FEWEST_PARTS && mean)
+      overviews[metric] = { average: headlineAverage(summary, metric) ?? mean, values };
+  }
+  return overviews;
+}

@@ -1,0 +1,106 @@
+import { lastItem } from '../columns';
+import { lineBetween } from '../geo';
+import { profileBetween, unpackProfile } from '../detail/distanceProfile';
+import { hasWind, hourAt, windOnBearing } from './wind';
+
+/**
+ * @typedef {object} Split A kilometre, a mile or a lap.
+ * @property {number} index From 1
+ * @property {number} fromM
+ * @property {number} toM
+ * @property {number} distanceM Its true length
+ * @property {number} seconds Active time
+ * @property {number | null} speedMs Null if it has no length or took no time
+ * @property {boolean} isWhole False for a short last split
+ * @property {number} pausedS
+ * @property {number | null} hrAvg
+ * @property {number | null} bearingDeg From its first point to its last
+ * @property {boolean} changesDirection Its ends are less than half its length apart
+ * @property {import('./wind').Wind | null} wind
+ * @property {number | null} windComponentMs A headwind is positive
+ * @property {number | null} tempC
+ * @property {boolean} isFastest
+ * @property {boolean} isSlowest
+ * @property {boolean} [rest] A lap of recovery
+ */
+
+/** A remainder under this is rounding, and ends that are nearer have no bearing. */
+const NO_LENGTH_M = 1;
+const SHORTEST_RANKED = 1 / 5;
+const MOST_SPLITS = 5000;
+
+function meanHeartRate({ hr, activeS }) {
+  let [beats, seconds] = [0, 0];
+  for (let i = 1; i < (hr?.length ?? 0); i++) {
+    if (hr[i] <= 0) continue;
+    beats += hr[i] * (activeS[i] - activeS[i - 1]);
+    seconds += activeS[i] - activeS[i - 1];
+  }
+  return seconds > 0 ? beats / seconds : null;
+}
+
+/** The weather at the middle of a part of the profile. */
+export function hourDuring({ activeS, pausedS }, detail, hours) {
+  const middleS = (activeS[0] + pausedS[0] + lastItem(activeS) + lastItem(pausedS)) / 2;
+  return hourAt(hours, detail.movingStart + middleS * 1000);
+}
+
+/** What the profile and the weather say of the way between two distances. */
+export function figuresBetween(detail, fromM, toM, hours) {
+  const part = profileBetween(unpackProfile(detail), fromM, toM);
+  const { lat, lon } = part;
+  const line = lat && lineBetween({ lat: lat[0], lon: lon[0] }, { lat: lastItem(lat), lon: lastItem(lon) });
+  const bearingDeg = line?.lengthM >= NO_LENGTH_M ? line.bearingDeg : null;
+  const hour = hourDuring(part, detail, hours);
+  const wind = bearingDeg !== null && hasWind(hour) ? windOnBearing(hour, bearingDeg) : null;
+  return {
+    fromM,
+    toM,
+    distanceM: toM - fromM,
+    seconds: lastItem(part.activeS) - part.activeS[0],
+    pausedS: lastItem(part.pausedS) - part.pausedS[0],
+    hrAvg: meanHeartRate(part),
+    bearingDeg,
+    changesDirection: bearingDeg !== null && line.lengthM < (toM - fromM) / 2,
+    wind,
+    windComponentMs: wind?.componentMs ?? null,
+    tempC: hour?.tempC ?? null,
+  };
+}
+
+/** Numbers the rows and marks the fastest and slowest of those that count, unless they are as good as even. */
+export function ranked(rows, counts) {
+  const timed = rows.map((row, k) => ({
+    ...row,
+    index: k + 1,
+    speedMs: row.seconds > 0 && row.distanceM > 0 ? row.distanceM / row.seconds : null,
+  }));
+  const bySpeed = timed.filter((row) => row.speedMs && counts(row)).sort((a, b) => a.speedMs - b.speedMs);
+  const [slowest, fastest] = [bySpeed[0], lastItem(bySpeed)];
+  const differ = fastest?.speedMs > slowest?.speedMs * 1.002;
+  return timed.map((row) => ({
+    ...row,
+    isFastest: differ && row === fastest,
+    isSlowest: differ && row === slowest,
+  }));
+}
+
+/**
+ * @param {import('../shapes').WorkoutDetail} detail
+ * @param {{unitM: number, hours?: import('@/domain/score/shapes').WeatherHour[] | null}} view
+ * @returns {Split[]} Empty where the workout has no track
+ */
+export function buildSplits(detail, { unitM, hours }) {
+  const count = Math.ceil((detail.distanceM - NO_LENGTH_M) / unitM);
+  if (!detail.profile || !(count > 0 && count <= MOST_SPLITS)) return [];
+  const rows = Array.from({ length: count }, (_, k) => {
+    const row = figuresBetween(
+      detail,
+      k * unitM,
+      k === count - 1 ? detail.distanceM : (k + 1) * unitM,
+      hours,
+    );
+    return { ...row, isWhole: row.distanceM > unitM - NO_LENGTH_M };
+  });
+  return ranked(rows, (row) => row.distanceM >= unitM * SHORTEST_RANKED);
+}

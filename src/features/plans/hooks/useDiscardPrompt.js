@@ -1,0 +1,25 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useUnloadPrompt } from './useUnloadPrompt';
+
+/** Holds back every way out of a screen with unsaved changes, until the user has answered. */
+export function useDiscardPrompt(hasChanges) {
+  const navigation = useNavigation();
+  const [isAsking, setAsking] = useState(false);
+  const mayLeave = useRef(false);
+  useUnloadPrompt(hasChanges);
+  usePreventRemove(hasChanges, ({ data }) =>
+    mayLeave.current ? navigation.dispatch(data.action) : setAsking(true),
+  );
+
+  return {
+    isAsking,
+    stay: () => setAsking(false),
+    leave() {
+      if (mayLeave.current) return;
+      mayLeave.current = true;
+      setAsking(false);
+      navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** A phone has no page to close or reload. */
+export function useUnloadPrompt() {}

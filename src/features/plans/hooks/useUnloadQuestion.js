@@ -1,2 +1,0 @@
-/** A phone has no page to close or reload. */
-export function useUnloadQuestion() {}

@@ -1,0 +1,100 @@
+import { HOUR_MS } from '@/domain/measures';
+import { EASY_WIND_MS, TOLERANCES } from '@/domain/score/judgeHour';
+import { currentFormat, t } from '@/locale/i18n';
+
+/**
+ * @typedef {import('@/domain/score/shapes').HourScore} HourScore
+ * @typedef {'text' | 'spoken'} Voice Whether figures are written short, or in words for a screen reader
+ */
+
+const NOTABLE_RAIN_MM = 0.2;
+const SHORTEST_DAY_MS = 23 * HOUR_MS;
+
+function formatFigures(weather, voice) {
+  const format = currentFormat();
+  return {
+    feels: format.temperature(weather.feelsC)[voice],
+    wind: format.wind(weather.windMs)[voice],
+    gust: format.wind(weather.gustMs)[voice],
+    from: weather.windFromDeg === null ? null : format.compass(weather.windFromDeg)[voice],
+    chance: format.percent(weather.rainChance)[voice],
+    amount: format.rain(weather.precipMm)[voice],
+    uv: format.number(weather.uvIndex),
+  };
+}
+
+const isGusty = ({ gustMs, windMs }) => gustMs > windMs;
+
+/** @param {HourScore} hour Thunder comes before any reason, and no caution leaves a 10 sounding perfect */
+export function describeScore({ reason, cautions }) {
+  if (cautions.includes('thunder')) return t('today:caution.thunder');
+  if (reason === null) return t('today:noScore');
+  if (reason !== 'none') return t(`today:penalty.${reason}`);
+  return cautions.length > 0 ? t(`today:fineBut.${cautions[0]}`) : t('today:fine');
+}
+
+/** The sentence that names the figure behind an hour's score. */
+export function describeReason({ reason, weather, cautions }, activity, voice) {
+  const format = currentFormat();
+  const figures = formatFigures(weather, voice);
+  switch (reason) {
+    case 'heat': {
+      const limit = format.temperature(TOLERANCES[activity].easyFeelsC)[voice];
+      return t(`today:reason.heat.${activity}`, { ...figures, limit });
+    }
+    case 'wind': {
+      const limit = format.amount(EASY_WIND_MS, 'mps')[voice];
+      return isGusty(weather)
+        ? t('today:reason.gusts', figures)
+        : t('today:reason.wind', { ...figures, limit });
+    }
+    case 'rain':
+      return t('today:reason.rain', figures);
+    case 'sun':
+      return t('today:reason.sun', figures);
+    case 'none':
+      return cautions.includes('thunder') ? t('today:reason.onlyThunder') : t('today:reason.none', figures);
+    default:
+      return t('today:reason.unknown');
+  }
+}
+
+/** The figures that one penalty was worked out from. */
+export function describeEvidence(penalty, { penalties, weather }, voice) {
+  if (penalties[penalty] === null) return t('today:evidence.unknown');
+  const figures = formatFigures(weather, voice);
+  const windFrom = () =>
+    voice === 'spoken' ? t('today:evidence.spokenWindFrom', figures) : t('today:evidence.windFrom', figures);
+  const phrases = {
+    heat: () => [t('today:evidence.feels', figures)],
+    wind: () => [
+      figures.from ? windFrom() : figures.wind,
+      isGusty(weather) && t('today:evidence.gusts', figures),
+    ],
+    rain: () => [t('today:evidence.chance', figures), weather.precipMm >= NOTABLE_RAIN_MM && figures.amount],
+    sun: () => [t('today:evidence.uv', figures)],
+  };
+  return phrases[penalty]().filter(Boolean).join(', ');
+}
+
+/** @param {import('@/domain/score/shapes').TimeWindow} window */
+export function windowSentence({ start, end, score, tomorrow }) {
+  const day = tomorrow ? 'tomorrow' : 'today';
+  // "00:00–00:00" would read as no time at all.
+  if (end - start >= SHORTEST_DAY_MS) return t(`today:window.allDay.${day}`, { score });
+  return t(`today:window.hours.${day}`, { range: currentFormat().timeRange(start, end), score });
+}
+
+/** One hour as a screen reader says it in the row of hours. */
+export function spokenHour(hour, isBest) {
+  const time = currentFormat().time(hour.start);
+  const { score, reason, cautions } = hour;
+  return [
+    score === null ? t('today:spokenHour.unknown', { time }) : t('today:spokenHour.scored', { time, score }),
+    reason && reason !== 'none' && t(`today:penalty.${reason}`),
+    ...cautions.map((caution) => t(`today:caution.${caution}`)),
+    isBest && t('today:bestTime'),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}

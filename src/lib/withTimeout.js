@@ -1,0 +1,7 @@
+/** Settles as `promise` does, or rejects after `ms`: a slow source counts as one that cannot be reached. */
+export function withTimeout(promise, ms) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`No answer in ${ms} ms`)), ms);
+    promise.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}

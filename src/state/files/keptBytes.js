@@ -1,0 +1,56 @@
+import { withSport } from '@/sources/files/fileSports';
+import { StorageError } from '@/storage/StorageError';
+
+const FILE_SUFFIX = '.workouts';
+const ROUTE_COLUMNS = ['t', 'lat', 'lon', 'alt'];
+
+/** A file's source id is a hash of its bytes, so no text of the user's becomes a name on disk. */
+const fileName = (sourceId) => sourceId + FILE_SUFFIX;
+const routeName = (id) => `${id.replace(/[^\w-]/g, (sign) => `_${sign.charCodeAt(0).toString(16)}`)}.route`;
+
+export const writeKeptFile = ({ keptFiles }, sourceId, bytes) => keptFiles.write(fileName(sourceId), bytes);
+
+export const removeKeptFile = ({ keptFiles }, sourceId) => keptFiles.remove(fileName(sourceId));
+
+export async function keptSourceIds({ keptFiles }) {
+  const names = (await keptFiles.list()).filter((name) => name.endsWith(FILE_SUFFIX));
+  return new Set(names.map((name) => name.slice(0, -FILE_SUFFIX.length)));
+}
+
+/** @returns {Promise<import('@/domain/workout/shapes').Recording[]>} */
+export async function readKeptFile({ keptFiles }, sourceId, name) {
+  const bytes = await keptFiles.read(fileName(sourceId));
+  if (!bytes) throw new StorageError('unreadable');
+  const { readWorkoutFile } = await import('@/sources/files/readWorkoutFile');
+  const recordings = await readWorkoutFile({ name, bytes });
+  if (recordings[0].sourceId !== sourceId) throw new StorageError('unreadable');
+  return recordings;
+}
+
+export async function readKeptRecording(services, { id, sourceId, sourceName, sport }) {
+  const recordings = await readKeptFile(services, sourceId, sourceName);
+  return withSport(
+    recordings.find((each) => each.id === id),
+    sport,
+  );
+}
+
+/** A route that was given on consent is kept as its four columns of doubles, end to end. */
+export function keepRoute({ keptFiles }, workoutId, route) {
+  const count = route.t.length;
+  const numbers = new Float64Array(count * ROUTE_COLUMNS.length).fill(NaN);
+  ROUTE_COLUMNS.forEach((column, place) => numbers.set(route[column] ?? [], place * count));
+  return keptFiles.write(routeName(workoutId), new Uint8Array(numbers.buffer));
+}
+
+export async function readKeptRoute({ keptFiles }, workoutId) {
+  const bytes = await keptFiles.read(routeName(workoutId));
+  if (!bytes) return null;
+  const numbers = new Float64Array(Uint8Array.from(bytes).buffer);
+  const count = numbers.length / ROUTE_COLUMNS.length;
+  return Object.fromEntries(
+    ROUTE_COLUMNS.map((column, place) => [column, numbers.subarray(place * count, (place + 1) * count)]),
+  );
+}
+
+export const removeKeptRoute = ({ keptFiles }, workoutId) => keptFiles.remove(routeName(workoutId));

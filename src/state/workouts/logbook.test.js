@@ -1,0 +1,95 @@
+import { speak } from '@test/locales';
+import { newPhone, openApp, startApp } from '@test/logbook';
+import { runOn } from '@test/scriptedHealth';
+import { getDetailStore } from '../detail/detailStore';
+
+const copyOf = (original) => ({ ...original, id: 'copy', sourceId: 'other', fromWatch: false });
+
+beforeAll(() => speak());
+
+test('a launch shows the newest workouts and the first page from one small read', async () => {
+  const phone = newPhone(Array.from({ length: 20 }, (_, index) => runOn(1 + index * 20)));
+  const { entries } = (await openApp(phone)).logbook();
+  const reads = jest.spyOn(phone.backend, 'getItem');
+  phone.health.getAccess.mockClear();
+  const app = await startApp(phone);
+
+  expect(app.logbook()).toMatchObject({ status: 'ready', complete: false, access: 'granted' });
+  expect(app.logbook().entries).toEqual(entries.slice(0, 3));
+  expect(getDetailStore(app.services).getState().peek(entries[0]).page.distanceM).toBeCloseTo(5000);
+  expect(reads.mock.calls.flat().sort()).toEqual(['user/head', 'user/settings']);
+  expect(phone.health.getAccess).not.toHaveBeenCalled();
+});
+
+test('an entry’s month is that of its own zone', async () => {
+  const start = Date.parse('2024-12-31T23:00:00Z');
+  const app = await openApp(
+    newPhone([runOn(1, { start, utcOffsetMin: 60 }), runOn(2, { start, utcOffsetMin: 0 })]),
+  );
+  expect([app.entry('run-1').month, app.entry('run-2').month]).toEqual(['2025-01', '2024-12']);
+});
+
+test('leaving a workout out takes its records and medals, and putting it back returns them', async () => {
+  const phone = newPhone([runOn(1, { paceS: 240 }), runOn(2)]);
+  const app = await openApp(phone);
+  const { records } = app.logbook();
+  expect(app.entry('run-1').medals).toContainEqual({ distanceKey: '5k', rank: 1 });
+
+  await app.logbook().setLeftOut('run-1', true);
+  const later = await openApp(phone);
+  expect(later.entry('run-1')).toMatchObject({ leftOut: true, medals: [] });
+  expect(later.logbook().records.every(({ workoutId }) => workoutId === 'run-2')).toBe(true);
+
+  await later.logbook().setLeftOut('run-1', false);
+  expect(later.logbook().records).toEqual(records);
+});
+
+test('a copy hands its favourite and its place in the pager to the original that arrives later', async () => {
+  const phone = newPhone([copyOf(runOn(1))]);
+  const app = await openApp(phone);
+  await app.logbook().setFavourite('copy', true);
+  app.logbook().show('copy');
+  phone.health.put(runOn(1));
+  await app.logbook().refresh();
+  expect(app.logbook()).toMatchObject({ shownId: 'run-1', entries: [{ id: 'run-1', favourite: true }] });
+
+  app.logbook().show('copy');
+  expect(app.logbook().shownId).toBe('run-1');
+  await app.logbook().setFavourite('run-1', false);
+  expect(app.entry('run-1').favourite).toBe(false);
+});
+
+describe('health access', () => {
+  function unaskedPhone(answer) {
+    const phone = newPhone([runOn(1)]);
+    phone.health.getAccess.mockResolvedValue('unasked');
+    phone.health.requestAccess.mockResolvedValue(answer);
+    return phone;
+  }
+
+  test('nothing is read before it is given', async () => {
+    const phone = unaskedPhone('granted');
+    const app = await openApp(phone);
+    expect(app.logbook()).toMatchObject({ access: 'unasked', status: 'ready', entries: [] });
+    expect(phone.health.listWorkouts).not.toHaveBeenCalled();
+
+    phone.health.getAccess.mockResolvedValue('granted');
+    await app.logbook().requestAccess();
+    await app.logbook().refresh();
+    expect(app.ids()).toEqual(['run-1']);
+  });
+
+  test('is asked once', async () => {
+    const phone = unaskedPhone('denied');
+    await (await openApp(phone)).logbook().requestAccess();
+    const app = await openApp(phone);
+    await app.logbook().requestAccess();
+    expect(phone.health.requestAccess).toHaveBeenCalledTimes(1);
+  });
+
+  test('can still be asked after there was no store to ask', async () => {
+    const phone = unaskedPhone('unavailable');
+    await (await openApp(phone)).logbook().requestAccess();
+    expect((await openApp(phone)).logbook().access).toBe('unasked');
+  });
+});

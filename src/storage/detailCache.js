@@ -1,0 +1,35 @@
+import { logbookRows } from './logbookRows';
+
+export const DETAIL_BUDGET_BYTES = 1_000_000;
+
+/** Stored pages by workout id. Past the budget, those used longest ago are dropped. */
+export function openDetailCache(storage) {
+  const rows = logbookRows(storage);
+
+  function putFirst(id, stamped) {
+    return rows.pageUse.update((stored) => {
+      const use = [id, JSON.stringify(stamped).length];
+      const others = (stored ?? []).filter(([other]) => other !== id);
+      let bytes = 0;
+      return [use, ...others].filter(([, size]) => (bytes += size) <= DETAIL_BUDGET_BYTES);
+    });
+  }
+
+  return {
+    async read(id) {
+      const stamped = await rows.page(id).read();
+      if (stamped) putFirst(id, stamped).catch(() => {});
+      return stamped;
+    },
+
+    /** Whatever the list of uses does not name is dropped, so no page outlives a lost list or a killed app. */
+    write: (id, stamped) =>
+      storage.inTurn('pages', async () => {
+        const spared = new Set((await putFirst(id, stamped)).map(([other]) => other));
+        await storage.dropPages(spared);
+        if (spared.has(id)) await rows.page(id).update(() => stamped);
+      }),
+
+    remove: (id) => rows.page(id).update(() => null),
+  };
+}
