@@ -10,7 +10,7 @@ const storedIds = (page) =>
   page.evaluate(() =>
     Object.keys(localStorage)
       .filter((name) => name.includes('/month/'))
-      .flatMap((name) => JSON.parse(localStorage.getItem(name)).value.map(([id]) => id)),
+      .flatMap((name) => JSON.parse(localStorage.getItem(name)).value.rows.map(([id]) => id)),
   );
 
 const favouriteMark = (page) => shownWorkout(page).getByLabel('Favourite');
@@ -78,7 +78,9 @@ test('a long import that is cut short, then run in two tabs, stores every workou
   const other = await context.newPage();
   await Promise.all([page.reload(), other.goto('/?scenario=many-workouts')]);
   await expect
-    .poll(() => storedIn(page, 'many-workouts', 'head').then(({ cursor }) => cursor), { timeout: 150_000 })
+    .poll(() => storedIn(page, 'many-workouts', 'cursor').then((bookmark) => bookmark?.cursor), {
+      timeout: 150_000,
+    })
     .toBe('3000');
   const ids = await storedIds(page);
   expect([ids.length, new Set(ids).size]).toEqual([3000, 3000]);

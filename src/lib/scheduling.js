@@ -1,12 +1,9 @@
-import { withTimeout } from '@/lib/withTimeout';
-
 const SLICE_MS = 8;
-const PATIENCE_MS = 20_000;
 
 /** Lets the screen draw and take touches. */
 export const yieldToUi = () => new Promise((resolve) => setTimeout(resolve));
 
-/** Gives a function to await between the steps of a long job. It breathes once the job has run for a slice. */
+/** Gives a function to await between the steps of a long job. It yields to the UI after 8 ms of work. */
 export function createTimeSlicer() {
   let sliceStart = performance.now();
   return async () => {
@@ -15,9 +12,6 @@ export function createTimeSlicer() {
     sliceStart = performance.now();
   };
 }
-
-/** A source's answer, or a rejection if it hangs. */
-export const inTime = (answer) => withTimeout(answer, PATIENCE_MS);
 
 /**
  * Runs a job one call at a time. All calls that come during a run share one more run after it.
@@ -32,4 +26,17 @@ export function serialise(job) {
         waiting = null;
         return job();
       }));
+}
+
+/** Calls that name a job which is still running share its result. */
+export function createJobSharer() {
+  const running = new Map();
+  return (name, job) => {
+    if (!running.has(name))
+      running.set(
+        name,
+        job().finally(() => running.delete(name)),
+      );
+    return running.get(name);
+  };
 }

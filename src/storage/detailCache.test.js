@@ -2,37 +2,37 @@ import { testServices } from '@test/services';
 import { STORAGE_KEYS } from './keys';
 import { openDetailCache, DETAIL_BUDGET_BYTES } from './detailCache';
 
-const pageOfShare = (share) => ({
+const detailOfShare = (share) => ({
   version: 1,
   stamp: 's',
-  page: { text: 'x'.repeat(DETAIL_BUDGET_BYTES * share) },
+  detail: { text: 'x'.repeat(DETAIL_BUDGET_BYTES * share) },
 });
 
 function open() {
   const { storage } = testServices();
-  const cachedIds = async () => (await storage.family(STORAGE_KEYS.page).ids()).sort();
+  const cachedIds = async () => (await storage.family(STORAGE_KEYS.detail).ids()).sort();
   return { storage, cache: openDetailCache(storage), cachedIds };
 }
 
-test('past the budget, the page that was used longest ago goes', async () => {
+test('past the budget, the detail that was used longest ago goes', async () => {
   const { cache, cachedIds } = open();
-  for (const id of ['a', 'b', 'c']) await cache.write(id, pageOfShare(0.3));
-  expect(await cache.read('a')).toEqual(pageOfShare(0.3));
-  await cache.write('d', pageOfShare(0.3));
+  for (const id of ['a', 'b', 'c']) await cache.write(id, detailOfShare(0.3));
+  expect(await cache.read('a')).toEqual(detailOfShare(0.3));
+  await cache.write('d', detailOfShare(0.3));
   expect(await cachedIds()).toEqual(['a', 'c', 'd']);
 });
 
-test('a page that is written again counts at its new size', async () => {
+test('a detail that is written again counts at its new size', async () => {
   const { cache, cachedIds } = open();
-  for (const id of ['a', 'b']) await cache.write(id, pageOfShare(0.3));
-  await cache.write('b', pageOfShare(0.8));
+  for (const id of ['a', 'b']) await cache.write(id, detailOfShare(0.3));
+  await cache.write('b', detailOfShare(0.8));
   expect(await cachedIds()).toEqual(['b']);
 });
 
-test('no page outlives a lost list of uses', async () => {
+test('no detail outlives a lost list of uses', async () => {
   const { storage, cache, cachedIds } = open();
-  await cache.write('a', pageOfShare(0.1));
-  await storage.row(STORAGE_KEYS.pageUse, () => true).update(() => null);
-  await cache.write('b', pageOfShare(0.1));
+  await cache.write('a', detailOfShare(0.1));
+  await storage.row(STORAGE_KEYS.detailUse, () => true).update(() => null);
+  await cache.write('b', detailOfShare(0.1));
   expect(await cachedIds()).toEqual(['b']);
 });

@@ -1,5 +1,6 @@
-import { SCHEMA_VERSION, STORAGE_KEYS } from './keys';
+import { STORAGE_KEYS } from './keys';
 import { announceWrite, lastWriteArrives, watchOtherWindows, withLock } from './locks';
+import { migrateValue, SCHEMA_VERSION } from './migrations';
 import { wrapStorageErrors, StorageError } from './StorageError';
 
 /**
@@ -20,26 +21,26 @@ export function openJsonRows(backend, space) {
   const setAsideListeners = new Set();
   const nameOf = (key) => `${space}/${key.name}`;
 
-  /** Removes cached pages, but for those of the given workouts. */
-  async function dropPages(sparedIds = new Set()) {
-    const ids = (await family(STORAGE_KEYS.page).ids()).filter((id) => !sparedIds.has(id));
+  /** Removes cached details, but for those of the given workouts. */
+  async function dropDetails(sparedIds = new Set()) {
+    const ids = (await family(STORAGE_KEYS.detail).ids()).filter((id) => !sparedIds.has(id));
     if (ids.length === 0) return;
     await wrapStorageErrors('unwritable', () =>
-      backend.multiRemove(ids.map((id) => nameOf(STORAGE_KEYS.page(id)))),
+      backend.multiRemove(ids.map((id) => nameOf(STORAGE_KEYS.detail(id)))),
     );
   }
 
   function writeText(name, text) {
     const write = () => (text === null ? backend.removeItem(name) : backend.setItem(name, text));
-    return wrapStorageErrors('unwritable', () => write().catch(() => dropPages().then(write)));
+    return wrapStorageErrors('unwritable', () => write().catch(() => dropDetails().then(write)));
   }
 
   /**
    * @param {import('./keys').StorageKey} key
-   * @param {(value: unknown) => boolean} isWhole Tells a sound value from a damaged one
+   * @param {(value: unknown) => boolean} isValid Tells a valid value from a damaged one
    * @returns {Row<any>}
    */
-  function row(key, isWhole) {
+  function row(key, isValid) {
     const name = nameOf(key);
 
     async function write(text) {
@@ -60,17 +61,16 @@ export function openJsonRows(backend, space) {
       await lastWriteArrives(name);
       const text = await wrapStorageErrors('unreadable', () => backend.getItem(name));
       if (text === null) return null;
-      const stored = parseOrNull(text);
-      if (stored?.schema > SCHEMA_VERSION) throw new StorageError('newer');
-      return stored?.schema === SCHEMA_VERSION && isWhole(stored.value) ? stored.value : clearDamaged(text);
+      const value = parseRow(key, text);
+      return value !== null && isValid(value) ? value : clearDamaged(text);
     }
 
     async function changeValue(change) {
       const stored = await readValue();
       const value = change(stored);
       if (value === stored) return value;
-      // It would be taken for damage when it is next read, and the sound value before it would be gone.
-      if (value !== null && !isWhole(value)) throw new TypeError(`That value does not fit ${key.name}`);
+      // It would be taken for damage when it is next read, and the valid value before it would be gone.
+      if (value !== null && !isValid(value)) throw new TypeError(`That value does not fit ${key.name}`);
       await write(value === null ? null : JSON.stringify({ schema: SCHEMA_VERSION, value }));
       return value;
     }
@@ -100,17 +100,21 @@ export function openJsonRows(backend, space) {
     space,
     row,
     family,
-    dropPages,
+    dropDetails,
     /** For work that spans several rows: tasks of one name run in turn, in every tab. */
     inTurn: (name, task) => withLock(`${space}/turn/${name}`, task),
     onSetAside: (listener) => setAsideListeners.add(listener),
   };
 }
 
-function parseOrNull(text) {
+/** The row's value in today's schema, or null if the text holds none. */
+function parseRow(key, text) {
   try {
-    return JSON.parse(text);
-  } catch {
+    const stored = JSON.parse(text);
+    if (stored.schema > SCHEMA_VERSION) throw new StorageError('newer');
+    return migrateValue(key, stored) ?? null;
+  } catch (error) {
+    if (error instanceof StorageError) throw error;
     return null;
   }
 }

@@ -15,7 +15,7 @@ test('a row is absent, then stamped with the schema version, then removed', asyn
   const { backend, row } = open();
   expect(await row.read()).toBeNull();
   await row.update(() => ['é']);
-  expect([...backend.rows]).toEqual([['user/choices', '{"schema":1,"value":["é"]}']]);
+  expect([...backend.rows]).toEqual([['user/choices', '{"schema":2,"value":["é"]}']]);
   await row.update(() => null);
   expect(backend.rows.size).toBe(0);
 });
@@ -41,23 +41,28 @@ test('a value that would read as damaged is refused, and the sound one stays', a
   expect(await row.read()).toEqual([1]);
 });
 
-test.each(['', 'null', '[1]', '{"value":[1]}', '{"schema":1}', '{"schema":1,"value":[1'])(
-  'the text %j is damage, and is set aside as it is',
-  async (text) => {
-    const { backend, row } = open();
-    backend.rows.set('user/choices', text);
-    expect(await row.read()).toBeNull();
-    expect([...backend.rows]).toEqual([[expect.stringMatching(/^user\/set-aside\/choices\//), text]]);
-  },
-);
+test.each([
+  '',
+  'null',
+  '[1]',
+  '{"value":[1]}',
+  '{"schema":1}',
+  '{"schema":0,"value":[1]}',
+  '{"schema":1,"value":[1',
+])('the text %j is damage, and is set aside as it is', async (text) => {
+  const { backend, row } = open();
+  backend.rows.set('user/choices', text);
+  expect(await row.read()).toBeNull();
+  expect([...backend.rows]).toEqual([[expect.stringMatching(/^user\/set-aside\/choices\//), text]]);
+});
 
 test('spaces cannot see or drop each other’s rows', async () => {
   const { backend, storage } = open();
   const scenario = openJsonRows(backend, 'scenario-empty');
-  await storage.row(STORAGE_KEYS.page('a'), isList).update(() => [1]);
-  expect(await scenario.family(STORAGE_KEYS.page).ids()).toEqual([]);
-  await scenario.dropPages();
-  expect(await storage.family(STORAGE_KEYS.page).ids()).toEqual(['a']);
+  await storage.row(STORAGE_KEYS.detail('a'), isList).update(() => [1]);
+  expect(await scenario.family(STORAGE_KEYS.detail).ids()).toEqual([]);
+  await scenario.dropDetails();
+  expect(await storage.family(STORAGE_KEYS.detail).ids()).toEqual(['a']);
 });
 
 test('rows that cannot be listed are a fault, not none', async () => {

@@ -138,12 +138,12 @@ test('a workout of nonsense spoils nothing but itself, and is stored soundly', a
       const phone = newPhone([runOn(40), { ...sound, ...changes }, runOn(42)]);
       const { entries } = (await openApp(phone)).logbook();
       const app = await openApp(phone);
-      await app.page('nonsense').catch(() => {});
+      await app.detail('nonsense').catch(() => {});
       expect(app.logbook().error).toBeNull();
       expect(app.setAside).toEqual([]);
       expect(entries.map(({ id }) => id)).toEqual(['run-40', 'nonsense', 'run-42']);
       expect(app.logbook().entries).toEqual(entries);
-      expect((await app.page('run-42')).distanceM).toBeCloseTo(5000);
+      expect((await app.detail('run-42')).distanceM).toBeCloseTo(5000);
       expect(Math.min(...app.logbook().records.map(({ seconds }) => seconds))).toBeGreaterThan(60);
     }),
     { numRuns: 150 },

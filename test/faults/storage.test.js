@@ -3,6 +3,7 @@ import { speak } from '@test/locales';
 import { gpxFile, newPhone, openAll, openApp } from '@test/logbook';
 import { steadyPlan } from '@test/plans';
 import { runOn } from '@test/scriptedHealth';
+import { SCHEMA_VERSION } from '@/storage/migrations';
 import { t } from '@/locale/i18n';
 import { ANALYSIS_VERSION } from '@/domain/workout/detail/buildDetail';
 
@@ -66,7 +67,7 @@ describe('storage is full', () => {
     phone.health.put(runOn(1));
     const app = await openApp(full(phone));
     expect(app.notice()).toBe(t('common:storage.unwritable'));
-    expect((await app.page('run-75')).distanceM).toBeCloseTo(5000);
+    expect((await app.detail('run-75')).distanceM).toBeCloseTo(5000);
     expect((await openApp(phone)).ids()).toContain('run-1');
   });
 
@@ -85,7 +86,7 @@ describe('storage is full', () => {
 });
 
 describe('a read fails', () => {
-  test.each([...USER_ROWS, 'head', 'month/2026-03'])(
+  test.each([...USER_ROWS, 'head', 'cursor', 'month/2026-03'])(
     '%s is not taken for empty and overwritten',
     async (name) => {
       const phone = await usedPhone();
@@ -134,12 +135,15 @@ describe.each([
   }
   const setAside = (phone) => rowsUnder(phone, 'set-aside/').map(([, text]) => text);
 
-  test.each(['head', 'records', 'page/', 'page-use'])('%s is rebuilt without a word', async (prefix) => {
-    const phone = await usedPhone();
-    damageRows(phone, prefix);
-    expect(await everythingOn(phone)).toEqual(whole);
-    expect(setAside(phone)).toEqual([]);
-  });
+  test.each(['head', 'cursor', 'records', 'page/', 'page-use'])(
+    '%s is rebuilt without a word',
+    async (prefix) => {
+      const phone = await usedPhone();
+      damageRows(phone, prefix);
+      expect(await everythingOn(phone)).toEqual(whole);
+      expect(setAside(phone)).toEqual([]);
+    },
+  );
 
   test.each(['month/', 'kept-index'])('%s is set aside, and rebuilt from the sources', async (prefix) => {
     const phone = await usedPhone();
@@ -182,17 +186,20 @@ test('a page from another version of the analysis is made anew', async () => {
 });
 
 describe('data from a newer version', () => {
-  const NEWER = '{"schema":2,"value":{"in":"another shape"}}';
+  const NEWER = JSON.stringify({ schema: SCHEMA_VERSION + 1, value: { in: 'another shape' } });
 
-  test.each([...USER_ROWS, 'head', 'month/2026-03'])('in %s is left alone, with a message', async (name) => {
-    const phone = await usedPhone();
-    phone.backend.rows.set(`user/${name}`, NEWER);
-    const app = await openAll(phone);
-    const error = app.plans().error ?? app.logbook().error;
-    expect(error?.code === 'newer' || app.notice() === t('common:storage.newer')).toBe(true);
-    await tryEverySave(app);
-    expect(phone.backend.rows.get(`user/${name}`)).toBe(NEWER);
-  });
+  test.each([...USER_ROWS, 'head', 'cursor', 'month/2026-03'])(
+    'in %s is left alone, with a message',
+    async (name) => {
+      const phone = await usedPhone();
+      phone.backend.rows.set(`user/${name}`, NEWER);
+      const app = await openAll(phone);
+      const error = app.plans().error ?? app.logbook().error;
+      expect(error?.code === 'newer' || app.notice() === t('common:storage.newer')).toBe(true);
+      await tryEverySave(app);
+      expect(phone.backend.rows.get(`user/${name}`)).toBe(NEWER);
+    },
+  );
 
   test('in every row stops the import before it writes', async () => {
     const phone = newPhone([runOn(1)]);

@@ -32,7 +32,7 @@ async function readLog(app) {
   const hours = weatherHours({ windMs: 4, windFromDeg: 30 });
   const workouts = [];
   for (const entry of app.logbook().entries) {
-    const page = await app.page(entry.id);
+    const page = await app.detail(entry.id);
     const splits = buildSplits(page, { unitM: 1000, hours });
     const recording = await app.logbook().readRecording(entry.id);
     workouts.push({

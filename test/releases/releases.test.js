@@ -1,21 +1,25 @@
 import { readdirSync } from 'node:fs';
+import { dyingAt, intercepting } from '@test/faults';
 import { speak } from '@test/locales';
 import { openAll } from '@test/logbook';
 import { memoryBackend } from '@test/memoryBackend';
 import { memoryFiles } from '@test/memoryFiles';
 import { eightHundreds, steadyPlan } from '@test/plans';
 import { scriptedHealth } from '@test/scriptedHealth';
+import { yieldToUi } from '@/lib/scheduling';
+import { rereadWorkout } from '@/state/workouts/readRecording';
+import { getWorkoutWriter } from '@/state/workouts/workoutWriter';
 
 const RELEASES = readdirSync(__dirname).filter((name) => name.endsWith('.json'));
 
 /** The health store gives nothing any more, so all that shows comes from what the release stored. */
-function openStoredBy(release) {
+function phoneFrom(release) {
   const { rows, files } = require(`./${release}`);
   const bytes = Object.entries(files).map(([name, text]) => [
     name,
     Uint8Array.from(Buffer.from(text, 'base64')),
   ]);
-  return openAll({
+  return {
     backend: memoryBackend(new Map(Object.entries(rows))),
     keptFiles: memoryFiles(new Map(bytes)),
     health: scriptedHealth([], {
@@ -23,14 +27,14 @@ function openStoredBy(release) {
       getRoute: async () => ({ status: 'consent' }),
     }),
     watch: { kind: 'none' },
-  });
+  };
 }
 
 describe.each(RELEASES)('what %s stored', (release) => {
   let app;
   beforeAll(async () => {
     await speak();
-    app = await openStoredBy(release);
+    app = await openAll(phoneFrom(release));
   });
 
   test('opens with no fault, and nothing is set aside', () => {
@@ -80,7 +84,38 @@ describe.each(RELEASES)('what %s stored', (release) => {
   test('reads the kept file, and the route that was given on consent', async () => {
     const [, consented, ride] = app.ids();
     expect(await app.logbook().readRecording(ride)).toMatchObject({ id: ride, sport: 'cycle' });
-    expect((await app.page(ride)).activeSeconds).toBe(600);
-    expect((await app.logbook().readRecording(consented)).route.t.at(-1)).toBe(1610);
+    expect((await app.detail(ride)).activeSeconds).toBe(600);
+    expect((await rereadWorkout(app.services, consented)).recording.route.t.at(-1)).toBe(1610);
+  });
+
+  const findAll = ({ logbook, plans, settings, setAside }) =>
+    JSON.parse(JSON.stringify([logbook().entries, logbook().records, plans().plans, settings(), setAside]));
+
+  test('opens whole where nothing can be written', async () => {
+    const full = intercepting(
+      phoneFrom(release),
+      ({ isWrite }) => isWrite && Promise.reject(new Error('Full')),
+    );
+    expect((await openAll(full)).ids()).toEqual(app.ids());
+  });
+
+  test('opens whole after the app is killed at each write that brings a row up to date', async () => {
+    async function rewriteEverything(phone) {
+      const opened = await openAll(phone);
+      const writer = getWorkoutWriter(opened.services).getState();
+      for (const { id, weather } of opened.logbook().entries) await writer.saveWeather(id, weather);
+      await opened.settings().change({});
+      await yieldToUi();
+    }
+    let fatalWrite = 1;
+    for (let wasKilled = true; wasKilled; fatalWrite++) {
+      const phone = phoneFrom(release);
+      const { doomed, isDead, arm } = dyingAt(phone, fatalWrite);
+      arm();
+      await rewriteEverything(doomed).catch((error) => expect(isDead() || error).toBe(true));
+      wasKilled = isDead();
+      expect(findAll(await openAll(phone))).toEqual(findAll(app));
+    }
+    expect(fatalWrite).toBeGreaterThan(8);
   });
 });

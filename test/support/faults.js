@@ -74,7 +74,7 @@ export async function everythingOn(phone) {
     records,
     settings,
     plans: app.plans().plans,
-    pages: JSON.stringify(await Promise.all(entries.map(({ id }) => app.page(id)))),
+    pages: JSON.stringify(await Promise.all(entries.map(({ id }) => app.detail(id)))),
     keptRecordings: JSON.stringify(await Promise.all(kept.map(({ id }) => app.logbook().readRecording(id)))),
     keptFiles: [...phone.keptFiles.files.keys()].sort(),
   };

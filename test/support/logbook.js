@@ -35,7 +35,7 @@ export async function startApp(phone) {
     logbook,
     entry,
     ids: () => logbook().entries.map(({ id }) => id),
-    page: async (id) => (await getDetailStore(services).getState().load(entry(id))).page,
+    detail: async (id) => (await getDetailStore(services).getState().load(entry(id))).detail,
     notice: () => getNoticeStore(services).getState().current?.text ?? null,
   };
 }
@@ -60,14 +60,16 @@ export async function openAll(phone) {
 }
 
 /** A GPX file, as the logbook takes it, with a 2 km track on each of the days. It names no sport. */
-export async function gpxFile(days, { name = 'Morning.gpx', sport = 'run' } = {}) {
+export async function gpxFile(days, { name = 'Morning.gpx', sport = 'run', creator = '' } = {}) {
   const point = (day, step) => {
     const time = new Date(Date.parse(`${day}T07:00:00Z`) + step * 6000).toISOString();
     return `<trkpt lat="${(52 + step * 0.00018).toFixed(5)}" lon="5"><time>${time}</time></trkpt>`;
   };
   const track = (day) =>
     `<trk><trkseg>${Array.from({ length: 101 }, (_, step) => point(day, step)).join('')}</trkseg></trk>`;
-  const bytes = new TextEncoder().encode(`<gpx version="1.1">${days.map(track).join('')}</gpx>`);
+  const bytes = new TextEncoder().encode(
+    `<gpx version="1.1"${creator && ` creator="${creator}"`}>${days.map(track).join('')}</gpx>`,
+  );
   const recordings = (await readWorkoutFile({ name, bytes })).map((each) => withSport(each, sport));
   return { name, bytes, recordings };
 }

@@ -25,24 +25,35 @@ export const areDuplicates = (a, b) =>
 
 /**
  * @param {Summary[]} inOrder In date order
+ * @param {(id: string) => boolean} [isPreferred] Whether the user chose to see that copy
  * @returns {Map<string, string>} For each duplicate's id, the id of the workout that is shown in its place
  */
-export function findDuplicates(inOrder) {
+export function findDuplicates(inOrder, isPreferred = () => false) {
   const originalOf = new Map();
   let first = 0;
   for (let next = 1; next <= inOrder.length; next++) {
     if (next < inOrder.length && inOrder[next].start - inOrder[next - 1].start <= MOST_APART_MS) continue;
-    if (next - first > 1) matchNeighbours(inOrder.slice(first, next), originalOf);
+    if (next - first > 1) matchNeighbours(inOrder.slice(first, next), isPreferred, originalOf);
     first = next;
   }
   return originalOf;
 }
 
-function matchNeighbours(neighbours, originalOf) {
-  const originals = [];
+function matchNeighbours(neighbours, isPreferred, originalOf) {
+  const groups = [];
   for (const workout of neighbours.sort(byWorth)) {
-    const original = originals.find((other) => areDuplicates(workout, other));
-    if (original) originalOf.set(workout.id, original.id);
-    else originals.push(workout);
+    const group = groups.find(([best]) => areDuplicates(workout, best));
+    if (group) group.push(workout);
+    else groups.push([workout]);
   }
+  for (const group of groups) {
+    const shown = group.find(({ id }) => isPreferred(id)) ?? group[0];
+    group.forEach(({ id }) => id !== shown.id && originalOf.set(id, shown.id));
+  }
+}
+
+/** A copy often knows the zone that the shown workout lacks. */
+export function borrowZone(workout, copies) {
+  const twin = workout.utcOffsetMin === null && copies?.find(({ utcOffsetMin }) => utcOffsetMin !== null);
+  return twin ? { ...workout, utcOffsetMin: twin.utcOffsetMin } : workout;
 }

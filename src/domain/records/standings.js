@@ -1,6 +1,7 @@
+import { group } from 'd3-array';
 import { inDateOrder } from './dateOrder';
 import { DISTANCE_KEYS, RECORD_SPORTS } from './distances';
-import { findDuplicates } from './duplicates';
+import { borrowZone, findDuplicates } from './duplicates';
 
 const PLACES = 3;
 /** Two times closer than this are a tie: what is left is the noise of floating point. */
@@ -8,7 +9,8 @@ const TIE_S = 1e-6;
 
 /**
  * @typedef {import('../workout/shapes').Summary & {efforts: import('./bestEfforts').Effort[]}} Contender
- * @typedef {{favourite?: boolean, leftOut?: boolean}} Choice What the user chose for one workout.
+ * @typedef {{favourite?: boolean, leftOut?: boolean, preferred?: boolean}} Choice What the user chose for one
+ *   workout. A preferred one shows in place of its duplicates.
  * @typedef {{distanceKey: string, rank: number}} Medal The rank that it took on its day.
  *
  * @typedef {object} PersonalRecord
@@ -24,6 +26,7 @@ const TIE_S = 1e-6;
  * @typedef {object} Standings
  * @property {Contender[]} shown Newest first, without duplicates
  * @property {Map<string, string>} originalOf For each duplicate's id, the id of the one that is shown
+ * @property {Map<string, Contender[]>} copies The duplicates of each shown workout that has any
  * @property {Set<string>} favourites Ids of shown workouts; a choice on a duplicate counts for its original
  * @property {Set<string>} leftOut Likewise
  * @property {Map<string, Medal[]>} medals By workout id, shortest distance first; absent where there are none
@@ -38,7 +41,11 @@ const TIE_S = 1e-6;
  */
 export function buildStandings(workouts, choices = {}) {
   const inOrder = inDateOrder(workouts);
-  const originalOf = findDuplicates(inOrder);
+  const originalOf = findDuplicates(inOrder, (id) => choices[id]?.preferred);
+  const copies = group(
+    inOrder.filter(({ id }) => originalOf.has(id)),
+    ({ id }) => originalOf.get(id),
+  );
   const idsWith = (choice) =>
     new Set(
       Object.keys(choices)
@@ -50,8 +57,9 @@ export function buildStandings(workouts, choices = {}) {
   const shown = [];
   const medals = new Map();
   const podiums = new Map(RECORD_SPORTS.map((sport) => [sport, DISTANCE_KEYS.map(() => [])]));
-  inOrder.forEach((workout) => {
-    if (originalOf.has(workout.id)) return;
+  inOrder.forEach((listed) => {
+    if (originalOf.has(listed.id)) return;
+    const workout = borrowZone(listed, copies.get(listed.id));
     shown.push(workout);
     const ofSport = podiums.get(workout.sport);
     const won = ofSport && !leftOut.has(workout.id) && compete(workout, ofSport);
@@ -59,7 +67,15 @@ export function buildStandings(workouts, choices = {}) {
   });
 
   const records = [...podiums.values()].flat(2);
-  return { shown: shown.reverse(), originalOf, favourites: idsWith('favourite'), leftOut, medals, records };
+  return {
+    shown: shown.reverse(),
+    originalOf,
+    copies,
+    favourites: idsWith('favourite'),
+    leftOut,
+    medals,
+    records,
+  };
 }
 
 /**

@@ -65,6 +65,11 @@ test.each([
     /is locked/,
   ],
   ['the source fails', ({ health }) => health.getSamples.mockRejectedValue(new Error()), /from its source/],
+  [
+    'the source gives no samples any more',
+    ({ health }) => health.held.set('run-1', runOn(1, { series: {}, route: null })),
+    /only part of this workout/,
+  ],
   ['storage is full', () => jest.spyOn(File.prototype, 'write').mockImplementation(fullDisk), /may be full/],
   ['there is no share sheet', () => shareAsync.mockRejectedValueOnce(new Error()), /share sheet could not/],
 ])('an export says why it failed when %s', async (_, spoil, message) => {
@@ -91,6 +96,17 @@ test('all kept workouts go in a ZIP that opens again, and one that cannot be rea
     '2026-03-02-0800-walk.tcx',
   ]);
   expect(await readWorkoutFile(files[0])).toMatchObject([{ sport: 'walk', activeSeconds: 600 }]);
+});
+
+test('with storage full, all kept workouts are still exported', async () => {
+  const phone = await phoneWithKept('2026-03-01', '2026-03-02');
+  await launch(phone);
+  jest.spyOn(phone.backend, 'setItem').mockImplementation(async () => fullDisk());
+  [...phone.backend.rows.keys()]
+    .filter((name) => /page|2026-03/.test(name))
+    .forEach((name) => phone.backend.rows.delete(name));
+  await chooseInMenu('Export all kept workouts');
+  expect(await screen.findByText(/^2 workouts are ready/, {}, SLOWLY)).toBeOnTheScreen();
 });
 
 test('a single kept workout needs no ZIP', async () => {

@@ -70,6 +70,14 @@ test('several files show the newest of them, though the log holds newer workouts
   expect(screen.getByText('2 workouts added')).toBeOnTheScreen();
 });
 
+test('a file that duplicates a workout says that it is a copy, and shows that workout', async () => {
+  const { open } = await launch(newPhone([runOn(1), runOf(9, 3)]));
+  await open(TCX);
+  expect(screen.getByText('A copy of a workout that you have.')).toBeOnTheScreen();
+  expect((await shownPage()).getByText('3.00')).toBeOnTheScreen();
+  expect((await shownPage()).getByText(/^There is also a copy/)).toBeOnTheScreen();
+});
+
 test('the same file under another name adds nothing, and says so', async () => {
   const { open, sports } = await launch();
   await open(TCX);

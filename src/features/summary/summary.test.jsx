@@ -5,6 +5,7 @@ import { testScenario } from '@test/scenario';
 import { runOn } from '@test/scriptedHealth';
 import { testServices } from '@test/services';
 import { chooseInMenu, shownPage } from '@test/summaryPage';
+import { MonthList } from '@/features/list/components/MonthList';
 import { createSampleWeather } from '@/sources/weather/sampleWeather';
 import { getLogbookStore } from '@/state/workouts/logbook';
 
@@ -52,7 +53,9 @@ test('only the neighbouring pages are drawn, also after a jump far back', async 
   const services = testServices(newPhone(runs));
   await renderApp({ services });
   await act(() => getLogbookStore(services).getState().refresh());
-  await act(async () => getLogbookStore(services).getState().show('run-50'));
+  fireEvent.press(screen.getByTestId('tab-List'));
+  await screen.findAllByTestId('workout-row');
+  await act(async () => screen.UNSAFE_getByType(MonthList).props.onOpen('run-50'));
 
   const drawn = screen.getAllByTestId('large-figure', { includeHiddenElements: true });
   expect(drawn.map(({ props }) => props['aria-label'])).toEqual(
@@ -96,6 +99,25 @@ test('a failed weather call says so, and leaves the splits without wind', async 
   expect(page.getByTestId('split-1')).toHaveAccessibleName(
     'Kilometre 1, 5 minutes per kilometre, 150 beats per minute',
   );
+});
+
+test.each([
+  ['by Retry', async () => fireEvent.press((await shownPage()).getByRole('button', { name: 'Retry' }))],
+  [
+    'by opening the workout from List',
+    async () => {
+      fireEvent.press(screen.getByTestId('tab-List'));
+      fireEvent.press(await screen.findByTestId('workout-row'));
+    },
+  ],
+])('a failed weather call is made again %s', async (_, askAgain) => {
+  const sample = createSampleWeather({ now: Date.now, preset: 'north-wind' });
+  const history = jest.fn(sample.history).mockRejectedValueOnce(new Error('Offline'));
+  const page = await openOn({ ...newPhone([runOn(1)]), weather: { ...sample, kind: 'system', history } });
+  await page.findByText('Weather unavailable');
+  await askAgain();
+  expect(await screen.findByText(/feels like/)).toBeOnTheScreen();
+  expect(history).toHaveBeenCalledTimes(2);
 });
 
 test('on a device set to miles the splits are miles, and the last shows its true length', async () => {

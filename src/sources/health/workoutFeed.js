@@ -33,8 +33,6 @@ export const workoutFeed = (store) =>
   async function listWorkouts(since) {
     /** @type {Cursor} */
     const cursor = since ? JSON.parse(since) : { ...NEWEST, gaps: {} };
-    // Release 1.0.0 noted no gaps, so any of its workouts may lack something.
-    if (!cursor.gaps) Object.assign(cursor, NEWEST, { gaps: {} });
     const changes = since
       ? await store.readChanges(cursor.mark)
       : { workouts: [], deletedIds: [], mark: await store.markNow(), hasMore: false };

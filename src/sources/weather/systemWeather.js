@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { HOUR_MS } from '@/domain/measures';
+import { HOUR_MS, roundCoordinate } from '@/domain/measures';
 import { withTimeout } from '@/lib/withTimeout';
 
 /**
@@ -13,11 +13,6 @@ import { withTimeout } from '@/lib/withTimeout';
 export const WEATHER_TIMEOUT_MS = 15_000;
 const MOST_HOURS_A_CALL = 240;
 const THUNDER = ['thunderstorms', 'isolatedThunderstorms', 'scatteredThunderstorms', 'strongStorms'];
-
-/** To about a kilometre. Every coordinate that leaves the app passes here. */
-const roundCoordinate = (degrees) => Math.round(degrees * 100) / 100;
-
-const inTime = (call) => withTimeout(call, WEATHER_TIMEOUT_MS);
 
 const weatherHour = ({ start, condition, gustMs = null, ...measures }) => ({
   hour: new Date(start).toISOString(),
@@ -37,7 +32,9 @@ export function createSystemWeather(service, now) {
   async function readHours(lat, lon, from, to) {
     const start = from - HOUR_MS;
     const end = Math.min(to, start + MOST_HOURS_A_CALL * HOUR_MS);
-    const answer = await inTime(service.readHours(roundCoordinate(lat), roundCoordinate(lon), start, end));
+    // Every coordinate that leaves the app passes here.
+    const call = service.readHours(roundCoordinate(lat), roundCoordinate(lon), start, end);
+    const answer = await withTimeout(call, WEATHER_TIMEOUT_MS);
     const hours = answer.filter((hour) => hour.start > start);
     if (hours.length === 0) throw new Error('The weather service has no such hours');
     return hours.map(weatherHour);
@@ -48,6 +45,7 @@ export function createSystemWeather(service, now) {
     historyStart: Date.UTC(2021, 7, 1, 1),
     history: (lat, lon, hourStart, hours) => readHours(lat, lon, hourStart, hourStart + hours * HOUR_MS),
     forecast: (lat, lon) => readHours(lat, lon, now(), +addDays(startOfDay(now()), 2)),
-    getAttribution: async () => (attribution ??= await inTime(service.readAttribution())),
+    getAttribution: async () =>
+      (attribution ??= await withTimeout(service.readAttribution(), WEATHER_TIMEOUT_MS)),
   };
 }

@@ -19,7 +19,7 @@ async function view({ services }, id, isViewed = true) {
   const statuses = [];
   function useBoth(props) {
     const entry = useLogbook((logbook) => logbook.entries.find((each) => each.id === id));
-    const paged = useWorkoutDetail(entry);
+    const paged = useWorkoutDetail(entry, props.isViewed);
     statuses.push(paged.status);
     return { ...paged, weather: useWorkoutWeather(entry, paged.detail, props.isViewed) };
   }
@@ -54,6 +54,21 @@ describe('a page', () => {
     act(() => result.current.retry());
     await until({ status: 'ready', weather: { status: 'ready' } });
     expect(app.entry('run-1').medals).toHaveLength(3);
+  });
+
+  test('is never an empty read of a workout that had samples', async () => {
+    const phone = phoneWith([runOn(1), runOn(30)]);
+    const app = await openApp(phone);
+    phone.health.held.set('run-30', runOn(30, { series: {}, route: null }));
+    expect((await view(app, 'run-30')).result.current).toMatchObject({ status: 'failed', detail: null });
+  });
+
+  test('that the source has changed unannounced brings its figures along', async () => {
+    const phone = phoneWith([runOn(1), runOn(30, { legs: [{ distanceM: 5000 }] })]);
+    const app = await openApp(phone);
+    phone.health.held.set('run-30', runOn(30));
+    await view(app, 'run-30');
+    await waitFor(() => expect(app.entry('run-30').avgHr).toBe(150));
   });
 
   test('asks for consent to a route, then shows the route and its weather', async () => {
@@ -106,11 +121,12 @@ describe('the weather', () => {
     const phone = phoneWith([runOn(1)]);
     phone.weather.history.mockImplementationOnce(answer);
     const app = await openApp(phone);
-    const { until } = await view(app, 'run-1');
+    const { until, rerender } = await view(app, 'run-1');
     await until({ weather: { status: 'unavailable', hours: null } });
     expect(phone.weather.history).toHaveBeenCalledTimes(1);
 
-    await act(() => app.logbook().refresh());
+    rerender({ isViewed: false });
+    rerender({ isViewed: true });
     await until({ weather: { status: 'ready' } });
   });
 

@@ -1,67 +1,62 @@
 import { ANALYSIS_VERSION, buildDetail } from '@/domain/workout/detail/buildDetail';
+import { createJobSharer } from '@/lib/scheduling';
 import { openDetailCache } from '@/storage/detailCache';
 import { defineSlice } from '../slice';
-import { reread } from '../workouts/readRecording';
+import { IncompleteReadError, rereadWorkout } from '../workouts/readRecording';
 
-const PAGES_IN_MEMORY = 12;
+/** @typedef {{version: number, stamp: string, detail: import('@/domain/workout/shapes').WorkoutDetail}} StampedDetail */
 
-const fits = (stamped, { stamp }) => stamped?.version === ANALYSIS_VERSION && stamped.stamp === stamp;
-const stampedPage = ({ stamp }, analysis) => ({
+const DETAILS_IN_MEMORY = 12;
+
+const matches = (stamped, { stamp }) => stamped?.version === ANALYSIS_VERSION && stamped.stamp === stamp;
+const stampDetail = ({ stamp }, analysis) => ({
   version: ANALYSIS_VERSION,
   stamp,
-  page: buildDetail(analysis),
+  detail: buildDetail(analysis),
 });
+const hasSamples = ({ series, route }) => Boolean(route) || Object.keys(series).length > 0;
 
-/** Workouts' pages: from memory, else from the cache, else made anew from the recording. */
+/** Workouts' details: from memory, else from the cache, else built from the recording. It changes no workout. */
 export const [getDetailStore] = defineSlice((services) => {
   const cache = openDetailCache(services.storage);
   const memory = new Map();
-  const loading = new Map();
+  const shareJob = createJobSharer();
 
   function hold(id, stamped) {
     memory.delete(id);
     memory.set(id, stamped);
-    if (memory.size > PAGES_IN_MEMORY) memory.delete(memory.keys().next().value);
+    if (memory.size > DETAILS_IN_MEMORY) memory.delete(memory.keys().next().value);
     return stamped;
   }
 
-  // A page can always be made again, so a cache that fails is no fault.
+  // A detail can always be built again, so a cache that fails is no error.
   function add(workout, analysis) {
-    const stamped = hold(workout.id, stampedPage(workout, analysis));
+    const stamped = hold(workout.id, stampDetail(workout, analysis));
     cache.write(workout.id, stamped).catch(() => {});
-    return stamped;
-  }
-
-  async function remake(id) {
-    const { workout, analysis, save } = await reread(services, id);
-    const stamped = add(workout, analysis);
-    await save().catch(() => {});
     return stamped;
   }
 
   async function find(entry) {
     const cached = await cache.read(entry.id).catch(() => null);
-    return fits(cached, entry) ? hold(entry.id, cached) : remake(entry.id);
+    if (matches(cached, entry)) return hold(entry.id, cached);
+    const { recording, workout, analysis, isIncomplete } = await rereadWorkout(services, entry.id);
+    if (!isIncomplete) return add(workout, analysis);
+    // What is left of a workout shows for now, but is not remembered as the whole.
+    if (hasSamples(recording)) return stampDetail(workout, analysis);
+    throw new IncompleteReadError();
   }
 
-  const peek = (entry) => (fits(memory.get(entry.id), entry) ? memory.get(entry.id) : null);
+  const peek = (entry) => (matches(memory.get(entry.id), entry) ? memory.get(entry.id) : null);
 
   return {
     hold,
     add,
     peek,
-    remake,
 
+    /** @returns {Promise<StampedDetail>} With another stamp than the entry's, if the source has changed it */
     async load(entry) {
       const held = peek(entry);
-      if (held) return hold(entry.id, held);
-      const key = `${entry.id} ${entry.stamp}`;
-      if (!loading.has(key))
-        loading.set(
-          key,
-          find(entry).finally(() => loading.delete(key)),
-        );
-      return loading.get(key);
+      return held ? hold(entry.id, held) : shareJob(`${entry.id} ${entry.stamp}`, () => find(entry));
     },
 
     forget(id) {

@@ -1,31 +1,24 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../slice';
-import { useLogbook } from '../workouts/logbook';
-import { useWorkoutWeatherCalls, whyNoWeather } from './workoutWeather';
+import { useLoader } from './useLoader';
+import { getWorkoutWeatherStore, whyNoWeather } from './workoutWeather';
 
 /**
- * A workout's weather, fetched when it is first viewed. A failed call is made again when the user next comes
- * to the workout, or back to the app.
+ * A workout's weather, fetched when it is first viewed.
  * @param {import('../workouts/entries').Entry} entry
- * @param {import('@/domain/workout/shapes').WorkoutDetail | null} page
+ * @param {import('@/domain/workout/shapes').WorkoutDetail | null} detail
  * @returns {{status: 'loading' | 'ready' | 'unavailable' | 'indoor' | 'noRoute' | 'tooOld' | 'noService',
- *   hours: import('@/storage/packedWorkout').SplitHour[] | null}}
+ *   hours: import('@/domain/score/shapes').WeatherHour[] | null, retry: () => void}}
  */
 export function useWorkoutWeather(entry, detail, isViewed) {
-  const { weather } = useServices();
-  const returns = useLogbook((logbook) => logbook.returns);
-  const outcome = useWorkoutWeatherCalls((calls) => calls.outcomes[entry.id]);
-  const fetchFor = useWorkoutWeatherCalls((calls) => calls.fetchFor);
-  const hours = entry.weather ?? (Array.isArray(outcome) ? outcome : null);
-  const reason = whyNoWeather(entry, weather);
+  const services = useServices();
+  const { fetchFor } = getWorkoutWeatherStore(services).getState();
+  const reason = whyNoWeather(entry, services.weather);
+  const isDue = !entry.weather && !reason && Boolean(detail?.place);
+  const key = isDue ? `${entry.id} ${entry.start} ${entry.end}` : null;
+  const { status, value, retry } = useLoader(key, () => fetchFor(entry, detail.place), { isViewed });
 
-  const isDue = isViewed && !hours && !reason && Boolean(detail?.place);
-  const call = useEffectEvent(() => fetchFor(entry, detail.place));
-  useEffect(() => {
-    if (isDue) call();
-  }, [isDue, entry.id, returns]);
-
-  if (hours && !entry.indoor) return { status: 'ready', hours };
-  const isUnavailable = outcome === 'failed' || (detail && !detail.place);
-  return { status: reason ?? (isUnavailable ? 'unavailable' : 'loading'), hours: null };
+  const hours = entry.weather ?? value;
+  if (hours && !entry.indoor) return { status: 'ready', hours, retry };
+  const isUnavailable = status === 'failed' || (detail && !detail.place);
+  return { status: reason ?? (isUnavailable ? 'unavailable' : 'loading'), hours: null, retry };
 }

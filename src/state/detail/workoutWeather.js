@@ -1,8 +1,9 @@
-import { roundCoordinate, HOUR_MS } from '@/domain/measures';
+import { HOUR_MS, roundCoordinate } from '@/domain/measures';
+import { createJobSharer } from '@/lib/scheduling';
+import { withTimeout } from '@/lib/withTimeout';
 import { defineSlice } from '../slice';
+import { hoursSpanned } from '../workouts/mergeWorkouts';
 import { getWorkoutWriter } from '../workouts/workoutWriter';
-import { hoursSpanned } from '../workouts/summarise';
-import { inTime } from '@/lib/scheduling';
 
 /**
  * Why a workout's weather is not asked for, or null if it can be.
@@ -17,7 +18,7 @@ export function whyNoWeather(entry, source) {
 }
 
 /** The hours of an answer that belong to the workout. Throws unless the first is its start hour. */
-function soundHours(answer, { hourStart, count }) {
+function pickOwnHours(answer, { hourStart, count }) {
   const hours = answer
     .filter(
       ({ hour }) => Date.parse(hour) > hourStart - HOUR_MS && Date.parse(hour) < hourStart + count * HOUR_MS,
@@ -28,42 +29,28 @@ function soundHours(answer, { hourStart, count }) {
   return hours;
 }
 
-/** Fetches each workout's weather once, and logs it with the workout. */
-export const [getWorkoutWeatherStore, useWorkoutWeatherCalls] = defineSlice((services, set) => {
-  const calling = new Set();
-  const settle = (id, outcome) => set(({ outcomes }) => ({ outcomes: { ...outcomes, [id]: outcome } }));
+/** Fetches each workout's weather once, and stores it with the workout. */
+export const [getWorkoutWeatherStore] = defineSlice((services) => {
+  const shareJob = createJobSharer();
+  /** Where storage fails, the hours still show until the app closes. */
+  const unsaved = new Map();
 
-  function save(id, weather) {
-    return getWorkoutWriter(services)
-      .getState()
-      .change((logged) => (logged.has(id) ? { put: [{ ...logged.get(id), weather }] } : null));
+  async function fetchAndSave(entry, { lat, lon }) {
+    const span = hoursSpanned(entry);
+    const call = services.weather.history(
+      roundCoordinate(lat),
+      roundCoordinate(lon),
+      span.hourStart,
+      span.count,
+    );
+    const hours = pickOwnHours(await withTimeout(call), span);
+    const { saveWeather } = getWorkoutWriter(services).getState();
+    await saveWeather(entry.id, hours).catch(() => unsaved.set(entry.id, hours));
+    return hours;
   }
 
   return {
-    /** By workout id: 'failed', or hours that could not be saved. */
-    outcomes: {},
-
-    async fetchFor({ id, start, end }, { lat, lon }) {
-      if (calling.has(id)) return;
-      calling.add(id);
-      try {
-        const span = hoursSpanned({ start, end });
-        const answer = await inTime(
-          services.weather.history(roundCoordinate(lat), roundCoordinate(lon), span.hourStart, span.count),
-        );
-        const hours = soundHours(answer, span);
-        // Where storage fails, the hours still show until the app closes.
-        settle(
-          id,
-          await save(id, hours).then(
-            () => undefined,
-            () => hours,
-          ),
-        );
-      } catch {
-        settle(id, 'failed');
-      }
-      calling.delete(id);
-    },
+    fetchFor: async (entry, place) =>
+      unsaved.get(entry.id) ?? shareJob(entry.id, () => fetchAndSave(entry, place)),
   };
 });

@@ -4,6 +4,7 @@ import { SourceBusy } from '@/sources/contracts';
 import { FileError } from '@/sources/files/FileError';
 import { ShareError } from '@/sources/files/device/ShareError';
 import { StorageError } from '@/storage/StorageError';
+import { IncompleteReadError } from '../workouts/readRecording';
 import { getLogbookStore } from '../workouts/logbook';
 import { yieldToUi } from '@/lib/scheduling';
 import { getNoticeStore } from '../notices';
@@ -22,6 +23,7 @@ const nameExport = ({ start, utcOffsetMin, sport }) =>
 function getFailureCause(error) {
   if (error instanceof ShareError) return error.code;
   if (error instanceof SourceBusy) return 'busy';
+  if (error instanceof IncompleteReadError) return 'incomplete';
   return error instanceof FileError || error instanceof StorageError ? 'keptUnreadable' : 'unreadable';
 }
 
@@ -81,7 +83,7 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
     visible: false,
     done: 0,
     total: 0,
-    /** @type {import('@/storage/packedWorkout').LoggedWorkout[]} Those that could not be read, and are left out */
+    /** @type {import('@/storage/workoutTable').StoredWorkout[]} Those that could not be read, and are left out */
     unread: [],
     /** @type {ExportedFile[] | null} Null until they are packed */
     archives: null,
@@ -91,7 +93,7 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
 
     exportAllKept: () =>
       attempt(async () => {
-        const kept = await logbook().allKept();
+        const kept = await logbook().listKept();
         if (kept.length === 0) notices.show({ text: t('files:noneKept') });
         else if (kept.length === 1) await share(await tcxFileOf(kept[0].id));
         else await pack(kept);

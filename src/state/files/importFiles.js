@@ -13,7 +13,8 @@ import { defineSlice } from '../slice';
 /**
  * @typedef {object} FileResult
  * @property {string} name
- * @property {number} added Workouts that were new. None, and no problem, means that it was opened before
+ * @property {number} added Workouts that were new
+ * @property {number} copies Duplicates of workouts in the log. With neither, and no problem, it was opened before
  * @property {string} [problem] Why nothing of it was kept
  */
 
@@ -28,6 +29,9 @@ async function readPicked(picked) {
 
 const describe = (error) => (error instanceof FileError ? describeFileError(error) : describeError(error));
 
+/** Why a file that could be read adds no workout. */
+const describeKnownFile = ({ copies }) => (copies > 0 ? t('files:copy') : t('files:openedBefore'));
+
 /** Opening workout files, one after another, from the picker to the page. */
 export const [getImportStore, useImportStore] = defineSlice((services, set, get) => {
   const logbook = () => getLogbookStore(services).getState();
@@ -36,7 +40,7 @@ export const [getImportStore, useImportStore] = defineSlice((services, set, get)
   /** What one round of opening remembers. */
   let round;
 
-  const note = (result) => set({ results: [...get().results, { added: 0, ...result }] });
+  const note = (result) => set({ results: [...get().results, { added: 0, copies: 0, ...result }] });
 
   async function askForSport({ start, utcOffsetMin }) {
     if (round.sportForAll || round.isStopped) return round.sportForAll;
@@ -48,11 +52,11 @@ export const [getImportStore, useImportStore] = defineSlice((services, set, get)
 
   /** Each workout with its sport. One that is in the log keeps the answer that it was given then. */
   async function withSports(recordings) {
-    const logged = await getWorkoutWriter(services).getState().opened();
+    const stored = await getWorkoutWriter(services).getState().load();
     const answered = [];
     for (const [index, recording] of recordings.entries()) {
       set({ hasMore: index < recordings.length - 1 || get().results.length < get().total - 1 });
-      const sport = recording.sport ?? logged.get(recording.id)?.sport ?? (await askForSport(recording));
+      const sport = recording.sport ?? stored.get(recording.id)?.sport ?? (await askForSport(recording));
       if (!sport) throw new FileError('noSport');
       answered.push(withSport(recording, sport));
     }
@@ -65,9 +69,9 @@ export const [getImportStore, useImportStore] = defineSlice((services, set, get)
     try {
       const { readWorkoutFile } = await import('@/sources/files/readWorkoutFile');
       const recordings = await withSports(await readWorkoutFile({ name, bytes }));
-      const { added } = await logbook().keepFile({ name, bytes, recordings });
-      round.opened.push(...recordings.map(({ id, start }) => ({ id, start, isNew: added > 0 })));
-      note({ name, added });
+      const { added, copies } = await logbook().keepFile({ name, bytes, recordings });
+      round.opened.push(...recordings.map(({ id, start }) => ({ id, start, isNew: added + copies > 0 })));
+      note({ name, added, copies });
     } catch (error) {
       // Closing the question is the user's own choice, and needs no message.
       if (!(round.isStopped && error.code === 'noSport')) note({ name, problem: describe(error) });
@@ -92,14 +96,19 @@ export const [getImportStore, useImportStore] = defineSlice((services, set, get)
   /** Shows the newest workout. Only a problem or a mixed result needs the sheet to stay. */
   function finish() {
     const [newest] = round.opened.sort((a, b) => b.isNew - a.isNew || b.start - a.start);
-    if (newest) logbook().show(newest.id);
+    if (newest) set({ opened: { id: newest.id } });
 
     const { results } = get();
     const added = results.reduce((sum, result) => sum + result.added, 0);
-    const needsSheet = results.some((result) => result.problem || (result.added === 0 && results.length > 1));
+    const needsSheet = results.some(
+      (result) =>
+        result.problem ||
+        (result.added === 0 && results.length > 1) ||
+        (result.added > 0 && result.copies > 0),
+    );
     set(needsSheet ? { visible: true, step: 'results' } : { visible: false });
     if (needsSheet || results.length === 0) return;
-    if (added === 0) notices.show({ text: t('files:openedBefore') });
+    if (added === 0) notices.show({ text: describeKnownFile(results[0]) });
     else if (added > 1) notices.show({ text: t('files:added', { count: added }) });
   }
 
@@ -126,6 +135,8 @@ export const [getImportStore, useImportStore] = defineSlice((services, set, get)
     question: null,
     /** Whether more workouts follow the one in hand. */
     hasMore: false,
+    /** @type {{id: string} | null} The workout to go to; a new object each time */
+    opened: null,
 
     async pick() {
       if (isBusy) return;

@@ -12,7 +12,7 @@ export const writeKeptFile = ({ keptFiles }, sourceId, bytes) => keptFiles.write
 
 export const removeKeptFile = ({ keptFiles }, sourceId) => keptFiles.remove(fileName(sourceId));
 
-export async function keptSourceIds({ keptFiles }) {
+export async function listKeptSourceIds({ keptFiles }) {
   const names = (await keptFiles.list()).filter((name) => name.endsWith(FILE_SUFFIX));
   return new Set(names.map((name) => name.slice(0, -FILE_SUFFIX.length)));
 }

@@ -28,7 +28,7 @@ test('the same file again adds nothing, under any name', async () => {
   const { phone, app, ids } = await phoneWithFile(await gpxFile(DAYS));
   const { entries } = app.logbook();
   const again = await gpxFile(DAYS, { name: 'copy.xml', sport: 'walk' });
-  expect(await app.logbook().keepFile(again)).toEqual({ ids, added: 0 });
+  expect(await app.logbook().keepFile(again)).toEqual({ ids, added: 0, copies: 0 });
   expect(app.logbook().entries).toBe(entries);
   expect(phone.keptFiles.files.size).toBe(1);
   expect((await app.logbook().readRecording(ids[0])).sport).toBe('run');

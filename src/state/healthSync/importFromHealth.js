@@ -1,20 +1,15 @@
 import { MOST_APART_MS } from '@/domain/records/duplicates';
-import { getWorkoutWriter } from '../workouts/workoutWriter';
-import { removeKeptRoute } from '../files/keptBytes';
-import {
-  summarise,
-  isListedAs,
-  changedWorkouts,
-  parseHeader,
-  unreadWorkout,
-  withKnownTotals,
-} from '../workouts/summarise';
-import { findMissingIds } from './missingWorkouts';
-import { yieldToUi, inTime, createTimeSlicer } from '@/lib/scheduling';
+import { createTimeSlicer, yieldToUi } from '@/lib/scheduling';
+import { withTimeout } from '@/lib/withTimeout';
 import { getDetailStore } from '../detail/detailStore';
-import { readFromHealth, rethrowIfBusy } from '../workouts/readRecording';
-import { recheckRecent } from './recheckRecent';
-import { sameJson } from '@/lib/sameJson';
+import { removeKeptRoute } from '../files/keptBytes';
+import { changedWorkouts } from '../workouts/mergeWorkouts';
+import { readFromHealth } from '../workouts/readRecording';
+import { summarise, summariseUnread } from '../workouts/summarise';
+import { isListedAs, parseHeader, withKnownTotals } from '../workouts/workoutHeader';
+import { getWorkoutWriter } from '../workouts/workoutWriter';
+import { findMissingIds } from './missingWorkouts';
+import { recheckRecent, rethrowIfBusy } from './recheckWorkouts';
 
 const SAVE_EVERY_MS = 500;
 
@@ -22,30 +17,23 @@ const SAVE_EVERY_MS = 500;
 class Overtaken extends Error {}
 
 /**
- * Brings the archive level with the health store. Killed at any point, it carries on from its last save.
+ * Brings the log level with the health store. Killed at any point, it carries on from its last save.
  * @param {(done: number) => void} onProgress Told how many workouts are read, while more are to come
  */
 export async function importFromHealth(services, onProgress) {
-  const archive = getWorkoutWriter(services).getState();
-  let bookmark = await archive.catchUp();
-  const loggedBefore = await archive.opened();
+  const writer = getWorkoutWriter(services).getState();
+  let bookmark = await writer.readBookmark();
+  const storedBefore = await writer.load();
   const pause = createTimeSlicer();
   let done = 0;
   let savedAt = -Infinity;
 
   async function save(read, deletedIds, next) {
-    const change = await archive.change((logged, stored) => {
-      if (stored.cursor !== bookmark.cursor) throw new Overtaken();
-      const removeIds = deletedIds.filter((id) => logged.get(id)?.kept === false);
-      return {
-        put: changedWorkouts(read, logged),
-        removeIds,
-        bookmark: sameJson(next, stored) ? undefined : next,
-      };
-    });
+    const removedIds = await writer.saveImport({ read, deletedIds, from: bookmark.cursor, bookmark: next });
+    if (!removedIds) throw new Overtaken();
     bookmark = next;
     savedAt = performance.now();
-    for (const id of change.removeIds) {
+    for (const id of removedIds) {
       await Promise.all([getDetailStore(services).getState().forget(id), removeKeptRoute(services, id)]);
     }
   }
@@ -53,14 +41,14 @@ export async function importFromHealth(services, onProgress) {
   async function readOne(header) {
     try {
       const { workout, analysis } = summarise(await readFromHealth(services, header), false);
-      // A short read must not replace the page that is cached.
-      if (savedAt === -Infinity && changedWorkouts([workout], loggedBefore)[0]?.stamp === workout.stamp) {
+      // A short read must not replace the detail that is cached.
+      if (savedAt === -Infinity && changedWorkouts([workout], storedBefore)[0]?.stamp === workout.stamp) {
         getDetailStore(services).getState().add(workout, analysis);
       }
       return workout;
     } catch (error) {
       rethrowIfBusy(error);
-      return unreadWorkout(header);
+      return summariseUnread(header);
     }
   }
 
@@ -90,16 +78,14 @@ export async function importFromHealth(services, onProgress) {
 
   async function readChanges() {
     for (let cursor = bookmark.cursor, hasMore = true; hasMore;) {
-      const batch = await inTime(services.health.listWorkouts(cursor));
-      const logged = await archive.opened();
-      const unsaved = await readAll(headersToRead(batch, bookmark, logged), batch.accessKey);
+      const batch = await withTimeout(services.health.listWorkouts(cursor));
+      const stored = await writer.load();
+      const unsaved = await readAll(headersToRead(batch, bookmark, stored), batch.accessKey);
       // An empty first read is also how a refusal looks. Its cursor would skip all that is allowed later.
       if (bookmark.cursor !== null || batch.workouts.length > 0) {
-        const missingIds = findMissingIds(bookmark.missingIds ?? [], batch, logged);
+        const missingIds = findMissingIds(bookmark.missingIds ?? [], batch, stored);
         await save(unsaved, batch.hasMore ? batch.deletedIds : [...batch.deletedIds, ...missingIds], {
           cursor: batch.cursor,
-          lastSavedId: null,
-          accessKey: undefined,
           missingIds: batch.hasMore && missingIds.length > 0 ? missingIds : undefined,
         });
       }
@@ -116,21 +102,21 @@ export async function importFromHealth(services, onProgress) {
     if (error instanceof Overtaken) return;
     throw error;
   }
-  await recheckRecent(services, [...loggedBefore.values()]);
+  await recheckRecent(services, [...storedBefore.values()]);
 }
 
 /** Each once, newest first, without those that an interrupted import has already saved from this batch. */
-function headersToRead({ workouts, deletedIds, accessKey }, bookmark, logged) {
+function headersToRead({ workouts, deletedIds, accessKey }, bookmark, stored) {
   const byId = new Map(workouts.map(parseHeader).flatMap((header) => (header ? [[header.id, header]] : [])));
   deletedIds.forEach((id) => byId.delete(id));
   const headers = [...byId.values()]
-    .map((header) => withKnownTotals(header, logged.get(header.id)))
+    .map((header) => withKnownTotals(header, stored.get(header.id)))
     .sort((a, b) => b.start - a.start);
   // What was saved under other permissions is read again.
   const reached =
     accessKey === bookmark.accessKey ? headers.findIndex(({ id }) => id === bookmark.lastSavedId) : -1;
   return headers.filter(
     (header, index) =>
-      index > reached || !logged.has(header.id) || !isListedAs(logged.get(header.id), header),
+      index > reached || !stored.has(header.id) || !isListedAs(stored.get(header.id), header),
   );
 }

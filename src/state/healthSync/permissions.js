@@ -1,6 +1,6 @@
-import { EMPTY_HEAD, logbookRows } from '@/storage/logbookRows';
+import { logbookRows } from '@/storage/logbookRows';
 import { getSettingsStore } from '../settings/settings';
-import { inTime } from '@/lib/scheduling';
+import { withTimeout } from '@/lib/withTimeout';
 import { sameJson } from '@/lib/sameJson';
 
 async function wasAsked(services) {
@@ -8,7 +8,7 @@ async function wasAsked(services) {
   return getSettingsStore(services).getState().healthAsked;
 }
 
-export const readAccess = (services) => inTime(services.health.getAccess(() => wasAsked(services)));
+export const readAccess = (services) => withTimeout(services.health.getAccess(() => wasAsked(services)));
 
 /** Shows the system's prompt, once. Where there was no store to ask, it can be asked when there is one. */
 export async function askForAccess(services) {
@@ -22,11 +22,9 @@ export async function askForAccess(services) {
 /** Prompts for the types that a newer system or release has brought, and says whether there were any. */
 export async function askForNewTypes(services) {
   if (!services.health.requestNewTypes || !(await wasAsked(services))) return false;
-  const { head } = logbookRows(services.storage);
-  const before = (await head.read())?.askedTypes;
+  const row = logbookRows(services.storage).askedTypes;
+  const before = (await row.read()) ?? undefined;
   const { didPrompt, askedTypes } = await services.health.requestNewTypes(before);
-  if (askedTypes && !sameJson(askedTypes, before)) {
-    await head.update((stored) => ({ ...EMPTY_HEAD, ...stored, askedTypes }));
-  }
+  if (askedTypes && !sameJson(askedTypes, before)) await row.update(() => askedTypes);
   return didPrompt;
 }

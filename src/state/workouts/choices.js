@@ -1,28 +1,34 @@
+import { sameJson } from '@/lib/sameJson';
 import { logbookRows } from '@/storage/logbookRows';
 import { defineSlice } from '../slice';
 
-function withChoice(stored, ids, choice, isOn) {
+/** @typedef {import('@/domain/records/standings').Choice} Choice */
+
+function applyChanges(stored, changes) {
   const byId = { ...stored };
-  for (const id of ids) {
-    const { [choice]: before, ...others } = byId[id] ?? {};
-    byId[id] = isOn ? { ...others, [choice]: true } : others;
-    if (Object.keys(byId[id]).length === 0) delete byId[id];
+  for (const [id, change] of Object.entries(changes)) {
+    const chosen = Object.entries(change ? { ...byId[id], ...change } : {}).filter(([, value]) => value);
+    if (chosen.length > 0) byId[id] = Object.fromEntries(chosen);
+    else delete byId[id];
   }
-  return byId;
+  return sameJson(byId, stored ?? {}) ? stored : byId;
 }
 
-/** The user's favourites, and the workouts that they left out of records. */
+/** What the user chose for each workout. */
 export const [getChoiceStore] = defineSlice(({ storage }, set) => {
   const row = logbookRows(storage).choices;
   const load = async () => set({ byId: (await row.read()) ?? {} });
   row.watch(() => load().catch(() => {}));
 
   return {
-    /** @type {Record<string, import('@/domain/records/standings').Choice> | null} Null until they are read */
+    /** @type {Record<string, Choice> | null} Null until they are read */
     byId: null,
     load,
-    /** @type {(ids: string[], choice: 'favourite' | 'leftOut', isOn: boolean) => Promise<void>} */
-    choose: async (ids, choice, isOn) =>
-      set({ byId: await row.update((stored) => withChoice(stored, ids, choice, isOn)) }),
+    /** @param {Record<string, Choice | null>} changes By workout id; null forgets all of its choices */
+    change: async (changes) =>
+      set({ byId: (await row.update((stored) => applyChanges(stored, changes))) ?? {} }),
   };
 });
+
+/** The same change for each of some workouts. */
+export const forEachId = (ids, change) => Object.fromEntries(ids.map((id) => [id, change]));

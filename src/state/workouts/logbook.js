@@ -1,19 +1,20 @@
+import { sameJson } from '@/lib/sameJson';
+import { serialise } from '@/lib/scheduling';
+import { withTimeout } from '@/lib/withTimeout';
 import { t } from '@/locale/i18n';
 import { SourceBusy } from '@/sources/contracts';
-import { withTimeout } from '@/lib/withTimeout';
 import { StorageError } from '@/storage/StorageError';
+import { reconcileImports } from '../files/keptWorkouts';
+import { importFromHealth } from '../healthSync/importFromHealth';
+import { askForAccess, askForNewTypes, readAccess } from '../healthSync/permissions';
 import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
-import { askForAccess, askForNewTypes, readAccess } from '../healthSync/permissions';
-import { getWorkoutWriter } from './workoutWriter';
 import { getChoiceStore } from './choices';
-import { importFromHealth } from '../healthSync/importFromHealth';
-import { keepFile, reconcileImports, removeKept } from '../files/keptWorkouts';
+import { createEntryBuilder, mayRead } from './entries';
 import { readLaunchSnapshot, readRecords, saveLaunchSnapshot } from './launchSnapshot';
-import { serialise } from '@/lib/scheduling';
-import { readRecording, requestRoute } from './readRecording';
-import { sameJson } from '@/lib/sameJson';
-import { createView, mayRead } from './entries';
+import { createReanalysis } from './reanalyse';
+import { createWorkoutActions } from './workoutActions';
+import { getWorkoutWriter } from './workoutWriter';
 
 /** How long a first launch waits to learn whether it has access, before it draws. */
 const FIRST_ANSWER_MS = 1000;
@@ -22,45 +23,36 @@ const LONG_IMPORT = 10;
 
 const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
-/** The workouts as the screens show them, and all that the user can do with them. */
+/** The workouts as the screens show them, kept up to date with storage and the health store. */
 export const [getLogbookStore, useLogbook] = defineSlice((services, set, get) => {
-  const archive = getWorkoutWriter(services);
+  const writer = getWorkoutWriter(services);
   const choices = getChoiceStore(services);
   const notices = getNoticeStore(services).getState();
-  const { entryOf, viewOf } = createView(services);
-  let originalOf = new Map();
+  const { buildEntry, buildEntries } = createEntryBuilder(services);
+  const reanalyse = createReanalysis(services);
 
-  // The opening is derived, so failing to store it costs only a slower launch.
-  const remember = serialise(() => saveLaunchSnapshot(services, get).catch(() => {}));
+  // The snapshot is derived, so failing to store it costs only a slower launch.
+  const saveSnapshot = serialise(() => saveLaunchSnapshot(services, get).catch(() => {}));
 
-  function showEntries(entries) {
-    set({
-      entries: sameItems(entries, get().entries) ? get().entries : entries,
-      showsSamples: entries.length > 0 && entries[0].sample,
-      ...(entries.length > 0 && { status: 'ready' }),
-    });
-  }
-
-  function shownIdFor(id, entries) {
-    const original = originalOf.get(id) ?? id;
-    return entries.some((entry) => entry.id === original) ? original : null;
-  }
+  const withEntries = (entries) => ({
+    entries: sameItems(entries, get().entries) ? get().entries : entries,
+    showsSamples: entries.length > 0 && entries[0].sample,
+    ...(entries.length > 0 && { status: 'ready' }),
+  });
 
   function publish() {
-    const [{ workouts }, { byId }] = [archive.getState(), choices.getState()];
+    const [{ workouts }, { byId }] = [writer.getState(), choices.getState()];
     if (!workouts || !byId) return;
-    const { entries, records, hasKept, ...view } = viewOf(workouts, byId, get().access);
-    originalOf = view.originalOf;
-    showEntries(entries);
+    const { entries, records, hasKept } = buildEntries(workouts, byId, get().access);
     set({
+      ...withEntries(entries),
       complete: true,
       hasKept,
       records: sameJson(records, get().records) ? get().records : records,
-      shownId: get().shownId && shownIdFor(get().shownId, entries),
     });
-    remember();
+    saveSnapshot();
   }
-  archive.subscribe(publish);
+  writer.subscribe(publish);
   choices.subscribe(publish);
 
   function setAccess(access) {
@@ -69,14 +61,16 @@ export const [getLogbookStore, useLogbook] = defineSlice((services, set, get) =>
     publish();
   }
 
-  async function readEverything() {
-    if (get().complete) return;
-    await choices.getState().load();
-    await archive.getState().opened();
+  async function loadEntries() {
+    if (!get().complete) {
+      await choices.getState().load();
+      await writer.getState().load();
+    }
+    return get().entries;
   }
 
-  /** With workouts on screen, a fault is a notice; with none, it is the screen. */
-  function report(error) {
+  /** With workouts on screen, an error is a notice; with none, it is the screen. */
+  function reportError(error) {
     const isEmpty = get().entries.length === 0;
     set({ error, status: isEmpty ? 'failed' : 'ready' });
     if (isEmpty || error instanceof SourceBusy) return;
@@ -91,45 +85,32 @@ export const [getLogbookStore, useLogbook] = defineSlice((services, set, get) =>
   async function showStored() {
     const records = get().complete ? null : await readRecords(services).catch(() => null);
     if (records && !get().complete) set({ records });
-    await readEverything();
+    await loadEntries();
     await reconcileImports(services);
   }
 
-  async function importNews() {
-    if (!mayRead(get().access)) return;
-    await importFromHealth(services, (done) => done >= LONG_IMPORT && set({ importing: { done } }));
-  }
+  const showProgress = (done) => done >= LONG_IMPORT && set({ importing: { done } });
 
-  const refreshInTurn = serialise(async () => {
+  const refresh = serialise(async () => {
     const errors = [];
-    const note = (error) => void errors.push(error);
+    const noteError = (error) => void errors.push(error);
     if (get().status === 'failed') set({ status: 'loading' });
     const [isAccessKnown] = await Promise.all([
       readAccess(services)
         .then(setAccess)
-        .then(() => true, note),
-      showStored().catch(note),
+        .then(() => true, noteError),
+      showStored().catch(noteError),
     ]);
-    if (isAccessKnown && get().complete) await importNews().catch(note);
+    const mayReadHealth = isAccessKnown && mayRead(get().access);
+    if (mayReadHealth && get().complete) await importFromHealth(services, showProgress).catch(noteError);
     set({ importing: null });
-    if (errors.length > 0) report(errors[0]);
+    if (errors.length > 0) reportError(errors[0]);
     else set({ status: 'ready', error: null });
-    if (get().complete) await remember();
+    if (!get().complete) return;
+    // The user did not ask for this, and the old figures stay, so the next opening tries again without a word.
+    await reanalyse({ mayReadHealth }).catch(() => {});
+    await saveSnapshot();
   });
-
-  let hasRefreshed = false;
-  function refresh() {
-    if (hasRefreshed) set({ returns: get().returns + 1 });
-    hasRefreshed = true;
-    return refreshInTurn();
-  }
-
-  /** Turning a choice off clears it on the workout's duplicates too, since theirs would show on it. */
-  async function choose(id, choice, isOn) {
-    await readEverything();
-    const duplicates = [...originalOf.keys()].filter((other) => originalOf.get(other) === id);
-    await choices.getState().choose(isOn ? [id] : [id, ...duplicates], choice, isOn);
-  }
 
   return {
     /** @type {'loading' | 'ready' | 'failed'} 'loading' until there is a workout, or it is certain that there is none */
@@ -146,18 +127,13 @@ export const [getLogbookStore, useLogbook] = defineSlice((services, set, get) =>
     importing: null,
     showsSamples: false,
     hasKept: false,
-    /** The workout that the pager is at; null is the newest. */
-    shownId: null,
-    /** Counts the times that the app was opened again, which is when failed calls are retried. */
-    returns: 0,
 
     /** The small read that a launch waits for. What it cannot read, `refresh` reports. */
     async load() {
-      const opening = await readLaunchSnapshot(services, entryOf).catch(() => null);
+      const snapshot = await readLaunchSnapshot(services, buildEntry).catch(() => null);
       if (get().complete) return;
-      if (!opening) return withTimeout(readAccess(services), FIRST_ANSWER_MS).then(setAccess, () => {});
-      set({ access: opening.access, hasKept: opening.hasKept });
-      showEntries(opening.entries);
+      if (snapshot) set({ ...snapshot, ...withEntries(snapshot.entries) });
+      else await withTimeout(readAccess(services), FIRST_ANSWER_MS).then(setAccess, () => {});
     },
 
     /** Reads all that is stored, then what is new in the health store. Never rejects. */
@@ -166,29 +142,14 @@ export const [getLogbookStore, useLogbook] = defineSlice((services, set, get) =>
     async requestAccess() {
       await askForAccess(services).then(setAccess, notices.showError);
       if (get().entries.length === 0) set({ status: 'loading' });
-      refreshInTurn();
+      refresh();
     },
 
     /** Only for when the app is on screen, since it may prompt. If it fails, the next opening asks. */
     requestNewTypes: serialise(async () => {
-      if (await askForNewTypes(services).catch(() => false)) await refreshInTurn();
+      if (await askForNewTypes(services).catch(() => false)) await refresh();
     }),
 
-    show: (id) => set({ shownId: originalOf.get(id) ?? id }),
-    setFavourite: (id, isOn) => choose(id, 'favourite', isOn).catch(notices.showError),
-    setLeftOut: (id, isOn) => choose(id, 'leftOut', isOn).catch(notices.showError),
-    removeKept: (id) => removeKept(services, id).catch(notices.showError),
-    requestRoute: (id) => requestRoute(services, id).catch(notices.showError),
-
-    // The rest reject when they fail, and their callers say why.
-    keepFile: (file) => readEverything().then(() => keepFile(services, file)),
-    readRecording: (id) => readRecording(services, id),
-
-    /** Newest first, with those that are hidden as duplicates, since they too have no other home. */
-    async allKept() {
-      await reconcileImports(services);
-      const workouts = await archive.getState().opened();
-      return [...workouts.values()].filter(({ kept }) => kept).sort((a, b) => b.start - a.start);
-    },
+    ...createWorkoutActions(services, loadEntries),
   };
 });

@@ -1,68 +1,51 @@
-import { SourceBusy } from '@/sources/contracts';
+import { withTimeout } from '@/lib/withTimeout';
+import { readKeptRecording, readKeptRoute } from '../files/keptBytes';
+import { isPoorer } from './mergeWorkouts';
+import { summarise } from './summarise';
+import { restoreHeader } from './workoutHeader';
 import { getWorkoutWriter } from './workoutWriter';
-import { keepRoute, readKeptRecording, readKeptRoute } from '../files/keptBytes';
-import { summarise, restoreHeader, changedWorkouts } from './summarise';
-import { inTime } from '@/lib/scheduling';
 
-/** A busy source ends an import. Any other failure is one workout's own. */
-export function rethrowIfBusy(error) {
-  if (error instanceof SourceBusy) throw error;
+/**
+ * @typedef {import('@/storage/workoutTable').StoredWorkout} StoredWorkout
+ * @typedef {import('@/domain/workout/shapes').Recording} Recording
+ */
+
+/** The source gave less of a workout than it did before. */
+export class IncompleteReadError extends Error {
+  name = 'IncompleteReadError';
 }
 
 /** @returns {Promise<import('@/sources/contracts').RouteAnswer>} The source's route, else one kept on consent */
-async function findRoute(services, id) {
-  const answer = await inTime(services.health.getRoute(id));
+export async function findRoute(services, id) {
+  const answer = await withTimeout(services.health.getRoute(id));
   const route = answer.status === 'consent' ? await readKeptRoute(services, id) : null;
   return route ? { status: 'ready', route } : answer;
 }
 
-/** @returns {Promise<import('@/domain/workout/shapes').Recording>} */
+/** @returns {Promise<Recording>} */
 export async function readFromHealth(services, header) {
-  const samples = await inTime(services.health.getSamples(header.id));
+  const samples = await withTimeout(services.health.getSamples(header.id));
   const answer = await findRoute(services, header.id);
   return { ...samples, ...header, route: answer.status === 'ready' ? answer.route : null };
 }
 
-async function loggedAs(services, id) {
-  const workout = (await getWorkoutWriter(services).getState().opened()).get(id);
-  if (!workout) throw new Error(`There is no workout ${id}`);
-  return workout;
+/**
+ * Reads and analyses a stored workout again, from wherever it lives. It saves nothing.
+ * @returns {Promise<{before: StoredWorkout, recording: Recording, isIncomplete: boolean} & ReturnType<summarise>>}
+ */
+export async function rereadWorkout(services, id) {
+  const before = (await getWorkoutWriter(services).getState().load()).get(id);
+  if (!before) throw new Error(`There is no workout ${id}`);
+  const recording = await (before.kept
+    ? readKeptRecording(services, before)
+    : readFromHealth(services, restoreHeader(before)));
+  const { workout, analysis } = summarise(recording, before.kept);
+  return { before, recording, workout, analysis, isIncomplete: isPoorer(workout, before) };
 }
 
-/** The full recording of a logged workout, from wherever it lives. */
-export async function readRecording(services, id) {
-  const workout = await loggedAs(services, id);
-  return workout.kept
-    ? readKeptRecording(services, workout)
-    : readFromHealth(services, restoreHeader(workout));
-}
-
-/** Reads a logged workout again. `save` logs what is new in it, unless it was changed or removed meanwhile. */
-export async function reread(services, id) {
-  const before = await loggedAs(services, id);
-  const { workout, analysis } = summarise(await readRecording(services, id), before.kept);
-  const save = () =>
-    getWorkoutWriter(services)
-      .getState()
-      .change((logged) =>
-        logged.get(id)?.stamp === before.stamp ? { put: changedWorkouts([workout], logged) } : null,
-      );
-  return { workout, analysis, save };
-}
-
-export const mayGetRoute = ({ hasRoute, indoor, kept }) => !hasRoute && !indoor && !kept;
-
-/** Logs a route that has arrived since the workout was read, and gives the source's status for it. */
-export async function lookForRoute(services, id) {
-  const { status } = await findRoute(services, id);
-  if (status === 'ready') await (await reread(services, id)).save();
-  return status;
-}
-
-/** Asks the user's consent for a route. The source gives it only this once, so it is kept. */
-export async function requestRoute(services, id) {
-  const answer = await services.health.requestRoute(id);
-  if (answer.status !== 'ready') return;
-  await keepRoute(services, id, answer.route);
-  await lookForRoute(services, id);
+/** @returns {Promise<Recording>} Rejects rather than give less than the workout's page shows */
+export async function readWholeRecording(services, id) {
+  const { recording, isIncomplete } = await rereadWorkout(services, id);
+  if (isIncomplete) throw new IncompleteReadError();
+  return recording;
 }

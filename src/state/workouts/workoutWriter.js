@@ -1,118 +1,110 @@
-import { STORAGE_KEYS } from '@/storage/keys';
-import { EMPTY_HEAD, logbookRows } from '@/storage/logbookRows';
-import { packWorkout } from '@/storage/packedWorkout';
+import { sameJson } from '@/lib/sameJson';
+import { logbookRows } from '@/storage/logbookRows';
+import { openMonthRows } from '@/storage/monthRows';
+import { StorageError } from '@/storage/StorageError';
 import { defineSlice } from '../slice';
-import { unpackLogged } from './summarise';
-import { createTimeSlicer } from '@/lib/scheduling';
+import { changedWorkouts } from './mergeWorkouts';
 
 /**
- * @typedef {import('@/storage/packedWorkout').LoggedWorkout} LoggedWorkout
- * @typedef {{cursor: string | null, lastSavedId: string | null, accessKey?: string, missingIds?: string[]}} Bookmark
- *   How far the health store is read.
- * @typedef {{put?: LoggedWorkout[], removeIds?: string[], bookmark?: Bookmark}} Change
+ * @typedef {import('@/storage/workoutTable').StoredWorkout} StoredWorkout
+ * @typedef {import('@/storage/logbookRows').Bookmark} Bookmark
  */
 
-const FROM_THE_START = { cursor: null, lastSavedId: null, accessKey: undefined, missingIds: undefined };
-
-/** In UTC, so that a workout stays in its row when the device changes zone. */
-const rowMonthOf = ({ start }) => new Date(start).toISOString().slice(0, 7);
-
-/** Every logged workout, as the month rows hold them. All writes to those rows go through `change`. */
+/** Every stored workout, and the only module that writes them. */
 export const [getWorkoutWriter] = defineSlice(({ storage }, set, get) => {
-  const rows = logbookRows(storage);
-  /** @type {Map<string, {writes: number, workouts: LoggedWorkout[]}>} */
-  const months = new Map();
-  let isNews = true;
-
-  function hold(month, writes, packed) {
-    months.set(month, { writes, workouts: packed.map(unpackLogged) });
-    isNews = true;
-  }
+  const bookmarkRow = logbookRows(storage).bookmark;
+  let hasChanged = true;
+  const months = openMonthRows(storage, () => (hasChanged = true));
+  /** @type {Map<string, StoredWorkout | null>} Kept workouts, and their removals, that the months still lack */
+  const unsaved = new Map();
 
   function publish() {
-    if (!isNews) return;
-    isNews = false;
+    if (!hasChanged) return;
+    hasChanged = false;
     const workouts = new Map();
-    months.forEach((month) => month.workouts.forEach((workout) => workouts.set(workout.id, workout)));
+    months.forEach((workout) => workouts.set(workout.id, workout));
+    unsaved.forEach((workout, id) => (workout ? workouts.set(id, workout) : workouts.delete(id)));
     set({ workouts });
   }
 
-  function updateHead(bookmark) {
-    const writes = Object.fromEntries([...months].map(([month, held]) => [month, held.writes]));
-    return rows.head.update((stored) => ({ ...EMPTY_HEAD, ...stored, ...bookmark, months: writes }));
-  }
-
-  /** Reads the months that are new or were written since we last looked, and gives the bookmark. */
-  async function readNews() {
-    let head = (await rows.head.read()) ?? EMPTY_HEAD;
-    const present = await storage.family(STORAGE_KEYS.month).ids();
-    const pause = createTimeSlicer();
-    let isMonthLost = false;
-    for (const month of new Set([...Object.keys(head.months), ...present, ...months.keys()])) {
-      const writes = head.months[month] ?? 0;
-      if (months.get(month)?.writes === writes && present.includes(month)) continue;
-      const packed = await rows.month(month).read();
-      if (packed) hold(month, writes, packed);
-      else {
-        isMonthLost = true;
-        isNews = months.delete(month) || isNews;
+  /** The task sees what is stored at that moment, and nothing else writes until it ends, in any tab. */
+  const transact = (task) =>
+    storage.inTurn('workouts', async () => {
+      await months.load();
+      publish();
+      try {
+        return await task(get().workouts);
+      } finally {
+        publish();
       }
-      await pause();
-    }
-    // Only a read from the start brings back what a lost month held.
-    if (isMonthLost) head = await updateHead(FROM_THE_START);
-    publish();
-    const { cursor, lastSavedId, accessKey, missingIds } = head;
-    return { cursor, lastSavedId, accessKey, missingIds };
+    });
+
+  async function write(put, removeIds = []) {
+    await months.write(put, removeIds);
+    [...put.map(({ id }) => id), ...removeIds].forEach((id) => unsaved.delete(id));
   }
 
-  /** Months before the head: killed in between, the app reads the same workouts again, and skips none. */
-  async function write({ put = [], removeIds = [], bookmark }) {
-    const replaced = new Set([...removeIds, ...put.map(({ id }) => id)]);
-    const touched = new Set(put.map(rowMonthOf));
-    months.forEach(
-      ({ workouts }, month) => workouts.some(({ id }) => replaced.has(id)) && touched.add(month),
-    );
-
-    for (const month of touched) {
-      const held = months.get(month) ?? { writes: 0, workouts: [] };
-      const arriving = put.filter((workout) => rowMonthOf(workout) === month).map(packWorkout);
-      const packed = await rows.month(month).update((stored) => {
-        const before = stored ?? held.workouts.map(packWorkout);
-        return [...before.filter(([id]) => !replaced.has(id)), ...arriving];
-      });
-      hold(month, held.writes + 1, packed);
-    }
-    if (touched.size > 0 || bookmark) await updateHead(bookmark);
-  }
-
-  const catchUp = () => storage.inTurn('archive', readNews);
-  rows.head.watch(() => get().workouts && catchUp().catch(() => {}));
+  const readBookmark = async () => (await bookmarkRow.read()) ?? { cursor: null };
+  const reload = () => transact((workouts) => workouts);
+  months.watch(() => get().workouts && reload().catch(() => {}));
 
   return {
-    /** @type {Map<string, LoggedWorkout> | null} By id; null until every month has been read */
+    /** @type {Map<string, StoredWorkout> | null} By id; null until every month has been read */
     workouts: null,
 
-    /** @type {() => Promise<Bookmark>} */
-    catchUp,
+    /** @type {() => Promise<Map<string, StoredWorkout>>} With what other tabs have written since */
+    reload,
 
-    /** @returns {Promise<Map<string, LoggedWorkout>>} */
-    async opened() {
-      if (!get().workouts) await catchUp();
-      return get().workouts;
-    },
+    /** @type {() => Promise<Map<string, StoredWorkout>>} */
+    load: async () => get().workouts ?? reload(),
+
+    /** @type {() => Promise<Bookmark>} */
+    readBookmark: () => transact(readBookmark),
 
     /**
-     * @param {(workouts: Map<string, LoggedWorkout>, bookmark: Bookmark) => Change | null} plan Sees what is
-     *   stored at that moment, and nothing else writes until its change is saved
-     * @returns {Promise<Change | null>}
+     * Saves what was read from the health store at cursor `from`, and then the bookmark: killed in between, the
+     * app reads the same workouts again, and skips none.
+     * @returns {Promise<string[] | null>} The ids that were removed; null if another tab has moved the cursor
      */
-    change: (plan) =>
-      storage.inTurn('archive', async () => {
-        const bookmark = await readNews();
-        const change = plan(get().workouts, bookmark);
-        if (change) await write(change).finally(publish);
-        return change;
+    saveImport: ({ read, deletedIds, from, bookmark }) =>
+      transact(async (workouts) => {
+        const stored = await readBookmark();
+        if (stored.cursor !== from) return null;
+        const removeIds = deletedIds.filter((id) => workouts.get(id)?.kept === false);
+        await write(changedWorkouts(read, workouts), removeIds);
+        if (!sameJson(bookmark, stored)) await bookmarkRow.update(() => bookmark);
+        return removeIds;
+      }),
+
+    /**
+     * Saves workouts that were read again, but for those that were changed or removed meanwhile.
+     * @param {{before: StoredWorkout, workout: StoredWorkout}[]} rereads
+     */
+    saveRereads: (rereads) =>
+      transact((workouts) => {
+        const current = rereads.filter(({ before }) => workouts.get(before.id)?.stamp === before.stamp);
+        const read = current.map(({ workout }) => workout);
+        return write(changedWorkouts(read, workouts));
+      }),
+
+    saveWeather: (id, weather) =>
+      transact((workouts) => workouts.has(id) && write([{ ...workouts.get(id), weather }])),
+
+    /**
+     * Follows the index of kept files, which has the last word. So the change holds even if a month cannot be
+     * written: it shows from memory, and the next call or the next launch tries again.
+     * @returns {Promise<boolean>} Whether the months now agree
+     */
+    saveKept: ({ put = [], removeIds = [] }) =>
+      transact(async () => {
+        put.forEach((workout) => unsaved.set(workout.id, workout));
+        removeIds.forEach((id) => unsaved.set(id, null));
+        hasChanged ||= put.length + removeIds.length > 0;
+        const removals = [...unsaved.keys()].filter((id) => !unsaved.get(id));
+        await write([...unsaved.values()].filter(Boolean), removals).catch((error) => {
+          if (!(error instanceof StorageError)) throw error;
+        });
+        return unsaved.size === 0;
       }),
   };
 });

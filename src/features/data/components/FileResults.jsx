@@ -5,7 +5,7 @@ import { Icon } from '@/shared/components/Icon';
 import { amber, ground, ink, panels, space } from '@/shared/theme';
 import { FileName } from './FileName';
 
-/** Past this many, the files that were opened before are counted and not named. */
+/** Past this many, the files that add nothing are counted and not named. */
 const MOST_NAMED = 5;
 
 function ResultRow({ isFirst, isProblem, name, title, text }) {
@@ -24,12 +24,16 @@ function ResultRow({ isFirst, isProblem, name, title, text }) {
 export function FileResults({ results }) {
   const { t } = useTranslation();
   const added = results.reduce((sum, result) => sum + result.added, 0);
-  const known = results.filter((result) => !result.problem && result.added === 0);
+  const known = results.filter((result) => !result.problem && result.added + result.copies === 0);
+  const copies = results.filter((result) => result.copies > 0);
   const rows = [
     ...(added > 0 ? [{ title: t('files:added', { count: added }) }] : []),
     ...results
       .filter((result) => result.problem)
       .map(({ name, problem }) => ({ isProblem: true, name, text: problem })),
+    ...(copies.length > MOST_NAMED
+      ? [{ title: t('files:severalCopies', { files: copies.length }) }]
+      : copies.map(({ name }) => ({ name, text: t('files:copy') }))),
     ...(known.length > MOST_NAMED
       ? [{ title: t('files:severalOpenedBefore', { files: known.length }) }]
       : known.map(({ name }) => ({ name, text: t('files:openedBefore') }))),

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { BottomSheet } from '@/shared/components/BottomSheet';
+import { useShowWorkout } from '@/shared/hooks/useShowWorkout';
 import { useImportStore } from '@/state/files/importFiles';
 import { FileProgress } from './FileProgress';
 import { FileResults } from './FileResults';
@@ -10,7 +12,12 @@ import { SportQuestion } from './SportQuestion';
 export function ImportFilesSheet() {
   const { t } = useTranslation();
   const opening = useImportStore((state) => state);
-  const { visible, step, name, total, results, close } = opening;
+  const { visible, step, name, total, results, opened, close } = opening;
+  const showWorkout = useShowWorkout();
+  useEffect(() => {
+    if (opened) showWorkout(opened.id);
+  }, [opened, showWorkout]);
+
   const refused = results.filter((result) => result.problem).length;
   const titles = {
     opening: t('files:opening', { count: total }),

@@ -1,37 +1,31 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { EmptyView } from '@/shared/components/EmptyView';
 import { LogbookPending } from '@/shared/components/LogbookPending';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useShowWorkout } from '@/shared/hooks/useShowWorkout';
 import { useLogbook } from '@/state/workouts/logbook';
 import { useSettingsSlice } from '@/state/settings/settings';
 import { ListHeader } from '../components/ListHeader';
 import { MonthList } from '../components/MonthList';
 import { filterEntries, NO_FILTERS } from '../filters';
 
-export function ListScreen({ navigation }) {
+export function ListScreen() {
   const { unitM } = useFormat();
   const entries = useLogbook((logbook) => logbook.entries);
-  const show = useLogbook((logbook) => logbook.show);
+  const showWorkout = useShowWorkout();
   const { sportFilter, distanceFilter, favouritesOnly } = useSettingsSlice((settings) => settings);
 
   const matching = useMemo(
     () => filterEntries(entries, { sportFilter, distanceFilter, favouritesOnly }, unitM),
     [entries, sportFilter, distanceFilter, favouritesOnly, unitM],
   );
-  const open = useCallback(
-    (id) => {
-      show(id);
-      navigation.navigate('Summary');
-    },
-    [show, navigation],
-  );
 
   return (
     <ScreenFrame>
-      <MonthList entries={matching} header={<ListHeader />} empty={<NothingListed />} onOpen={open} />
+      <MonthList entries={matching} header={<ListHeader />} empty={<NothingListed />} onOpen={showWorkout} />
     </ScreenFrame>
   );
 }

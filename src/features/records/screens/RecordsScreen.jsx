@@ -7,23 +7,19 @@ import { LogbookPending } from '@/shared/components/LogbookPending';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { TitleRow } from '@/shared/components/TitleRow';
+import { useShowWorkout } from '@/shared/hooks/useShowWorkout';
 import { useLogbook } from '@/state/workouts/logbook';
 import { useSettingsSlice } from '@/state/settings/settings';
 import { DistancePodium } from '../components/DistancePodium';
 
-export function RecordsScreen({ navigation }) {
+export function RecordsScreen() {
   const { t } = useTranslation();
   const allRecords = useLogbook((logbook) => logbook.records);
-  const show = useLogbook((logbook) => logbook.show);
+  const showWorkout = useShowWorkout();
   // The filter is List's too, so a sport without records shows running and stays as it is.
   const sport = useSettingsSlice(({ sportFilter }) => (sportFilter === 'cycle' ? 'cycle' : 'run'));
   const changeSettings = useSettingsSlice((settings) => settings.change);
   const records = allRecords.filter((record) => record.sport === sport);
-
-  function open(id) {
-    show(id);
-    navigation.navigate('Summary');
-  }
 
   return (
     <ScreenFrame>
@@ -44,7 +40,7 @@ export function RecordsScreen({ navigation }) {
               key={key}
               distanceKey={key}
               records={records.filter((record) => record.distanceKey === key)}
-              onOpen={open}
+              onOpen={showWorkout}
             />
           ))
         )}

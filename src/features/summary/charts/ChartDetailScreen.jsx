@@ -5,9 +5,9 @@ import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { TitleRow } from '@/shared/components/TitleRow';
 import { Spinner } from '@/shared/components/Spinner';
+import { useWorkoutAnalysis } from '@/state/detail/useWorkoutAnalysis';
 import { useEdgeSwipeOnly } from '../hooks/useEdgeSwipeOnly';
 import { useEntry } from '../hooks/useEntry';
-import { useFullAnalysis } from '../hooks/useFullAnalysis';
 import { ChartDetail } from './ChartDetail';
 import { metricName } from './metricName';
 
@@ -15,7 +15,7 @@ export function ChartDetailScreen({ navigation, route }) {
   const { id, metric, selection } = route.params;
   const { t } = useTranslation();
   const sport = useEntry(id)?.sport;
-  const { analysis, failed, retry } = useFullAnalysis(id);
+  const { status, value: analysis, retry } = useWorkoutAnalysis(id);
   useEdgeSwipeOnly(navigation);
 
   return (
@@ -23,12 +23,12 @@ export function ChartDetailScreen({ navigation, route }) {
       <ScrollingPage>
         <TitleRow title={metricName(t, metric, sport)} onBack={navigation.goBack} />
         {analysis && <ChartDetail analysis={analysis} metric={metric} selection={selection} />}
-        {failed && (
+        {status === 'failed' && (
           <EmptyView icon="warning" title={t('charts:unread.title')} body={t('charts:unread.body')}>
             <ActionButton label={t('common:retry')} onPress={retry} />
           </EmptyView>
         )}
-        {!analysis && !failed && <Spinner />}
+        {status === 'loading' && <Spinner />}
       </ScrollingPage>
     </ScreenFrame>
   );

@@ -18,8 +18,8 @@ const legs = [
 const phoneWithRun = (recipe) => newPhone([runOn(1, { legs, stepS: 5, ...recipe })]);
 
 async function showList(phone, props) {
-  const { services, entry, page } = await openApp(phone);
-  await renderInApp(<ChartList entry={entry(ID)} detail={await page(ID)} {...props} />, { services });
+  const { services, entry, detail } = await openApp(phone);
+  await renderInApp(<ChartList entry={entry(ID)} detail={await detail(ID)} {...props} />, { services });
 }
 const cards = () => screen.queryAllByRole('button').map((card) => card.props.testID);
 

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
@@ -13,7 +14,7 @@ import { useServices } from '@/state/slice';
 import { QuietNote } from './QuietNote';
 
 /** The weather in the hour that the workout started, or why there is none. */
-export const WeatherCard = memo(function WeatherCard({ status, hours }) {
+export const WeatherCard = memo(function WeatherCard({ status, hours, retry }) {
   const { t } = useTranslation();
   if (!['ready', 'loading', 'unavailable'].includes(status)) {
     return <QuietNote icon="sun" text={t(`summary:weather.none.${status}`)} />;
@@ -26,6 +27,7 @@ export const WeatherCard = memo(function WeatherCard({ status, hours }) {
         <>
           <AppText variant="strong">{t('summary:weather.unavailable')}</AppText>
           <AppText variant="small">{t('summary:weather.willRetry')}</AppText>
+          <ActionButton look="plain" label={t('common:retry')} style={styles.retry} onPress={retry} />
         </>
       )}
     </Card>
@@ -100,5 +102,6 @@ const styles = StyleSheet.create({
   line: { ...wrappingRow, alignItems: 'center', justifyContent: 'space-between', columnGap: space.sm },
   temperature: { ...wrappingRow, alignItems: 'baseline', columnGap: space.xs },
   wind: { ...wrappingRow, alignItems: 'center', columnGap: space.xs },
+  retry: { alignSelf: 'flex-start' },
   details: { flexShrink: 1 },
 });

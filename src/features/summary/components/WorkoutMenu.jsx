@@ -24,6 +24,9 @@ export function WorkoutMenu({ entry, visible, onClose }) {
   const { setFavourite, setLeftOut, removeKept } = getLogbookStore(services).getState();
   const { exportWorkout, exportAllKept } = getExportStore(services).getState();
   const { id, favourite, leftOut } = entry;
+  const allCopies = [entry, ...entry.copies];
+  const keptCount = allCopies.filter(({ kept }) => kept).length;
+  const isInHealth = keptCount < allCopies.length;
 
   const items = [
     {
@@ -44,7 +47,11 @@ export function WorkoutMenu({ entry, visible, onClose }) {
     { icon: 'file', label: t('common:openFile'), onPress: pickFiles },
     hasKept && { icon: 'copy', label: t('summary:menu.exportKept'), onPress: exportAllKept },
     { icon: 'lock', label: t('data:title'), onPress: () => navigation.navigate('YourData') },
-    entry.kept && { icon: 'bin', label: t('summary:menu.remove'), onPress: () => setRemovingId(id) },
+    keptCount > 0 && {
+      icon: 'bin',
+      label: isInHealth ? t('summary:menu.removeCopy') : t('summary:menu.remove'),
+      onPress: () => setRemovingId(id),
+    },
   ];
 
   const stopRemoving = () => setRemovingId(null);
@@ -62,7 +69,8 @@ export function WorkoutMenu({ entry, visible, onClose }) {
         onClose={onClose}
       />
       <BottomSheet visible={removingId !== null} title={t('summary:remove.title')} onClose={stopRemoving}>
-        <AppText>{t('summary:remove.body')}</AppText>
+        <AppText>{keptCount > 1 ? t('summary:remove.bodyCopies') : t('summary:remove.body')}</AppText>
+        {isInHealth && <AppText>{t('summary:remove.inHealth')}</AppText>}
         <ActionButton label={t('summary:remove.confirm')} onPress={remove} />
         <ActionButton look="outlined" label={t('common:cancel')} onPress={stopRemoving} />
       </BottomSheet>

@@ -8,6 +8,8 @@ import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';
 import { useWorkoutWeather } from '@/state/detail/useWorkoutWeather';
+import { useIsViewed } from '../hooks/useIsViewed';
+import { CopiesNote } from './CopiesNote';
 import { QuietNote } from './QuietNote';
 import { WeatherCard } from './WeatherCard';
 import { WorkoutSections } from './WorkoutSections';
@@ -22,8 +24,9 @@ export const WorkoutPage = memo(function WorkoutPage(props) {
 
 function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
   const { t } = useTranslation();
-  const { status, detail, routeNeedsConsent, retry } = useWorkoutDetail(entry);
-  const weather = useWorkoutWeather(entry, detail, isShown);
+  const isViewed = useIsViewed() && isShown;
+  const { status, detail, routeNeedsConsent, retry } = useWorkoutDetail(entry, isViewed);
+  const weather = useWorkoutWeather(entry, detail, isViewed);
   // What arrives later is drawn in slices, so that a swipe goes on meanwhile.
   const drawnDetail = useDeferredValue(detail);
   const drawnHours = useDeferredValue(weather.hours);
@@ -55,6 +58,7 @@ function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
       ) : (
         <WeatherCard {...weather} />
       )}
+      <CopiesNote copies={entry.copies} />
       {isWaiting && <Spinner />}
       {drawnDetail && (
         // An opened kilometre means nothing once the splits are miles.

@@ -10,10 +10,10 @@ import { TitleRow } from '@/shared/components/TitleRow';
 import { Spinner } from '@/shared/components/Spinner';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { ground, panels, space } from '@/shared/theme';
+import { useWorkoutAnalysis } from '@/state/detail/useWorkoutAnalysis';
 import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';
 import { useEdgeSwipeOnly } from '../hooks/useEdgeSwipeOnly';
 import { useEntry } from '../hooks/useEntry';
-import { useFullAnalysis } from '../hooks/useFullAnalysis';
 import { RouteLegend } from './RouteLegend';
 import { RouteView, spokenRoute } from './RouteView';
 
@@ -29,7 +29,7 @@ function WholeRoute({ entry, selection, windFromDeg }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, detail, retry } = useWorkoutDetail(entry);
-  const { analysis } = useFullAnalysis(entry.id);
+  const { value: analysis } = useWorkoutAnalysis(entry.id);
   const fineLine = useMemo(() => analysis?.path && traceRoute(analysis, FINE_STEPS), [analysis]);
   const [size, setSize] = useState(null);
 

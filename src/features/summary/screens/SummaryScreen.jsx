@@ -1,31 +1,19 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
-import { getLogbookStore, useLogbook } from '@/state/workouts/logbook';
-import { useServices } from '@/state/slice';
 import { ImportProgress } from '../components/ImportProgress';
 import { NoWorkouts } from '../components/NoWorkouts';
 import { WorkoutMenu } from '../components/WorkoutMenu';
 import { WorkoutPage } from '../components/WorkoutPage';
 import { WorkoutPager } from '../components/WorkoutPager';
-import { usePagerEntries } from '../hooks/usePagerEntries';
+import { usePager } from '../hooks/usePager';
 
-export function SummaryScreen() {
-  const logbook = getLogbookStore(useServices());
-  const { entries, turnTo, onMoving } = usePagerEntries();
-  const shownId = useLogbook((state) => state.shownId);
+export function SummaryScreen({ navigation }) {
+  const { entries, index, turnTo, onMoving } = usePager();
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const index = useMemo(
-    () =>
-      Math.max(
-        0,
-        entries.findIndex(({ id }) => id === shownId),
-      ),
-    [entries, shownId],
-  );
 
   // Someone who left the app on the newest workout comes back to the newest, also if that is a new one.
-  useOnForeground(() => index === 0 && !isMenuOpen && logbook.getState().show(null));
+  useOnForeground(() => index === 0 && !isMenuOpen && navigation.setParams({ id: undefined }));
 
   const openMenu = useCallback(() => setMenuOpen(true), []);
 

@@ -1,0 +1,77 @@
+import { t } from '@/locale/i18n';
+import { keepFile, reconcileImports, removeKeptWorkouts } from '../files/keptWorkouts';
+import { requestRoute } from '../healthSync/recheckWorkouts';
+import { getNoticeStore } from '../notices';
+import { forEachId, getChoiceStore } from './choices';
+import { standsFor } from './entries';
+import { readWholeRecording } from './readRecording';
+import { getWorkoutWriter } from './workoutWriter';
+
+/**
+ * What the user can do with a workout. An action on one reaches its copies too.
+ * @param {() => Promise<import('./entries').Entry[]>} loadEntries Gives the whole log
+ */
+export function createWorkoutActions(services, loadEntries) {
+  const choices = getChoiceStore(services).getState();
+  const notices = getNoticeStore(services).getState();
+  const getIds = (workouts) => workouts.map(({ id }) => id);
+
+  /** Does nothing for a workout that has gone, and shows what goes wrong. */
+  const withEntry =
+    (act) =>
+    (id, ...values) =>
+      loadEntries()
+        .then((entries) => entries.find((entry) => standsFor(entry, id)))
+        .then((entry) => entry && act(entry, id, ...values))
+        .catch(notices.showError);
+
+  const chooseForAll = (entry, change) => choices.change(forEachId(getIds([entry, ...entry.copies]), change));
+
+  async function removeKept(entry) {
+    // The one that shows goes last, so that a failure part of the way leaves it as it was.
+    const all = [...entry.copies, entry];
+    const inHealth = all.filter(({ kept }) => !kept);
+    const { favourite, leftOut } = entry;
+    await choices.change(forEachId(getIds(inHealth), { favourite, leftOut }));
+    await removeKeptWorkouts(services, getIds(all.filter(({ kept }) => kept)));
+    if (inHealth.length > 0) notices.show({ text: t('logbook:stillInHealth') });
+  }
+
+  return {
+    setFavourite: withEntry((entry, id, favourite) => chooseForAll(entry, { favourite })),
+    setLeftOut: withEntry((entry, id, leftOut) => chooseForAll(entry, { leftOut })),
+
+    /** Shows this copy in place of the one that shows. */
+    showCopy: withEntry((entry, id) =>
+      choices.change({
+        ...forEachId(getIds([entry, ...entry.copies]), { preferred: false }),
+        [id]: { preferred: true },
+      }),
+    ),
+
+    /** Removes every copy that this app keeps. */
+    removeKept: withEntry(removeKept),
+
+    requestRoute: (id) => requestRoute(services, id).catch(notices.showError),
+
+    // The rest reject when they fail, and their callers say why.
+
+    /** @returns {Promise<{ids: string[], added: number, copies: number}>} A copy is kept, but adds no workout */
+    async keepFile(file) {
+      await loadEntries();
+      const { ids, newIds } = await keepFile(services, file);
+      const withCopies = (await loadEntries()).filter((entry) => entry.copies.length > 0);
+      const copies = newIds.filter((id) => withCopies.some((entry) => standsFor(entry, id))).length;
+      return { ids, added: newIds.length - copies, copies };
+    },
+
+    readRecording: (id) => readWholeRecording(services, id),
+
+    /** Newest first, with those that are hidden as duplicates, since they too have no other home. */
+    async listKept() {
+      await reconcileImports(services);
+      const workouts = await getWorkoutWriter(services).getState().load();
+      return [...workouts.values()].filter(({ kept }) => kept).sort((a, b) => b.start - a.start);
+    },
+  };
+}
