@@ -2,7 +2,7 @@
 import { parseArgs } from 'node:util';
 import { parseISO } from 'date-fns/parseISO';
 import { METRES_IN } from '@/domain/measures';
-import { SPORTS } from '@/domain/workout/shapes';
+import { SPORTS } from '@/domain/sports';
 import { runOnHermes } from '../hermes/runOnHermes';
 import { answerRequest } from './answerRequest';
 import { readInput } from './readInput';

@@ -1,4 +1,6 @@
 import { METRES_IN } from '@/domain/measures';
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { getSportTraits, POOL_SPLIT } from '@/domain/sports';
 import { twoDigits } from './formatDates';
 
 /**
@@ -109,25 +111,24 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     amount(((metresPerSecond ?? NaN) * 3600) / unitM, inMiles ? 'mph' : 'kmh', 1);
   const height = (metres) => inUnit(metres, heightUnit);
 
-  /** Runs and walks show pace, swims the time per 100 m or yd, and the rest speed. */
+  const poolSplitM = POOL_SPLIT * METRES_IN[poolUnit];
+  const getSplitM = (sport) => (getSportTraits(sport).inPool ? poolSplitM : unitM);
+  const getDistanceUnit = (sport) => (getSportTraits(sport).inPool ? poolUnit : distanceUnit);
+
+  /** Pace or speed, whichever the sport shows. */
   function tempo(metresPerSecond, sport) {
-    if (sport === 'swim')
-      return timePer((100 * METRES_IN[poolUnit]) / metresPerSecond, inMiles ? 'per100yd' : 'per100m');
-    return showsPace(sport) ? pace(METRES_IN.km / metresPerSecond) : speed(metresPerSecond);
+    const { inPool, showsPace } = getSportTraits(sport);
+    if (inPool) return timePer(poolSplitM / metresPerSecond, inMiles ? 'per100yd' : 'per100m');
+    return showsPace ? pace(METRES_IN.km / metresPerSecond) : speed(metresPerSecond);
   }
 
-  const byMetric = {
-    speed: tempo,
-    hr: (value) => amount(value, 'bpm'),
-    cadence: (value, sport) => amount(value, sport === 'swim' ? 'strokes' : 'spm'),
-    runPower: (value) => amount(value, 'w'),
-    stride: (value) => inUnit(value, heightUnit, 2),
-    gct: (value) => amount(value, 'ms'),
-    vertOsc: (value) => amount(value, 'cm', 1),
-    altitude: height,
-    cyclePower: (value) => amount(value, 'w'),
-    cycleCadence: (value) => amount(value, 'rpm'),
-  };
+  /** @param {import('@/domain/metrics').Metric} name */
+  function metric(name, value, sport) {
+    const { kind, unit, digits } = METRIC_TRAITS[name];
+    if (kind === 'tempo') return tempo(value, sport);
+    if (kind === 'length') return inUnit(value, heightUnit, digits);
+    return amount(value, getSportTraits(sport).metricWords[name]?.unit ?? unit, digits);
+  }
 
   function temperature(celsius) {
     const degrees = Math.round(temperatureUnit === 'F' ? (celsius ?? NaN) * 1.8 + 32 : (celsius ?? NaN));
@@ -150,17 +151,20 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   }
 
   return {
-    /** The length of a split, in metres */
+    /** A kilometre or a mile, in metres */
     unitM,
-    /** The length of a swim's split, in metres */
-    poolSplitM: 100 * METRES_IN[poolUnit],
+    /** The length of a sport's split, in metres */
+    getSplitM,
+    /** The unit of a sport's distances, a key of `METRES_IN` */
+    getDistanceUnit,
+    heightUnit,
     number,
     shortNumber,
     /** A value that is already in `unit`, a key of `units:symbol` */
     amount,
     /** 12.04 km; a swim in metres or yards */
     distance: (metres, sport) =>
-      sport === 'swim' ? inUnit(metres, poolUnit) : inUnit(metres, distanceUnit, 2),
+      getSportTraits(sport).inPool ? inUnit(metres, poolUnit) : inUnit(metres, distanceUnit, 2),
     /** 800 m or 1.5 km: a round distance, in the unit given or else the device's */
     roundDistance: (metres, unit = distanceUnit, digits = 2) => inUnit(metres, unit, digits, shortNumber),
     /** 59:48 */
@@ -171,9 +175,8 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     speed,
     tempo,
     height,
-    heartRate: byMetric.hr,
-    /** @param {import('@/domain/workout/shapes').Metric} metric */
-    metric: (metric, value, sport) => byMetric[metric](value, sport),
+    heartRate: (value) => metric('hr', value),
+    metric,
     temperature,
     wind: (metresPerSecond) => amount(metresPerSecond, 'mps', 1),
     rain: (mm) => (inMiles ? amount((mm ?? NaN) / MM_IN_INCH, 'in', 2) : amount(mm, 'mm', 1)),
@@ -182,6 +185,3 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     compass,
   };
 }
-
-/** Whether a sport's tempo is a time per distance, where less is faster. */
-export const showsPace = (sport) => sport === 'run' || sport === 'walk' || sport === 'swim';

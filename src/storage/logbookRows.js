@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { DISTANCE_KEYS, RECORD_SPORTS } from '@/domain/records/distances';
-import { SPORTS } from '@/domain/workout/shapes';
+import { DISTANCE_KEYS } from '@/domain/records/distances';
+import { RECORD_SPORTS, SPORTS } from '@/domain/sports';
 import { STORAGE_KEYS } from './keys';
 import { PackedWorkout } from './packedWorkout';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { MINUTE_MS } from '@/domain/measures';
 import { DISTANCE_KEYS } from '@/domain/records/distances';
-import { SPORTS } from '@/domain/workout/shapes';
+import { SPORTS } from '@/domain/sports';
 
 /**
  * @typedef {object} Logged What the logbook knows of a workout, beside its Summary.

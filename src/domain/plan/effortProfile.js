@@ -1,15 +1,16 @@
 import { sum } from 'd3-array';
+import { getSportTraits } from '../sports';
 import { expandSteps } from './sets';
 import { toSpeedBand } from './totals';
 
-/** Metres a second, for drawing and simulating a block that names no speed. Never shown as a total. */
-const USUAL_SPEED = { run: 3, walk: 1.5, cycle: 7 };
 const HEIGHT = { warmup: 0.4, work: 1, recovery: 0.24, cooldown: 0.4 };
 const LOWEST_WORK = 0.65;
 
 const midpoint = ({ low, high }) => (low + high) / 2;
 
-export const usualSpeed = (kind, sport) => USUAL_SPEED[sport] * (kind === 'work' ? 1.3 : 0.9);
+/** Metres a second, for drawing and simulating a block that names no speed. Never shown as a total. */
+export const usualSpeed = (kind, sport) =>
+  getSportTraits(sport).plan.usualSpeed * (kind === 'work' ? 1.3 : 0.9);
 
 function drawnSeconds(block, sport) {
   if (block.measure === 'time') return block.amount;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { PLAN_SPORTS } from '../sports';
 
 export const PLAN_TYPES = ['pace', 'hr', 'speed', 'interval'];
-export const PLAN_SPORTS = ['run', 'walk', 'cycle'];
 export const TARGET_KINDS = ['pace', 'hr', 'speed'];
 const BLOCK_KINDS = ['warmup', 'work', 'recovery', 'cooldown'];
 export const DISTANCE_UNITS = ['m', 'km', 'mi'];
@@ -27,7 +27,7 @@ export const DISTANCE_UNITS = ['m', 'km', 'mi'];
  * @property {string} id
  * @property {string} name
  * @property {'pace' | 'hr' | 'speed' | 'interval'} type
- * @property {'run' | 'walk' | 'cycle'} sport
+ * @property {import('../sports').Sport} sport One of PLAN_SPORTS
  * @property {boolean} indoor
  * @property {number | null} targetLow In the unit of the type, as in Target; null for intervals
  * @property {number | null} targetHigh

@@ -1,5 +1,3 @@
-export const RECORD_SPORTS = ['run', 'cycle'];
-
 /** Metres by distance key. */
 export const RECORD_METRES = {
   '1k': 1000,

@@ -1,5 +1,6 @@
+import { RECORD_SPORTS } from '../sports';
 import { inDateOrder } from './dateOrder';
-import { DISTANCE_KEYS, RECORD_SPORTS } from './distances';
+import { DISTANCE_KEYS } from './distances';
 import { findDuplicates } from './duplicates';
 
 const PLACES = 3;
@@ -12,7 +13,7 @@ const TIE_S = 1e-6;
  * @typedef {{distanceKey: string, rank: number}} Medal The rank that it took on its day.
  *
  * @typedef {object} PersonalRecord
- * @property {'run' | 'cycle'} sport
+ * @property {import('../sports').Sport} sport
  * @property {string} distanceKey
  * @property {number} rank 1 to 3
  * @property {number} seconds

@@ -1,6 +1,6 @@
+import { METRIC_TRAITS } from '../metrics';
 import { valuesAt } from '../workout/columns';
 import { wrapDegrees } from '../workout/geo';
-import { METRIC_RULES } from '../workout/analysis/timedSeries';
 
 /** A sample this near to a trackpoint shares it. */
 const SHARED_S = 0.5;
@@ -49,7 +49,7 @@ function valuesHeld(t, v, times, { aheadS, heldS }) {
 }
 
 function readings(metric, { t, v }, times) {
-  const { low, high } = METRIC_RULES[metric];
+  const { low, high } = METRIC_TRAITS[metric];
   const values = valuesHeld(t, v, times, { aheadS: SHARED_S, heldS: HELD_S });
   return values.map((value) => (value >= low && value <= high ? value : NaN));
 }

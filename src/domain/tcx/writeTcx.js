@@ -1,4 +1,6 @@
 import { METRES_IN } from '../measures';
+import { METRIC_TRAITS, METRICS } from '../metrics';
+import { getSportTraits } from '../sports';
 import { analyse } from '../workout/analysis/analyse';
 import { inTimeOrder } from '../workout/analysis/timeOrder';
 import { buildExportLaps } from './exportLaps';
@@ -8,7 +10,6 @@ const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 <TrainingCenterDatabase xmlns="http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2" \
 xmlns:ns3="http://www.garmin.com/xmlschemas/ActivityExtension/v2" xmlns:log="urn:running-log-watch:tcx:1">`;
 
-const TCX_SPORTS = { run: 'Running', cycle: 'Biking' };
 const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 /** XML cannot hold control characters or half a surrogate pair, even escaped. */
 const NOT_XML = /[^\t\n\r\x20-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
@@ -30,21 +31,25 @@ function position(lat, lon) {
 }
 
 function trackpointWriter(points, sport, timeAt) {
-  const { t, lat, lon, altitude, distance, hr, speed, stride, gct, vertOsc } = points;
-  const onFoot = sport === 'run' || sport === 'walk';
+  const { t, lat, lon, altitude, distance, hr, speed } = points;
+  const { onFoot } = getSportTraits(sport);
   const steps = onFoot ? points.cadence : undefined;
   const turns = onFoot ? undefined : (points.cycleCadence ?? points.cadence);
   const power = points.runPower ?? points.cyclePower;
+  const ownElements = METRICS.filter((metric) => points[metric] && METRIC_TRAITS[metric].tcxExtension).map(
+    (metric) => {
+      const { tag, stepsPerUnit } = METRIC_TRAITS[metric].tcxExtension;
+      return { name: `log:${tag}`, values: points[metric], stepsPerUnit };
+    },
+  );
 
   return (i) => {
     const garmin =
       figure('ns3:Speed', speed?.[i], 1000) +
       figure('ns3:RunCadence', steps?.[i] / 2) +
       figure('ns3:Watts', power?.[i]);
-    const dynamics =
-      figure('log:StrideMeters', stride?.[i], 1000) +
-      figure('log:GroundContactMs', gct?.[i]) +
-      figure('log:OscillationCm', vertOsc?.[i], 100);
+    let own = '';
+    for (const { name, values, stepsPerUnit } of ownElements) own += figure(name, values[i], stepsPerUnit);
     // Joining makes one flat string, where adding would keep every piece in memory.
     return [
       '<Trackpoint>',
@@ -54,7 +59,7 @@ function trackpointWriter(points, sport, timeAt) {
       figure('DistanceMeters', distance?.[i], 100),
       wrap('HeartRateBpm', figure('Value', hr?.[i])),
       figure('Cadence', Math.min(turns?.[i], 254)),
-      wrap('Extensions', wrap('ns3:TPX', garmin) + dynamics),
+      wrap('Extensions', wrap('ns3:TPX', garmin) + own),
       '</Trackpoint>',
     ].join('');
   };
@@ -93,7 +98,7 @@ export function writeTcx(recording, { unitM = METRES_IN.km } = {}) {
   const trackpoint = trackpointWriter(points, summary.sport, timeAt);
   const laps = buildExportLaps(analysis, points, unitM);
 
-  const lines = [HEAD, `<Activities><Activity Sport="${TCX_SPORTS[summary.sport] ?? 'Other'}">`];
+  const lines = [HEAD, `<Activities><Activity Sport="${getSportTraits(summary.sport).tcxName}">`];
   lines.push(wrap('Id', timeAt(0)));
   let [row, pause] = [0, 0];
   laps.forEach((lap, index) => {

@@ -1,9 +1,8 @@
 /**
  * Instants are epoch milliseconds. Inside a workout, times are seconds since its start, pauses included.
  *
- * @typedef {'run' | 'cycle' | 'walk' | 'swim' | 'other'} Sport
- *
- * @typedef {keyof typeof METRIC_UNITS} Metric
+ * @typedef {import('../sports').Sport} Sport
+ * @typedef {import('../metrics').Metric} Metric
  *
  * @typedef {object} Series Two columns of one length. Series may share one `t`, so nobody changes them.
  * @property {ArrayLike<number>} t
@@ -44,21 +43,14 @@
  *
  * @typedef {WorkoutHeader & Samples & {route: Route | null}} Recording What every source yields.
  *
- * @typedef {object} Summary What the analysis makes of a recording, and the logbook keeps.
- * @property {string} id
- * @property {string} sourceId
- * @property {string} sourceName
+ * @typedef {object} Analysed What the analysis adds to a header, or always fills in.
  * @property {Sport} sport
- * @property {boolean} indoor
- * @property {boolean} fromWatch
- * @property {number} start
- * @property {number} end
- * @property {number | null} utcOffsetMin
  * @property {number} activeSeconds
- * @property {number | null} distanceM
  * @property {number | null} elevationGainM
- * @property {number | null} avgHr
  * @property {boolean} hasRoute
+ *
+ * @typedef {WorkoutHeader & Analysed} Summary What the logbook keeps. Its end and totals have been checked
+ *   against the samples.
  *
  * @typedef {object} Track Progress along a workout, without pauses or GPS faults. Both columns start at 0,
  *   never fall, and end at the summary's totals.
@@ -104,21 +96,4 @@
  * @typedef {{fromM: number, toM: number}} Selection The part of a workout that its page points out.
  */
 
-export const SPORTS = ['run', 'cycle', 'walk', 'swim', 'other'];
-
-/** Each metric, and the unit that it has in a recording. */
-const METRIC_UNITS = {
-  speed: 'm/s',
-  hr: 'beats a minute',
-  cadence: 'steps (or strokes) a minute',
-  runPower: 'W',
-  stride: 'm',
-  gct: 'ms',
-  vertOsc: 'cm',
-  altitude: 'm',
-  cyclePower: 'W',
-  cycleCadence: 'turns a minute',
-};
-
-/** In the order that charts have until the user changes it. */
-export const METRICS = Object.keys(METRIC_UNITS);
+export {};

@@ -6,7 +6,7 @@
  *   units: `lat`, `lon`, `distance` and metrics. `cadence` and `cyclePower` hold any sport's cadence and power
  *
  * @typedef {object} Activity
- * @property {import('@/domain/workout/shapes').Sport | null} sport
+ * @property {import('@/domain/sports').Sport | null} sport
  * @property {boolean} indoor
  * @property {string} sourceName The device or app, if the file names one
  * @property {boolean} fromWatch

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { ACTIVITIES } from '@/domain/score/shapes';
-import { METRICS, SPORTS } from '@/domain/workout/shapes';
+import { METRICS } from '@/domain/metrics';
+import { SPORTS } from '@/domain/sports';
 import { STORAGE_KEYS } from '@/storage/keys';
 import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';

@@ -1,6 +1,6 @@
 import { memoryBackend } from '@test/memoryBackend';
 import { testServices } from '@test/services';
-import { METRICS } from '@/domain/workout/shapes';
+import { METRICS } from '@/domain/metrics';
 import { getSettingsStore } from './settings';
 
 async function open(backend) {

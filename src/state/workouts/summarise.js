@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 import { clamp, HOUR_MS } from '@/domain/measures';
 import { findBestEfforts } from '@/domain/records/bestEfforts';
-import { RECORD_SPORTS } from '@/domain/records/distances';
+import { RECORD_SPORTS, SPORTS } from '@/domain/sports';
 import { analyse } from '@/domain/workout/analysis/analyse';
-import { SPORTS } from '@/domain/workout/shapes';
 import { getAppName } from '@/sources/health/appNames';
 import { packWorkout, storedFigure, unpackWorkout } from '@/storage/packedWorkout';
 import { fingerprintRecording } from './fingerprint';

@@ -1,22 +1,23 @@
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { getSportTraits, SPORTS } from '@/domain/sports';
 import { createActiveClock } from './clock';
 import { lastItem } from '../columns';
 import { hasAltitude, buildRelief } from './elevation';
-import { meansBetween, METRIC_RULES, timedSeries } from './timedSeries';
+import { meansBetween, timedSeries } from './timedSeries';
 import { buildPath } from './path';
 import { findPauses } from './pauses';
 import { buildProgress } from './progress';
-import { SPEED_LIMITS } from './speedLimits';
 import { inTimeOrder, measureSpan } from './timeOrder';
 import { buildTrack } from './track';
 
-/** In water and on a treadmill, an altimeter measures only the air's pressure. */
 function pickAltitude(series, route, { sport, indoor }) {
-  if (sport === 'swim' || (indoor && sport !== 'cycle')) return undefined;
+  const { altitude } = getSportTraits(sport);
+  if (altitude === 'never' || (indoor && altitude === 'outdoors')) return undefined;
   return [series.altitude, route?.alt && { t: route.t, v: route.alt }].find(hasAltitude);
 }
 
 function averageHeartRate(statedHr, series, activeSeconds) {
-  if (statedHr >= METRIC_RULES.hr.low && statedHr <= METRIC_RULES.hr.high) return statedHr;
+  if (statedHr >= METRIC_TRAITS.hr.low && statedHr <= METRIC_TRAITS.hr.high) return statedHr;
   return series ? meansBetween(series, 'hr', [0, activeSeconds]).mean : null;
 }
 
@@ -28,8 +29,8 @@ const pickFullest = (tables) => tables.reduce((a, b) => (b.t.length > (a?.t.leng
  */
 export function analyse(recording) {
   const { id, sourceId, sourceName, indoor, fromWatch, start, utcOffsetMin } = recording;
-  const sport = recording.sport in SPEED_LIMITS ? recording.sport : 'other';
-  const limits = SPEED_LIMITS[sport];
+  const sport = SPORTS.includes(recording.sport) ? recording.sport : 'other';
+  const limits = getSportTraits(sport).speedLimits;
   const statedM = recording.distanceM > 0 && recording.distanceM < Infinity ? recording.distanceM : null;
 
   const { series, route } = inTimeOrder(recording);

@@ -1,5 +1,5 @@
 import { bisectLeft, bisectRight } from 'd3-array';
-import { METRIC_RULES } from './timedSeries';
+import { METRIC_TRAITS } from '@/domain/metrics';
 
 const ACCEPTED_STEP_M = 1;
 /** An altimeter that moves by more than this, plus the same for each second, has been set anew. */
@@ -7,7 +7,7 @@ const RESET_M = 10;
 
 /** Whether a series holds any altitude. Devices without an altimeter write zeros. */
 export function hasAltitude(series) {
-  const { low, high } = METRIC_RULES.altitude;
+  const { low, high } = METRIC_TRAITS.altitude;
   const v = series?.v ?? [];
   for (let i = 0; i < v.length; i++)
     if (v[i] >= low && v[i] <= high && v[i] !== 0 && v[i] !== null) return true;
@@ -16,7 +16,7 @@ export function hasAltitude(series) {
 
 /** The heights as they were climbed: what changed during a pause or in one leap is taken out. */
 function levelledHeights({ t, v, activeS: times }, pauses) {
-  const { low, high } = METRIC_RULES.altitude;
+  const { low, high } = METRIC_TRAITS.altitude;
   const rows = t.length;
   const activeS = new Float64Array(rows);
   const heightM = new Float64Array(rows);

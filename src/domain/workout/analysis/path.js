@@ -1,5 +1,5 @@
 import { cosDegrees, lineBetween, METRES_PER_DEGREE, wrapDegrees } from '../geo';
-import { reachM } from './speedLimits';
+import { reachM } from './reach';
 
 /** Fewer fixes than this, out of reach of the rest, are a fault and not a part of the way. */
 const FEWEST_FIXES = 10;

@@ -1,5 +1,5 @@
 import { lastItem, typicalStep } from '../columns';
-import { reachM } from './speedLimits';
+import { reachM } from './reach';
 
 const LONGEST_TYPICAL_STEP_S = 60;
 /** Devices correct their count by a few strides, either way. More than this is a fault or a restart. */

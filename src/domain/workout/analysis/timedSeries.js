@@ -1,22 +1,5 @@
+import { METRIC_TRAITS } from '@/domain/metrics';
 import { memoiseByRef, typicalStep } from '../columns';
-
-/** For each metric, the values that a body can give, and the steps in one unit that a page keeps. */
-export const METRIC_RULES = {
-  speed: { low: 0, high: 100, per: 1000 },
-  hr: { low: 25, high: 250, per: 1 },
-  cadence: { low: 1, high: 320, per: 2 },
-  runPower: { low: 0, high: 2500, per: 1 },
-  stride: { low: 0.05, high: 4, per: 200 },
-  gct: { low: 50, high: 1500, per: 1 },
-  vertOsc: { low: 0.5, high: 30, per: 20 },
-  altitude: { low: -450, high: 9000, per: 10 },
-  cyclePower: { low: 0, high: 3000, per: 1 },
-  cycleCadence: { low: 1, high: 250, per: 2 },
-};
-
-/** The average that the head of the page gives for a metric, so that its chart gives the same. */
-export const headlineAverage = ({ avgHr, distanceM, activeSeconds }, metric) =>
-  ({ hr: avgHr, speed: distanceM && distanceM / activeSeconds })[metric];
 
 /** A sample stands for the time until the next one, but not through a long silence. */
 const LONGEST_HOLD_S = 60;
@@ -25,7 +8,7 @@ const SAME_STEP_S = 1e-6;
 
 /**
  * Places each series on the active clock.
- * @returns {Partial<Record<import('../shapes').Metric, import('../shapes').TimedSeries>>}
+ * @returns {Partial<Record<import('@/domain/metrics').Metric, import('../shapes').TimedSeries>>}
  */
 export function timedSeries(series, clock, activeSeconds) {
   const timingOf = memoiseByRef((t) => {
@@ -46,7 +29,7 @@ export function timedSeries(series, clock, activeSeconds) {
     runs.ends.push(last + 1);
     return { activeS, runs };
   });
-  const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_RULES);
+  const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_TRAITS);
   return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...timingOf(t) }]));
 }
 
@@ -69,7 +52,7 @@ const samplesAt = memoiseByRef((edgesS) =>
  * @param {ArrayLike<number>} edgesS Rising active times
  */
 export function meansBetween({ activeS, runs, v }, metric, edgesS) {
-  const { low, high } = METRIC_RULES[metric];
+  const { low, high } = METRIC_TRAITS[metric];
   const { ends, heldS } = runs;
   const rows = samplesAt(edgesS)(activeS);
   const means = new Float64Array(rows.length - 1);

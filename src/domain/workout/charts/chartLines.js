@@ -1,5 +1,5 @@
+import { METRIC_TRAITS } from '@/domain/metrics';
 import { findMedian } from '../columns';
-import { METRIC_RULES } from '../analysis/timedSeries';
 
 /**
  * @typedef {object} ChartLine
@@ -27,7 +27,7 @@ export function overviewLine(detail, metric) {
     axis: detail.profile ? 'distance' : 'time',
     length,
     x: values.map((_, k) => (length * (k + 0.5)) / values.length),
-    y: values.map((value) => (value ?? NaN) / METRIC_RULES[metric].per),
+    y: values.map((value) => (value ?? NaN) / METRIC_TRAITS[metric].stepsPerUnit),
   };
 }
 

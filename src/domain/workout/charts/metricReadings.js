@@ -1,7 +1,8 @@
 import { bisectCenter } from 'd3-array';
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { getSportTraits } from '@/domain/sports';
 import { typicalStep, valuesAt } from '../columns';
-import { headlineAverage, meansBetween, METRIC_RULES } from '../analysis/timedSeries';
-import { SPEED_LIMITS } from '../analysis/speedLimits';
+import { meansBetween } from '../analysis/timedSeries';
 
 /**
  * @typedef {object} Readings Every sound sample of one metric, outside pauses.
@@ -18,8 +19,6 @@ import { SPEED_LIMITS } from '../analysis/speedLimits';
 const SHORTEST_GAP_S = 15;
 /** Speed from positions is averaged over this long before and after, since each fix is metres off. */
 const SPEED_REACH_S = 8;
-/** Slower than this is standing, which has no pace. */
-const STANDING_MS = { run: 0.5, walk: 0.3, swim: 0.15 };
 
 function speedAlong({ activeS, distanceM }, activeSeconds) {
   const fromS = activeS.map((time) => Math.max(0, time - SPEED_REACH_S));
@@ -38,9 +37,10 @@ function validSamples({ t, activeS, v }, low, high) {
 }
 
 function pickSamples({ summary, series, track }, metric) {
-  const { low, high } = METRIC_RULES[metric];
-  if (metric !== 'speed') return series[metric] && validSamples(series[metric], low, high);
-  const range = [STANDING_MS[summary.sport] ?? 0, SPEED_LIMITS[summary.sport].burst];
+  const { low, high, kind } = METRIC_TRAITS[metric];
+  if (kind !== 'tempo') return series[metric] && validSamples(series[metric], low, high);
+  const { standingSpeed, speedLimits } = getSportTraits(summary.sport);
+  const range = [standingSpeed, speedLimits.burst];
   const sensed = series.speed && validSamples(series.speed, ...range);
   const isSensed =
     sensed && (!track || (sensed[0].length * 4 > track.activeS.length && sensed[2].some(Boolean)));
@@ -63,7 +63,8 @@ export function buildReadings(analysis, metric) {
   const distance = track && valuesAt(track.activeS, track.distanceM, time);
   const lengths = { time: summary.activeSeconds, distance: track && summary.distanceM };
   const average =
-    headlineAverage(summary, metric) ?? meansBetween(series[metric], metric, [0, lengths.time]).mean;
+    METRIC_TRAITS[metric].getAverage?.(summary) ??
+    meansBetween(series[metric], metric, [0, lengths.time]).mean;
   return { values, time, distance, afterGap, lengths, min, average, max };
 }
 

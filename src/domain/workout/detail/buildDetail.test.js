@@ -7,7 +7,8 @@ import { buildLapRows } from '../splits/laps';
 import { buildDetail } from './buildDetail';
 import { buildReadings } from '../charts/metricReadings';
 import { sliceRoute, placeAlong, unpackRouteLine } from './routeLine';
-import { METRICS, SPORTS } from '../shapes';
+import { METRICS } from '@/domain/metrics';
+import { SPORTS } from '@/domain/sports';
 import { buildSplits } from '../splits/splits';
 
 const pageFor = (recipe) => buildDetail(analyse(buildRecording(recipe)));

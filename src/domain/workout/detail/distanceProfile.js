@@ -1,4 +1,5 @@
 import { METRES_IN } from '@/domain/measures';
+import { getSportTraits, POOL_SPLIT } from '@/domain/sports';
 import { lastItem, memoiseByRef, packColumn, unpackColumn, valuesAt } from '../columns';
 import { meansBetween } from '../analysis/timedSeries';
 
@@ -22,7 +23,8 @@ const LONGEST_POOL_SWIM_M = 20_000;
 
 function markSpacings({ sport, distanceM }) {
   if (distanceM > LONGEST_EXACT_M) return [distanceM / 1000];
-  if (sport === 'swim' && distanceM < LONGEST_POOL_SWIM_M) return [100, 100 * METRES_IN.yd, METRES_IN.mi];
+  if (getSportTraits(sport).inPool && distanceM < LONGEST_POOL_SWIM_M)
+    return [POOL_SPLIT, POOL_SPLIT * METRES_IN.yd, METRES_IN.mi];
   return [[100, 200, 250, 500].find((step) => distanceM / step <= MOST_STRETCHES) ?? 1000, METRES_IN.mi];
 }
 

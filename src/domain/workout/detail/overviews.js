@@ -1,7 +1,7 @@
+import { METRIC_TRAITS, METRICS } from '@/domain/metrics';
 import { evenEdges } from '../columns';
-import { headlineAverage, meansBetween, METRIC_RULES } from '../analysis/timedSeries';
+import { meansBetween } from '../analysis/timedSeries';
 import { activeTimesAt } from './distanceProfile';
-import { METRICS } from '../shapes';
 
 const MOST_PARTS = 110;
 const FEWEST_PARTS = 2;
@@ -26,21 +26,20 @@ export function packOverviews({ summary, track, series }) {
   const edgesS = track ? activeTimesAt(track, evenEdges(distanceM, parts)) : evenEdges(activeSeconds, parts);
   const overviews = {};
   for (const metric of METRICS) {
-    const fromTrack = metric === 'speed' && track;
+    const { kind, stepsPerUnit, getAverage } = METRIC_TRAITS[metric];
+    const fromTrack = kind === 'tempo' && track;
     if (!fromTrack && !series[metric]) continue;
     const { means, mean } = fromTrack
       ? speedsBetween(edgesS, summary)
       : meansBetween(series[metric], metric, edgesS);
-    const { per } = METRIC_RULES[metric];
     const values = [];
     let known = 0;
     for (let k = 0; k < parts; k++) {
       const isKnown = means[k] < Infinity;
-      values.push(isKnown ? Math.round(means[k] * per) || 0 : null);
+      values.push(isKnown ? Math.round(means[k] * stepsPerUnit) || 0 : null);
       if (isKnown) known++;
     }
-    if (known >= FEWEST_PARTS && mean)
-      overviews[metric] = { average: headlineAverage(summary, metric) ?? mean, values };
+    if (known >= FEWEST_PARTS && mean) overviews[metric] = { average: getAverage?.(summary) ?? mean, values };
   }
   return overviews;
 }

@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import { getSportTraits } from '@/domain/sports';
 import { attributeSeconds, STEP_S } from './attribution';
 import { findMedian } from '../columns';
 import { CHEST_WIND_SHARES, slopeFactor, windFactor } from './effort';
@@ -10,7 +11,7 @@ import { buildStretches } from './stretches';
  * @property {'climb' | 'lessDescent' | 'headwind' | 'lessTailwind' | 'descent' | 'lessClimb' | 'tailwind' |
  *   'lessHeadwind'} kind The first four slow a split. "Less" is against the typical split, as when a flat
  *   kilometre is fast because the others went uphill
- * @property {number | null} lowS Positive and in steps of 5; null for rides and walks
+ * @property {number | null} lowS Positive and in steps of 5; null where the sport's causes are only named
  * @property {number | null} highS The same as `lowS`, unless the wind gives a range
  * @property {number} [heightM] How far it climbed, or for a fast split descended
  *
@@ -18,7 +19,7 @@ import { buildStretches } from './stretches';
  * @property {'slower' | 'faster' | 'typical'} verdict Typical is within 5 s
  * @property {number} lostS Whole seconds against the typical pace, over the split's true length; a gain is negative
  * @property {Cause[]} causes The largest first. They never add up to more than was lost or gained
- * @property {number | null} restS What they leave unexplained, and 0 if under 5 s; null for rides and walks
+ * @property {number | null} restS What they leave unexplained, and 0 if under 5 s; null where the sport's causes are only named
  * @property {{hill: boolean, wind: boolean}} known Which causes could be looked at
  * @property {number} [steepDescentM] On a slow split of a run that is not fully explained: how far it dropped
  *   so steeply that runners brake. The model counts every descent as a gain, so this has no seconds
@@ -47,7 +48,7 @@ function addedShare(stretches, needs, factor) {
 }
 
 function measureConditions(detail, row, hours, speedMs) {
-  if (row.fromM === null || row.toM <= row.fromM || ['swim', 'other'].includes(detail.sport)) return {};
+  if (row.fromM === null || row.toM <= row.fromM || !getSportTraits(detail.sport).splitCauses) return {};
   const stretches = buildStretches(detail, row, hours);
   const [windLow, windHigh] = CHEST_WIND_SHARES.map((share) =>
     addedShare(stretches, 'headwindMs', ({ headwindMs }) => windFactor(speedMs, headwindMs * share)),
@@ -73,14 +74,14 @@ function findTypical(peers, conditions) {
   return { pace, hill: median('hill'), windLow: median('windLow'), windHigh: median('windHigh') };
 }
 
-function explain(row, own, typical, isRun) {
+function explain(row, own, typical, isTimed) {
   const lostS = Math.round(row.seconds - typical.pace * row.distanceM) || 0;
   const wholeS = Math.abs(lostS);
   const known = { hill: Number.isFinite(own.hill), wind: Number.isFinite(own.windLow) };
-  if (wholeS < STEP_S) return { verdict: 'typical', lostS, causes: [], restS: isRun ? 0 : null, known };
+  if (wholeS < STEP_S) return { verdict: 'typical', lostS, causes: [], restS: isTimed ? 0 : null, known };
 
   const verdict = lostS > 0 ? 'slower' : 'faster';
-  const flatS = row.distanceM * (isRun ? typical.pace / (1 + typical.hill) : 1 / YARDSTICK_MS);
+  const flatS = row.distanceM * (isTimed ? typical.pace / (1 + typical.hill) : 1 / YARDSTICK_MS);
   const secondsOf = (share) => Math.sign(lostS) * share * flatS;
   const predict = (of, ends) => {
     const [lowS, highS] = ends.map((end) => secondsOf(own[end] - typical[end]));
@@ -92,7 +93,7 @@ function explain(row, own, typical, isRun) {
     known.wind && predict('wind', ['windLow', 'windHigh']),
   ].filter(Boolean);
 
-  if (!isRun) {
+  if (!isTimed) {
     const causes = attributeSeconds(predicted, Infinity).map((cause) => ({
       ...cause,
       lowS: null,
@@ -110,15 +111,15 @@ function explain(row, own, typical, isRun) {
 /** @param {(row: object) => object[] | null} peersOf The rows that one is held against */
 function explainRows(detail, rows, hours, peersOf) {
   const timed = rows.filter((row) => row.speedMs);
-  const isRun = detail.sport === 'run';
-  const speedMs = isRun ? findMedian(timed.map((row) => row.speedMs)) : YARDSTICK_MS;
+  const isTimed = getSportTraits(detail.sport).splitCauses === 'timed';
+  const speedMs = isTimed ? findMedian(timed.map((row) => row.speedMs)) : YARDSTICK_MS;
   const conditions = new Map(timed.map((row) => [row, measureConditions(detail, row, hours, speedMs)]));
   const typicals = new Map();
   return rows.map((row) => {
     const peers = row.speedMs && peersOf(row);
     if (!peers) return null;
     if (!typicals.has(peers)) typicals.set(peers, findTypical(peers, conditions));
-    return explain(row, conditions.get(row), typicals.get(peers), isRun);
+    return explain(row, conditions.get(row), typicals.get(peers), isTimed);
   });
 }
 

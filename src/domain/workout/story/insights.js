@@ -1,10 +1,10 @@
 import { least } from 'd3-array';
 import { HOUR_MS } from '@/domain/measures';
+import { getSportTraits } from '@/domain/sports';
 
 const WORTH_A_HEADLINE_S = 10;
 /** A headline names a cause only if the causes make up this share of what was lost. */
 const LEAST_EXPLAINED = 1 / 3;
-const HOT_FROM_C = { cycle: 29, run: 25, walk: 25, other: 25 };
 
 /**
  * The slowest split and why, or null when that is not worth a line: it lost little, or for no known cause.
@@ -32,5 +32,5 @@ export function slowestHeadline(splits, explanations) {
 export function heatNote({ sport, end }, hours) {
   const during = (hours ?? []).filter((hour, k) => k === 0 || Date.parse(hour.hour) + HOUR_MS / 4 < end);
   const peakC = Math.max(...during.map((hour) => hour.feelsC ?? hour.tempC ?? -Infinity));
-  return Math.round(peakC) >= HOT_FROM_C[sport] ? { peakC } : null;
+  return Math.round(peakC) >= getSportTraits(sport).hotFromC ? { peakC } : null;
 }

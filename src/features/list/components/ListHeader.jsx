@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { METRES_IN } from '@/domain/measures';
-import { SPORTS } from '@/domain/workout/shapes';
+import { SPORTS } from '@/domain/sports';
 import { ChoiceChip } from '@/shared/components/ChoiceChip';
 import { LogbookNote } from '@/shared/components/LogbookNote';
 import { TitleRow } from '@/shared/components/TitleRow';

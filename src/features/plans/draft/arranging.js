@@ -1,5 +1,6 @@
 import { measured, timed } from '@/domain/plan/classics';
 import { canRepeat, groupIntoSets } from '@/domain/plan/sets';
+import { getSportTraits } from '@/domain/sports';
 
 // The editor's sets and blocks have a `key`. Each change leaves the sets that it does not touch as they are,
 // so that only the changed ones redraw, and keeps the warm-up first and the cool-down last.
@@ -40,7 +41,8 @@ const withoutEmpty = (sets) => sets.filter((set) => set.blocks.length > 0);
 export function suggestedBlock(sets, kind, sport) {
   const { key, ...last } = countBlocks(sets).findLast((block) => block.kind === kind) ?? {};
   if (key) return last;
-  if (kind === 'work') return sport === 'run' ? measured(kind, 400) : timed(kind, 300);
+  const { workM } = getSportTraits(sport).plan;
+  if (kind === 'work') return workM ? measured(kind, workM) : timed(kind, 300);
   return timed(kind, kind === 'recovery' ? 120 : 600);
 }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { DISTANCE_KEYS, RECORD_SPORTS } from '@/domain/records/distances';
+import { DISTANCE_KEYS } from '@/domain/records/distances';
+import { RECORD_SPORTS } from '@/domain/sports';
 import { EmptyView } from '@/shared/components/EmptyView';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { LogbookNote } from '@/shared/components/LogbookNote';
@@ -16,7 +17,9 @@ export function RecordsScreen({ navigation }) {
   const allRecords = useLogbook((logbook) => logbook.records);
   const show = useLogbook((logbook) => logbook.show);
   // The filter is List's too, so a sport without records shows running and stays as it is.
-  const sport = useSettingsSlice(({ sportFilter }) => (sportFilter === 'cycle' ? 'cycle' : 'run'));
+  const sport = useSettingsSlice(({ sportFilter }) =>
+    RECORD_SPORTS.includes(sportFilter) ? sportFilter : RECORD_SPORTS[0],
+  );
   const changeSettings = useSettingsSlice((settings) => settings.change);
   const records = allRecords.filter((record) => record.sport === sport);
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { METRIC_TRAITS } from '@/domain/metrics';
 import { overviewLine } from '@/domain/workout/charts/chartLines';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
@@ -29,10 +30,10 @@ export function ChartCard({ metric, detail, climbM, selection, onOpen }) {
   }, [detail, metric, sport, format, width, textScale]);
 
   const name = metricName(t, metric, sport);
-  const isAltitude = metric === 'altitude';
-  const figure = format.metric(metric, isAltitude ? climbM : detail.overviews[metric].average, sport);
+  const { isTerrain } = METRIC_TRAITS[metric];
+  const figure = format.metric(metric, isTerrain ? climbM : detail.overviews[metric].average, sport);
   const [low, high] = range.map((value) => format.metric(metric, value, sport).spoken);
-  const spoken = isAltitude
+  const spoken = isTerrain
     ? t('charts:card.spokenAltitude', { climb: figure.spoken, low, high })
     : t('charts:card.spoken', { metric: name, average: figure.spoken, low, high });
 
@@ -49,7 +50,7 @@ export function ChartCard({ metric, detail, climbM, selection, onOpen }) {
           {name}
         </AppText>
         <View style={styles.figure}>
-          {isAltitude && <Icon name="arrow" size={16} color={ink.soft} turnDeg={45} />}
+          {isTerrain && <Icon name="arrow" size={16} color={ink.soft} turnDeg={45} />}
           <AppText variant="bigFigure">
             {figure.value}
             <AppText variant="small" style={styles.unit}>

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { METRIC_TRAITS } from '@/domain/metrics';
 import { buildReadings } from '@/domain/workout/charts/metricReadings';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -42,7 +43,7 @@ export function ChartDetail({ analysis, metric, selection }) {
   const [readings, ground] = useMemo(
     () => [
       buildReadings(analysis, metric),
-      metric === 'altitude' ? null : buildReadings(analysis, 'altitude'),
+      METRIC_TRAITS[metric].isTerrain ? null : buildReadings(analysis, 'altitude'),
     ],
     [analysis, metric],
   );

@@ -1,21 +1,21 @@
 import { METRES_IN } from '@/domain/measures';
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { getSportTraits } from '@/domain/sports';
 import { robustPaceRange, robustRange } from '@/domain/workout/charts/chartLines';
-import { showsPace } from '@/locale/formatMeasures';
 
 const ROUND_NUMBERS = [0.01, 0.1, 1, 10, 100, 1000, 10_000].flatMap((ten) => [ten, 2 * ten, 5 * ten]);
 const ROUND_SECONDS = [5, 10, 15, 20, 30, 60, 120, 180, 300, 600, 900, 1800, 3600, 7200, 21_600, 86_400];
 /** A scale spans at least this share of its values, so that an even run does not look wild. */
 const LEAST_SPAN = 0.08;
-const LEAST_ALTITUDE_SPAN_M = 20;
 /** The line may pass the outer ticks by this share of a step, which spares a step that would be nearly empty. */
 const OVERHANG = 0.3;
 
 const multiples = (step, first, last) =>
   Array.from({ length: last - first + 1 }, (_, k) => (first + k) * step);
 const scaled = (factor) => ({ toShown: (value) => value * factor, isPace: false });
-const getPoolUnit = (format) => (format.conventions.distanceUnit === 'mi' ? 'yd' : 'm');
 
-export const isPaceChart = (metric, sport) => metric === 'speed' && showsPace(sport);
+export const isPaceChart = (metric, sport) =>
+  METRIC_TRAITS[metric].kind === 'tempo' && getSportTraits(sport).showsPace;
 
 /** The SI values that a chart's scale must show. */
 export const getChartRange = (values, metric, sport) =>
@@ -24,12 +24,12 @@ export const getChartRange = (values, metric, sport) =>
 /** From a metric's SI value to the number that the user reads. */
 function getConversion(metric, sport, format) {
   if (isPaceChart(metric, sport)) {
-    const perM = sport === 'swim' ? 100 * METRES_IN[getPoolUnit(format)] : format.unitM;
+    const perM = format.getSplitM(sport);
     return { toShown: (speedMs) => perM / speedMs, isPace: true };
   }
-  if (metric === 'speed') return scaled(3600 / format.unitM);
-  const inFeet = ['altitude', 'stride'].includes(metric) && format.conventions.distanceUnit === 'mi';
-  return scaled(inFeet ? 1 / METRES_IN.ft : 1);
+  const { kind } = METRIC_TRAITS[metric];
+  if (kind === 'tempo') return scaled(3600 / format.unitM);
+  return scaled(kind === 'length' ? 1 / METRES_IN[format.heightUnit] : 1);
 }
 
 /**
@@ -40,7 +40,8 @@ function getConversion(metric, sport, format) {
 export function valueAxis({ metric, sport, format, range, mostSteps }) {
   const { toShown, isPace } = getConversion(metric, sport, format);
   const [least, most] = range.map(toShown).sort((a, b) => a - b);
-  const leastSpan = metric === 'altitude' ? toShown(LEAST_ALTITUDE_SPAN_M) : most * LEAST_SPAN || 1;
+  const fixedSpan = METRIC_TRAITS[metric].leastSpan;
+  const leastSpan = fixedSpan ? toShown(fixedSpan) : most * LEAST_SPAN || 1;
   const margin = Math.max(0, leastSpan - (most - least)) / 2;
   const [low, high] = [least >= 0 ? Math.max(0, least - margin) : least - margin, most + margin];
   const outerTicks = (size) => [Math.floor(low / size + OVERHANG), Math.ceil(high / size - OVERHANG)];
@@ -60,7 +61,7 @@ const countDecimals = (step) => Math.max(0, Math.ceil(-Math.log10(step) - 1e-9))
 
 /** Round marks along a line's distance or time, and their unit. */
 export function alongAxis({ axis, length }, { sport, format, mostSteps }) {
-  const distanceUnit = sport === 'swim' ? getPoolUnit(format) : format.conventions.distanceUnit;
+  const distanceUnit = format.getDistanceUnit(sport);
   const timeUnit = length > 3 * 3600 ? 'h' : 'min';
   const [unit, size] =
     axis === 'distance' ? [distanceUnit, METRES_IN[distanceUnit]] : [timeUnit, timeUnit === 'h' ? 3600 : 60];

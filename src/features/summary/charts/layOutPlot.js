@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line as lineShape } from 'd3-shape';
+import { METRIC_TRAITS } from '@/domain/metrics';
 import { robustRange } from '@/domain/workout/charts/chartLines';
 import { space, TEXT_PRESETS } from '@/shared/theme';
 import { alongAxis, valueAxis } from './axes';
@@ -53,9 +54,8 @@ export function layOutPlot({ line, ground, range, metric, sport, format, width, 
     unit: { label: along.unit, x: last.x + (last.label.length / 2 + 0.8) * letter },
     gridPath: levels.map(({ y }) => `M0 ${y}H${right}`).join(''),
     linePath: drawn(lineShape().y(scaleY), line, scaleX),
-    groundPath:
-      metric === 'altitude'
-        ? drawn(area().y0(bottom).y1(scaleY), line, scaleX)
-        : ground && backdropPath(ground, scaleX, top, bottom),
+    groundPath: METRIC_TRAITS[metric].isTerrain
+      ? drawn(area().y0(bottom).y1(scaleY), line, scaleX)
+      : ground && backdropPath(ground, scaleX, top, bottom),
   };
 }

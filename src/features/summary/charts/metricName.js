@@ -1,9 +1,11 @@
-import { showsPace } from '@/locale/formatMeasures';
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { getSportTraits } from '@/domain/sports';
 
 /** What a metric is called for a sport, or without one, for every sport. */
 export function metricName(t, metric, sport) {
-  if (metric === 'cadence' && sport === 'swim') return t('charts:metric.strokeRate');
-  if (metric !== 'speed') return t(`charts:metric.${metric}`);
+  const { metricWords, showsPace } = getSportTraits(sport);
+  const name = metricWords[metric]?.name ?? metric;
+  if (METRIC_TRAITS[metric].kind !== 'tempo') return t(`charts:metric.${name}`);
   if (!sport) return t('charts:metric.paceOrSpeed');
-  return showsPace(sport) ? t('charts:metric.pace') : t('charts:metric.speed');
+  return showsPace ? t('charts:metric.pace') : t('charts:metric.speed');
 }

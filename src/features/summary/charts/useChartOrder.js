@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { METRICS } from '@/domain/workout/shapes';
+import { METRICS } from '@/domain/metrics';
 import { useSettingsSlice } from '@/state/settings/settings';
 
 /** Every metric once, in the user's order; any that the stored order lacks come last. */

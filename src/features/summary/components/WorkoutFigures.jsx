@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { showsPace } from '@/locale/formatMeasures';
+import { getSportTraits } from '@/domain/sports';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { FigureRow } from '@/shared/components/FigureRow';
@@ -36,9 +36,9 @@ export const WorkoutFigures = memo(function WorkoutFigures({ entry }) {
     ...(distanceM
       ? [cell('time', duration)]
       : [cell('start', clock(entry.start)), cell('end', clock(entry.end))]),
-    (distanceM || sport !== 'other') &&
+    (distanceM || getSportTraits(sport).coversDistance) &&
       cell(
-        showsPace(sport) ? 'pace' : 'speed',
+        getSportTraits(sport).showsPace ? 'pace' : 'speed',
         format.tempo(distanceM ? distanceM / activeSeconds : null, sport),
       ),
     avgHr !== null && cell('heartRate', format.heartRate(avgHr)),

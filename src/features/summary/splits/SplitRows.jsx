@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { showsPace } from '@/locale/formatMeasures';
+import { getSportTraits } from '@/domain/sports';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
@@ -32,7 +32,7 @@ export function SplitRows({ table, openedIndex, onOpen }) {
     name: table.kind === 'lap' ? t('summary:splits.column.lap') : unit,
     length: unit,
     time: t('summary:splits.column.time'),
-    tempo: showsPace(table.sport) ? t('summary:splits.column.pace') : format.speed(0).unit,
+    tempo: getSportTraits(table.sport).showsPace ? t('summary:splits.column.pace') : format.speed(0).unit,
     bar: '',
     heartRate: t('summary:splits.column.heartRate'),
     wind: t('summary:splits.column.wind'),

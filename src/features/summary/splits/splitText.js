@@ -1,3 +1,5 @@
+import { getSportTraits } from '@/domain/sports';
+
 /** The one line that names the slowest split and its cause. */
 export function wordHeadline({ split, causes }, kind, t) {
   const kinds = causes.map((cause) => cause.kind);
@@ -36,7 +38,7 @@ function wordRest({ causes, restS, known, steepDescentM }, sport, form, format, 
   if (steepDescentM) return t('summary:story.steepDescent', { height: format.height(steepDescentM)[form] });
   if (causes.length > 0 && !restS) return null;
   if (!known.hill && !known.wind)
-    return sport === 'swim' || sport === 'other' ? null : t('summary:story.nothingKnown');
+    return getSportTraits(sport).splitCauses ? t('summary:story.nothingKnown') : null;
   const lookedAt = known.hill && known.wind ? 'both' : known.hill ? 'hill' : 'wind';
   if (causes.length === 0) return t(`summary:story.unexplained.${lookedAt}`);
   return t(`summary:story.rest.${lookedAt}`, { time: format.timeSpan(restS)[form] });

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { expandSteps } from '@/domain/plan/sets';
+import { PLAN_SPORTS } from '@/domain/sports';
 import { FileError } from '../FileError';
 
 // The watch writes this file: see docs/watch.md.
@@ -13,7 +14,7 @@ const Heading = v.object({
   start: v.number(),
   utcOffsetMin: v.number(),
   plan: v.object({
-    sport: v.picklist(['run', 'walk', 'cycle']),
+    sport: v.picklist(PLAN_SPORTS),
     indoor: v.boolean(),
     sets: upTo50(
       v.object({

@@ -5,7 +5,7 @@ import { seededRandom } from './waves';
  * @typedef {object} Recipe What a sample workout is generated from.
  * @property {string} id
  * @property {number} seed
- * @property {import('@/domain/workout/shapes').Sport} sport
+ * @property {import('@/domain/sports').Sport} sport
  * @property {number} start
  * @property {number} activeSeconds
  * @property {number} [distanceM]

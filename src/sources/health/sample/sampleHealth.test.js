@@ -1,5 +1,5 @@
 import { TEST_NOW } from '@test/services';
-import { METRICS } from '@/domain/workout/shapes';
+import { METRICS } from '@/domain/metrics';
 import { generateRecording } from './generateRecording';
 import { SAMPLE_SETS } from './recipes';
 

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PLAN_SPORTS, PLAN_TYPES } from '@/domain/plan/shapes';
+import { PLAN_TYPES } from '@/domain/plan/shapes';
+import { PLAN_SPORTS } from '@/domain/sports';
 import { ChoiceChip } from '@/shared/components/ChoiceChip';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { space } from '@/shared/theme';

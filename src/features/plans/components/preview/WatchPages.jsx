@@ -12,7 +12,7 @@ import { Dial } from './Dial';
 export function readingFigure(value, band, sport, format) {
   if (band?.shows === 'hr') return format.heartRate(value);
   if (band?.shows === 'speed') return format.speed(value);
-  return format.tempo(value ?? NaN, band ? 'run' : sport);
+  return band ? format.pace(METRES_IN.km / value) : format.tempo(value ?? NaN, sport);
 }
 
 const Line = ({ variant = 'small', color = ground.rule, ...rest }) => (
