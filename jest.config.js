@@ -13,7 +13,11 @@ const transformed = [
 ];
 
 const common = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/support/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/support/$1',
+    '^expo-crypto$': '<rootDir>/scripts/lib/nodeCrypto.js',
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${transformed.join('|')}))`],
   transform: {
     '\\.(m?jsx?|ts)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }],

@@ -12,6 +12,7 @@ function bundleForNode(entry) {
     outfile,
     bundle: true,
     platform: 'node',
+    alias: { 'expo-crypto': './scripts/lib/nodeCrypto.js' },
     external: ['@babel/core', '@playwright/test', 'esbuild', 'hermes-engine-cli'],
     // The bundle lies elsewhere, and scripts find the project's root from their own folder.
     define: { __dirname: JSON.stringify(__dirname) },

@@ -20,11 +20,3 @@ jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
   return { __esModule: true, default: View, Marker: View, Polyline: View };
 });
-jest.mock('expo-crypto', () => {
-  const { randomUUID, subtle } = require('node:crypto');
-  return {
-    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-    digest: (algorithm, bytes) => subtle.digest(algorithm, bytes),
-    randomUUID,
-  };
-});

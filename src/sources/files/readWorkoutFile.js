@@ -1,6 +1,6 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { assembleRecording } from './assembleRecording';
 import { FileError, refuseIfTooLarge } from './FileError';
-import { sha256 } from './sha256';
 
 const MAX_SOURCE_NAME = 80;
 
@@ -18,7 +18,7 @@ async function readActivities(bytes) {
 
 /** The same for the same bytes, under any name and on any device. */
 async function createSourceId(bytes) {
-  const hash = new Uint8Array(await sha256(bytes), 0, 10);
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes), 0, 10);
   return `file-${Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('')}`;
 }
 
