@@ -1,14 +1,16 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, wallClock } from '../measures';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { DAY_MS, HOUR_MS, wallClock } from '../measures';
 import { judgeHour } from './judgeHour';
 import { CAUTIONS } from './shapes';
 
 /** An hour, or the day, is no longer worth naming with only this much of it left. */
-const TOO_LITTLE_MS = 30 * MINUTE_MS;
+const TOO_FEW_MINUTES = 30;
 const CLEARLY_BETTER = 2;
 
 const deviceZone = () => null;
 
-/** Numbers the calendar days. Counting this way, and not in 24 hours, holds through clock changes. */
+/** Numbers the calendar days. It takes any zone, which date-fns does not, and holds through clock changes. */
 export const dayNumber = (instant, zone = deviceZone) =>
   Math.floor(wallClock(instant, zone(instant)) / DAY_MS);
 
@@ -30,7 +32,7 @@ function bestWindow(hours, tomorrow) {
   if (longest.length === 0) return null;
   return {
     start: longest[0].start,
-    end: longest[0].start + longest.length * HOUR_MS,
+    end: +addHours(longest[0].start, longest.length),
     score,
     tomorrow,
     cautions: CAUTIONS.filter((name) => longest.some((hour) => hour.cautions.includes(name))),
@@ -85,9 +87,9 @@ export function buildOutlook(forecast, activity, now, zone = deviceZone) {
     hours.push({ start, ...judgeHour(byStart.get(start) ?? {}, activity) });
   }
 
-  const soon = now + TOO_LITTLE_MS;
+  const soon = +addMinutes(now, TOO_FEW_MINUTES);
   const left =
-    dayNumber(soon, zone) > thisDay ? [] : todayHours.filter((hour) => hour.start + HOUR_MS > soon);
+    dayNumber(soon, zone) > thisDay ? [] : todayHours.filter((hour) => addHours(hour.start, 1) > soon);
   const today = dayOutlook(todayHours, left, false);
   const tomorrow = dayOutlook(tomorrowHours, tomorrowHours, true);
   const best = today.best ?? tomorrow.best;

@@ -1,4 +1,6 @@
-import { clamp, DAY_MS, HOUR_MS, wallClock } from '@/domain/measures';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+import { clamp, DAY_MS, wallClock } from '@/domain/measures';
 
 const FORECAST_HOURS = 50;
 const WARMEST_HOUR = 14;
@@ -68,7 +70,7 @@ function hourAt(instant, dayOf) {
 }
 
 const generateHours = (start, count, dayOf) =>
-  Array.from({ length: count }, (_, index) => hourAt(start + index * HOUR_MS, dayOf));
+  Array.from({ length: count }, (_, index) => hourAt(+addHours(start, index), dayOf));
 
 /**
  * Generated days in the device's zone, the same for every place.
@@ -94,7 +96,7 @@ export function createSampleWeather({ now, preset = 'usual' }) {
     async forecast() {
       reach();
       const instant = now();
-      const thisHour = instant - (wallClock(instant) % HOUR_MS);
+      const thisHour = +startOfHour(instant);
       return generateHours(thisHour, FORECAST_HOURS, preset === 'hot-afternoon' ? () => HOT_DAY : usualDay);
     },
     getAttribution: async () => null,

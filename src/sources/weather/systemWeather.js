@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { startOfDay } from 'date-fns/startOfDay';
-import { HOUR_MS } from '@/domain/measures';
+import { subHours } from 'date-fns/subHours';
+import { roundCoordinate } from '@/domain/measures';
 import { withTimeout } from '@/lib/withTimeout';
 
 /**
@@ -14,10 +16,7 @@ export const WEATHER_TIMEOUT_MS = 15_000;
 const MOST_HOURS_A_CALL = 240;
 const THUNDER = ['thunderstorms', 'isolatedThunderstorms', 'scatteredThunderstorms', 'strongStorms'];
 
-/** To about a kilometre. Every coordinate that leaves the app passes here. */
-const roundCoordinate = (degrees) => Math.round(degrees * 100) / 100;
-
-const inTime = (call) => withTimeout(call, WEATHER_TIMEOUT_MS);
+const callWithTimeout = (call) => withTimeout(call, WEATHER_TIMEOUT_MS);
 
 const weatherHour = ({ start, condition, gustMs = null, ...measures }) => ({
   hour: new Date(start).toISOString(),
@@ -35,9 +34,12 @@ export function createSystemWeather(service, now) {
 
   /** The hours that overlap a span. Asking from an hour earlier finds the one under way in any zone. */
   async function readHours(lat, lon, from, to) {
-    const start = from - HOUR_MS;
-    const end = Math.min(to, start + MOST_HOURS_A_CALL * HOUR_MS);
-    const answer = await inTime(service.readHours(roundCoordinate(lat), roundCoordinate(lon), start, end));
+    const start = +subHours(from, 1);
+    const end = Math.min(to, addHours(start, MOST_HOURS_A_CALL));
+    // Every coordinate that leaves the app is rounded here.
+    const answer = await callWithTimeout(
+      service.readHours(roundCoordinate(lat), roundCoordinate(lon), start, end),
+    );
     const hours = answer.filter((hour) => hour.start > start);
     if (hours.length === 0) throw new Error('The weather service has no such hours');
     return hours.map(weatherHour);
@@ -46,8 +48,8 @@ export function createSystemWeather(service, now) {
   return {
     kind: 'system',
     historyStart: Date.UTC(2021, 7, 1, 1),
-    history: (lat, lon, hourStart, hours) => readHours(lat, lon, hourStart, hourStart + hours * HOUR_MS),
-    forecast: (lat, lon) => readHours(lat, lon, now(), +addDays(startOfDay(now()), 2)),
-    getAttribution: async () => (attribution ??= await inTime(service.readAttribution())),
+    history: (lat, lon, hourStart, hours) => readHours(lat, lon, hourStart, addHours(hourStart, hours)),
+    forecast: (lat, lon) => readHours(lat, lon, now(), addDays(startOfDay(now()), 2)),
+    getAttribution: async () => (attribution ??= await callWithTimeout(service.readAttribution())),
   };
 }

@@ -1,10 +1,12 @@
 import { least } from 'd3-array';
-import { HOUR_MS } from '@/domain/measures';
+import { addMinutes } from 'date-fns/addMinutes';
 import { getSportTraits } from '@/domain/sports';
 
 const WORTH_A_HEADLINE_S = 10;
 /** A headline names a cause only if the causes make up this share of what was lost. */
 const LEAST_EXPLAINED = 1 / 3;
+/** A later hour counts for the heat only if the workout went this far into it. */
+const LEAST_OF_HOUR_MIN = 15;
 
 /**
  * The slowest split and why, or null when that is not worth a line: it lost little, or for no known cause.
@@ -30,7 +32,7 @@ export function slowestHeadline(splits, explanations) {
  * @returns {{peakC: number} | null}
  */
 export function heatNote({ sport, end }, hours) {
-  const during = (hours ?? []).filter((hour, k) => k === 0 || Date.parse(hour.hour) + HOUR_MS / 4 < end);
+  const during = (hours ?? []).filter((hour, k) => k === 0 || addMinutes(hour.hour, LEAST_OF_HOUR_MIN) < end);
   const peakC = Math.max(...during.map((hour) => hour.feelsC ?? hour.tempC ?? -Infinity));
   return Math.round(peakC) >= getSportTraits(sport).hotFromC ? { peakC } : null;
 }

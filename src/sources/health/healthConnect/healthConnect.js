@@ -1,5 +1,5 @@
+import { subHours } from 'date-fns/subHours';
 import { openURL } from 'expo-linking';
-import { HOUR_MS } from '@/domain/measures';
 import { SourceBusy } from '../../contracts';
 import { readEachSeries } from '../readEachSeries';
 import { cumulativeSeries, levelSeries } from '../readings';
@@ -82,7 +82,7 @@ export function createHealthConnect(library) {
     const request = {
       timeRangeFilter: {
         operator: 'between',
-        startTime: isoTime(start - HOUR_MS),
+        startTime: isoTime(subHours(start, 1)),
         endTime: isoTime(end + 1),
       },
       dataOriginFilter: [session.metadata.dataOrigin],

@@ -1,4 +1,6 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/measures';
+import { addMinutes } from 'date-fns/addMinutes';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 import { seededRandom } from './waves';
 
 /**
@@ -74,7 +76,8 @@ const RECENT_WEEKS = [
 ];
 
 function startDaysAgo(now, daysAgo, time) {
-  return new Date(now - daysAgo * DAY_MS).setHours(...time.split(':').map(Number), 0, 0);
+  const [hours, minutes] = time.split(':').map(Number);
+  return +set(subDays(now, daysAgo), { hours, minutes, seconds: 0, milliseconds: 0 });
 }
 
 const dated = (now, rows) =>
@@ -87,7 +90,7 @@ const dated = (now, rows) =>
 
 /** A watch run, and another app's copy of it a minute later. */
 function withCopy([original, ...older]) {
-  const copy = { id: `${original.id}-copy`, start: original.start + MINUTE_MS, copiedBy: 'Another app' };
+  const copy = { id: `${original.id}-copy`, start: +addMinutes(original.start, 1), copiedBy: 'Another app' };
   return [{ ...original, ...copy, distanceM: original.distanceM * 1.01 }, original, ...older];
 }
 
