@@ -12,6 +12,9 @@ import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 const read = (name) => readFileSync(outsidePath('recordings', name));
 const EXPECTED = hasOutsideFiles ? JSON.parse(read('expected.json')) : [{ file: 'each file' }];
 
+/** `expected.json` has room for one sport a file. */
+const MULTISPORT = { 'garmin-fenix3-triathlon.fit': ['swim', 'cycle', 'run'] };
+
 const opened = new Map();
 function recordingsIn(name) {
   if (!opened.has(name)) opened.set(name, readWorkoutFile({ name, bytes: new Uint8Array(read(name)) }));
@@ -28,8 +31,9 @@ describeWithOutsideFiles('real recordings', () => {
     const analysis = await analysisOf(expected.file);
     const { summary } = analysis;
     const share = expected.derived ? 0.03 : 0.001;
-    expect(await recordingsIn(expected.file)).toHaveLength(expected.workouts);
-    expect(summary.sport).toBe(expected.sport ?? 'swim');
+    const sports = (await recordingsIn(expected.file)).map(({ sport }) => sport);
+    expect(sports).toHaveLength(expected.workouts);
+    expect(sports).toEqual(MULTISPORT[expected.file] ?? [expected.sport]);
     expectWithin(summary.activeSeconds, expected.activeSeconds, expected.activeSeconds * share);
     expectWithin(summary.distanceM, expected.distanceM, expected.distanceM * share);
     expectWithin(summary.avgHr, expected.avgHr, 2);
@@ -57,9 +61,9 @@ describeWithOutsideFiles('real recordings', () => {
     ['garmin-fr620-marathon.tcx', 1609.344],
     ['garmin-fr645-run-6km.fit', 1000],
   ])('the second split of %s is blamed on its climb', async (name, unitM) => {
-    const page = buildDetail(await analysisOf(name));
-    const splits = buildSplits(page, { unitM });
-    const headline = slowestHeadline(splits, explainSplits(page, splits, {}));
+    const detail = buildDetail(await analysisOf(name));
+    const splits = buildSplits(detail, { unitM });
+    const headline = slowestHeadline(splits, explainSplits(detail, splits, {}));
     expect(headline).toMatchObject({ split: { index: 2 }, causes: [{ kind: 'climb' }] });
   });
 });

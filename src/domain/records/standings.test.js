@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-import { areDuplicates } from './duplicates';
 import { buildStandings } from './standings';
 
 const DAY_MS = 86_400_000;
@@ -120,12 +119,45 @@ describe('any logbook', () => {
     );
   });
 
+  // Worked out by hand for the distances above: 10,000 and 10,400 m are 3.8% apart, the other pairs 2%.
+  const MATCHING_M = new Map([
+    [null, [null]],
+    [10_000, [10_000, 10_200]],
+    [10_200, [10_000, 10_200, 10_400]],
+    [10_400, [10_200, 10_400]],
+  ]);
+  const areCopies = (a, b) =>
+    a.sourceId !== b.sourceId &&
+    a.sport === b.sport &&
+    [-2, -1, 0, 1, 2].includes((a.start - b.start) / 60_000) &&
+    MATCHING_M.get(a.distanceM).includes(b.distanceM);
+
+  test('holds as records the three fastest shown, as a plain sort finds them', () => {
+    fc.assert(
+      fc.property(crowded, (workouts) => {
+        const { shown, records } = buildStandings(workouts);
+        const oldestFirst = [...shown].reverse();
+        const fastest = ['run', 'cycle'].flatMap((sport) =>
+          [0, 1, 2].flatMap((distance) =>
+            oldestFirst
+              .filter((each) => each.sport === sport && each.efforts[distance])
+              .sort((a, b) => a.efforts[distance][0] - b.efforts[distance][0])
+              .slice(0, 3),
+          ),
+        );
+        expect(holders({ records })).toEqual(fastest.map(({ id }) => id));
+      }),
+    );
+  });
+
   test('shows no pair of duplicates, and hides only duplicates of what it shows', () => {
     fc.assert(
       fc.property(crowded, (workouts) => {
-        const { shown } = buildStandings(workouts);
+        const { shown, originalOf } = buildStandings(workouts);
         for (const one of workouts) {
-          expect(shown.some((other) => areDuplicates(one, other))).toBe(!shown.includes(one));
+          expect(shown.some((other) => areCopies(one, other))).toBe(!shown.includes(one));
+          const original = shown.find(({ id }) => id === originalOf.get(one.id));
+          expect(Boolean(original && areCopies(one, original))).toBe(!shown.includes(one));
         }
       }),
     );

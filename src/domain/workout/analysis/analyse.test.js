@@ -174,6 +174,14 @@ describe('elevation gain', () => {
     expect(gainOf(everySecond(1500, (second) => 10 + 0.4 * Math.sin(second ** 2)))).toBe(0);
   });
 
+  test.each([
+    [0.95, 0],
+    [1, 10],
+  ])('ten rises of %f m give %i m, since a step counts from 1 m', (riseM, gainM) => {
+    const isUp = (second) => Math.floor(second / 20) % 2 === 1;
+    expect(gainOf(everySecond(410, (second) => 10 + (isUp(second) ? riseM : 0)))).toBe(gainM);
+  });
+
   test('an altimeter that is set anew climbs nothing', () => {
     expect(gainOf(everySecond(1500, (second) => (second < 20 ? 0 : 640)))).toBe(0);
   });
