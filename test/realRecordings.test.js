@@ -5,7 +5,7 @@ import { findMedian } from '@/domain/workout/columns';
 import { explainSplits } from '@/domain/workout/splits/explain';
 import { buildLapRows } from '@/domain/workout/splits/laps';
 import { buildDetail } from '@/domain/workout/detail/buildDetail';
-import { slowestHeadline } from '@/domain/workout/story/insights';
+import { findSlowestHeadline } from '@/domain/workout/story/insights';
 import { buildSplits } from '@/domain/workout/splits/splits';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 
@@ -63,7 +63,7 @@ describeWithOutsideFiles('real recordings', () => {
   ])('the second split of %s is blamed on its climb', async (name, unitM) => {
     const detail = buildDetail(await analysisOf(name));
     const splits = buildSplits(detail, { unitM });
-    const headline = slowestHeadline(splits, explainSplits(detail, splits, {}));
+    const headline = findSlowestHeadline(splits, explainSplits(detail, splits, {}));
     expect(headline).toMatchObject({ split: { index: 2 }, causes: [{ kind: 'climb' }] });
   });
 });

@@ -1,7 +1,7 @@
 import { writeTcx } from '@/domain/tcx/writeTcx';
-import { forecastReport } from './forecast';
+import { buildForecastReport } from './forecast';
 import { readRecordings, RefusedFile } from './readRecordings';
-import { workoutReport } from './workoutReport';
+import { buildWorkoutReport } from './workoutReport';
 
 /**
  * @typedef {object} Request What the arguments ask for.
@@ -16,10 +16,10 @@ import { workoutReport } from './workoutReport';
 const asJson = (value) => `${JSON.stringify(value, null, 2)}\n`;
 
 async function writeReport({ kind, paths, sport, wind, unitM, now }, readInput) {
-  if (kind === 'forecast') return asJson(forecastReport(paths[0], now, readInput));
+  if (kind === 'forecast') return asJson(buildForecastReport(paths[0], now, readInput));
   const recordings = readRecordings(paths, sport, readInput);
   if (kind === 'tcx') return writeTcx((await recordings.next()).value, { unitM });
-  return asJson(await workoutReport(recordings, { unitM, wind }));
+  return asJson(await buildWorkoutReport(recordings, { unitM, wind }));
 }
 
 /**

@@ -21,7 +21,7 @@ function readHours(path, { bytes, problem }) {
 }
 
 /** What Today makes of the forecast in a file at `now`, in the process's zone. */
-export function forecastReport(path, now, readInput) {
+export function buildForecastReport(path, now, readInput) {
   const hours = readHours(path, readInput(path));
   function reportFor(activity) {
     const { today, best } = buildOutlook(hours, activity, now);

@@ -34,14 +34,14 @@ const ENGINES = {
     }),
 };
 
-function windFrom(text) {
+function parseWind(text) {
   const numbers = /^(\d+(?:[.,]\d+)?)@(\d+(?:[.,]\d+)?)$/.exec(text)?.slice(1);
   const [windMs, windFromDeg] = numbers?.map((number) => Number(number.replace(',', '.'))) ?? [];
   if (!(windFromDeg <= 360)) throw new WrongUsage('--wind takes m/s and degrees from 0 to 360, as in 4@270.');
   return { windMs, windFromDeg };
 }
 
-function instantFrom(text = '') {
+function parseInstant(text = '') {
   const instant = /^\d{4}-\d\d-\d\d/.test(text) ? parseISO(text).getTime() : NaN;
   if (Number.isNaN(instant))
     throw new WrongUsage('--now takes a time in ISO 8601, as in 2027-07-06T14:00+02:00.');
@@ -57,20 +57,20 @@ function readArguments() {
 }
 
 /** @returns {import('./answerRequest').Request} */
-function requestFrom({ values, positionals: paths }) {
+function buildRequest({ values, positionals: paths }) {
   if (values.forecast !== undefined)
-    return { kind: 'forecast', paths: [values.forecast], now: instantFrom(values.now) };
+    return { kind: 'forecast', paths: [values.forecast], now: parseInstant(values.now) };
   const sport = values.sport?.toLowerCase();
   if (sport !== undefined && !SPORTS.includes(sport))
     throw new WrongUsage(`--sport takes ${SPORTS.join(', ')}.`);
   if (paths.length === 0) throw new WrongUsage('Name a file.');
   if (values.tcx && paths.length > 1) throw new WrongUsage('--tcx takes one file.');
-  const wind = values.wind === undefined ? null : windFrom(values.wind);
+  const wind = values.wind === undefined ? null : parseWind(values.wind);
   const unitM = values.miles ? METRES_IN.mi : METRES_IN.km;
   return { kind: values.tcx ? 'tcx' : 'workouts', paths, sport, wind, unitM };
 }
 
-function engineFrom(name) {
+function pickEngine(name) {
   const engine = name.toLowerCase();
   if (!Object.hasOwn(ENGINES, engine)) throw new WrongUsage('--engine takes node or hermes.');
   return ENGINES[engine];
@@ -79,7 +79,7 @@ function engineFrom(name) {
 async function main() {
   try {
     const args = readArguments();
-    const { text, refusal } = await engineFrom(args.values.engine)(requestFrom(args));
+    const { text, refusal } = await pickEngine(args.values.engine)(buildRequest(args));
     if (refusal) {
       console.error(refusal);
       process.exitCode = 1;

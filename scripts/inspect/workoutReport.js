@@ -12,7 +12,7 @@ const RECORD_FIELDS = ['sport', 'distanceKey', 'rank', 'seconds', 'workoutId', '
 const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name] ?? null]));
 
 /** Workouts, newest first, and the records among them. As in the app, a file given twice counts once. */
-export async function workoutReport(recordings, { unitM, wind }) {
+export async function buildWorkoutReport(recordings, { unitM, wind }) {
   const byId = new Map();
   for await (const recording of recordings) {
     const analysis = analyse(recording);

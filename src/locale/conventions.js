@@ -13,7 +13,7 @@ import { LANGUAGES } from './languages';
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM', 'PR', 'GU', 'VI', 'AS', 'MP', 'IM', 'JE', 'GG'];
 
 /** Android puts the user's own choice in the language tag, as `-u-mu-fahrenhe`, and reports the region's unit. */
-const chosenTemperature = (languageTag) => /-u(?:-\w{2,8})*-mu-(\w+)/.exec(languageTag)?.[1];
+const readChosenTemperature = (languageTag) => /-u(?:-\w{2,8})*-mu-(\w+)/.exec(languageTag)?.[1];
 
 const usesClock24 = (tag) =>
   new Intl.DateTimeFormat(tag, { hour: 'numeric', timeZone: 'UTC', numberingSystem: 'latn' })
@@ -36,7 +36,7 @@ export function resolveConventions(locales, calendar) {
     ? device.measurementSystem !== 'metric'
     : MILE_REGIONS.includes(region);
   const temperature =
-    chosenTemperature(device.languageTag) ?? device.temperatureUnit ?? regional.temperatureUnit;
+    readChosenTemperature(device.languageTag) ?? device.temperatureUnit ?? regional.temperatureUnit;
   return {
     language,
     tag,

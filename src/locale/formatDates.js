@@ -1,10 +1,10 @@
 import { wallClock } from '@/domain/measures';
 
-export const twoDigits = (number) => String(number).padStart(2, '0');
+export const padTwoDigits = (number) => String(number).padStart(2, '0');
 
 /** Each function takes an instant and, for a workout, its own zone's offset. */
 export function createDateFormat({ tag, clock24 }, t) {
-  function dateStyle(options) {
+  function createDateStyle(options) {
     let formatter;
     return (instant, utcOffsetMin) => {
       formatter ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
@@ -14,13 +14,13 @@ export function createDateFormat({ tag, clock24 }, t) {
 
   function time24(instant, utcOffsetMin) {
     const clock = wallClock(instant, utcOffsetMin);
-    return `${twoDigits(clock.getUTCHours())}:${twoDigits(clock.getUTCMinutes())}`;
+    return `${padTwoDigits(clock.getUTCHours())}:${padTwoDigits(clock.getUTCMinutes())}`;
   }
 
-  const time = clock24 ? time24 : dateStyle({ hour: 'numeric', minute: '2-digit', hour12: true });
+  const time = clock24 ? time24 : createDateStyle({ hour: 'numeric', minute: '2-digit', hour12: true });
   const wholeHour = clock24
     ? (instant) => time24(instant).slice(0, 2)
-    : dateStyle({ hour: 'numeric', hour12: true });
+    : createDateStyle({ hour: 'numeric', hour12: true });
 
   return {
     /** 08:12, or 8:12 AM */
@@ -30,16 +30,16 @@ export function createDateFormat({ tag, clock24 }, t) {
     /** 17:00–19:00 */
     timeRange: (start, end) => t('units:range', { from: time(start), to: time(end) }),
     /** Sunday 3 January */
-    day: dateStyle({ weekday: 'long', day: 'numeric', month: 'long' }),
+    day: createDateStyle({ weekday: 'long', day: 'numeric', month: 'long' }),
     /** Sunday 3 January 2027 */
-    dayInYear: dateStyle({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
+    dayInYear: createDateStyle({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     /** Sun 3 Jan */
-    shortDay: dateStyle({ weekday: 'short', day: 'numeric', month: 'short' }),
+    shortDay: createDateStyle({ weekday: 'short', day: 'numeric', month: 'short' }),
     /** Sun 3 Jan 2027 */
-    shortDayInYear: dateStyle({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' }),
+    shortDayInYear: createDateStyle({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' }),
     /** 3 Jan 2027 */
-    date: dateStyle({ day: 'numeric', month: 'short', year: 'numeric' }),
+    date: createDateStyle({ day: 'numeric', month: 'short', year: 'numeric' }),
     /** January 2027 */
-    month: dateStyle({ month: 'long', year: 'numeric' }),
+    month: createDateStyle({ month: 'long', year: 'numeric' }),
   };
 }

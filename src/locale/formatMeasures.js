@@ -1,7 +1,7 @@
 import { METRES_IN } from '@/domain/measures';
 import { METRIC_TRAITS } from '@/domain/metrics';
 import { getSportTraits, POOL_SPLIT } from '@/domain/sports';
-import { twoDigits } from './formatDates';
+import { padTwoDigits } from './formatDates';
 
 /**
  * @typedef {object} Figure A measure in the user's units. An unknown one is a dash.
@@ -22,8 +22,8 @@ const LONGEST_IN_SECONDS = 100;
 function writeClockTime(seconds) {
   const whole = Math.round(seconds);
   const minutes = Math.floor(whole / 60);
-  const lead = whole < 3600 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
-  return `${lead}:${twoDigits(whole % 60)}`;
+  const lead = whole < 3600 ? minutes : `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}`;
+  return `${lead}:${padTwoDigits(whole % 60)}`;
 }
 
 export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark }, t) {
@@ -66,15 +66,15 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   const inUnit = (metres, unit, ...style) => amount((metres ?? NaN) / METRES_IN[unit], unit, ...style);
 
   /** The hours, minutes and seconds that are not zero. */
-  function partsOf(whole) {
+  function splitDuration(whole) {
     const parts = { h: Math.floor(whole / 3600), min: Math.floor(whole / 60) % 60, s: whole % 60 };
     return Object.entries(parts)
       .filter(([unit, count]) => count > 0 || (unit === 's' && whole === 0))
       .map(([unit, count]) => amount(count, unit));
   }
 
-  const spokenDuration = (seconds) =>
-    partsOf(Math.round(seconds))
+  const speakDuration = (seconds) =>
+    splitDuration(Math.round(seconds))
       .map((part) => part.spoken)
       .join(' ');
 
@@ -83,7 +83,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     const wordSpan = (whole, form) =>
       whole < LONGEST_IN_SECONDS
         ? amount(whole, 's')[form]
-        : partsOf(whole)
+        : splitDuration(whole)
             .map((part) => part[form])
             .join(NO_BREAK);
     const [from, to] = [Math.round(seconds), Math.round(most)];
@@ -101,7 +101,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
       const time =
         whole > 60 && whole < 3600 && whole % 60 > 0
           ? t('units:minutesAndSeconds', { count: Math.floor(whole / 60), seconds: whole % 60 })
-          : spokenDuration(whole);
+          : speakDuration(whole);
       return t(`units:spokenPace.${per}`, { time });
     });
   }
@@ -169,7 +169,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     roundDistance: (metres, unit = distanceUnit, digits = 2) => inUnit(metres, unit, digits, shortNumber),
     /** 59:48 */
     duration: (seconds) =>
-      figure(Number.isFinite(seconds), writeClockTime(seconds), '', () => spokenDuration(seconds)),
+      figure(Number.isFinite(seconds), writeClockTime(seconds), '', () => speakDuration(seconds)),
     timeSpan,
     pace,
     speed,

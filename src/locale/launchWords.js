@@ -7,7 +7,7 @@ import nl from './catalogues/nl/launch.json';
 
 const WORDS = { en, es, nl, de, fr };
 
-function deviceLanguage() {
+function getDeviceLanguage() {
   try {
     return getLocales().find(({ languageCode }) => languageCode in WORDS)?.languageCode;
   } catch {
@@ -17,6 +17,6 @@ function deviceLanguage() {
 
 /** The words for a failed start. They ship in the first script, because loading a catalogue may be what failed. */
 export function launchWords() {
-  const language = deviceLanguage() ?? 'en';
+  const language = getDeviceLanguage() ?? 'en';
   return { language, words: WORDS[language] };
 }

@@ -5,7 +5,7 @@ import { METRES_IN } from '@/domain/measures';
  * @typedef {{value: number} | {problem: 'empty' | 'notANumber' | 'ambiguous' | 'notATime'}} Parsed
  */
 
-const scaled = (parsed, factor) => ('value' in parsed ? { value: parsed.value * factor } : parsed);
+const scaleParsed = (parsed, factor) => ('value' in parsed ? { value: parsed.value * factor } : parsed);
 
 /**
  * Takes a comma or a point in any language. Only "1,200" with the mark that the device does not use for
@@ -22,10 +22,10 @@ export function parseDecimal(text, { decimalMark }) {
 
 /** Metres, from a number in `unit`. */
 export const parseDistance = (text, conventions, unit = conventions.distanceUnit) =>
-  scaled(parseDecimal(text, conventions), METRES_IN[unit]);
+  scaleParsed(parseDecimal(text, conventions), METRES_IN[unit]);
 
 /** Metres a second, from km/h or mph. */
-export const parseSpeed = (text, conventions) => scaled(parseDistance(text, conventions), 1 / 3600);
+export const parseSpeed = (text, conventions) => scaleParsed(parseDistance(text, conventions), 1 / 3600);
 
 /**
  * Seconds, from "15" (minutes), "3:50" or "1:05:00".
@@ -41,7 +41,7 @@ export function parseDuration(text) {
 
 /** Seconds a kilometre, from minutes and seconds a kilometre or mile. */
 export const parsePace = (text, { distanceUnit }) =>
-  scaled(parseDuration(text), METRES_IN.km / METRES_IN[distanceUnit]);
+  scaleParsed(parseDuration(text), METRES_IN.km / METRES_IN[distanceUnit]);
 
 /** The text for the two above from separate fields, since keypads have no colon. Alone, seconds may pass 59. */
 export function joinClock(minutesText, secondsText) {

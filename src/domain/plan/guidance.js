@@ -70,13 +70,13 @@ function moveOn(steps, { step, done }, tick) {
   return { step, done: 0 };
 }
 
-const enteringStep = (steps, progress) => ({
+const enterStep = (steps, progress) => ({
   ...progress,
   settlingUntil: progress.seconds + SETTLING_S,
   tap: progress.step < steps.length ? 'step' : 'finish',
 });
 
-function withBandTap(steps, progress) {
+function addBandTap(steps, progress) {
   const { zone } = calculateNeedle(progress, steps[progress.step]?.block.band);
   if (zone === 'in') return { ...progress, settlingUntil: 0 };
   const mayTap = progress.seconds >= Math.max(progress.settlingUntil, progress.quietUntil) - ROUNDING;
@@ -99,13 +99,13 @@ export function advance(steps, progress, tick) {
     ],
     tap: null,
   };
-  return moved.step > progress.step ? enteringStep(steps, moved) : withBandTap(steps, moved);
+  return moved.step > progress.step ? enterStep(steps, moved) : addBandTap(steps, moved);
 }
 
 /** @type {(steps: Steps, progress: Progress) => Progress} */
 export const skipStep = (steps, progress) =>
   progress.step < steps.length
-    ? enteringStep(steps, { ...progress, step: progress.step + 1, done: 0 })
+    ? enterStep(steps, { ...progress, step: progress.step + 1, done: 0 })
     : { ...progress, tap: null };
 
 /** What the watch's pages show. `needle` runs from −1 (left) through 0 (up) to 1, and is null at rest. */

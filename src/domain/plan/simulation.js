@@ -1,4 +1,4 @@
-import { usualSpeed } from './effortProfile';
+import { getUsualSpeed } from './effortProfile';
 
 /** Effort runs from minus this to plus this; 0 is the middle of the target. */
 export const MOST_EFFORT = 10;
@@ -7,7 +7,7 @@ const USUAL_HR = { warmup: 125, work: 165, recovery: 135, cooldown: 120 };
 /** The most effort goes this share beyond the band, which is enough to lay the needle flat. */
 const OVERSHOOT = 0.2;
 
-function readingAt({ low, high }, effort, second) {
+function simulateReading({ low, high }, effort, second) {
   const [middle, reach] = [(low + high) / 2, (high - low) / 2];
   // Raw readings jitter, which is what the smoothing is for.
   const jitter = Math.sin(second * 1.3) * Math.min(reach, middle * 0.03);
@@ -20,8 +20,13 @@ function readingAt({ low, high }, effort, second) {
  * @returns {import('./guidance').Tick}
  */
 export function simulateTick({ kind, band }, sport, effort, second) {
-  const bandFor = (metric, usual) =>
+  const getBand = (metric, usual) =>
     band?.metric === metric ? band : { low: usual * 0.98, high: usual * 1.02 };
-  const speed = readingAt(bandFor('speed', usualSpeed(kind, sport)), effort, second);
-  return { seconds: 1, metres: speed, speed, hr: readingAt(bandFor('hr', USUAL_HR[kind]), effort, second) };
+  const speed = simulateReading(getBand('speed', getUsualSpeed(kind, sport)), effort, second);
+  return {
+    seconds: 1,
+    metres: speed,
+    speed,
+    hr: simulateReading(getBand('hr', USUAL_HR[kind]), effort, second),
+  };
 }

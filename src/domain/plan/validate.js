@@ -27,13 +27,13 @@ const INVISIBLE = /[\s\u00ad\u200b-\u200f\u2060\ufe0f]/g;
 const unless = (isRight, field, code) => (isRight ? [] : [{ field, code }]);
 const isWithin = (value, { low, high }) => Number.isFinite(value) && value >= low && value <= high;
 
-function nameProblems(name) {
+function validateName(name) {
   if (name.replace(INVISIBLE, '') === '') return [{ field: 'name', code: 'nameMissing' }];
   const fits = name.length <= NAME_CODE_UNITS && countGraphemes(name) <= LIMITS.name;
   return unless(fits, 'name', 'nameTooLong');
 }
 
-function targetProblems({ targetKind, targetLow, targetHigh }) {
+function validateTarget({ targetKind, targetLow, targetHigh }) {
   if (!targetKind) return [];
   const outOfRange = [
     ...unless(isWithin(targetLow, LIMITS[targetKind]), 'targetLow', 'targetRange'),
@@ -45,17 +45,17 @@ function targetProblems({ targetKind, targetLow, targetHigh }) {
 /** @returns {Problem[]} What is wrong with a block by itself, wherever it stands */
 export const validateBlock = (block) => [
   ...unless(isWithin(block.amount, LIMITS[block.measure]), 'amount', 'amountRange'),
-  ...targetProblems(block),
+  ...validateTarget(block),
 ];
 
-function repeatsAreRight(block, set) {
+function hasValidRepeats(block, set) {
   const high = canRepeat(block) ? LIMITS.repeats : 1;
   return (
     block.repeats === set.repeats && Number.isInteger(set.repeats) && isWithin(set.repeats, { low: 1, high })
   );
 }
 
-function intervalProblems({ blocks, targetLow, targetHigh }) {
+function validateIntervals({ blocks, targetLow, targetHigh }) {
   const setAt = groupIntoSets(blocks).flatMap((set) => set.blocks.map(() => set));
   const hasWork = blocks.some((block) => block.kind === 'work');
   return [
@@ -66,7 +66,7 @@ function intervalProblems({ blocks, targetLow, targetHigh }) {
       [
         ...unless(block.kind !== 'warmup' || index === 0, 'kind', 'warmupFirst'),
         ...unless(block.kind !== 'cooldown' || index === blocks.length - 1, 'kind', 'cooldownLast'),
-        ...unless(repeatsAreRight(block, setAt[index]), 'repeats', 'repeatsRange'),
+        ...unless(hasValidRepeats(block, setAt[index]), 'repeats', 'repeatsRange'),
         ...validateBlock(block),
       ].map((problem) => ({ ...problem, block: index })),
     ),
@@ -80,12 +80,12 @@ function intervalProblems({ blocks, targetLow, targetHigh }) {
  */
 export function validatePlan(plan) {
   return [
-    ...nameProblems(plan.name.trim()),
+    ...validateName(plan.name.trim()),
     ...unless(!plan.indoor || plan.type === 'hr', 'indoor', 'indoorNeedsHr'),
     ...(plan.type === 'interval'
-      ? intervalProblems(plan)
+      ? validateIntervals(plan)
       : [
-          ...targetProblems(getPlanTarget(plan)),
+          ...validateTarget(getPlanTarget(plan)),
           ...unless(plan.blocks.length === 0, 'blocks', 'blocksNeedIntervals'),
         ]),
   ];

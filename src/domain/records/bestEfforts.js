@@ -11,14 +11,14 @@ export function findBestEfforts(track) {
   const totalM = track.distanceM[track.distanceM.length - 1];
   return Object.values(RECORD_METRES)
     .filter((metres) => metres <= totalM)
-    .map((metres) => fastestStretch(track, metres));
+    .map((metres) => findFastestStretch(track, metres));
 }
 
 /**
  * Speed is steady between two points, so the fastest window has one end on a point. The window slides
  * from each such place to the next, with its start after point `rear` and its end before point `front`.
  */
-function fastestStretch({ activeS, distanceM }, metres) {
+function findFastestStretch({ activeS, distanceM }, metres) {
   const count = distanceM.length;
   let bestSeconds = Infinity;
   let bestOffsetM = 0;

@@ -4,7 +4,7 @@ import { DAY_MS } from '../measures';
 export const byStart = (a, b) => a.start - b.start || (a.id < b.id ? -1 : Number(a.id > b.id));
 
 /** Sorts by `byStart`. Days sort as plain numbers, which spares most calls of a comparator: slow without a JIT. */
-export function inDateOrder(workouts) {
+export function sortByDate(workouts) {
   const days = new Map();
   for (const workout of workouts) {
     const day = Math.floor(workout.start / DAY_MS);

@@ -5,13 +5,13 @@ const DISTANCE_TOLERANCE = 0.03;
 
 /** @typedef {import('../workout/shapes').Summary} Summary */
 
-const byWorth = (a, b) =>
+const byPreference = (a, b) =>
   b.fromWatch - a.fromWatch ||
   b.hasRoute - a.hasRoute ||
   (b.avgHr !== null) - (a.avgHr !== null) ||
   byStart(a, b);
 
-function sameDistance(a, b) {
+function isSameDistance(a, b) {
   if (!a || !b) return !a && !b;
   return Math.abs(a - b) / Math.max(a, b) < DISTANCE_TOLERANCE;
 }
@@ -21,7 +21,7 @@ export const areDuplicates = (a, b) =>
   a.sourceId !== b.sourceId &&
   a.sport === b.sport &&
   Math.abs(a.start - b.start) <= MOST_APART_MS &&
-  sameDistance(a.distanceM, b.distanceM);
+  isSameDistance(a.distanceM, b.distanceM);
 
 /**
  * @param {Summary[]} inOrder In date order
@@ -40,7 +40,7 @@ export function findDuplicates(inOrder) {
 
 function matchNeighbours(neighbours, originalOf) {
   const originals = [];
-  for (const workout of neighbours.sort(byWorth)) {
+  for (const workout of neighbours.sort(byPreference)) {
     const original = originals.find((other) => areDuplicates(workout, other));
     if (original) originalOf.set(workout.id, original.id);
     else originals.push(workout);

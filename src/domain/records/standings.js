@@ -1,5 +1,5 @@
 import { RECORD_SPORTS } from '../sports';
-import { inDateOrder } from './dateOrder';
+import { sortByDate } from './dateOrder';
 import { DISTANCE_KEYS } from './distances';
 import { findDuplicates } from './duplicates';
 
@@ -38,15 +38,15 @@ const TIE_S = 1e-6;
  * @returns {Standings}
  */
 export function buildStandings(workouts, choices = {}) {
-  const inOrder = inDateOrder(workouts);
+  const inOrder = sortByDate(workouts);
   const originalOf = findDuplicates(inOrder);
-  const idsWith = (choice) =>
+  const collectIds = (choice) =>
     new Set(
       Object.keys(choices)
         .filter((id) => choices[id][choice])
         .map((id) => originalOf.get(id) ?? id),
     );
-  const leftOut = idsWith('leftOut');
+  const leftOut = collectIds('leftOut');
 
   const shown = [];
   const medals = new Map();
@@ -55,12 +55,19 @@ export function buildStandings(workouts, choices = {}) {
     if (originalOf.has(workout.id)) return;
     shown.push(workout);
     const ofSport = podiums.get(workout.sport);
-    const won = ofSport && !leftOut.has(workout.id) && compete(workout, ofSport);
+    const won = ofSport && !leftOut.has(workout.id) && rankEfforts(workout, ofSport);
     if (won) medals.set(workout.id, won);
   });
 
   const records = [...podiums.values()].flat(2);
-  return { shown: shown.reverse(), originalOf, favourites: idsWith('favourite'), leftOut, medals, records };
+  return {
+    shown: shown.reverse(),
+    originalOf,
+    favourites: collectIds('favourite'),
+    leftOut,
+    medals,
+    records,
+  };
 }
 
 /**
@@ -68,7 +75,7 @@ export function buildStandings(workouts, choices = {}) {
  * @param {PersonalRecord[][]} podiums Its sport's, by distance
  * @returns {Medal[] | null}
  */
-function compete(workout, podiums) {
+function rankEfforts(workout, podiums) {
   const { efforts } = workout;
   let won = null;
   for (let distance = 0; distance < efforts.length; distance++) {

@@ -20,31 +20,32 @@ const RAIN_STEP_PERCENT = 14;
 const UV_STEPS = [6, 8, 11];
 
 /** A value outside what weather can be is as unknown as a missing one. */
-const within = (value, low, high) => (Number.isFinite(value) && value >= low && value <= high ? value : null);
+const keepWithin = (value, low, high) =>
+  Number.isFinite(value) && value >= low && value <= high ? value : null;
 const ifKnown = (value, derive) => (value === null ? null : derive(value));
-const roundedTo = (parts, value) => ifKnown(value, () => Math.round(value * parts) / parts);
-const flag = (value) => (typeof value === 'boolean' ? value : null);
-const stepsOver = (value, easy, step) => Math.max(0, Math.ceil((value - easy) / step));
+const roundTo = (parts, value) => ifKnown(value, () => Math.round(value * parts) / parts);
+const keepBoolean = (value) => (typeof value === 'boolean' ? value : null);
+const countStepsOver = (value, easy, step) => Math.max(0, Math.ceil((value - easy) / step));
 
 function roundFigures(hour) {
   return {
     // Left unrounded, or °F would be rounded twice.
-    feelsC: within(hour.feelsC, -100, 100),
-    windMs: roundedTo(10, within(hour.windMs, 0, 150)),
-    gustMs: roundedTo(10, within(hour.gustMs, 0, 150)),
-    windFromDeg: within(hour.windFromDeg, 0, 360),
-    rainChance: roundedTo(100, within(hour.rainChance, 0, 1)),
-    precipMm: within(hour.precipMm, 0, Infinity),
-    uvIndex: roundedTo(1, within(hour.uvIndex, 0, 50)),
-    daylight: flag(hour.daylight),
-    thunder: flag(hour.thunder),
+    feelsC: keepWithin(hour.feelsC, -100, 100),
+    windMs: roundTo(10, keepWithin(hour.windMs, 0, 150)),
+    gustMs: roundTo(10, keepWithin(hour.gustMs, 0, 150)),
+    windFromDeg: keepWithin(hour.windFromDeg, 0, 360),
+    rainChance: roundTo(100, keepWithin(hour.rainChance, 0, 1)),
+    precipMm: keepWithin(hour.precipMm, 0, Infinity),
+    uvIndex: roundTo(1, keepWithin(hour.uvIndex, 0, 50)),
+    daylight: keepBoolean(hour.daylight),
+    thunder: keepBoolean(hour.thunder),
   };
 }
 
-function windPenalty(windMs, gustMs, stepMs) {
+function calculateWindPenalty(windMs, gustMs, stepMs) {
   // Whole centimetres a second, so that no floating-point crumb tips it over a step.
   const feltCms = Math.round(100 * (windMs + Math.max(0, (gustMs ?? 0) - windMs) / 2));
-  return stepsOver(feltCms, 100 * EASY_WIND_MS, 100 * stepMs);
+  return countStepsOver(feltCms, 100 * EASY_WIND_MS, 100 * stepMs);
 }
 
 /** The sum of an hour's known penalties. */
@@ -64,12 +65,12 @@ export const rankPenalties = (penalties) =>
 export function judgeHour(hour, activity) {
   const { easyFeelsC, windStepMs } = TOLERANCES[activity];
   const weather = roundFigures(hour);
-  const wholeFeelsC = roundedTo(1, weather.feelsC);
+  const wholeFeelsC = roundTo(1, weather.feelsC);
   const penalties = {
-    heat: ifKnown(wholeFeelsC, (feels) => stepsOver(feels, easyFeelsC, HEAT_STEP_C)),
-    wind: ifKnown(weather.windMs, (wind) => windPenalty(wind, weather.gustMs, windStepMs)),
+    heat: ifKnown(wholeFeelsC, (feels) => countStepsOver(feels, easyFeelsC, HEAT_STEP_C)),
+    wind: ifKnown(weather.windMs, (wind) => calculateWindPenalty(wind, weather.gustMs, windStepMs)),
     rain: ifKnown(weather.rainChance, (chance) =>
-      stepsOver(Math.round(chance * 100), EASY_RAIN_PERCENT, RAIN_STEP_PERCENT),
+      countStepsOver(Math.round(chance * 100), EASY_RAIN_PERCENT, RAIN_STEP_PERCENT),
     ),
     sun: ifKnown(weather.uvIndex, (uv) => UV_STEPS.filter((step) => uv >= step).length),
   };

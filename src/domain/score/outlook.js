@@ -21,7 +21,7 @@ function getLight(hours) {
 }
 
 /** The longest run at the top score, then the earliest. */
-function bestWindow(hours, tomorrow) {
+function findBestWindow(hours, tomorrow) {
   const score = Math.max(0, ...hours.map((hour) => hour.score ?? 0));
   let longest = [];
   let run = [];
@@ -40,21 +40,21 @@ function bestWindow(hours, tomorrow) {
   };
 }
 
-function dayOutlook(hours, open, tomorrow) {
-  const bestWhere = (isWanted) =>
-    bestWindow(
+function buildDayOutlook(hours, open, tomorrow) {
+  const findBestWhere = (isWanted) =>
+    findBestWindow(
       open.filter((hour) => isWanted(hour.weather)),
       tomorrow,
     );
   return {
     hours,
-    best: bestWindow(open, tomorrow),
-    bestInDaylight: bestWhere((weather) => weather.daylight),
-    bestWithoutThunder: bestWhere((weather) => !weather.thunder),
+    best: findBestWindow(open, tomorrow),
+    bestInDaylight: findBestWhere((weather) => weather.daylight),
+    bestWithoutThunder: findBestWhere((weather) => !weather.thunder),
   };
 }
 
-function alternativesTo(best, today, tomorrow) {
+function findAlternatives(best, today, tomorrow) {
   const day = best.tomorrow ? tomorrow : today;
   const better = !best.tomorrow && tomorrow.bestInDaylight?.score >= best.score + CLEARLY_BETTER;
   const daylight = day.bestInDaylight ?? (better ? null : tomorrow.bestInDaylight);
@@ -90,10 +90,10 @@ export function buildOutlook(forecast, activity, now, zone = deviceZone) {
   const soon = +addMinutes(now, TOO_FEW_MINUTES);
   const left =
     dayNumber(soon, zone) > thisDay ? [] : todayHours.filter((hour) => addHours(hour.start, 1) > soon);
-  const today = dayOutlook(todayHours, left, false);
-  const tomorrow = dayOutlook(tomorrowHours, tomorrowHours, true);
+  const today = buildDayOutlook(todayHours, left, false);
+  const tomorrow = buildDayOutlook(tomorrowHours, tomorrowHours, true);
   const best = today.best ?? tomorrow.best;
-  return { today, tomorrow, best, alternatives: best ? alternativesTo(best, today, tomorrow) : [] };
+  return { today, tomorrow, best, alternatives: best ? findAlternatives(best, today, tomorrow) : [] };
 }
 
 /** Every hour from the current one to the end of tomorrow. */

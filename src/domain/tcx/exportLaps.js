@@ -1,5 +1,5 @@
-import { valuesAt } from '../workout/columns';
-import { meansBetween } from '../workout/analysis/timedSeries';
+import { interpolateAt } from '../workout/columns';
+import { averageBetween } from '../workout/analysis/timedSeries';
 import { buildDetail } from '../workout/detail/buildDetail';
 import { buildSplits } from '../workout/splits/splits';
 
@@ -14,43 +14,46 @@ import { buildSplits } from '../workout/splits/splits';
  */
 
 /** The running sum of the laps' own figures, scaled to end at the total. Null unless they nearly do. */
-function statedEdges(figures, total) {
+function scaleStatedEdges(figures, total) {
   let sum = 0;
   const edges = [0, ...figures.map((figure) => (sum += figure > 0 ? figure : 0))];
   return Math.abs(sum - total) <= total / 100 ? edges.map((edge) => edge && (edge * total) / sum) : null;
 }
 
-function ownLaps({ summary, track, clock, laps }) {
+function cutAtOwnLaps({ summary, track, clock, laps }) {
   const spanS = (summary.end - summary.start) / 1000;
   const own = laps.filter(({ startS }) => startS >= 0 && startS < spanS).sort((a, b) => a.startS - b.startS);
   if (own.length === 0) return null;
 
   const startsS = own.map((lap, index) => (index === 0 ? 0 : lap.startS));
   const timedS = [0, ...clock.activeTimes(startsS).slice(1), summary.activeSeconds];
-  const stated = (name) =>
-    statedEdges(
+  const getStatedEdges = (name) =>
+    scaleStatedEdges(
       own.map((lap) => lap[name]),
       summary[name] ?? 0,
     );
-  const edgesM = stated('distanceM') ?? (track && valuesAt(track.activeS, track.distanceM, timedS));
+  const edgesM =
+    getStatedEdges('distanceM') ?? (track && interpolateAt(track.activeS, track.distanceM, timedS));
   const rests = own.map((lap) => Boolean(lap.rest));
-  return edgesM && { startsS, edgesS: stated('activeSeconds') ?? timedS, edgesM, rests, trigger: 'Manual' };
+  return (
+    edgesM && { startsS, edgesS: getStatedEdges('activeSeconds') ?? timedS, edgesM, rests, trigger: 'Manual' }
+  );
 }
 
-function splitLaps(analysis, points, unitM) {
+function cutAtSplits(analysis, points, unitM) {
   const { summary, track } = analysis;
   const startsM = buildSplits(buildDetail(analysis), { unitM }).map((split) => split.fromM);
   if (startsM.length === 0) return null;
-  const activeStartsS = valuesAt(track.distanceM, track.activeS, startsM);
+  const activeStartsS = interpolateAt(track.distanceM, track.activeS, startsM);
   return {
-    startsS: [0, ...valuesAt(points.activeS, points.t, activeStartsS).slice(1)],
+    startsS: [0, ...interpolateAt(points.activeS, points.t, activeStartsS).slice(1)],
     edgesS: [...activeStartsS, summary.activeSeconds],
     edgesM: [...startsM, summary.distanceM],
     trigger: 'Distance',
   };
 }
 
-const oneLap = ({ activeSeconds, distanceM }) => ({
+const keepAsOneLap = ({ activeSeconds, distanceM }) => ({
   startsS: [0],
   edgesS: [0, activeSeconds],
   edgesM: [0, distanceM ?? 0],
@@ -58,7 +61,7 @@ const oneLap = ({ activeSeconds, distanceM }) => ({
 });
 
 /** Rounding the edges, and not each lap, keeps the sum true. */
-const across = (edges, index) =>
+const measureLap = (edges, index) =>
   (Math.round(edges[index + 1] * 1000) - Math.round(edges[index] * 1000)) / 1000;
 
 /**
@@ -68,13 +71,13 @@ const across = (edges, index) =>
 export function buildExportLaps(analysis, points, unitM) {
   const { summary, series } = analysis;
   const { startsS, edgesS, edgesM, rests, trigger } =
-    ownLaps(analysis) ?? splitLaps(analysis, points, unitM) ?? oneLap(summary);
+    cutAtOwnLaps(analysis) ?? cutAtSplits(analysis, points, unitM) ?? keepAsOneLap(summary);
   const heartRates =
-    startsS.length === 1 ? [summary.avgHr] : series.hr && meansBetween(series.hr, 'hr', edgesS).means;
+    startsS.length === 1 ? [summary.avgHr] : series.hr && averageBetween(series.hr, 'hr', edgesS).means;
   return startsS.map((startS, index) => ({
     startS,
-    seconds: across(edgesS, index),
-    distanceM: across(edgesM, index),
+    seconds: measureLap(edgesS, index),
+    distanceM: measureLap(edgesM, index),
     avgHr: heartRates?.[index] || null,
     rest: rests?.[index] ?? false,
     trigger,

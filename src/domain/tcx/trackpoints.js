@@ -1,5 +1,5 @@
 import { METRIC_TRAITS } from '../metrics';
-import { valuesAt } from '../workout/columns';
+import { interpolateAt } from '../workout/columns';
 import { wrapDegrees } from '../workout/geo';
 
 /** A sample this near to a trackpoint shares it. */
@@ -40,7 +40,7 @@ function collectTimes({ summary, clock, path, series }, distanceTimes) {
 }
 
 /** For each time, the value of the latest row up to `aheadS` after it, or NaN if that is over `heldS` old. */
-function valuesHeld(t, v, times, { aheadS, heldS }) {
+function holdValues(t, v, times, { aheadS, heldS }) {
   let row = -1;
   return times.map((time) => {
     while (t[row + 1] <= time + aheadS && t[row] !== time) row++;
@@ -48,9 +48,9 @@ function valuesHeld(t, v, times, { aheadS, heldS }) {
   });
 }
 
-function readings(metric, { t, v }, times) {
+function sampleMetric(metric, { t, v }, times) {
   const { low, high } = METRIC_TRAITS[metric];
-  const values = valuesHeld(t, v, times, { aheadS: SHARED_S, heldS: HELD_S });
+  const values = holdValues(t, v, times, { aheadS: SHARED_S, heldS: HELD_S });
   return values.map((value) => (value >= low && value <= high ? value : NaN));
 }
 
@@ -65,12 +65,14 @@ export function buildTrackpoints(analysis, distanceTimes) {
   const { track, clock, path, series } = analysis;
   const t = collectTimes(analysis, track ? distanceTimes : []);
   const activeS = clock.activeTimes(t);
-  const fixes = (column) => valuesHeld(path.t, column, t, { aheadS: 0, heldS: 0 });
+  const sampleFixes = (column) => holdValues(path.t, column, t, { aheadS: 0, heldS: 0 });
   return {
     t,
     activeS,
-    ...(path && { lat: fixes(path.lat), lon: fixes(path.lon).map(wrapDegrees) }),
-    ...(track && { distance: valuesAt(track.activeS, track.distanceM, activeS) }),
-    ...Object.fromEntries(Object.entries(series).map(([name, table]) => [name, readings(name, table, t)])),
+    ...(path && { lat: sampleFixes(path.lat), lon: sampleFixes(path.lon).map(wrapDegrees) }),
+    ...(track && { distance: interpolateAt(track.activeS, track.distanceM, activeS) }),
+    ...Object.fromEntries(
+      Object.entries(series).map(([name, table]) => [name, sampleMetric(name, table, t)]),
+    ),
   };
 }

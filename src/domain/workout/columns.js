@@ -1,5 +1,5 @@
 /** The values of `ys` where the rising column `xs` first reaches each rising target. Its ends hold beyond it. */
-export function valuesAt(xs, ys, targets) {
+export function interpolateAt(xs, ys, targets) {
   const count = targets.length;
   const values = new Float64Array(count);
   const last = xs.length - 1;
@@ -21,7 +21,7 @@ export function valuesAt(xs, ys, targets) {
 export const lastItem = (column) => column[column.length - 1];
 
 /** The edges of `parts` equal parts of 0 to `total`. */
-export function evenEdges(total, parts) {
+export function divideEvenly(total, parts) {
   const edges = new Float64Array(parts + 1);
   for (let k = 0; k < parts; k++) edges[k] = (total * k) / parts;
   edges[parts] = total;
@@ -36,7 +36,7 @@ export function findMedian(values) {
 const STEPS_SAMPLED = 63;
 
 /** The median step of a column of times, judged from a spread of its steps. */
-export function typicalStep(t) {
+export function findTypicalStep(t) {
   const stride = Math.ceil(t.length / STEPS_SAMPLED);
   const steps = [];
   for (let i = 1; i < t.length; i += stride) if (t[i] > t[i - 1]) steps.push(t[i] - t[i - 1]);

@@ -13,7 +13,7 @@ export const wrapDegrees = (degrees) => degrees - 360 * Math.round(degrees / 360
 export const compassDegrees = (degrees) => ((degrees % 360) + 360) % 360;
 
 /** The straight line between two places that are near enough for the earth to count as flat. */
-export function lineBetween(from, to) {
+export function measureLine(from, to) {
   const north = to.lat - from.lat;
   const east = wrapDegrees(to.lon - from.lon) * cosDegrees((from.lat + to.lat) / 2);
   return {

@@ -22,7 +22,7 @@
  * @property {number} [avgHr]
  */
 
-export const unknownColumn = (length) => new Float64Array(length).fill(NaN);
+export const createEmptyColumn = (length) => new Float64Array(length).fill(NaN);
 
 /** Minutes east of UTC, or null if no zone on earth lies there. */
-export const zoneOrNull = (minutes) => (Math.abs(minutes) <= 14 * 60 ? minutes : null);
+export const parseZone = (minutes) => (Math.abs(minutes) <= 14 * 60 ? minutes : null);

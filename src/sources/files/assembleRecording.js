@@ -11,7 +11,7 @@ const NEVER_ZERO = ['hr', 'stride', 'gct', 'vertOsc'];
 const isInstant = (time) => time >= EARLIEST && time <= LATEST;
 const positiveOrNull = (value) => (value > 0 && value < Infinity ? value : null);
 
-function middleInstant({ points, start }) {
+function findMiddleInstant({ points, start }) {
   for (const { time } of points) {
     const sorted = time.slice().sort();
     const first = sorted.findIndex(isInstant);
@@ -24,7 +24,7 @@ function middleInstant({ points, start }) {
 }
 
 /** The rows of a table whose time lies in a span, with the first and last of those times. */
-function rowsWithin(points, from, to) {
+function keepRowsWithin(points, from, to) {
   const { time } = points;
   let [first, last, count] = [Infinity, -Infinity, 0];
   for (let i = 0; i < time.length; i++) {
@@ -41,7 +41,7 @@ function rowsWithin(points, from, to) {
 }
 
 /** Blanks what stands for "no reading", and says whether anything but zeros is left. */
-function tidyColumn(name, values) {
+function blankInvalidValues(name, values) {
   const lowest = name === 'altitude' ? -1000 : NEVER_ZERO.includes(name) ? Number.MIN_VALUE : 0;
   let hasReading = false;
   for (let i = 0; i < values.length; i++) {
@@ -82,22 +82,22 @@ function assembleLaps(laps, start, end) {
  * @returns A recording that still lacks its ids, or null if nothing in the activity takes any time
  */
 export function assembleRecording(activity) {
-  const middle = middleInstant(activity);
+  const middle = findMiddleInstant(activity);
   const [from, to] = [middle - REACH_MS, middle + REACH_MS];
-  const tables = activity.points.map((points) => rowsWithin(points, from, to));
+  const tables = activity.points.map((points) => keepRowsWithin(points, from, to));
   const stated = [activity.start, activity.end].filter((time) => time >= from && time <= to);
   const start = Math.min(...stated, ...tables.map(({ first }) => first));
   const end = Math.max(...stated, ...tables.map(({ last }) => last));
   if (!(end > start)) return null;
 
-  const secondsIn = (instant) => (instant - start) / 1000;
+  const toElapsedSeconds = (instant) => (instant - start) / 1000;
   const series = {};
   let route = null;
   for (const { points } of tables) {
     const { time, lat, lon, ...columns } = points;
-    const t = time.map(secondsIn);
+    const t = time.map(toElapsedSeconds);
     if (lat && lon) route = assembleRoute(t, lat, lon);
-    for (const [name, v] of Object.entries(columns)) if (tidyColumn(name, v)) series[name] = { t, v };
+    for (const [name, v] of Object.entries(columns)) if (blankInvalidValues(name, v)) series[name] = { t, v };
   }
 
   const { sport, indoor, sourceName, fromWatch, utcOffsetMin, pauses = [], breaks = [] } = activity;
@@ -115,9 +115,12 @@ export function assembleRecording(activity) {
     series,
     route,
     pauses: pauses
-      .map(([pause, resume]) => [secondsIn(Math.max(pause, start)), secondsIn(Math.min(resume, end))])
+      .map(([pause, resume]) => [
+        toElapsedSeconds(Math.max(pause, start)),
+        toElapsedSeconds(Math.min(resume, end)),
+      ])
       .filter(([pause, resume]) => resume > pause),
-    breaks: breaks.filter((time) => time > start && time <= end).map(secondsIn),
+    breaks: breaks.filter((time) => time > start && time <= end).map(toElapsedSeconds),
     laps: assembleLaps(activity.laps, start, end),
   };
   return withSport(recording, sport);

@@ -19,13 +19,13 @@ const STRAVA_TYPES = new Map([
 ]);
 
 /** The sport that a file's word means, or null if it means none for certain. */
-export function sportNamed(word) {
+export function parseSport(word) {
   const name = word.trim().toLowerCase();
   return STRAVA_TYPES.get(name) ?? SPORT_WORDS.find(([, words]) => words.test(name))?.[0] ?? null;
 }
 
 /** Takes a sport's or an app's name. A virtual ride has a route, but not one where the rider was. */
-export const soundsIndoor = (words) =>
+export const isIndoorName = (words) =>
   /indoor|treadmill|virtual|spin|lap.?swim|pool|elliptical|zwift|trainer.?road|rouvy|whoosh|peloton/i.test(
     words,
   );
@@ -33,7 +33,7 @@ export const soundsIndoor = (words) =>
 /** No one takes more strides a minute than this, so a higher typical value already counts single steps. */
 const MOST_STRIDES = { run: 125, walk: 80 };
 
-function inSteps(cadence, sport) {
+function convertToSteps(cadence, sport) {
   let balance = 0;
   const { t, v } = cadence;
   for (let i = 0; i < v.length; i++) if (v[i] > 0) balance += v[i] > MOST_STRIDES[sport] ? 1 : -1;
@@ -50,7 +50,9 @@ export function withSport(recording, sport) {
   const { cadence, cyclePower: power, ...series } = recording.series;
   const onFoot = sport in MOST_STRIDES;
   if (cadence)
-    series[sport === 'cycle' ? 'cycleCadence' : 'cadence'] = onFoot ? inSteps(cadence, sport) : cadence;
+    series[sport === 'cycle' ? 'cycleCadence' : 'cadence'] = onFoot
+      ? convertToSteps(cadence, sport)
+      : cadence;
   if (power) series[onFoot ? 'runPower' : 'cyclePower'] = power;
   return { ...recording, sport, series };
 }

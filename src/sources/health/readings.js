@@ -8,29 +8,29 @@ const OVERLAP_ALLOWED_MS = 1000;
 /** Steps come in whole numbers every few seconds, which is too coarse a count for a rate. */
 const RATE_WINDOW_MS = 10_000;
 
-const inOrder = (readings) => [...readings].sort((a, b) => a.start - b.start || a.end - b.end);
+const sortReadings = (readings) => [...readings].sort((a, b) => a.start - b.start || a.end - b.end);
 
 /** Seconds since a workout's start, held within the workout. */
-export const secondsInto = (workout, instant) =>
+export const toWorkoutSeconds = (workout, instant) =>
   (Math.min(Math.max(instant, workout.start), workout.end) - workout.start) / 1000;
 
 const toSeries = (points) =>
   points.length > 0 ? { t: points.map(([t]) => t), v: points.map(([, v]) => v) } : null;
 
 /** @returns {Series | null} */
-export function levelSeries(readings, workout) {
+export function buildLevelSeries(readings, workout) {
   const inside = readings.filter(({ start, end }) => end >= workout.start && start <= workout.end);
-  return toSeries(inOrder(inside).map(({ start, value }) => [secondsInto(workout, start), value]));
+  return toSeries(sortReadings(inside).map(({ start, value }) => [toWorkoutSeconds(workout, start), value]));
 }
 
 /**
  * The amounts that lie mostly inside the workout, cut to it. One that overlaps an earlier one is left out:
  * some apps write a total beside its parts.
  */
-function amountsInside(readings, workout) {
+function clipAmounts(readings, workout) {
   const amounts = [];
   let nextFrom = -Infinity;
-  for (const reading of inOrder(readings)) {
+  for (const reading of sortReadings(readings)) {
     const start = Math.max(reading.start, workout.start);
     const end = Math.min(reading.end, workout.end);
     const share =
@@ -43,30 +43,30 @@ function amountsInside(readings, workout) {
 }
 
 /** @returns {Series | null} The running total, which stands still wherever no amount was counted */
-export function cumulativeSeries(readings, workout) {
+export function buildCumulativeSeries(readings, workout) {
   const points = [];
   let total = 0;
   let reached = -Infinity;
-  for (const { start, end, value } of amountsInside(readings, workout)) {
-    if (start > reached) points.push([secondsInto(workout, start), total]);
+  for (const { start, end, value } of clipAmounts(readings, workout)) {
+    if (start > reached) points.push([toWorkoutSeconds(workout, start), total]);
     total += value;
     reached = Math.max(reached, end);
-    points.push([secondsInto(workout, reached), total]);
+    points.push([toWorkoutSeconds(workout, reached), total]);
   }
   return toSeries(points);
 }
 
 /** @returns {Series | null} Counts as a rate a minute */
-export function rateSeries(readings, workout) {
+export function buildRateSeries(readings, workout) {
   const points = [];
   let count = 0;
   let countedMs = 0;
-  for (const { start, end, value } of amountsInside(readings, workout)) {
+  for (const { start, end, value } of clipAmounts(readings, workout)) {
     if (end === start) continue;
     count += value;
     countedMs += end - start;
     if (countedMs < RATE_WINDOW_MS) continue;
-    points.push([secondsInto(workout, end), (count / countedMs) * 60_000]);
+    points.push([toWorkoutSeconds(workout, end), (count / countedMs) * 60_000]);
     count = countedMs = 0;
   }
   return toSeries(points);
@@ -76,13 +76,13 @@ export function rateSeries(readings, workout) {
  * @param {{time: number, lat: number, lon: number, alt: number}[]} fixes
  * @returns {import('../contracts').RouteAnswer}
  */
-export function routeAnswer(fixes, workout) {
+export function buildRouteAnswer(fixes, workout) {
   const inside = fixes
     .filter(({ time }) => time >= workout.start && time <= workout.end)
     .sort((a, b) => a.time - b.time);
   if (inside.length === 0) return { status: 'none' };
   const route = {
-    t: inside.map(({ time }) => secondsInto(workout, time)),
+    t: inside.map(({ time }) => toWorkoutSeconds(workout, time)),
     lat: inside.map(({ lat }) => lat),
     lon: inside.map(({ lon }) => lon),
     alt: inside.map(({ alt }) => alt),
@@ -90,4 +90,4 @@ export function routeAnswer(fixes, workout) {
   return { status: 'ready', route };
 }
 
-export const totalSeconds = (spans) => spans.reduce((sum, [fromS, toS]) => sum + toS - fromS, 0);
+export const sumSeconds = (spans) => spans.reduce((sum, [fromS, toS]) => sum + toS - fromS, 0);

@@ -29,7 +29,7 @@ const NEWEST = { before: Date.UTC(2200, 0), seen: [] };
  * @param {WorkoutStore} store
  * @returns {import('../contracts').HealthSource['listWorkouts']}
  */
-export const workoutFeed = (store) =>
+export const createWorkoutFeed = (store) =>
   async function listWorkouts(since) {
     /** @type {Cursor} */
     const cursor = since ? JSON.parse(since) : { ...NEWEST, gaps: {} };
@@ -40,7 +40,7 @@ export const workoutFeed = (store) =>
       : { workouts: [], deletedIds: [], mark: await store.markNow(), hasMore: false };
     if (!changes) return listWorkouts(null);
 
-    const older = await walk(store, cursor);
+    const older = await readOlderPage(store, cursor);
     // A refusal also looks like an empty store, and a mark taken then would hide everything for good.
     if (!since && older.isEmpty) return { workouts: [], deletedIds: [], cursor: null, hasMore: false };
 
@@ -49,7 +49,7 @@ export const workoutFeed = (store) =>
       allowed.length > 0
         ? { ...NEWEST, backTo: Math.min(backTo, cursor.reread?.backTo ?? Infinity) }
         : cursor.reread;
-    const again = rereadFrom && (await walk(store, rereadFrom));
+    const again = rereadFrom && (await readOlderPage(store, rereadFrom));
     // Nor does a refusal end the second walk.
     const isRereading = again && (again.hasMore || (again.isEmpty && older.isEmpty));
 
@@ -70,13 +70,13 @@ export const workoutFeed = (store) =>
   };
 
 /** One page of a walk. Copies can start in the same instant, so the next page overlaps this one's last. */
-async function walk(store, { before, seen, backTo }) {
+async function readOlderPage(store, { before, seen, backTo }) {
   const page = await store.readOlder(before, PAGE_SIZE + seen.length, backTo ?? -Infinity);
   if (page.workouts.length === 0) {
     return { isEmpty: true, unseen: [], hasMore: false, next: { before, seen, backTo } };
   }
   const isWanted = ({ start }) => backTo === undefined || start >= backTo;
-  const idsOf = (workouts) => workouts.map(({ id }) => id);
+  const listIds = (workouts) => workouts.map(({ id }) => id);
   const oldest = page.workouts[page.workouts.length - 1];
   const unseen = page.workouts.filter((workout) => isWanted(workout) && !seen.includes(workout.id));
   const overlap = page.workouts.filter(({ start }) => start <= oldest.start + 1);
@@ -84,7 +84,7 @@ async function walk(store, { before, seen, backTo }) {
     isEmpty: false,
     unseen,
     hasMore: page.hasMore && unseen.length > 0 && isWanted(oldest),
-    next: { before: oldest.start + 1, seen: idsOf(overlap), backTo },
-    span: { after: oldest.start, before, ids: [...seen, ...idsOf(unseen)] },
+    next: { before: oldest.start + 1, seen: listIds(overlap), backTo },
+    span: { after: oldest.start, before, ids: [...seen, ...listIds(unseen)] },
   };
 }

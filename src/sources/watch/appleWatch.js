@@ -43,7 +43,7 @@ export function createAppleWatch(session) {
     });
   }
 
-  const tell = (listeners, news) => Promise.all([...listeners].map((listener) => listener(news)));
+  const notify = (listeners, news) => Promise.all([...listeners].map((listener) => listener(news)));
 
   async function takeMessage(name) {
     const { id, revision = null, empty } = JSON.parse(await session.readInbox(name));
@@ -53,14 +53,14 @@ export function createAppleWatch(session) {
     );
     const listeners = empty ? emptyListeners : ackListeners;
     if (listeners.size === 0) return;
-    await tell(listeners, { id, revision });
+    await notify(listeners, { id, revision });
     await session.clearInbox(name);
   }
 
   async function takeRun(name) {
     if (runListeners.size === 0) return;
     const bytes = new TextEncoder().encode(await session.readInbox(name));
-    await tell(runListeners, { name, bytes, setAside: () => session.setAside(name) });
+    await notify(runListeners, { name, bytes, setAside: () => session.setAside(name) });
     await session.clearInbox(name);
     // If this does not get through, the watch sends the run again, and is told then.
     await session.transfer(name, JSON.stringify({ stored: name }));
@@ -69,7 +69,7 @@ export function createAppleWatch(session) {
   // What a listener could not take stays in the inbox, and is offered at the next look.
   const leaveForLater = () => {};
   let lastLook = Promise.resolve();
-  function lookInInbox() {
+  function checkInbox() {
     lastLook = lastLook
       .then(async () => {
         for (const name of (await session.listInbox()).sort()) {
@@ -81,11 +81,11 @@ export function createAppleWatch(session) {
 
   const listenWith = (listeners) => (listener) => {
     listeners.add(listener);
-    lookInInbox();
+    checkInbox();
     return () => listeners.delete(listener);
   };
 
-  session.addListener('onInbox', lookInInbox);
+  session.addListener('onInbox', checkInbox);
   session.addListener('onTransferFailed', ({ json }) => fail(json, new Error('The transfer failed')));
 
   return {

@@ -27,10 +27,10 @@ const HOT_DAY = {
   rainAt: 23,
 };
 
-const tenths = (value) => Math.round(value * 10) / 10;
+const roundToTenths = (value) => Math.round(value * 10) / 10;
 
 /** A day in a temperate, northern place. */
-function usualDay(clock) {
+function generateDay(clock) {
   const kind = KINDS_OF_DAY[Math.floor(clock / DAY_MS) % KINDS_OF_DAY.length];
   const summer = (1 - Math.cos((clock.getUTCMonth() * Math.PI) / 6)) / 2;
   return {
@@ -43,7 +43,7 @@ function usualDay(clock) {
 }
 
 /** @returns {import('@/domain/score/shapes').WeatherHour} */
-function hourAt(instant, dayOf) {
+function generateHour(instant, dayOf) {
   const clock = wallClock(instant);
   const day = dayOf(clock);
   const hour = clock.getUTCHours();
@@ -56,13 +56,13 @@ function hourAt(instant, dayOf) {
   const mugginess = Math.max(0, tempC - 21) / 4;
   return {
     hour: new Date(instant).toISOString(),
-    tempC: tenths(tempC),
-    feelsC: tenths(tempC - windChill + mugginess),
-    precipMm: tenths(Math.max(0, rainChance - 0.5) * 4),
+    tempC: roundToTenths(tempC),
+    feelsC: roundToTenths(tempC - windChill + mugginess),
+    precipMm: roundToTenths(Math.max(0, rainChance - 0.5) * 4),
     rainChance: Math.round(rainChance * 20) / 20,
     uvIndex: Math.round(day.uv * Math.max(0, sunHeight) ** 3),
-    windMs: tenths(windMs),
-    gustMs: tenths(windMs * 1.7),
+    windMs: roundToTenths(windMs),
+    gustMs: roundToTenths(windMs * 1.7),
     windFromDeg: (day.fromDeg + hour) % 360,
     daylight: sunHeight > 0,
     thunder: Boolean(day.thundery) && tempC > 15 && rainChance > 0.7,
@@ -70,7 +70,7 @@ function hourAt(instant, dayOf) {
 }
 
 const generateHours = (start, count, dayOf) =>
-  Array.from({ length: count }, (_, index) => hourAt(+addHours(start, index), dayOf));
+  Array.from({ length: count }, (_, index) => generateHour(+addHours(start, index), dayOf));
 
 /**
  * Generated days in the device's zone, the same for every place.
@@ -91,13 +91,17 @@ export function createSampleWeather({ now, preset = 'usual' }) {
     async history(lat, lon, hourStart, hours) {
       reach();
       const wind = preset === 'north-wind' && { windMs: 4, gustMs: 6, windFromDeg: 0 };
-      return generateHours(hourStart, hours, usualDay).map((hour) => ({ ...hour, ...wind }));
+      return generateHours(hourStart, hours, generateDay).map((hour) => ({ ...hour, ...wind }));
     },
     async forecast() {
       reach();
       const instant = now();
       const thisHour = +startOfHour(instant);
-      return generateHours(thisHour, FORECAST_HOURS, preset === 'hot-afternoon' ? () => HOT_DAY : usualDay);
+      return generateHours(
+        thisHour,
+        FORECAST_HOURS,
+        preset === 'hot-afternoon' ? () => HOT_DAY : generateDay,
+      );
     },
     getAttribution: async () => null,
   };

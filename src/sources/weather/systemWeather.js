@@ -18,7 +18,7 @@ const THUNDER = ['thunderstorms', 'isolatedThunderstorms', 'scatteredThunderstor
 
 const callWithTimeout = (call) => withTimeout(call, WEATHER_TIMEOUT_MS);
 
-const weatherHour = ({ start, condition, gustMs = null, ...measures }) => ({
+const toWeatherHour = ({ start, condition, gustMs = null, ...measures }) => ({
   hour: new Date(start).toISOString(),
   ...measures,
   gustMs,
@@ -42,7 +42,7 @@ export function createSystemWeather(service, now) {
     );
     const hours = answer.filter((hour) => hour.start > start);
     if (hours.length === 0) throw new Error('The weather service has no such hours');
-    return hours.map(weatherHour);
+    return hours.map(toWeatherHour);
   }
 
   return {

@@ -3,11 +3,11 @@ import { getSportTraits, SPORTS } from '@/domain/sports';
 import { createActiveClock } from './clock';
 import { lastItem } from '../columns';
 import { hasAltitude, buildRelief } from './elevation';
-import { meansBetween, timedSeries } from './timedSeries';
+import { averageBetween, buildTimedSeries } from './timedSeries';
 import { buildPath } from './path';
 import { findPauses } from './pauses';
 import { buildProgress } from './progress';
-import { inTimeOrder, measureSpan } from './timeOrder';
+import { sortByTime, measureSpan } from './timeOrder';
 import { buildTrack } from './track';
 
 function pickAltitude(series, route, { sport, indoor }) {
@@ -16,9 +16,9 @@ function pickAltitude(series, route, { sport, indoor }) {
   return [series.altitude, route?.alt && { t: route.t, v: route.alt }].find(hasAltitude);
 }
 
-function averageHeartRate(statedHr, series, activeSeconds) {
+function pickAverageHeartRate(statedHr, series, activeSeconds) {
   if (statedHr >= METRIC_TRAITS.hr.low && statedHr <= METRIC_TRAITS.hr.high) return statedHr;
-  return series ? meansBetween(series, 'hr', [0, activeSeconds]).mean : null;
+  return series ? averageBetween(series, 'hr', [0, activeSeconds]).mean : null;
 }
 
 const pickFullest = (tables) => tables.reduce((a, b) => (b.t.length > (a?.t.length ?? 1) ? b : a), null);
@@ -33,7 +33,7 @@ export function analyse(recording) {
   const limits = getSportTraits(sport).speedLimits;
   const statedM = recording.distanceM > 0 && recording.distanceM < Infinity ? recording.distanceM : null;
 
-  const { series, route } = inTimeOrder(recording);
+  const { series, route } = sortByTime(recording);
   const moving = [series.distance, route].filter(Boolean);
   const spanS = measureSpan(recording, moving) || measureSpan(recording, Object.values(series));
   const path = buildPath(route, limits, spanS);
@@ -47,7 +47,7 @@ export function analyse(recording) {
   const { distanceM, track } = buildTrack(progress, clock, { statedM, activeSeconds, indoor, limits });
 
   const altitude = pickAltitude(series, route, { sport, indoor });
-  const timed = timedSeries({ ...series, altitude }, clock, activeSeconds);
+  const timed = buildTimedSeries({ ...series, altitude }, clock, activeSeconds);
   const relief = timed.altitude ? buildRelief(timed.altitude, clock.pauses) : null;
   const outdoorPath = indoor ? null : path;
 
@@ -65,7 +65,7 @@ export function analyse(recording) {
       activeSeconds,
       distanceM,
       elevationGainM: relief?.gainM ?? null,
-      avgHr: averageHeartRate(recording.avgHr, timed.hr, activeSeconds),
+      avgHr: pickAverageHeartRate(recording.avgHr, timed.hr, activeSeconds),
       hasRoute: outdoorPath !== null,
     },
     track,

@@ -1,5 +1,5 @@
 import { memoiseByRef } from '../columns';
-import { pausedSeconds } from './pauses';
+import { sumPausedSeconds } from './pauses';
 
 /**
  * @typedef {object} Clock Turns elapsed time into active time.
@@ -10,7 +10,7 @@ import { pausedSeconds } from './pauses';
 
 /** @returns {Clock} */
 export function createActiveClock({ pauses, activeSeconds }, spanS) {
-  const runningS = spanS - pausedSeconds(pauses);
+  const runningS = spanS - sumPausedSeconds(pauses);
   const rate = runningS > 0 ? activeSeconds / runningS : 0;
   const stops = [...pauses, [spanS, Infinity]];
 

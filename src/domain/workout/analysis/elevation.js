@@ -15,7 +15,7 @@ export function hasAltitude(series) {
 }
 
 /** The heights as they were climbed: what changed during a pause or in one leap is taken out. */
-function levelledHeights({ t, v, activeS: times }, pauses) {
+function levelHeights({ t, v, activeS: times }, pauses) {
   const { low, high } = METRIC_TRAITS.altitude;
   const rows = t.length;
   const activeS = new Float64Array(rows);
@@ -47,7 +47,7 @@ function levelledHeights({ t, v, activeS: times }, pauses) {
  * @returns {import('../shapes').Relief}
  */
 export function buildRelief(altitude, pauses) {
-  const { activeS, heightM: raw } = levelledHeights(altitude, pauses);
+  const { activeS, heightM: raw } = levelHeights(altitude, pauses);
   const count = raw.length;
   const heightM = new Float64Array(count);
   const last = count - 1;

@@ -1,5 +1,5 @@
-import { cosDegrees, lineBetween, METRES_PER_DEGREE, wrapDegrees } from '../geo';
-import { reachM } from './reach';
+import { cosDegrees, measureLine, METRES_PER_DEGREE, wrapDegrees } from '../geo';
+import { getReachM } from './reach';
 
 /** Fewer fixes than this, out of reach of the rest, are a fault and not a part of the way. */
 const FEWEST_FIXES = 10;
@@ -9,7 +9,7 @@ const SHIFT_M = 500;
 const LOOK_BACK = 8;
 
 /** Measures along the fixes. A step out of reach has no length, and its index is listed in `jumps`. */
-function measure(route, limits, spanS) {
+function measurePath(route, limits, spanS) {
   const { t: times, lat: lats, lon: lons } = route;
   const rows = times.length;
   const [t, lat, lon, distanceM] = [0, 0, 0, 0].map(() => new Float64Array(rows));
@@ -32,7 +32,7 @@ function measure(route, limits, spanS) {
       east *= eastScale;
       const north = y - lastLat;
       const step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
-      if (step <= burst || step <= reachM(limits, time - lastT)) total += step;
+      if (step <= burst || step <= getReachM(limits, time - lastT)) total += step;
       else jumps.push(count);
     }
     t[count] = lastT = time;
@@ -49,10 +49,10 @@ function measure(route, limits, spanS) {
 }
 
 /** Of the runs of fixes between jumps, those that belong to the way: each as `[first, after last]`. */
-function soundRuns({ t, lat, lon }, jumps, limits) {
-  const placeOf = (i) => ({ lat: lat[i], lon: lon[i] });
-  const reaches = (a, b, slackM = 0) =>
-    lineBetween(placeOf(a), placeOf(b)).lengthM <= reachM(limits, t[b] - t[a]) + slackM;
+function findValidSegments({ t, lat, lon }, jumps, limits) {
+  const getPlace = (i) => ({ lat: lat[i], lon: lon[i] });
+  const canReach = (a, b, slackM = 0) =>
+    measureLine(getPlace(a), getPlace(b)).lengthM <= getReachM(limits, t[b] - t[a]) + slackM;
   const groups = [];
   [0, ...jumps].forEach((from, k) => {
     const to = jumps[k] ?? t.length;
@@ -61,7 +61,7 @@ function soundRuns({ t, lat, lon }, jumps, limits) {
     let best = -1;
     for (let g = groups.length - 1, between = 0; g >= earliest; between += groups[g--].fixes) {
       const isBetter = between <= groups[g].fixes && (best < 0 || groups[g].fixes > groups[best].fixes);
-      if (isBetter && reaches(groups[g].last, from)) best = g;
+      if (isBetter && canReach(groups[g].last, from)) best = g;
     }
     if (best < 0) groups.push({ runs: [], fixes: 0, last: 0 });
     else groups.length = best + 1;
@@ -73,7 +73,7 @@ function soundRuns({ t, lat, lon }, jumps, limits) {
   const main = groups.reduce((a, b) => (b.fixes > a.fixes ? b : a));
   const belongs = (group) => {
     const [a, b] = group.last < main.last ? [group.last, main.runs[0][0]] : [main.last, group.runs[0][0]];
-    return group.fixes >= FEWEST_FIXES && (group.fixes * 10 > main.fixes || reaches(a, b, SHIFT_M));
+    return group.fixes >= FEWEST_FIXES && (group.fixes * 10 > main.fixes || canReach(a, b, SHIFT_M));
   };
   return groups.filter((group) => group === main || belongs(group)).flatMap((group) => group.runs);
 }
@@ -84,11 +84,12 @@ function soundRuns({ t, lat, lon }, jumps, limits) {
  */
 export function buildPath(route, limits, spanS) {
   if (!route?.lat || !route.lon) return null;
-  let { path, jumps } = measure(route, limits, spanS);
+  let { path, jumps } = measurePath(route, limits, spanS);
   if (jumps.length) {
     const lat = new Float64Array(path.t.length).fill(NaN);
-    for (const [from, to] of soundRuns(path, jumps, limits)) lat.set(path.lat.subarray(from, to), from);
-    ({ path, jumps } = measure({ t: path.t, lat, lon: path.lon.map(wrapDegrees) }, limits, spanS));
+    for (const [from, to] of findValidSegments(path, jumps, limits))
+      lat.set(path.lat.subarray(from, to), from);
+    ({ path, jumps } = measurePath({ t: path.t, lat, lon: path.lon.map(wrapDegrees) }, limits, spanS));
   }
   return path.distanceM[path.t.length - 1] > 0 ? path : null;
 }

@@ -1,4 +1,4 @@
-import { lastItem, typicalStep } from '../columns';
+import { lastItem, findTypicalStep } from '../columns';
 
 /** @typedef {[startS: number, endS: number]} Pause */
 
@@ -9,7 +9,7 @@ const SHORTEST_STANDSTILL_S = 5;
 /** Whole-second clocks leave this much unaccounted for, and a second more for each stated pause. */
 const ROUNDING_S = 3;
 
-export const pausedSeconds = (pauses) => pauses.reduce((sum, [from, to]) => sum + to - from, 0);
+export const sumPausedSeconds = (pauses) => pauses.reduce((sum, [from, to]) => sum + to - from, 0);
 
 /** In order, within the workout, and merged where they touch. */
 function mergePauses(pauses, spanS) {
@@ -65,11 +65,11 @@ function findStandstills({ t, distanceM }, overS, stillMs) {
   return stands;
 }
 
-const longestFirst = (pauses) => pauses.sort((a, b) => b[1] - b[0] - (a[1] - a[0]));
+const sortLongestFirst = (pauses) => pauses.sort((a, b) => b[1] - b[0] - (a[1] - a[0]));
 
 /** The likeliest pauses that add up to `missingS`, leaving alone what is stated. */
-function pausesAccountingFor(missingS, samples, stated, setting) {
-  const overS = Math.min(LONG_GAP_S, typicalStep(samples.t) * 2.5);
+function inferMissingPauses(missingS, samples, stated, setting) {
+  const overS = Math.min(LONG_GAP_S, findTypicalStep(samples.t) * 2.5);
   const { gaps, usualMs } = findGaps(samples, { ...setting, overS });
   const [idle, rest, moving] = [[], [], []];
   for (const { from, to, movedM, isBreak } of gaps) {
@@ -79,19 +79,19 @@ function pausesAccountingFor(missingS, samples, stated, setting) {
     if (isStop) rest.push([from, from + movingS]);
   }
   const stands = samples.distanceM ? findStandstills(samples, overS, usualMs * STILL_SHARE) : [];
-  const clearOfStated = ([from, to]) => !stated.some((pause) => pause[0] < to && pause[1] > from);
+  const isClearOfStated = ([from, to]) => !stated.some((pause) => pause[0] < to && pause[1] > from);
   const found = [];
   let leftS = missingS;
-  for (const [from, to] of [idle, rest, stands, moving].flatMap(longestFirst)) {
+  for (const [from, to] of [idle, rest, stands, moving].flatMap(sortLongestFirst)) {
     if (leftS < 0.5) break;
-    if (!clearOfStated([from, to])) continue;
+    if (!isClearOfStated([from, to])) continue;
     found.push([Math.max(from, to - leftS), to]);
     leftS -= Math.min(leftS, to - from);
   }
   return found;
 }
 
-function evidentPauses(samples, setting) {
+function findEvidentPauses(samples, setting) {
   const { gaps, usualMs } = findGaps(samples, { ...setting, overS: LONG_GAP_S });
   const isStill = ({ from, to, movedM }) =>
     samples.distanceM && to - from > LONG_GAP_S && movedM < usualMs * STILL_SHARE * (to - from);
@@ -108,15 +108,15 @@ export function findPauses(recording, samples, { spanS, unplacedM }) {
   const stated = mergePauses(recording.pauses ?? [], spanS);
   const statedS = recording.activeSeconds;
   if (statedS > 0 && statedS < Infinity) {
-    const missingS = spanS - pausedSeconds(stated) - statedS;
+    const missingS = spanS - sumPausedSeconds(stated) - statedS;
     const isShort = samples && missingS > ROUNDING_S + stated.length;
-    const found = isShort ? pausesAccountingFor(missingS, samples, stated, setting) : [];
+    const found = isShort ? inferMissingPauses(missingS, samples, stated, setting) : [];
     const pauses = mergePauses([...stated, ...found], spanS);
-    const runningS = spanS - pausedSeconds(pauses);
+    const runningS = spanS - sumPausedSeconds(pauses);
     const isTooShort = samples?.distanceM && statedS < runningS * 0.75 - LONG_GAP_S;
     const isTooLong = samples && statedS > runningS * 1.25 + LONG_GAP_S;
     if (!isTooShort && !isTooLong) return { pauses, activeSeconds: statedS };
   }
-  const pauses = stated.length || !samples ? stated : mergePauses(evidentPauses(samples, setting), spanS);
-  return { pauses, activeSeconds: Math.max(0, spanS - pausedSeconds(pauses)) };
+  const pauses = stated.length || !samples ? stated : mergePauses(findEvidentPauses(samples, setting), spanS);
+  return { pauses, activeSeconds: Math.max(0, spanS - sumPausedSeconds(pauses)) };
 }

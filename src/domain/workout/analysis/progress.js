@@ -1,12 +1,12 @@
-import { lastItem, typicalStep } from '../columns';
-import { reachM } from './reach';
+import { lastItem, findTypicalStep } from '../columns';
+import { getReachM } from './reach';
 
 const LONGEST_TYPICAL_STEP_S = 60;
 /** Devices correct their count by a few strides, either way. More than this is a fault or a restart. */
 const CORRECTION_M = 50;
 
 /** The device's own count, made to start at 0 and never fall. Null if it says too little. */
-function countedProgress({ t: times, v }, limits, spanS) {
+function buildCountedProgress({ t: times, v }, limits, spanS) {
   const rows = times.length;
   const t = new Float64Array(rows + 1);
   const distanceM = new Float64Array(rows + 1);
@@ -21,10 +21,10 @@ function countedProgress({ t: times, v }, limits, spanS) {
     let step = value - reading;
     if (step < 0) {
       if (step > -CORRECTION_M && value > reading / 2) continue;
-      step = value <= reachM(limits, time - lastT) ? value : 0;
-    } else if (step > burst && step > reachM(limits, time - lastT)) {
+      step = value <= getReachM(limits, time - lastT) ? value : 0;
+    } else if (step > burst && step > getReachM(limits, time - lastT)) {
       // A count that stood still and then catches up, as in a tunnel or a pool, moved all along.
-      if (step <= reachM(limits, time - t[movedAt]) + (time > 0 ? CORRECTION_M : 0)) count = movedAt + 1;
+      if (step <= getReachM(limits, time - t[movedAt]) + (time > 0 ? CORRECTION_M : 0)) count = movedAt + 1;
       else step = 0;
     }
     reading = value;
@@ -39,7 +39,7 @@ function countedProgress({ t: times, v }, limits, spanS) {
     distanceM: distanceM.subarray(isWhole ? 1 : 0, count),
     isCounted: true,
   };
-  return total > 0 && typicalStep(progress.t) <= LONGEST_TYPICAL_STEP_S ? progress : null;
+  return total > 0 && findTypicalStep(progress.t) <= LONGEST_TYPICAL_STEP_S ? progress : null;
 }
 
 /**
@@ -47,7 +47,7 @@ function countedProgress({ t: times, v }, limits, spanS) {
  * @returns {import('../shapes').Progress | null}
  */
 export function buildProgress({ series, path, statedM, limits, spanS }) {
-  const counted = series && countedProgress(series, limits, spanS);
+  const counted = series && buildCountedProgress(series, limits, spanS);
   if (!counted || !path) return counted ?? path;
   const countedM = lastItem(counted.distanceM);
   const gaveUp = countedM < lastItem(path.distanceM) / 2 && !(Math.abs(statedM - countedM) < countedM / 4);

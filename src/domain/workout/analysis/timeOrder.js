@@ -4,7 +4,7 @@ import { lastItem, memoiseByRef } from '../columns';
 const STRAY_S = 3600;
 
 /** The rows that have a time since the start, earliest first; null if the column is like that already. */
-function rowsInOrder(t) {
+function sortRows(t) {
   const count = t.length;
   let i = 0;
   for (let before = 0; i < count && t[i] >= before; i++) before = t[i];
@@ -17,20 +17,23 @@ function rowsInOrder(t) {
 const pick = (column, rows) => Float64Array.from(rows, (row) => column[row] ?? NaN);
 
 /** A recording's series and route with their rows in time order, and without those that are empty. */
-export function inTimeOrder(recording) {
-  const orderOf = memoiseByRef((t) => {
-    const rows = rowsInOrder(t);
+export function sortByTime(recording) {
+  const getOrder = memoiseByRef((t) => {
+    const rows = sortRows(t);
     return { rows, t: rows ? pick(t, rows) : t };
   });
-  const ordered = (table) => {
+  const sortTable = (table) => {
     if (!table?.t?.length) return null;
-    const { rows, t } = orderOf(table.t);
+    const { rows, t } = getOrder(table.t);
     if (!rows) return table;
     const columns = Object.entries(table).filter(([name, column]) => column && name !== 't');
     return t.length ? { t, ...Object.fromEntries(columns.map(([name, v]) => [name, pick(v, rows)])) } : null;
   };
-  const series = Object.entries(recording.series ?? {}).map(([name, table]) => [name, ordered(table)]);
-  return { series: Object.fromEntries(series.filter(([, table]) => table)), route: ordered(recording.route) };
+  const series = Object.entries(recording.series ?? {}).map(([name, table]) => [name, sortTable(table)]);
+  return {
+    series: Object.fromEntries(series.filter(([, table]) => table)),
+    route: sortTable(recording.route),
+  };
 }
 
 /** The seconds from start to end. Samples that run on past the stated end move it. */

@@ -1,5 +1,5 @@
 import { METRIC_TRAITS } from '@/domain/metrics';
-import { memoiseByRef, typicalStep } from '../columns';
+import { memoiseByRef, findTypicalStep } from '../columns';
 
 /** A sample stands for the time until the next one, but not through a long silence. */
 const LONGEST_HOLD_S = 60;
@@ -10,11 +10,11 @@ const SAME_STEP_S = 1e-6;
  * Places each series on the active clock.
  * @returns {Partial<Record<import('@/domain/metrics').Metric, import('../shapes').TimedSeries>>}
  */
-export function timedSeries(series, clock, activeSeconds) {
-  const timingOf = memoiseByRef((t) => {
+export function buildTimedSeries(series, clock, activeSeconds) {
+  const getTiming = memoiseByRef((t) => {
     const activeS = clock.activeTimes(t);
     const last = t.length - 1;
-    const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * typicalStep(t) : 0);
+    const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * findTypicalStep(t) : 0);
     const runs = { ends: [], heldS: [] };
     for (let i = 0, time = activeS[0], least = 0, most = -1; i <= last; i++) {
       const next = i < last ? activeS[i + 1] : activeSeconds;
@@ -30,11 +30,11 @@ export function timedSeries(series, clock, activeSeconds) {
     return { activeS, runs };
   });
   const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_TRAITS);
-  return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...timingOf(t) }]));
+  return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...getTiming(t) }]));
 }
 
 /** The last sample at or before each edge. Metrics that share their times share this too. */
-const samplesAt = memoiseByRef((edgesS) =>
+const findSamplesAt = memoiseByRef((edgesS) =>
   memoiseByRef((activeS) => {
     const rows = [];
     for (let k = 0, i = 0, last = activeS.length - 1; k < edgesS.length; k++) {
@@ -51,10 +51,10 @@ const samplesAt = memoiseByRef((edgesS) =>
  * A metric's mean by active time between each edge and the next (NaN where it is unknown), and over them all.
  * @param {ArrayLike<number>} edgesS Rising active times
  */
-export function meansBetween({ activeS, runs, v }, metric, edgesS) {
+export function averageBetween({ activeS, runs, v }, metric, edgesS) {
   const { low, high } = METRIC_TRAITS[metric];
   const { ends, heldS } = runs;
-  const rows = samplesAt(edgesS)(activeS);
+  const rows = findSamplesAt(edgesS)(activeS);
   const means = new Float64Array(rows.length - 1);
   let [i, run, sum, seconds, sumBefore, secondsBefore] = [0, 0, 0, 0, 0, 0];
   for (let k = 0; k < rows.length; k++) {

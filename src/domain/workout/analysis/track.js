@@ -6,7 +6,7 @@ const STRIDES_M = 20;
 const LEAST_M = 1;
 
 /** The steps that lie in or across a pause, each with the metres of it that do not count. */
-function pausedSteps({ t, distanceM, isCounted }, activeS, { pauses, rate }) {
+function findPausedSteps({ t, distanceM, isCounted }, activeS, { pauses, rate }) {
   const steps = [];
   let row = 1;
   for (const [from, to] of pauses) {
@@ -26,7 +26,7 @@ function pausedSteps({ t, distanceM, isCounted }, activeS, { pauses, rate }) {
 }
 
 /** Each row's distance without the paused metres, scaled and shifted, between a first 0 and the total. */
-function fittedDistances({ distanceM: measured }, paused, { beforeM, scale, totalM }) {
+function fitDistances({ distanceM: measured }, paused, { beforeM, scale, totalM }) {
   const distanceM = new Float64Array(measured.length + 2);
   let [i, shiftM, reached] = [0, beforeM, 0];
   for (const { row, pausedM } of [...paused, { row: measured.length, pausedM: 0 }]) {
@@ -56,7 +56,7 @@ function isBelievable(statedM, measuredM, { isCounted, indoor, reachableM }) {
 export function buildTrack(progress, clock, { statedM, activeSeconds, indoor, limits }) {
   if (!progress) return { distanceM: statedM, track: null };
   const times = clock.activeTimes(progress.t);
-  const paused = pausedSteps(progress, times, clock);
+  const paused = findPausedSteps(progress, times, clock);
   const measuredM = lastItem(progress.distanceM) - sum(paused, (step) => step.pausedM);
   const coveredS = lastItem(times) - times[0];
   if (!(measuredM >= LEAST_M && coveredS > 0)) return { distanceM: statedM, track: null };
@@ -75,6 +75,6 @@ export function buildTrack(progress, clock, { statedM, activeSeconds, indoor, li
   const activeS = new Float64Array(times.length + 2);
   activeS.set(times, 1);
   activeS[times.length + 1] = activeSeconds;
-  const distanceM = fittedDistances(progress, paused, { beforeM, scale, totalM });
+  const distanceM = fitDistances(progress, paused, { beforeM, scale, totalM });
   return { distanceM: totalM, track: { activeS, distanceM } };
 }

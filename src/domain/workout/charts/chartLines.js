@@ -20,7 +20,7 @@ const SLOWEST_SHOWN = 2.2;
  * The calm line of a page's chart card.
  * @returns {ChartLine}
  */
-export function overviewLine(detail, metric) {
+export function buildOverviewLine(detail, metric) {
   const { values } = detail.overviews[metric];
   const length = detail.profile ? detail.distanceM : detail.activeSeconds;
   return {
@@ -72,7 +72,7 @@ export function detailLine(readings, axis) {
  * The range that a scale should show: all of the values, but for the few that lie far from the rest.
  * @returns {[low: number, high: number] | null}
  */
-export function robustRange(values) {
+export function findRobustRange(values) {
   const sorted = Float64Array.from(values).filter(Number.isFinite).sort();
   if (!sorted.length) return null;
   const outlying = Math.floor(sorted.length < 10 ? 0 : Math.max(1, sorted.length * OUTLYING_SHARE));
@@ -86,10 +86,10 @@ export function robustRange(values) {
  * The speeds that a scale of pace should show. Pace has no upper bound, so a near standstill would flatten it.
  * @returns {[slow: number, fast: number]}
  */
-export function robustPaceRange(speeds) {
+export function findRobustPaceRange(speeds) {
   const paces = Float64Array.from(speeds)
     .map((speed) => 1 / speed)
     .filter(Number.isFinite);
-  const [fast, slow] = robustRange(paces) ?? [1, 1];
+  const [fast, slow] = findRobustRange(paces) ?? [1, 1];
   return [1 / Math.min(slow, findMedian(paces) * SLOWEST_SHOWN || slow), 1 / fast];
 }

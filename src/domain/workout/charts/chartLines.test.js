@@ -1,8 +1,8 @@
 import { buildRecording } from '@test/recordings';
 import { analyse } from '../analysis/analyse';
-import { detailLine, overviewLine, robustPaceRange, robustRange } from './chartLines';
+import { detailLine, buildOverviewLine, findRobustPaceRange, findRobustRange } from './chartLines';
 import { buildDetail } from '../detail/buildDetail';
-import { readingAt, buildReadings } from './metricReadings';
+import { getReadingAt, buildReadings } from './metricReadings';
 
 function withHeartRate(seconds, valueAt, recipe) {
   const recording = buildRecording({ legs: [{ seconds, hr: 150 }], ...recipe });
@@ -42,13 +42,13 @@ describe('gaps', () => {
   test('a silence breaks the line, in detail and on the card', () => {
     const { x, y } = detailLine(buildReadings(strapOff(), 'hr'), 'time');
     expect(x.filter((_, k) => Number.isNaN(y[k]))).toEqual([1500]);
-    const card = overviewLine(buildDetail(strapOff()), 'hr');
+    const card = buildOverviewLine(buildDetail(strapOff()), 'hr');
     const unknownM = card.x.filter((_, k) => Number.isNaN(card.y[k]));
     expect([unknownM[0], unknownM.at(-1)]).toEqual([expect.closeTo(3100, -2.5), expect.closeTo(4900, -2.5)]);
   });
 
   test('inside one there is a place but no value', () => {
-    expect(readingAt(buildReadings(strapOff(), 'hr'), 'distance', 4000)).toEqual({
+    expect(getReadingAt(buildReadings(strapOff(), 'hr'), 'distance', 4000)).toEqual({
       x: expect.closeTo(4000),
       distance: expect.closeTo(4000),
       time: expect.closeTo(1200),
@@ -59,7 +59,7 @@ describe('gaps', () => {
   test('standing has no pace', () => {
     const legs = [{ seconds: 300 }, { seconds: 120, speedMs: 0 }, { seconds: 300 }];
     expect(
-      readingAt(buildReadings(analyse(buildRecording({ legs })), 'speed'), 'time', 360).value,
+      getReadingAt(buildReadings(analyse(buildRecording({ legs })), 'speed'), 'time', 360).value,
     ).toBeNull();
   });
 });
@@ -71,16 +71,16 @@ describe('readings', () => {
       'hr',
     );
     expect(readings).toMatchObject({ min: 100, average: expect.closeTo(150, 0), max: 200 });
-    expect(readingAt(readings, 'distance', 1000)).toMatchObject({ value: 130, time: 300 });
+    expect(getReadingAt(readings, 'distance', 1000)).toMatchObject({ value: 130, time: 300 });
   });
 
   test('go by time alone without a track', () => {
     const analysis = withHeartRate(1000, () => 150, { without: ['route', 'distance'] });
-    expect(readingAt(buildReadings(analysis, 'hr'), 'time', 500)).toMatchObject({
+    expect(getReadingAt(buildReadings(analysis, 'hr'), 'time', 500)).toMatchObject({
       value: 150,
       distance: null,
     });
-    expect(overviewLine(buildDetail(analysis), 'hr')).toMatchObject({ axis: 'time', length: 1000 });
+    expect(buildOverviewLine(buildDetail(analysis), 'hr')).toMatchObject({ axis: 'time', length: 1000 });
     expect(buildReadings(analysis, 'speed')).toBeNull();
   });
 
@@ -100,15 +100,15 @@ describe('the scale', () => {
   const usual = Array.from({ length: 500 }, (_, k) => 140 + (k % 21));
 
   test('is not flattened by one bad sample', () => {
-    expect(robustRange([...usual, 245, 30, NaN])).toEqual([140, 160]);
+    expect(findRobustRange([...usual, 245, 30, NaN])).toEqual([140, 160]);
   });
 
   test('of pace is not flattened by standing about', () => {
     const speeds = [...Array(80).fill(3), ...Array(10).fill(4), ...Array(10).fill(0.4), 0];
-    expect(robustPaceRange(speeds)).toEqual([expect.closeTo(3 / 2.2), 4]);
+    expect(findRobustPaceRange(speeds)).toEqual([expect.closeTo(3 / 2.2), 4]);
   });
 
   test('keeps a true peak', () => {
-    expect(robustRange([...usual, 171])).toEqual([140, 171]);
+    expect(findRobustRange([...usual, 171])).toEqual([140, 171]);
   });
 });

@@ -1,8 +1,8 @@
 import { bisectCenter } from 'd3-array';
 import { METRIC_TRAITS } from '@/domain/metrics';
 import { getSportTraits } from '@/domain/sports';
-import { typicalStep, valuesAt } from '../columns';
-import { meansBetween } from '../analysis/timedSeries';
+import { findTypicalStep, interpolateAt } from '../columns';
+import { averageBetween } from '../analysis/timedSeries';
 
 /**
  * @typedef {object} Readings Every sound sample of one metric, outside pauses.
@@ -20,14 +20,14 @@ const SHORTEST_GAP_S = 15;
 /** Speed from positions is averaged over this long before and after, since each fix is metres off. */
 const SPEED_REACH_S = 8;
 
-function speedAlong({ activeS, distanceM }, activeSeconds) {
+function deriveSpeed({ activeS, distanceM }, activeSeconds) {
   const fromS = activeS.map((time) => Math.max(0, time - SPEED_REACH_S));
   const toS = activeS.map((time) => Math.min(activeSeconds, time + SPEED_REACH_S));
-  const [fromM, toM] = [fromS, toS].map((times) => valuesAt(activeS, distanceM, times));
+  const [fromM, toM] = [fromS, toS].map((times) => interpolateAt(activeS, distanceM, times));
   return { t: activeS, activeS, v: toM.map((reached, i) => (reached - fromM[i]) / (toS[i] - fromS[i])) };
 }
 
-function validSamples({ t, activeS, v }, low, high) {
+function keepValidSamples({ t, activeS, v }, low, high) {
   const rows = [];
   for (let i = 0; i < v.length; i++) {
     const isPaused = activeS[i] === activeS[i + 1];
@@ -38,13 +38,13 @@ function validSamples({ t, activeS, v }, low, high) {
 
 function pickSamples({ summary, series, track }, metric) {
   const { low, high, kind } = METRIC_TRAITS[metric];
-  if (kind !== 'tempo') return series[metric] && validSamples(series[metric], low, high);
+  if (kind !== 'tempo') return series[metric] && keepValidSamples(series[metric], low, high);
   const { standingSpeed, speedLimits } = getSportTraits(summary.sport);
   const range = [standingSpeed, speedLimits.burst];
-  const sensed = series.speed && validSamples(series.speed, ...range);
+  const sensed = series.speed && keepValidSamples(series.speed, ...range);
   const isSensed =
     sensed && (!track || (sensed[0].length * 4 > track.activeS.length && sensed[2].some(Boolean)));
-  return isSensed ? sensed : track && validSamples(speedAlong(track, summary.activeSeconds), ...range);
+  return isSensed ? sensed : track && keepValidSamples(deriveSpeed(track, summary.activeSeconds), ...range);
 }
 
 /** @returns {Readings | null} Null if the workout has fewer than two samples of the metric */
@@ -52,7 +52,7 @@ export function buildReadings(analysis, metric) {
   const [t, time, values] = pickSamples(analysis, metric) ?? [];
   if (!(values?.length > 1)) return null;
   const { track, summary, series } = analysis;
-  const gapS = Math.max(SHORTEST_GAP_S, 5 * typicalStep(t));
+  const gapS = Math.max(SHORTEST_GAP_S, 5 * findTypicalStep(t));
   const afterGap = new Uint8Array(values.length);
   let [min, max] = [values[0], values[0]];
   for (let i = 1; i < values.length; i++) {
@@ -60,11 +60,11 @@ export function buildReadings(analysis, metric) {
     if (values[i] < min) min = values[i];
     if (values[i] > max) max = values[i];
   }
-  const distance = track && valuesAt(track.activeS, track.distanceM, time);
+  const distance = track && interpolateAt(track.activeS, track.distanceM, time);
   const lengths = { time: summary.activeSeconds, distance: track && summary.distanceM };
   const average =
     METRIC_TRAITS[metric].getAverage?.(summary) ??
-    meansBetween(series[metric], metric, [0, lengths.time]).mean;
+    averageBetween(series[metric], metric, [0, lengths.time]).mean;
   return { values, time, distance, afterGap, lengths, min, average, max };
 }
 
@@ -72,25 +72,25 @@ export function buildReadings(analysis, metric) {
  * What the workout read at a point of either axis. Inside a gap the value is null.
  * @returns {{x: number, value: number | null, time: number, distance: number | null}}
  */
-export function readingAt(readings, axis, x) {
+export function getReadingAt(readings, axis, x) {
   const along = readings[axis];
   const nearest = bisectCenter(along, x);
   const after = along[nearest] < x ? nearest + 1 : nearest;
   const isBetween = after === 0 || after === along.length || readings.afterGap[after];
   const isInGap = isBetween && Math.abs(along[nearest] - x) > readings.lengths[axis] / 200;
-  const on = (name) => {
+  const readAxis = (name) => {
     if (!readings[name]) return null;
     if (!isInGap) return readings[name][nearest];
-    const ends = (column) => [
+    const getGapEnds = (column) => [
       readings[column][after - 1] ?? 0,
       readings[column][after] ?? readings.lengths[column],
     ];
-    return valuesAt(ends(axis), ends(name), [x])[0];
+    return interpolateAt(getGapEnds(axis), getGapEnds(name), [x])[0];
   };
   return {
-    x: on(axis),
+    x: readAxis(axis),
     value: isInGap ? null : readings.values[nearest],
-    time: on('time'),
-    distance: on('distance'),
+    time: readAxis('time'),
+    distance: readAxis('distance'),
   };
 }

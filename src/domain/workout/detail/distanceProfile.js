@@ -1,7 +1,7 @@
 import { METRES_IN } from '@/domain/measures';
 import { getSportTraits, POOL_SPLIT } from '@/domain/sports';
-import { lastItem, memoiseByRef, packColumn, unpackColumn, valuesAt } from '../columns';
-import { meansBetween } from '../analysis/timedSeries';
+import { lastItem, memoiseByRef, packColumn, unpackColumn, interpolateAt } from '../columns';
+import { averageBetween } from '../analysis/timedSeries';
 
 /**
  * @typedef {object} Profile A workout at marks along its distance: about every 100 m, and at each whole
@@ -21,7 +21,7 @@ const MOST_STRETCHES = 450;
 const LONGEST_EXACT_M = 1_000_000;
 const LONGEST_POOL_SWIM_M = 20_000;
 
-function markSpacings({ sport, distanceM }) {
+function chooseMarkSpacings({ sport, distanceM }) {
   if (distanceM > LONGEST_EXACT_M) return [distanceM / 1000];
   if (getSportTraits(sport).inPool && distanceM < LONGEST_POOL_SWIM_M)
     return [POOL_SPLIT, POOL_SPLIT * METRES_IN.yd, METRES_IN.mi];
@@ -30,21 +30,21 @@ function markSpacings({ sport, distanceM }) {
 
 function placeMarks(workout) {
   const marks = new Set([0, workout.distanceM]);
-  for (const step of markSpacings(workout)) {
+  for (const step of chooseMarkSpacings(workout)) {
     for (let k = 1; k * step < workout.distanceM; k++) marks.add(k * step);
   }
   return Float64Array.from([...marks]).sort();
 }
 
 /** The active time at each distance. Standing about after the last metre belongs to the end. */
-export function activeTimesAt(track, distancesM) {
-  const times = valuesAt(track.distanceM, track.activeS, distancesM);
+export function findActiveTimes(track, distancesM) {
+  const times = interpolateAt(track.distanceM, track.activeS, distancesM);
   times[times.length - 1] = lastItem(track.activeS);
   return times;
 }
 
 /** The seconds paused before each active time. Pauses before the first step or after the last are left out. */
-export function pausedBefore({ clock, summary }, activeTimesS) {
+export function sumPausesBefore({ clock, summary }, activeTimesS) {
   const { pauses } = clock;
   const startsS = clock.activeTimes(pauses.map(([from]) => from));
   let [next, total] = [0, 0];
@@ -59,15 +59,15 @@ export function pausedBefore({ clock, summary }, activeTimesS) {
 /** The profile as a page keeps it. Its marks follow from the distance, so they are not stored. */
 export function packProfile(analysis) {
   const { summary, track, clock, path, series, relief } = analysis;
-  const activeS = activeTimesAt(track, placeMarks(summary));
+  const activeS = findActiveTimes(track, placeMarks(summary));
   const fixesS = path && clock.activeTimes(path.t);
   const columns = {
     activeS,
-    pausedS: pausedBefore(analysis, activeS),
-    hr: series.hr && [0, ...meansBetween(series.hr, 'hr', activeS).means.map((mean) => mean || 0)],
-    heightM: relief && valuesAt(relief.activeS, relief.heightM, activeS),
-    lat: path && valuesAt(fixesS, path.lat, activeS),
-    lon: path && valuesAt(fixesS, path.lon, activeS),
+    pausedS: sumPausesBefore(analysis, activeS),
+    hr: series.hr && [0, ...averageBetween(series.hr, 'hr', activeS).means.map((mean) => mean || 0)],
+    heightM: relief && interpolateAt(relief.activeS, relief.heightM, activeS),
+    lat: path && interpolateAt(fixesS, path.lat, activeS),
+    lon: path && interpolateAt(fixesS, path.lon, activeS),
   };
   return Object.fromEntries(
     Object.entries(KEPT_PER).map(([name, per]) => [
@@ -89,7 +89,7 @@ export const unpackProfile = memoiseByRef((detail) => {
 });
 
 /** The part of a profile between two distances, with a mark at each of them. */
-export function profileBetween(profile, fromM, toM) {
+export function sliceProfile(profile, fromM, toM) {
   const { distanceM } = profile;
   let first = 0;
   while (first < distanceM.length - 2 && distanceM[first + 1] <= fromM) first++;
@@ -99,7 +99,7 @@ export function profileBetween(profile, fromM, toM) {
   const marks = [fromM, ...around.slice(1, -1), toM];
   const cut = ([name, column]) => {
     const near = column?.slice(first, last + 1) ?? null;
-    return [name, near && name !== 'hr' ? Array.from(valuesAt(around, near, marks)) : near];
+    return [name, near && name !== 'hr' ? Array.from(interpolateAt(around, near, marks)) : near];
   };
   return Object.fromEntries(Object.entries(profile).map(cut));
 }

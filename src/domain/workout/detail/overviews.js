@@ -1,13 +1,13 @@
 import { METRIC_TRAITS, METRICS } from '@/domain/metrics';
-import { evenEdges } from '../columns';
-import { meansBetween } from '../analysis/timedSeries';
-import { activeTimesAt } from './distanceProfile';
+import { divideEvenly } from '../columns';
+import { averageBetween } from '../analysis/timedSeries';
+import { findActiveTimes } from './distanceProfile';
 
 const MOST_PARTS = 110;
 const FEWEST_PARTS = 2;
 const SHORTEST_PART_S = 10;
 
-function speedsBetween(edgesS, { distanceM, activeSeconds }) {
+function calculateSpeeds(edgesS, { distanceM, activeSeconds }) {
   const partM = distanceM / (edgesS.length - 1);
   return {
     means: edgesS.subarray(1).map((end, k) => partM / (end - edgesS[k])),
@@ -23,15 +23,17 @@ export function packOverviews({ summary, track, series }) {
   const { activeSeconds, distanceM } = summary;
   const parts = Math.min(MOST_PARTS, Math.floor(activeSeconds / SHORTEST_PART_S));
   if (parts < FEWEST_PARTS) return {};
-  const edgesS = track ? activeTimesAt(track, evenEdges(distanceM, parts)) : evenEdges(activeSeconds, parts);
+  const edgesS = track
+    ? findActiveTimes(track, divideEvenly(distanceM, parts))
+    : divideEvenly(activeSeconds, parts);
   const overviews = {};
   for (const metric of METRICS) {
     const { kind, stepsPerUnit, getAverage } = METRIC_TRAITS[metric];
     const fromTrack = kind === 'tempo' && track;
     if (!fromTrack && !series[metric]) continue;
     const { means, mean } = fromTrack
-      ? speedsBetween(edgesS, summary)
-      : meansBetween(series[metric], metric, edgesS);
+      ? calculateSpeeds(edgesS, summary)
+      : averageBetween(series[metric], metric, edgesS);
     const values = [];
     let known = 0;
     for (let k = 0; k < parts; k++) {

@@ -1,6 +1,6 @@
 import { clamp } from '@/domain/measures';
-import { evenEdges, lastItem, memoiseByRef, packColumn, unpackColumn, valuesAt } from '../columns';
-import { lineBetween } from '../geo';
+import { divideEvenly, lastItem, memoiseByRef, packColumn, unpackColumn, interpolateAt } from '../columns';
+import { measureLine } from '../geo';
 
 /**
  * @typedef {object} RouteLine Points at even distances from the start to the finish.
@@ -17,11 +17,11 @@ const KEPT_PER_DEGREE = 1e5;
 /** @returns {RouteLine} */
 export function traceRoute({ path, track, clock }, mostSteps) {
   const lengthM = lastItem((track ?? path).distanceM);
-  const edgesM = evenEdges(lengthM, Math.min(mostSteps, Math.ceil(lengthM / SHORTEST_STEP_M)));
+  const edgesM = divideEvenly(lengthM, Math.min(mostSteps, Math.ceil(lengthM / SHORTEST_STEP_M)));
   const [along, edges] = track
-    ? [clock.activeTimes(path.t), valuesAt(track.distanceM, track.activeS, edgesM)]
+    ? [clock.activeTimes(path.t), interpolateAt(track.distanceM, track.activeS, edgesM)]
     : [path.distanceM, edgesM];
-  return { lat: valuesAt(along, path.lat, edges), lon: valuesAt(along, path.lon, edges), lengthM };
+  return { lat: interpolateAt(along, path.lat, edges), lon: interpolateAt(along, path.lon, edges), lengthM };
 }
 
 export function packRouteLine(analysis) {
@@ -41,8 +41,8 @@ export function placeAlong({ lat, lon, lengthM }, distanceM) {
   const steps = lat.length - 1;
   const at = clamp(distanceM / lengthM, 0, 1) * steps;
   const i = Math.min(Math.floor(at), steps - 1);
-  const between = (column) => column[i] + (column[i + 1] - column[i]) * (at - i);
-  return { lat: between(lat), lon: between(lon) };
+  const interpolate = (column) => column[i] + (column[i + 1] - column[i]) * (at - i);
+  return { lat: interpolate(lat), lon: interpolate(lon) };
 }
 
 /**
@@ -58,7 +58,7 @@ export function sliceRoute(line, fromM = 0, toM = line.lengthM) {
   places.push(placeAlong(line, toM));
   const pieces = [];
   places.forEach((place, i) => {
-    if (i === 0 || lineBetween(places[i - 1], place).lengthM > 2 * stepM + LEAP_M) pieces.push([]);
+    if (i === 0 || measureLine(places[i - 1], place).lengthM > 2 * stepM + LEAP_M) pieces.push([]);
     lastItem(pieces).push(place);
   });
   return pieces.filter((piece) => piece.length > 1);

@@ -1,7 +1,7 @@
 /** Seconds are told in steps of this, and less is not worth telling. */
 export const STEP_S = 5;
 
-const rounded = (seconds) => Math.max(STEP_S, Math.round(seconds / STEP_S) * STEP_S);
+const roundToStep = (seconds) => Math.max(STEP_S, Math.round(seconds / STEP_S) * STEP_S);
 const sumField = (claims, end) => claims.reduce((sum, claim) => sum + claim[end], 0);
 
 /**
@@ -12,16 +12,16 @@ const sumField = (claims, end) => claims.reduce((sum, claim) => sum + claim[end]
  * @returns {Attribution[]}
  */
 export function attributeSeconds(predicted, wholeS) {
-  const isWorthTelling = ({ lowS, highS }) => (lowS + highS) / 2 >= STEP_S;
-  const told = predicted.filter(isWorthTelling).sort((a, b) => b.lowS + b.highS - (a.lowS + a.highS));
+  const isLargeEnough = ({ lowS, highS }) => (lowS + highS) / 2 >= STEP_S;
+  const told = predicted.filter(isLargeEnough).sort((a, b) => b.lowS + b.highS - (a.lowS + a.highS));
   const share = Math.min(1, wholeS / sumField(told, 'lowS'));
   const shared = told.map((claim) => ({ ...claim, lowS: claim.lowS * share, highS: claim.highS * share }));
-  if (shared.length > 1 && !shared.every(isWorthTelling)) return attributeSeconds(told.slice(0, -1), wholeS);
+  if (shared.length > 1 && !shared.every(isLargeEnough)) return attributeSeconds(told.slice(0, -1), wholeS);
 
   const claims = shared.map((claim) => ({
     ...claim,
-    lowS: rounded(claim.lowS),
-    highS: rounded(claim.highS),
+    lowS: roundToStep(claim.lowS),
+    highS: roundToStep(claim.highS),
   }));
   while (sumField(claims, 'highS') > wholeS) {
     const claim = claims.find(({ lowS, highS }) => highS > lowS) ?? claims[0];

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 import { getSportTraits } from '@/domain/sports';
 import { attributeSeconds, STEP_S } from './attribution';
 import { findMedian } from '../columns';
-import { CHEST_WIND_SHARES, slopeFactor, windFactor } from './effort';
+import { CHEST_WIND_SHARES, calculateSlopeFactor, calculateWindFactor } from './effort';
 import { buildStretches } from './stretches';
 
 /**
@@ -41,7 +41,7 @@ const STEEP_SHARE = 1 / 3;
 const getPace = (row) => row.seconds / row.distanceM;
 
 /** The share of time that `factor` adds over a split, or null where what it needs is unknown. */
-function addedShare(stretches, needs, factor) {
+function calculateAddedShare(stretches, needs, factor) {
   if (stretches.some((stretch) => stretch[needs] === null)) return null;
   const addedM = sum(stretches, (stretch) => stretch.lengthM * (factor(stretch) - 1));
   return addedM / sum(stretches, (stretch) => stretch.lengthM);
@@ -51,13 +51,17 @@ function measureConditions(detail, row, hours, speedMs) {
   if (row.fromM === null || row.toM <= row.fromM || !getSportTraits(detail.sport).splitCauses) return {};
   const stretches = buildStretches(detail, row, hours);
   const [windLow, windHigh] = CHEST_WIND_SHARES.map((share) =>
-    addedShare(stretches, 'headwindMs', ({ headwindMs }) => windFactor(speedMs, headwindMs * share)),
+    calculateAddedShare(stretches, 'headwindMs', ({ headwindMs }) =>
+      calculateWindFactor(speedMs, headwindMs * share),
+    ),
   );
   const steep = stretches.filter(({ riseM, lengthM }) => riseM / lengthM <= BRAKING_GRADIENT);
   const isSteep = sum(steep, (stretch) => stretch.lengthM) >= (row.toM - row.fromM) * STEEP_SHARE;
   return {
     steepDescentM: isSteep ? -sum(steep, (stretch) => stretch.riseM) : 0,
-    hill: addedShare(stretches, 'riseM', ({ riseM, lengthM }) => slopeFactor(riseM / lengthM)),
+    hill: calculateAddedShare(stretches, 'riseM', ({ riseM, lengthM }) =>
+      calculateSlopeFactor(riseM / lengthM),
+    ),
     windLow,
     windHigh,
     climbM: sum(stretches, ({ riseM }) => Math.max(0, riseM)),
@@ -82,10 +86,10 @@ function explain(row, own, typical, isTimed) {
 
   const verdict = lostS > 0 ? 'slower' : 'faster';
   const flatS = row.distanceM * (isTimed ? typical.pace / (1 + typical.hill) : 1 / YARDSTICK_MS);
-  const secondsOf = (share) => Math.sign(lostS) * share * flatS;
+  const toSeconds = (share) => Math.sign(lostS) * share * flatS;
   const predict = (of, ends) => {
-    const [lowS, highS] = ends.map((end) => secondsOf(own[end] - typical[end]));
-    const kind = KINDS[of][verdict][secondsOf(own[ends[0]]) >= lowS * OWN_SHARE ? 0 : 1];
+    const [lowS, highS] = ends.map((end) => toSeconds(own[end] - typical[end]));
+    const kind = KINDS[of][verdict][toSeconds(own[ends[0]]) >= lowS * OWN_SHARE ? 0 : 1];
     return { of, kind, lowS: Math.max(0, Math.min(lowS, highS)), highS: Math.max(lowS, highS) };
   };
   const predicted = [

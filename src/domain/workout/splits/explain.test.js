@@ -1,18 +1,18 @@
 import * as fc from 'fast-check';
 import { buildRecording, weatherHours } from '@test/recordings';
 import { analyse } from '../analysis/analyse';
-import { CHEST_WIND_SHARES, slopeFactor, windFactor } from './effort';
+import { CHEST_WIND_SHARES, calculateSlopeFactor, calculateWindFactor } from './effort';
 import { explainLaps, explainSplits } from './explain';
 import { buildLapRows } from './laps';
 import { buildDetail } from '../detail/buildDetail';
-import { heatNote, slowestHeadline } from '../story/insights';
+import { findHeatNote, findSlowestHeadline } from '../story/insights';
 import { buildSplits } from './splits';
 
 function explained(legs, { hours = null, ...recipe } = {}) {
   const detail = buildDetail(analyse(buildRecording({ legs, stepS: 2, ...recipe })));
   const splits = buildSplits(detail, { unitM: 1000, hours });
   const explanations = explainSplits(detail, splits, { hours });
-  return { splits, explanations, headline: slowestHeadline(splits, explanations) };
+  return { splits, explanations, headline: findSlowestHeadline(splits, explanations) };
 }
 
 const km = (changes) => ({ distanceM: 1000, ...changes });
@@ -23,16 +23,18 @@ const northerly = weatherHours({ windMs: 4, windFromDeg: 0 });
 
 describe('the models', () => {
   test('a steady 2% at 5:00 /km costs 34 s a km', () => {
-    expect(Math.round(300 * (slopeFactor(0.02) - 1))).toBe(34);
+    expect(Math.round(300 * (calculateSlopeFactor(0.02) - 1))).toBe(34);
   });
 
   test('a descent gains at most 12%, and a gradient counts up to 45%', () => {
-    expect(slopeFactor(-0.1)).toBeCloseTo(0.88);
-    expect(slopeFactor(0.9)).toBe(slopeFactor(0.45));
+    expect(calculateSlopeFactor(-0.1)).toBeCloseTo(0.88);
+    expect(calculateSlopeFactor(0.9)).toBe(calculateSlopeFactor(0.45));
   });
 
   test('a 4 m/s headwind at 5:00 /km costs 12 to 21 s a km', () => {
-    const costs = CHEST_WIND_SHARES.map((share) => Math.round(300 * (windFactor(1000 / 300, 4 * share) - 1)));
+    const costs = CHEST_WIND_SHARES.map((share) =>
+      Math.round(300 * (calculateWindFactor(1000 / 300, 4 * share) - 1)),
+    );
     expect(costs).toEqual([12, 21]);
   });
 });
@@ -178,17 +180,20 @@ describe('heat', () => {
   const lasting = (minutes, sport = 'run') => ({ sport, end: Date.UTC(2026, 4, 10, 7, minutes) });
 
   test('a hot day gets one note, without seconds', () => {
-    expect(heatNote(lasting(50), weatherHours({ feelsC: 31 }))).toEqual({ peakC: 31 });
+    expect(findHeatNote(lasting(50), weatherHours({ feelsC: 31 }))).toEqual({ peakC: 31 });
   });
 
   test('a mild day, a ride at 27° and unknown weather get none', () => {
-    expect(heatNote(lasting(50), weatherHours({ feelsC: 24 }))).toBeNull();
-    expect(heatNote(lasting(50, 'cycle'), weatherHours({ feelsC: 27 }))).toBeNull();
-    expect(heatNote(lasting(50), null)).toBeNull();
+    expect(findHeatNote(lasting(50), weatherHours({ feelsC: 24 }))).toBeNull();
+    expect(findHeatNote(lasting(50, 'cycle'), weatherHours({ feelsC: 27 }))).toBeNull();
+    expect(findHeatNote(lasting(50), null)).toBeNull();
   });
 
   test('heat that builds counts once the workout is well into that hour', () => {
     const hours = weatherHours({ feelsC: 22 }, { feelsC: null, tempC: 27 });
-    expect([heatNote(lasting(65), hours), heatNote(lasting(110), hours)]).toEqual([null, { peakC: 27 }]);
+    expect([findHeatNote(lasting(65), hours), findHeatNote(lasting(110), hours)]).toEqual([
+      null,
+      { peakC: 27 },
+    ]);
   });
 });

@@ -1,8 +1,8 @@
 import { METRES_IN } from '@/domain/measures';
-import { valuesAt } from '../columns';
-import { meansBetween } from '../analysis/timedSeries';
-import { pausedBefore } from '../detail/distanceProfile';
-import { figuresBetween, ranked } from './splits';
+import { interpolateAt } from '../columns';
+import { averageBetween } from '../analysis/timedSeries';
+import { sumPausesBefore } from '../detail/distanceProfile';
+import { measureBetween, rankRows } from './splits';
 
 const MOST_LAPS = 200;
 /** Stopping a watch often leaves a last lap of a moment. */
@@ -21,7 +21,8 @@ function areJustSplits(lengthsM) {
 }
 
 /** The source's figure, unless the points put it at under half or over twice that. */
-const statedOr = (stated, measured) => (stated > measured / 2 && stated < measured * 2 ? stated : measured);
+const preferStated = (stated, measured) =>
+  stated > measured / 2 && stated < measured * 2 ? stated : measured;
 
 /** @returns {import('../shapes').PackedLap[]} Empty where the laps add nothing to the splits */
 export function packLaps(analysis) {
@@ -34,19 +35,19 @@ export function packLaps(analysis) {
   const edgesS = clock.activeTimes(
     laps.flatMap((lap, k) => [lap.startS, Math.min(lap.endS, laps[k + 1]?.startS ?? Infinity)]),
   );
-  const edgesM = track && valuesAt(track.activeS, track.distanceM, edgesS);
-  const pausedS = pausedBefore(analysis, edgesS);
-  const hr = series.hr && meansBetween(series.hr, 'hr', edgesS).means;
+  const edgesM = track && interpolateAt(track.activeS, track.distanceM, edgesS);
+  const pausedS = sumPausesBefore(analysis, edgesS);
+  const hr = series.hr && averageBetween(series.hr, 'hr', edgesS).means;
   const packed = laps.map((lap, k) => {
-    const across = (edges) => edges[2 * k + 1] - edges[2 * k];
+    const measureLap = (edges) => edges[2 * k + 1] - edges[2 * k];
     const statedM = lap.distanceM > 0 && lap.distanceM < Infinity ? lap.distanceM : 0;
     const isStill = lap.distanceM === 0 && laps.some((other) => other.distanceM > 0);
     return [
       edgesM ? Math.round(edgesM[2 * k]) : null,
       edgesM ? Math.round(edgesM[2 * k + 1]) : null,
-      toTenths(edgesM && !isStill ? statedOr(statedM, across(edgesM)) : statedM),
-      toTenths(statedOr(lap.activeSeconds, across(edgesS))),
-      Math.round(across(pausedS)),
+      toTenths(edgesM && !isStill ? preferStated(statedM, measureLap(edgesM)) : statedM),
+      toTenths(preferStated(lap.activeSeconds, measureLap(edgesS))),
+      Math.round(measureLap(pausedS)),
       toTenths(hr?.[2 * k]) || null,
       lap.rest ? 1 : 0,
     ];
@@ -68,7 +69,7 @@ const UNPLACED = {
  */
 export function buildLapRows(detail, { hours }) {
   const rows = detail.laps.map(([fromM, toM, distanceM, seconds, pausedS, hrAvg, rest]) => ({
-    ...(fromM === null ? { fromM, toM, ...UNPLACED } : figuresBetween(detail, fromM, toM, hours)),
+    ...(fromM === null ? { fromM, toM, ...UNPLACED } : measureBetween(detail, fromM, toM, hours)),
     distanceM,
     seconds,
     pausedS,
@@ -76,5 +77,5 @@ export function buildLapRows(detail, { hours }) {
     isWhole: true,
     rest: rest === 1,
   }));
-  return ranked(rows, (row) => !row.rest && row.distanceM >= SHORTEST_RANKED_M);
+  return rankRows(rows, (row) => !row.rest && row.distanceM >= SHORTEST_RANKED_M);
 }

@@ -1,7 +1,7 @@
 import { lastItem } from '../columns';
-import { lineBetween } from '../geo';
-import { profileBetween, unpackProfile } from '../detail/distanceProfile';
-import { hasWind, hourAt, windOnBearing } from './wind';
+import { measureLine } from '../geo';
+import { sliceProfile, unpackProfile } from '../detail/distanceProfile';
+import { hasWind, findHourAt, resolveWind } from './wind';
 
 /**
  * @typedef {object} Split A kilometre, a mile or a lap.
@@ -29,7 +29,7 @@ const NO_LENGTH_M = 1;
 const SHORTEST_RANKED = 1 / 5;
 const MOST_SPLITS = 5000;
 
-function meanHeartRate({ hr, activeS }) {
+function averageHeartRate({ hr, activeS }) {
   let [beats, seconds] = [0, 0];
   for (let i = 1; i < (hr?.length ?? 0); i++) {
     if (hr[i] <= 0) continue;
@@ -40,26 +40,26 @@ function meanHeartRate({ hr, activeS }) {
 }
 
 /** The weather at the middle of a part of the profile. */
-export function hourDuring({ activeS, pausedS }, detail, hours) {
+export function findHourDuring({ activeS, pausedS }, detail, hours) {
   const middleS = (activeS[0] + pausedS[0] + lastItem(activeS) + lastItem(pausedS)) / 2;
-  return hourAt(hours, detail.movingStart + middleS * 1000);
+  return findHourAt(hours, detail.movingStart + middleS * 1000);
 }
 
 /** What the profile and the weather say of the way between two distances. */
-export function figuresBetween(detail, fromM, toM, hours) {
-  const part = profileBetween(unpackProfile(detail), fromM, toM);
+export function measureBetween(detail, fromM, toM, hours) {
+  const part = sliceProfile(unpackProfile(detail), fromM, toM);
   const { lat, lon } = part;
-  const line = lat && lineBetween({ lat: lat[0], lon: lon[0] }, { lat: lastItem(lat), lon: lastItem(lon) });
+  const line = lat && measureLine({ lat: lat[0], lon: lon[0] }, { lat: lastItem(lat), lon: lastItem(lon) });
   const bearingDeg = line?.lengthM >= NO_LENGTH_M ? line.bearingDeg : null;
-  const hour = hourDuring(part, detail, hours);
-  const wind = bearingDeg !== null && hasWind(hour) ? windOnBearing(hour, bearingDeg) : null;
+  const hour = findHourDuring(part, detail, hours);
+  const wind = bearingDeg !== null && hasWind(hour) ? resolveWind(hour, bearingDeg) : null;
   return {
     fromM,
     toM,
     distanceM: toM - fromM,
     seconds: lastItem(part.activeS) - part.activeS[0],
     pausedS: lastItem(part.pausedS) - part.pausedS[0],
-    hrAvg: meanHeartRate(part),
+    hrAvg: averageHeartRate(part),
     bearingDeg,
     changesDirection: bearingDeg !== null && line.lengthM < (toM - fromM) / 2,
     wind,
@@ -69,7 +69,7 @@ export function figuresBetween(detail, fromM, toM, hours) {
 }
 
 /** Numbers the rows and marks the fastest and slowest of those that count, unless they are as good as even. */
-export function ranked(rows, counts) {
+export function rankRows(rows, counts) {
   const timed = rows.map((row, k) => ({
     ...row,
     index: k + 1,
@@ -94,7 +94,7 @@ export function buildSplits(detail, { unitM, hours }) {
   const count = Math.ceil((detail.distanceM - NO_LENGTH_M) / unitM);
   if (!detail.profile || !(count > 0 && count <= MOST_SPLITS)) return [];
   const rows = Array.from({ length: count }, (_, k) => {
-    const row = figuresBetween(
+    const row = measureBetween(
       detail,
       k * unitM,
       k === count - 1 ? detail.distanceM : (k + 1) * unitM,
@@ -102,5 +102,5 @@ export function buildSplits(detail, { unitM, hours }) {
     );
     return { ...row, isWhole: row.distanceM > unitM - NO_LENGTH_M };
   });
-  return ranked(rows, (row) => row.distanceM >= unitM * SHORTEST_RANKED);
+  return rankRows(rows, (row) => row.distanceM >= unitM * SHORTEST_RANKED);
 }

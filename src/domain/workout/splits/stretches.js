@@ -1,7 +1,7 @@
 import { lastItem } from '../columns';
-import { cosDegrees, lineBetween } from '../geo';
-import { profileBetween, unpackProfile } from '../detail/distanceProfile';
-import { hourDuring } from './splits';
+import { cosDegrees, measureLine } from '../geo';
+import { sliceProfile, unpackProfile } from '../detail/distanceProfile';
+import { findHourDuring } from './splits';
 import { hasWind } from './wind';
 
 /**
@@ -16,11 +16,11 @@ const SHORTEST_M = 50;
 
 /** @returns {Stretch[]} */
 export function buildStretches(detail, { fromM, toM }, hours) {
-  const part = profileBetween(unpackProfile(detail), fromM, toM);
+  const part = sliceProfile(unpackProfile(detail), fromM, toM);
   const { distanceM, heightM, lat, lon } = part;
-  const hour = hourDuring(part, detail, hours);
-  const headwindBetween = (a, b) => {
-    const line = lineBetween({ lat: lat[a], lon: lon[a] }, { lat: lat[b], lon: lon[b] });
+  const hour = findHourDuring(part, detail, hours);
+  const measureHeadwind = (a, b) => {
+    const line = measureLine({ lat: lat[a], lon: lon[a] }, { lat: lat[b], lon: lon[b] });
     // On a bend only part of the way faces the wind, and without fixes none of it is known to.
     const straightness = Math.min(1, line.lengthM / (distanceM[b] - distanceM[a]));
     return straightness * hour.windMs * cosDegrees(hour.windFromDeg - line.bearingDeg);
@@ -34,7 +34,7 @@ export function buildStretches(detail, { fromM, toM }, hours) {
     stretches.push({
       lengthM,
       riseM: heightM && heightM[to] - heightM[from],
-      headwindMs: lat && hasWind(hour) ? headwindBetween(from, to) : null,
+      headwindMs: lat && hasWind(hour) ? measureHeadwind(from, to) : null,
     });
     from = to;
   }

@@ -16,7 +16,7 @@ const CROSSWIND_MS = 3;
 export const hasWind = (hour) => Number.isFinite(hour?.windMs) && Number.isFinite(hour.windFromDeg);
 
 /** @returns {Wind} */
-export function windOnBearing({ windMs, windFromDeg }, bearingDeg) {
+export function resolveWind({ windMs, windFromDeg }, bearingDeg) {
   const angle = windFromDeg - bearingDeg;
   const componentMs = windMs * cosDegrees(angle);
   const crossMs = Math.abs(windMs * cosDegrees(angle - 90));
@@ -31,7 +31,7 @@ export function windOnBearing({ windMs, windFromDeg }, bearingDeg) {
 }
 
 /** The hour that holds an instant, or else the nearest. */
-export function hourAt(hours, instant) {
+export function findHourAt(hours, instant) {
   let [nearest, least] = [null, Infinity];
   for (const hour of hours ?? []) {
     const away = Math.abs(Date.parse(hour.hour) + HOUR_MS / 2 - instant);

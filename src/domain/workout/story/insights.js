@@ -15,7 +15,7 @@ const LEAST_OF_HOUR_MIN = 15;
  * @param {(import('../splits/explain').Explanation | null)[]} explanations
  * @returns {{split: import('../splits/splits').Split, causes: import('../splits/explain').Cause[], wholeOnly: boolean} | null}
  */
-export function slowestHeadline(splits, explanations) {
+export function findSlowestHeadline(splits, explanations) {
   const whole = splits.filter((split) => split.isWhole && split.speedMs);
   const candidates = [splits.find((split) => split.isSlowest), least(whole, (split) => split.speedMs)];
   for (const split of candidates) {
@@ -31,7 +31,7 @@ export function slowestHeadline(splits, explanations) {
  * The one note for a hot day. `peakC` is the most that it felt like, or was, during the workout.
  * @returns {{peakC: number} | null}
  */
-export function heatNote({ sport, end }, hours) {
+export function findHeatNote({ sport, end }, hours) {
   const during = (hours ?? []).filter((hour, k) => k === 0 || addMinutes(hour.hour, LEAST_OF_HOUR_MIN) < end);
   const peakC = Math.max(...during.map((hour) => hour.feelsC ?? hour.tempC ?? -Infinity));
   return Math.round(peakC) >= getSportTraits(sport).hotFromC ? { peakC } : null;

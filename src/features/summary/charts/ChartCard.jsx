@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { METRIC_TRAITS } from '@/domain/metrics';
-import { overviewLine } from '@/domain/workout/charts/chartLines';
+import { buildOverviewLine } from '@/domain/workout/charts/chartLines';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
@@ -23,7 +23,7 @@ export function ChartCard({ metric, detail, climbM, selection, onOpen }) {
   const { sport } = detail;
 
   const { plot, range } = useMemo(() => {
-    const line = overviewLine(detail, metric);
+    const line = buildOverviewLine(detail, metric);
     const range = getChartRange(line.y, metric, sport);
     const height = PLOT_HEIGHT * Math.sqrt(textScale);
     return { range, plot: layOutPlot({ line, range, metric, sport, format, width, height, textScale }) };

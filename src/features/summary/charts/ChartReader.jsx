@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from '@/domain/measures';
 import { detailLine } from '@/domain/workout/charts/chartLines';
-import { valuesAt } from '@/domain/workout/columns';
-import { readingAt } from '@/domain/workout/charts/metricReadings';
+import { interpolateAt } from '@/domain/workout/columns';
+import { getReadingAt } from '@/domain/workout/charts/metricReadings';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
@@ -20,7 +20,7 @@ import { usePlotSize } from './usePlotSize';
 function getSelectedBand(selection, track, axis) {
   if (!selection || !track) return null;
   const band = [selection.fromM, selection.toM];
-  return axis === 'distance' ? band : Array.from(valuesAt(track.distanceM, track.activeS, band));
+  return axis === 'distance' ? band : Array.from(interpolateAt(track.distanceM, track.activeS, band));
 }
 
 /** The full chart, under the value at the cursor; until there is a cursor, that is the average. */
@@ -40,7 +40,7 @@ export function ChartReader({ analysis, metric, readings, ground, axis, selectio
     return layOutPlot({ ...lines, range, metric, sport, format, width, height, textScale });
   }, [readings, ground, range, axis, metric, sport, format, width, height, textScale]);
 
-  const reading = share === null ? null : readingAt(readings, axis, share * readings.lengths[axis]);
+  const reading = share === null ? null : getReadingAt(readings, axis, share * readings.lengths[axis]);
   const value = format.metric(metric, reading ? reading.value : readings.average, sport);
   const time = format.duration(reading?.time);
   const distance = readings.distance && format.distance(reading?.distance, sport);

@@ -1,7 +1,7 @@
 import { METRES_IN } from '@/domain/measures';
 import { METRIC_TRAITS } from '@/domain/metrics';
 import { getSportTraits } from '@/domain/sports';
-import { robustPaceRange, robustRange } from '@/domain/workout/charts/chartLines';
+import { findRobustPaceRange, findRobustRange } from '@/domain/workout/charts/chartLines';
 
 const ROUND_NUMBERS = [0.01, 0.1, 1, 10, 100, 1000, 10_000].flatMap((ten) => [ten, 2 * ten, 5 * ten]);
 const ROUND_SECONDS = [5, 10, 15, 20, 30, 60, 120, 180, 300, 600, 900, 1800, 3600, 7200, 21_600, 86_400];
@@ -19,7 +19,7 @@ export const isPaceChart = (metric, sport) =>
 
 /** The SI values that a chart's scale must show. */
 export const getChartRange = (values, metric, sport) =>
-  (isPaceChart(metric, sport) ? robustPaceRange : robustRange)(values);
+  (isPaceChart(metric, sport) ? findRobustPaceRange : findRobustRange)(values);
 
 /** From a metric's SI value to the number that the user reads. */
 function getConversion(metric, sport, format) {
@@ -37,7 +37,7 @@ function getConversion(metric, sport, format) {
  * @param {[number, number]} range The SI values that it must show
  * @returns {{toShown: (si: number) => number, bottomToTop: number[], ticks: {at: number, label: string}[]}}
  */
-export function valueAxis({ metric, sport, format, range, mostSteps }) {
+export function buildValueAxis({ metric, sport, format, range, mostSteps }) {
   const { toShown, isPace } = getConversion(metric, sport, format);
   const [least, most] = range.map(toShown).sort((a, b) => a - b);
   const fixedSpan = METRIC_TRAITS[metric].leastSpan;
@@ -60,7 +60,7 @@ export function valueAxis({ metric, sport, format, range, mostSteps }) {
 const countDecimals = (step) => Math.max(0, Math.ceil(-Math.log10(step) - 1e-9));
 
 /** Round marks along a line's distance or time, and their unit. */
-export function alongAxis({ axis, length }, { sport, format, mostSteps }) {
+export function buildAlongAxis({ axis, length }, { sport, format, mostSteps }) {
   const distanceUnit = format.getDistanceUnit(sport);
   const timeUnit = length > 3 * 3600 ? 'h' : 'min';
   const [unit, size] =

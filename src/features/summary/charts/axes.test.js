@@ -1,12 +1,12 @@
 import { speak } from '@test/locales';
 import { currentFormat } from '@/locale/i18n';
-import { alongAxis, valueAxis } from './axes';
+import { buildAlongAxis, buildValueAxis } from './axes';
 
 const labelsOf = ({ ticks }) => ticks.map(({ label }) => label);
 const upright = (metric, sport, range) =>
-  valueAxis({ metric, sport, range, format: currentFormat(), mostSteps: 3 });
+  buildValueAxis({ metric, sport, range, format: currentFormat(), mostSteps: 3 });
 const along = (axis, length, sport = 'run') =>
-  alongAxis({ axis, length }, { sport, format: currentFormat(), mostSteps: 6 });
+  buildAlongAxis({ axis, length }, { sport, format: currentFormat(), mostSteps: 6 });
 
 beforeEach(() => speak());
 

@@ -1,9 +1,9 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line as lineShape } from 'd3-shape';
 import { METRIC_TRAITS } from '@/domain/metrics';
-import { robustRange } from '@/domain/workout/charts/chartLines';
+import { findRobustRange } from '@/domain/workout/charts/chartLines';
 import { space, TEXT_PRESETS } from '@/shared/theme';
-import { alongAxis, valueAxis } from './axes';
+import { buildAlongAxis, buildValueAxis } from './axes';
 
 const LABEL_SIZE = 11;
 const LETTER_WIDTH = 0.6;
@@ -12,20 +12,20 @@ const LABEL_LETTERS = 5;
 const BACKDROP_SHARE = 0.45;
 const LEAST_BACKDROP_M = 60;
 
-const drawn = (shape, { x, y }, scaleX) =>
+const drawShape = (shape, { x, y }, scaleX) =>
   shape
     .digits(1)
     .defined((value) => !Number.isNaN(value))
     .x((_, i) => scaleX(x[i]))(y);
 
 /** The ground, low behind the line and without a scale of its own. */
-function backdropPath(ground, scaleX, top, bottom) {
-  const [low, high] = robustRange(ground.y);
+function drawBackdrop(ground, scaleX, top, bottom) {
+  const [low, high] = findRobustRange(ground.y);
   const scaleY = scaleLinear(
     [low, Math.max(high, low + LEAST_BACKDROP_M)],
     [bottom - space.sm, bottom - (bottom - top) * BACKDROP_SHARE],
   ).clamp(true);
-  return drawn(area().y0(bottom).y1(scaleY), ground, scaleX);
+  return drawShape(area().y0(bottom).y1(scaleY), ground, scaleX);
 }
 
 /**
@@ -37,10 +37,10 @@ export function layOutPlot({ line, ground, range, metric, sport, format, width, 
   const letter = fontSize * LETTER_WIDTH;
   const [top, bottom] = [fontSize, height - fontSize * 2];
   const mostSteps = Math.max(3, Math.floor((bottom - top) / 44));
-  const upright = valueAxis({ metric, sport, format, range, mostSteps });
+  const upright = buildValueAxis({ metric, sport, format, range, mostSteps });
   const letters = Math.max(LABEL_LETTERS, ...upright.ticks.map(({ label }) => label.length));
   const right = width - letters * letter - space.sm;
-  const along = alongAxis(line, { sport, format, mostSteps: Math.floor(right / (letter * 6.5)) });
+  const along = buildAlongAxis(line, { sport, format, mostSteps: Math.floor(right / (letter * 6.5)) });
 
   const scaleX = scaleLinear([0, line.length], [0, right]).clamp(true);
   const shownY = scaleLinear(upright.bottomToTop, [bottom, top]).clamp(true);
@@ -53,9 +53,9 @@ export function layOutPlot({ line, ground, range, metric, sport, format, width, 
     ...{ width, height, top, bottom, right, fontSize, scaleX, scaleY, levels, marks },
     unit: { label: along.unit, x: last.x + (last.label.length / 2 + 0.8) * letter },
     gridPath: levels.map(({ y }) => `M0 ${y}H${right}`).join(''),
-    linePath: drawn(lineShape().y(scaleY), line, scaleX),
+    linePath: drawShape(lineShape().y(scaleY), line, scaleX),
     groundPath: METRIC_TRAITS[metric].isTerrain
-      ? drawn(area().y0(bottom).y1(scaleY), line, scaleX)
-      : ground && backdropPath(ground, scaleX, top, bottom),
+      ? drawShape(area().y0(bottom).y1(scaleY), line, scaleX)
+      : ground && drawBackdrop(ground, scaleX, top, bottom),
   };
 }

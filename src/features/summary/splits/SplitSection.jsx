@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { heatNote, slowestHeadline } from '@/domain/workout/story/insights';
+import { findHeatNote, findSlowestHeadline } from '@/domain/workout/story/insights';
 import { AppText } from '@/shared/components/AppText';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
 import { SectionHeading } from '@/shared/components/SectionHeading';
@@ -27,8 +27,9 @@ export function SplitSection({ entry, detail, hours, opened, onOpen, onScrollTo 
   const hasBoth = splits.rows.length > 0 && laps.rows.length > 0;
   const table = (hasBoth ? chosen === 'laps' : laps.rows.length > 0) ? laps : splits;
   // In an interval workout the slowest split is slow on purpose.
-  const headline = !laps.rows.some((lap) => lap.rest) && slowestHeadline(splits.rows, splits.explanations);
-  const heat = heatNote(entry, hours);
+  const headline =
+    !laps.rows.some((lap) => lap.rest) && findSlowestHeadline(splits.rows, splits.explanations);
+  const heat = findHeatNote(entry, hours);
   const note = heat && (
     <QuietNote icon="heat" text={t('summary:note.heat', { value: format.temperature(heat.peakC).text })} />
   );

@@ -39,7 +39,7 @@ export function countWorkoutFiles(bytes) {
 }
 
 /** Unpacks in steps, so that memory holds one file at a time, and a size that was misstated is caught. */
-export function* workoutFilesIn(bytes) {
+export function* extractWorkoutFiles(bytes) {
   const ready = [];
   const unzip = new Unzip((entry) => {
     if (!isWorkoutName(entry.name)) return;

@@ -7,7 +7,7 @@ export function countMessages(bytes, most) {
   let [at, count] = [0, 0];
 
   /** Passes a count and that many field definitions, and gives the size of those fields. */
-  function passFields() {
+  function skipFields() {
     let size = 0;
     for (let left = bytes[at++]; left > 0; left--, at += 3) size += bytes[at + 1];
     return size;
@@ -20,7 +20,7 @@ export function countMessages(bytes, most) {
       if (header & COMPRESSED) at += sizes[(header >> 5) & 3];
       else if (header & DEFINITION) {
         at += 4;
-        sizes[header & 15] = passFields() + (header & DEVELOPER_FIELDS ? passFields() : 0);
+        sizes[header & 15] = skipFields() + (header & DEVELOPER_FIELDS ? skipFields() : 0);
       } else at += sizes[header & 15];
     }
     at = end + 2;

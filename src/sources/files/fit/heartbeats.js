@@ -1,7 +1,7 @@
 const TICKS_A_SECOND = 1024;
 
 /** The low 12 bits of each beat's tick count lie two to every three bytes. */
-function packedTicks(bytes, index) {
+function unpackTicks(bytes, index) {
   const at = (index * 3) >> 1;
   return ((bytes[at] | (bytes[at + 1] << 8)) >> (index % 2 ? 4 : 0)) & 0xfff;
 }
@@ -23,7 +23,7 @@ export function readHeartbeats(messages) {
     [message.filtered_bpm ?? []].flat().forEach((bpm, index) => {
       if (!(bpm > 0 && bpm < 0xff)) return;
       if (index < whole.length) ticks = Math.round(whole[index] * TICKS_A_SECOND);
-      else if (packed) ticks += (packedTicks(packed, index) - ticks) & 0xfff;
+      else if (packed) ticks += (unpackTicks(packed, index) - ticks) & 0xfff;
       beats.push({ time: Math.round(clockStart + (ticks / TICKS_A_SECOND) * 1000), bpm });
     });
   }

@@ -1,12 +1,12 @@
 import FitParser, { getFitGarminProductDisplayName } from 'fit-file-parser';
 import { MINUTE_MS } from '@/domain/measures';
-import { zoneOrNull } from '../activity';
+import { parseZone } from '../activity';
 import { FileError } from '../FileError';
-import { soundsIndoor, sportNamed } from '../fileSports';
+import { isIndoorName, parseSport } from '../fileSports';
 import { isWatchName } from '../watches';
 import { countMessages } from './countMessages';
 import { readHeartbeats } from './heartbeats';
-import { lengthPoints, recordPoints, buildTable } from './tables';
+import { readLengthPoints, readRecordPoints, buildTable } from './tables';
 
 const PLANNED_TYPES = ['course', 'workout', 'segment', 'schedules'];
 /** The parser holds every message as an object, so 50 MB of them would exhaust a phone. */
@@ -25,7 +25,7 @@ async function decode(bytes) {
 }
 
 /** Each activity in a chain. A chest strap's beats follow it as files without an id. */
-function activityFiles(chain) {
+function groupActivityFiles(chain) {
   const files = [];
   for (const messages of chain) {
     const previous = files.at(-1);
@@ -52,17 +52,17 @@ function readUtcOffset({ activity: [activity] = [{}] }, maker) {
   const minutes = Math.round((activity.local_timestamp - activity.timestamp) / MINUTE_MS / 15) * 15;
   // Other makers fill in UTC where they do not know the zone.
   if (minutes === 0) return maker === 'garmin' ? 0 : null;
-  return zoneOrNull(minutes);
+  return parseZone(minutes);
 }
 
 function readFitSport({ sport, sub_sport: detail }) {
   if (sport === undefined) return null;
   const isBroad = ['generic', 'fitness_equipment', 'training'].includes(sport);
-  return sportNamed(String(isBroad ? detail : sport)) ?? 'other';
+  return parseSport(String(isBroad ? detail : sport)) ?? 'other';
 }
 
 /** The timer's stops, each up to the next start. The last may never end. */
-function timerPauses(events) {
+function readTimerPauses(events) {
   const pauses = [];
   let stoppedAt = null;
   for (const { event, event_type: type, timestamp } of events) {
@@ -96,7 +96,7 @@ function listSessions(file) {
 function readSessions(file) {
   const { record: records = [], lap: laps = [], length: lengths = [], event: events = [], hr = [] } = file;
   const { maker, ...device } = readDevice(file);
-  const { pauses, stoppedAt } = timerPauses(events);
+  const { pauses, stoppedAt } = readTimerPauses(events);
   const beats = readHeartbeats(hr);
   const sessions = listSessions(file);
 
@@ -107,17 +107,18 @@ function readSessions(file) {
     const to = +(sessions[index + 1]?.start_time ?? Infinity);
     const startsInside = (message) => message.start_time >= from && message.start_time < to;
 
-    const points = [recordPoints(records, from, to)];
+    const points = [readRecordPoints(records, from, to)];
     const ownBeats = beats.filter(({ time }) => time >= start && time <= end);
     if (ownBeats.length > 0) points.push(buildTable(ownBeats, { time: 'time', hr: 'bpm' }));
-    if (session.pool_length > 0) points.push(lengthPoints(lengths.filter(startsInside), session.pool_length));
+    if (session.pool_length > 0)
+      points.push(readLengthPoints(lengths.filter(startsInside), session.pool_length));
 
     // A last stop counts only if the timer's total agrees that nothing was recorded after it.
     const endsStopped = stoppedAt !== null && !(session.total_timer_time > (stoppedAt - start) / 1000);
     return {
       ...device,
       sport: readFitSport(session),
-      indoor: soundsIndoor(`${session.sub_sport} ${maker}`) || session.sport === 'fitness_equipment',
+      indoor: isIndoorName(`${session.sub_sport} ${maker}`) || session.sport === 'fitness_equipment',
       utcOffsetMin: readUtcOffset(file, maker),
       start,
       end,
@@ -135,7 +136,7 @@ function readSessions(file) {
 export async function readFit(bytes) {
   if (countMessages(bytes, MAX_MESSAGES) > MAX_MESSAGES) throw new FileError('tooLong');
   const chain = await decode(bytes);
-  const files = activityFiles(chain);
+  const files = groupActivityFiles(chain);
   if (files.length === 0 && PLANNED_TYPES.includes(chain[0].file_id?.[0].type))
     throw new FileError('planned');
   return files.flatMap(readSessions);

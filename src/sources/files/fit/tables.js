@@ -1,4 +1,4 @@
-import { unknownColumn } from '../activity';
+import { createEmptyColumn } from '../activity';
 
 /**
  * @param {Record<string, string | ((row: object) => number)>} columns Each one's field, or how to work it out
@@ -7,7 +7,7 @@ import { unknownColumn } from '../activity';
 export function buildTable(rows, columns) {
   const table = {};
   for (const [name, source] of Object.entries(columns)) {
-    const column = (table[name] = unknownColumn(rows.length));
+    const column = (table[name] = createEmptyColumn(rows.length));
     const isField = typeof source === 'string';
     for (let i = 0; i < rows.length; i++) column[i] = (isField ? rows[i][source] : source(rows[i])) ?? NaN;
   }
@@ -42,7 +42,7 @@ function unpackSpeedAndDistance(records, { speed, distance }) {
 }
 
 /** The records between two instants, with the distance counted from the first of those instants. */
-export function recordPoints(records, from, to) {
+export function readRecordPoints(records, from, to) {
   const own = [];
   let distanceBefore = 0;
   for (const record of records) {
@@ -60,7 +60,7 @@ export function recordPoints(records, from, to) {
 }
 
 /** A pool has no GPS: the distance grows by one length from each length's start to its end. */
-export function lengthPoints(lengths, poolLengthM) {
+export function readLengthPoints(lengths, poolLengthM) {
   const rows = [];
   let [time, distance] = [0, 0];
   for (const length of lengths) {

@@ -38,7 +38,7 @@ function parseLine(line, shape) {
 }
 
 /** Repeating a distance until the next one comes would read as stopping and sprinting. */
-function freshDistances(moments) {
+function dropRepeatedDistances(moments) {
   const distances = Float64Array.from(moments, ({ metres }) => metres);
   for (let from = 0, to = 1; to < moments.length; to++) {
     if (moments[to].metres === moments[from].metres) continue;
@@ -91,7 +91,7 @@ export function readWatchRun(bytes) {
   const column = (name) => Float64Array.from(moments, (moment) => moment[name] ?? NaN);
   const points = {
     time: column('t').map(instantAt),
-    distance: freshDistances(moments),
+    distance: dropRepeatedDistances(moments),
     speed: column('speed'),
     hr: column('hr'),
     lat: column('lat'),

@@ -14,26 +14,27 @@ export function parseNodes(text) {
 }
 
 /** Names are compared without their prefix, which each file chooses, and in lower case. */
-export const localName = (name) => name.slice(name.indexOf(':') + 1).toLowerCase();
+export const getLocalName = (name) => name.slice(name.indexOf(':') + 1).toLowerCase();
 
-const childElements = (node) => node?.children.filter((child) => child.tagName) ?? [];
+const getChildElements = (node) => node?.children.filter((child) => child.tagName) ?? [];
 
-export const childrenNamed = (node, name) =>
-  childElements(node).filter((child) => localName(child.tagName) === name);
+export const findChildren = (node, name) =>
+  getChildElements(node).filter((child) => getLocalName(child.tagName) === name);
 
 /** The first element down a path of names. */
-export const childAt = (node, ...path) => path.reduce((parent, name) => childrenNamed(parent, name)[0], node);
+export const findChild = (node, ...path) =>
+  path.reduce((parent, name) => findChildren(parent, name)[0], node);
 
 /** The outermost elements of a name, at any depth. */
-export const descendantsNamed = (node, name) =>
-  childElements(node).flatMap((child) =>
-    localName(child.tagName) === name ? child : descendantsNamed(child, name),
+export const findDescendants = (node, name) =>
+  getChildElements(node).flatMap((child) =>
+    getLocalName(child.tagName) === name ? child : findDescendants(child, name),
   );
 
-const allText = (node) => node.children?.map(allText).join('') ?? node;
+const joinText = (node) => node.children?.map(joinText).join('') ?? node;
 
 /** Empty where there is no such element. */
-export const textAt = (node, ...path) => allText(childAt(node, ...path) ?? '').trim();
+export const readText = (node, ...path) => joinText(findChild(node, ...path) ?? '').trim();
 
 export const readAttribute = (node, name) =>
-  Object.entries(node?.attributes ?? {}).find(([key]) => localName(key) === name)?.[1] ?? '';
+  Object.entries(node?.attributes ?? {}).find(([key]) => getLocalName(key) === name)?.[1] ?? '';

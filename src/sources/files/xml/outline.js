@@ -1,5 +1,5 @@
 import { FileError, MAX_XML_DEPTH } from '../FileError';
-import { localName } from './nodes';
+import { getLocalName } from './nodes';
 
 const POINT_NAMES = new Set(['trackpoint', 'trkpt', 'rtept', 'wpt']);
 /** Points are parsed about this many characters at a time, so memory holds their numbers and no tree. */
@@ -11,7 +11,7 @@ const [SLASH, BANG, QUESTION] = [...'/!?'].map((sign) => sign.charCodeAt(0));
 const NAME = /[^\s/<>]*/y;
 const EMPTY_ELEMENT = /<[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*){0,200}\/>/y;
 
-function nameAt(text, at) {
+function readNameAt(text, at) {
   NAME.lastIndex = at + 1;
   return NAME.exec(text)[0];
 }
@@ -21,26 +21,26 @@ function isEmptyElement(text, at) {
   return EMPTY_ELEMENT.test(text);
 }
 
-function after(text, mark, from) {
+function skipPast(text, mark, from) {
   const at = text.indexOf(mark, from);
   if (at < 0) throw new FileError('cutOff');
   return at + mark.length;
 }
 
 /** Where a comment, CDATA section, instruction or doctype ends. A doctype's entities are never read. */
-function afterAside(text, at) {
-  if (text.startsWith('<!--', at)) return after(text, '-->', at);
-  if (text.startsWith('<![CDATA[', at)) return after(text, ']]>', at);
-  const end = after(text, '>', at);
-  return text[at + 1] === '!' && text.slice(at, end).includes('[') ? after(text, ']', at) : end;
+function skipNonElement(text, at) {
+  if (text.startsWith('<!--', at)) return skipPast(text, '-->', at);
+  if (text.startsWith('<![CDATA[', at)) return skipPast(text, ']]>', at);
+  const end = skipPast(text, '>', at);
+  return text[at + 1] === '!' && text.slice(at, end).includes('[') ? skipPast(text, ']', at) : end;
 }
 
 /** Finds the outermost element. Null if the text is not XML. */
 export function findRoot(text) {
   let at = text.search(/\S/);
   if (text[at] !== '<') return null;
-  while (text[at + 1] === '!' || text[at + 1] === '?') at = after(text, '<', afterAside(text, at)) - 1;
-  return { at, name: nameAt(text, at) };
+  while (text[at + 1] === '!' || text[at + 1] === '?') at = skipPast(text, '<', skipNonElement(text, at)) - 1;
+  return { at, name: readNameAt(text, at) };
 }
 
 /**
@@ -60,10 +60,10 @@ export function scanOutline(text, root) {
   let emptyEnd = text.indexOf('/>');
 
   function enterElement(at) {
-    const name = nameAt(text, at);
+    const name = readNameAt(text, at);
     if (name !== run?.name) {
       run = null;
-      if (!POINT_NAMES.has(localName(name))) return;
+      if (!POINT_NAMES.has(getLocalName(name))) return;
     }
     if (!run || at - run.from > RUN_LENGTH) {
       outline += `${text.slice(copiedTo, at)}<${name} run="${runs.length}"/>`;
@@ -81,7 +81,7 @@ export function scanOutline(text, root) {
     if (at < 0) throw new FileError(text.trimEnd().endsWith(`</${root.name}>`) ? 'damaged' : 'cutOff');
     const sign = text.charCodeAt(at + 1);
     if (sign === BANG || sign === QUESTION) {
-      at = text.indexOf('<', afterAside(text, at));
+      at = text.indexOf('<', skipNonElement(text, at));
       continue;
     }
     const next = text.indexOf('<', at + 1);
@@ -100,13 +100,13 @@ export function scanOutline(text, root) {
       pointDepth = -1;
       elements = elementsBeforePoint;
     }
-    if (depth === 0) outline += text.slice(copiedTo, after(text, '>', at));
+    if (depth === 0) outline += text.slice(copiedTo, skipPast(text, '>', at));
     at = next;
   } while (depth > 0);
 
   while (at >= 0) {
     if (text[at + 1] !== '!' && text[at + 1] !== '?') throw new FileError('damaged');
-    at = text.indexOf('<', afterAside(text, at));
+    at = text.indexOf('<', skipNonElement(text, at));
   }
   return { outline, runs };
 }

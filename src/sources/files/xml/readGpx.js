@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@/domain/measures';
-import { unknownColumn } from '../activity';
+import { createEmptyColumn } from '../activity';
 import { FileError } from '../FileError';
-import { soundsIndoor, sportNamed } from '../fileSports';
+import { isIndoorName, parseSport } from '../fileSports';
 import { isWatchName } from '../watches';
-import { readAttribute, childAt, childrenNamed, descendantsNamed, textAt } from './nodes';
+import { readAttribute, findChild, findChildren, findDescendants, readText } from './nodes';
 import { readPoints } from './readPoints';
 import { parseInstant, parseXmlNumber } from './values';
 
@@ -26,29 +26,29 @@ function joinPoints(tables) {
   const joined = {};
   let row = 0;
   for (const table of tables) {
-    for (const name of Object.keys(table)) (joined[name] ??= unknownColumn(length)).set(table[name], row);
+    for (const name of Object.keys(table)) (joined[name] ??= createEmptyColumn(length)).set(table[name], row);
     row += table.time.length;
   }
   return joined;
 }
 
-const readActivityName = (node) => textAt(descendantsNamed(node, 'activity')[0]);
+const readActivityName = (node) => readText(findDescendants(node, 'activity')[0]);
 
 /** The track's word for its sport. Only Runkeeper's track names are sure to start with one. */
 function readTrackKind(track, creator) {
   return (
-    textAt(track, 'type') ||
+    readText(track, 'type') ||
     readActivityName(track) ||
-    (/runkeeper/i.test(creator) ? textAt(track, 'name') : '')
+    (/runkeeper/i.test(creator) ? readText(track, 'name') : '')
   );
 }
 
 function readTrack(track, kind, runsIn) {
-  const segments = childrenNamed(track, 'trkseg').map((segment) => runsIn(segment, 'trkpt'));
+  const segments = findChildren(track, 'trkseg').map((segment) => runsIn(segment, 'trkpt'));
   const { points, starts, utcOffsetMin } = readPoints(segments);
   const timedStarts = starts.filter((start) => start > 0);
   const end = points.time.reduce((latest, time) => (time > latest ? time : latest), 0);
-  return { points, starts: timedStarts, end, utcOffsetMin, kind, sport: sportNamed(kind) };
+  return { points, starts: timedStarts, end, utcOffsetMin, kind, sport: parseSport(kind) };
 }
 
 function groupIntoWorkouts(tracks) {
@@ -64,28 +64,28 @@ function groupIntoWorkouts(tracks) {
 
 /** GPX has no laps of its own; Suunto and others use Cluetrust's extension. */
 const readGpxLap = (lap) => ({
-  start: parseInstant(textAt(lap, 'starttime')),
-  activeSeconds: parseXmlNumber(textAt(lap, 'elapsedtime')),
-  distanceM: parseXmlNumber(textAt(lap, 'distance')),
-  rest: /rest/i.test(textAt(lap, 'intensity')),
+  start: parseInstant(readText(lap, 'starttime')),
+  activeSeconds: parseXmlNumber(readText(lap, 'elapsedtime')),
+  distanceM: parseXmlNumber(readText(lap, 'distance')),
+  rest: /rest/i.test(readText(lap, 'intensity')),
 });
 
 /** @returns {import('../activity').Activity[]} */
 export function readGpx(gpx, runsIn) {
   const sourceName = readAttribute(gpx, 'creator').trim();
-  const fileKind = readActivityName(childAt(gpx, 'metadata'));
-  const tracks = childrenNamed(gpx, 'trk')
+  const fileKind = readActivityName(findChild(gpx, 'metadata'));
+  const tracks = findChildren(gpx, 'trk')
     .map((track) => readTrack(track, readTrackKind(track, sourceName) || fileKind, runsIn))
     .filter(({ points }) => points.time.length > 0);
-  if (tracks.length === 0 && childAt(gpx, 'rte')) throw new FileError('planned');
+  if (tracks.length === 0 && findChild(gpx, 'rte')) throw new FileError('planned');
 
-  const laps = childrenNamed(childAt(gpx, 'extensions'), 'lap').map(readGpxLap);
+  const laps = findChildren(findChild(gpx, 'extensions'), 'lap').map(readGpxLap);
   return groupIntoWorkouts(tracks).map((group) => {
     const [{ sport, kind, utcOffsetMin }] = group;
     const { distance, ...points } = joinPoints(group.map((track) => track.points));
     return {
       sport,
-      indoor: soundsIndoor(`${kind} ${sourceName}`),
+      indoor: isIndoorName(`${kind} ${sourceName}`),
       sourceName,
       fromWatch: isWatchName(sourceName),
       utcOffsetMin,

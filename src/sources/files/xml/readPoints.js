@@ -1,5 +1,5 @@
-import { unknownColumn } from '../activity';
-import { readAttribute, localName, textAt } from './nodes';
+import { createEmptyColumn } from '../activity';
+import { readAttribute, getLocalName, readText } from './nodes';
 import { parseInstant, parseXmlNumber, parseUtcOffset } from './values';
 
 /** What the two formats, and the extensions of devices and apps, call each column. */
@@ -30,9 +30,9 @@ const COLUMN_NAMED = new Map(
  */
 export function readPoints(segments) {
   const length = segments.flat().reduce((sum, run) => sum + run.count, 0);
-  const time = unknownColumn(length);
+  const time = createEmptyColumn(length);
   const points = { time };
-  const columnFor = (name) => (points[name] ??= unknownColumn(length));
+  const getColumn = (name) => (points[name] ??= createEmptyColumn(length));
   const columnByTag = new Map();
   let firstTime = '';
   let row = 0;
@@ -44,8 +44,8 @@ export function readPoints(segments) {
       if (tagName === undefined) continue;
       let column = columnByTag.get(tagName);
       if (column === undefined) {
-        const name = COLUMN_NAMED.get(localName(tagName));
-        column = name ? columnFor(name) : null;
+        const name = COLUMN_NAMED.get(getLocalName(tagName));
+        column = name ? getColumn(name) : null;
         columnByTag.set(tagName, column);
       }
       let inside = node.children;
@@ -55,7 +55,7 @@ export function readPoints(segments) {
       }
       // TCX wraps a heart rate in <Value>.
       if (inside.length === 1) inside = inside[0].children ?? inside;
-      const text = inside.length === 1 && typeof inside[0] === 'string' ? inside[0] : textAt(node);
+      const text = inside.length === 1 && typeof inside[0] === 'string' ? inside[0] : readText(node);
       if (column === time) {
         time[row] = parseInstant(text);
         firstTime ||= text;
@@ -70,8 +70,8 @@ export function readPoints(segments) {
         if (point.tagName === undefined) continue;
         const { lat, lon } = point.attributes;
         if (lat !== undefined || point.tagName.includes(':')) {
-          columnFor('lat')[row] = parseXmlNumber(lat ?? readAttribute(point, 'lat'));
-          columnFor('lon')[row] = parseXmlNumber(lon ?? readAttribute(point, 'lon'));
+          getColumn('lat')[row] = parseXmlNumber(lat ?? readAttribute(point, 'lat'));
+          getColumn('lon')[row] = parseXmlNumber(lon ?? readAttribute(point, 'lon'));
         }
         readValues(point.children);
         row++;

@@ -1,8 +1,8 @@
-import { zoneOrNull } from '../activity';
+import { parseZone } from '../activity';
 import { FileError } from '../FileError';
-import { soundsIndoor, sportNamed } from '../fileSports';
+import { isIndoorName, parseSport } from '../fileSports';
 import { isWatchName } from '../watches';
-import { readAttribute, childAt, childrenNamed, descendantsNamed, textAt } from './nodes';
+import { readAttribute, findChild, findChildren, findDescendants, readText } from './nodes';
 import { readPoints } from './readPoints';
 import { parseInstant, parseXmlNumber, parseUtcOffset } from './values';
 
@@ -10,10 +10,10 @@ const total = (laps, valueOf) => laps.reduce((sum, lap) => sum + valueOf(lap), 0
 
 const readTcxLap = (lap) => ({
   start: parseInstant(readAttribute(lap, 'starttime')),
-  activeSeconds: parseXmlNumber(textAt(lap, 'totaltimeseconds')),
-  distanceM: parseXmlNumber(textAt(lap, 'distancemeters')),
-  avgHr: parseXmlNumber(textAt(lap, 'averageheartratebpm')) || NaN,
-  rest: /rest/i.test(textAt(lap, 'intensity')),
+  activeSeconds: parseXmlNumber(readText(lap, 'totaltimeseconds')),
+  distanceM: parseXmlNumber(readText(lap, 'distancemeters')),
+  avgHr: parseXmlNumber(readText(lap, 'averageheartratebpm')) || NaN,
+  rest: /rest/i.test(readText(lap, 'intensity')),
 });
 
 /** The totals of the laps. One lap that leaves a figure out makes its total unknown. */
@@ -30,30 +30,30 @@ function sumLaps(laps) {
 }
 
 function readActivity(activity, author, runsIn) {
-  const lapNodes = childrenNamed(activity, 'lap');
+  const lapNodes = findChildren(activity, 'lap');
   const laps = lapNodes.map(readTcxLap);
   // Every lap opens a Track of its own, so only a further one in the same lap is a break.
   const tracks = [...lapNodes, activity].flatMap((parent) =>
-    childrenNamed(parent, 'track').map((track, index) => ({ track, isBreak: index > 0 })),
+    findChildren(parent, 'track').map((track, index) => ({ track, isBreak: index > 0 })),
   );
   const { points, starts, utcOffsetMin } = readPoints(tracks.map(({ track }) => runsIn(track, 'trackpoint')));
 
   // This app's own export adds what TCX has no place for.
-  const exported = (name) => textAt(activity, 'extensions', 'workout', name);
-  const kind = exported('sport') || readAttribute(activity, 'sport');
-  const device = textAt(activity, 'creator', 'name') || author;
-  const exportedOffset = parseXmlNumber(exported('utcoffsetminutes'));
+  const readOwnExtension = (name) => readText(activity, 'extensions', 'workout', name);
+  const kind = readOwnExtension('sport') || readAttribute(activity, 'sport');
+  const device = readText(activity, 'creator', 'name') || author;
+  const exportedOffset = parseXmlNumber(readOwnExtension('utcoffsetminutes'));
   const totals = sumLaps(laps);
   return {
-    sport: sportNamed(kind),
-    indoor: exported('indoor') === 'true' || soundsIndoor(`${kind} ${device}`),
-    sourceName: device || exported('source'),
+    sport: parseSport(kind),
+    indoor: readOwnExtension('indoor') === 'true' || isIndoorName(`${kind} ${device}`),
+    sourceName: device || readOwnExtension('source'),
     fromWatch: isWatchName(device),
     utcOffsetMin:
-      zoneOrNull(exportedOffset) ?? utcOffsetMin ?? parseUtcOffset(readAttribute(lapNodes[0], 'starttime')),
+      parseZone(exportedOffset) ?? utcOffsetMin ?? parseUtcOffset(readAttribute(lapNodes[0], 'starttime')),
     start: laps[0]?.start,
     ...totals,
-    avgHr: parseXmlNumber(exported('averagebpm')) || totals.avgHr,
+    avgHr: parseXmlNumber(readOwnExtension('averagebpm')) || totals.avgHr,
     points: [points],
     breaks: starts.filter((_, index) => tracks[index].isBreak),
     laps,
@@ -63,12 +63,12 @@ function readActivity(activity, author, runsIn) {
 /** @returns {import('../activity').Activity[]} */
 export function readTcx(database, runsIn) {
   // A multisport session holds its activities deeper down, and its transitions outside them.
-  const activities = childrenNamed(database, 'activities').flatMap((list) =>
-    descendantsNamed(list, 'activity'),
+  const activities = findChildren(database, 'activities').flatMap((list) =>
+    findDescendants(list, 'activity'),
   );
-  if (activities.length === 0 && (childAt(database, 'courses') || childAt(database, 'workouts'))) {
+  if (activities.length === 0 && (findChild(database, 'courses') || findChild(database, 'workouts'))) {
     throw new FileError('planned');
   }
-  const author = textAt(database, 'author', 'name');
+  const author = readText(database, 'author', 'name');
   return activities.map((activity) => readActivity(activity, author, runsIn));
 }

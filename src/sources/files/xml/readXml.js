@@ -1,5 +1,5 @@
 import { FileError } from '../FileError';
-import { childrenNamed, localName, parseNodes } from './nodes';
+import { findChildren, getLocalName, parseNodes } from './nodes';
 import { findRoot, scanOutline } from './outline';
 import { readGpx } from './readGpx';
 import { readTcx } from './readTcx';
@@ -15,7 +15,7 @@ const WRAPPERS = /<\/?(?:extensions|\w+:TrackPointExtension)\b[^<>]*>/g;
 const isUtf16 = ([first, second]) => first + second === 0xfe + 0xff;
 
 /** txml reads these two as HTML does, and loops for ever if their end tag is not spelled exactly so. */
-const withoutHtmlNames = (text) =>
+const renameHtmlTags = (text) =>
   text.includes('<script') || text.includes('<style')
     ? text.replace(/<(\/?)(script|style)/g, '<$1html-$2')
     : text;
@@ -23,14 +23,14 @@ const withoutHtmlNames = (text) =>
 /** @returns {import('../activity').Activity[]} */
 export function readXml(bytes) {
   if (isUtf16(bytes)) throw new FileError('utf16');
-  const text = withoutHtmlNames(new TextDecoder().decode(bytes));
+  const text = renameHtmlTags(new TextDecoder().decode(bytes));
   const root = findRoot(text);
-  const read = root && READERS.get(localName(root.name));
+  const read = root && READERS.get(getLocalName(root.name));
   if (!read) return [];
 
   const { outline, runs } = scanOutline(text, root);
   const runsIn = (segment, pointName) =>
-    childrenNamed(segment, pointName).map(({ attributes }) => {
+    findChildren(segment, pointName).map(({ attributes }) => {
       const run = runs[attributes.run];
       if (!run) throw new FileError('damaged');
       return {

@@ -1,4 +1,4 @@
-import { zoneOrNull } from '../activity';
+import { parseZone } from '../activity';
 
 // Hermes's Date.parse takes month 13 as January, so only a time that can be one may reach it.
 const DAY = /\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/.source;
@@ -12,7 +12,7 @@ export function parseXmlNumber(text) {
   return Number(text) || (text?.trim() ? Number(text.replace(',', '.')) : NaN);
 }
 
-const offsetMinutes = ([, , , , sign, hours, minutes = 0]) =>
+const parseOffsetMinutes = ([, , , , sign, hours, minutes = 0]) =>
   sign ? Number(`${sign}1`) * (hours * 60 + Number(minutes)) : 0;
 
 /** Epoch milliseconds, or NaN. A time without a zone is UTC, as both formats say. */
@@ -21,11 +21,13 @@ export function parseInstant(text) {
   const parts = INSTANT.exec(text.trim());
   if (!parts) return NaN;
   const [, day, clock, fraction = 0] = parts;
-  return Date.parse(`${day}T${clock}Z`) + Math.round(`0.${fraction}` * 1000) - offsetMinutes(parts) * 60_000;
+  return (
+    Date.parse(`${day}T${clock}Z`) + Math.round(`0.${fraction}` * 1000) - parseOffsetMinutes(parts) * 60_000
+  );
 }
 
 /** The zone that a time is written in. Null for UTC, which says nothing of where the workout was. */
 export function parseUtcOffset(text) {
   const parts = INSTANT.exec(text.trim());
-  return (parts && zoneOrNull(offsetMinutes(parts))) || null;
+  return (parts && parseZone(parseOffsetMinutes(parts))) || null;
 }

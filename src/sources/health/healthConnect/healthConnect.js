@@ -2,8 +2,8 @@ import { subHours } from 'date-fns/subHours';
 import { openURL } from 'expo-linking';
 import { SourceBusy } from '../../contracts';
 import { readEachSeries } from '../readEachSeries';
-import { cumulativeSeries, levelSeries } from '../readings';
-import { workoutFeed } from '../workoutFeed';
+import { buildCumulativeSeries, buildLevelSeries } from '../readings';
+import { createWorkoutFeed } from '../workoutFeed';
 import * as records from './records';
 
 const SESSION = 'ExerciseSession';
@@ -36,7 +36,7 @@ function rethrowIfBusy(error) {
 
 const isRouteWithheld = (session) => session.exerciseRoute.type === 'CONSENT_REQUIRED';
 
-const isoTime = (instant) => new Date(instant).toISOString();
+const toIsoTime = (instant) => new Date(instant).toISOString();
 
 /**
  * @param {typeof import('react-native-health-connect')} library
@@ -55,7 +55,7 @@ export function createHealthConnect(library) {
     return isConnected;
   }
 
-  async function readableTypes() {
+  async function listReadableTypes() {
     const granted = (await connect()) ? await library.getGrantedPermissions() : [];
     return granted.filter(({ accessType }) => accessType === 'read').map(({ recordType }) => recordType);
   }
@@ -63,7 +63,7 @@ export function createHealthConnect(library) {
   /** Android forgets that it has asked, so after a restart a refusal looks like never having asked. */
   async function getAccess(wasAsked) {
     if (!(await connect())) return 'unavailable';
-    if ((await readableTypes()).includes(SESSION)) return 'granted';
+    if ((await listReadableTypes()).includes(SESSION)) return 'granted';
     return hasPrompted || (await wasAsked?.()) ? 'denied' : 'unasked';
   }
 
@@ -77,13 +77,13 @@ export function createHealthConnect(library) {
 
   /** What the session's own app recorded around it. A record that covers the start can begin well before. */
   async function readAlongside(session, recordType) {
-    if (!(await readableTypes()).includes(recordType)) return [];
+    if (!(await listReadableTypes()).includes(recordType)) return [];
     const { start, end } = records.readSpan(session);
     const request = {
       timeRangeFilter: {
         operator: 'between',
-        startTime: isoTime(subHours(start, 1)),
-        endTime: isoTime(end + 1),
+        startTime: toIsoTime(subHours(start, 1)),
+        endTime: toIsoTime(end + 1),
       },
       dataOriginFilter: [session.metadata.dataOrigin],
     };
@@ -98,11 +98,11 @@ export function createHealthConnect(library) {
   }
 
   async function readDistance(session) {
-    const readings = records.distanceReadings(await readAlongside(session, 'Distance'));
-    return cumulativeSeries(readings, records.readSpan(session));
+    const readings = records.toDistanceReadings(await readAlongside(session, 'Distance'));
+    return buildCumulativeSeries(readings, records.readSpan(session));
   }
 
-  async function headersOf(sessions) {
+  async function readHeaders(sessions) {
     const headers = [];
     for (const session of sessions) {
       // Undefined if it failed, and then it is tried again with the samples.
@@ -113,24 +113,24 @@ export function createHealthConnect(library) {
     return headers;
   }
 
-  const feed = workoutFeed({
+  const feed = createWorkoutFeed({
     markNow: async () => (await library.getChanges({ recordTypes: [SESSION] })).nextChangesToken,
     async readChanges(changesToken) {
       const changes = await library.getChanges({ changesToken });
       if (changes.changesTokenExpired) return null;
       return {
-        workouts: await headersOf(changes.upsertionChanges.map(({ record }) => record)),
+        workouts: await readHeaders(changes.upsertionChanges.map(({ record }) => record)),
         deletedIds: changes.deletionChanges.map(({ recordId }) => recordId),
         mark: changes.nextChangesToken,
         hasMore: changes.hasMore,
       };
     },
     async readOlder(before, pageSize, backTo) {
-      const timeRangeFilter = { operator: 'before', endTime: isoTime(before) };
+      const timeRangeFilter = { operator: 'before', endTime: toIsoTime(before) };
       const page = await library.readRecords(SESSION, { timeRangeFilter, ascendingOrder: false, pageSize });
       const wanted = page.records.filter((session) => records.readSpan(session).start >= backTo);
       const hasMore = Boolean(page.pageToken) && wanted.length === page.records.length;
-      return { workouts: await headersOf(wanted), hasMore };
+      return { workouts: await readHeaders(wanted), hasMore };
     },
     async withheldFrom({ id, sport }) {
       const sampled = Object.values(records.SAMPLED_RECORDS[sport]).map(({ recordType }) => recordType);
@@ -148,19 +148,19 @@ export function createHealthConnect(library) {
 
   async function listWorkouts(since) {
     listed.clear();
-    grantedAtListing = await readableTypes();
+    grantedAtListing = await listReadableTypes();
     if (grantedAtListing.includes(SESSION)) return feed(since);
     return { workouts: [], deletedIds: [], cursor: since, hasMore: false };
   }
 
-  const sessionOf = async (id) => listed.get(id)?.session ?? library.readRecord(SESSION, id);
+  const getSession = async (id) => listed.get(id)?.session ?? library.readRecord(SESSION, id);
 
   async function getSamples(id) {
-    const session = await sessionOf(id);
+    const session = await getSession(id);
     const distance = listed.get(id)?.distance;
     const readLevels = async ({ recordType, valueOf }) =>
-      levelSeries(
-        records.sampledReadings(await readAlongside(session, recordType), valueOf),
+      buildLevelSeries(
+        records.toSampledReadings(await readAlongside(session, recordType), valueOf),
         records.readSpan(session),
       );
     const sampled = Object.entries(records.SAMPLED_RECORDS[records.readSessionSport(session)]);
@@ -185,7 +185,7 @@ export function createHealthConnect(library) {
   }
 
   async function requestRoute(id) {
-    const session = await sessionOf(id);
+    const session = await getSession(id);
     const locations = await library.requestExerciseRoute(id).catch(() => null);
     return locations ? records.readSessionRoute(locations, session) : { status: 'consent' };
   }

@@ -1,5 +1,5 @@
 import { getAppName } from '../appNames';
-import { routeAnswer, secondsInto, totalSeconds } from '../readings';
+import { buildRouteAnswer, toWorkoutSeconds, sumSeconds } from '../readings';
 
 // Reads react-native-health-connect's records as its Kotlin writes them, which its typings do not always say.
 
@@ -44,7 +44,7 @@ export const readSessionSport = (session) => EXERCISE_TYPES[session.exerciseType
 
 function readPartSeconds(part, session) {
   const { start, end } = readSpan(part);
-  return [start, end].map((instant) => secondsInto(readSpan(session), instant));
+  return [start, end].map((instant) => toWorkoutSeconds(readSpan(session), instant));
 }
 
 export const readSessionPauses = (session) =>
@@ -77,13 +77,13 @@ export function readSessionHeader(session, distance) {
     end,
     utcOffsetMin: session.startZoneOffset ? session.startZoneOffset.totalSeconds / 60 : null,
     // Many apps write no pauses, so without any the active time is unknown, and the analysis finds it.
-    activeSeconds: pauses.length > 0 ? (end - start) / 1000 - totalSeconds(pauses) : null,
+    activeSeconds: pauses.length > 0 ? (end - start) / 1000 - sumSeconds(pauses) : null,
     distanceM: distance?.v[distance.v.length - 1] || null,
     avgHr: null,
   };
 }
 
-export const sampledReadings = (records, valueOf) =>
+export const toSampledReadings = (records, valueOf) =>
   records.flatMap(({ samples }) =>
     samples.map((sample) => {
       const time = Date.parse(sample.time);
@@ -91,7 +91,7 @@ export const sampledReadings = (records, valueOf) =>
     }),
   );
 
-export const distanceReadings = (records) =>
+export const toDistanceReadings = (records) =>
   records.map((record) => ({ ...readSpan(record), value: record.distance.inMeters }));
 
 /** An absent altitude arrives as exactly 0. */
@@ -102,5 +102,5 @@ export function readSessionRoute(locations, session) {
     lon: longitude,
     alt: altitude.inMeters || NaN,
   }));
-  return routeAnswer(fixes, readSpan(session));
+  return buildRouteAnswer(fixes, readSpan(session));
 }

@@ -1,9 +1,9 @@
 import { openSettings, openURL } from 'expo-linking';
 import { SourceBusy } from '../../contracts';
 import { readEachSeries } from '../readEachSeries';
-import { routeAnswer } from '../readings';
-import { PAGE_SIZE, workoutFeed } from '../workoutFeed';
-import { QUANTITIES, QUANTITY_TYPES, readingsOfOneSource } from './quantities';
+import { buildRouteAnswer } from '../readings';
+import { PAGE_SIZE, createWorkoutFeed } from '../workoutFeed';
+import { QUANTITIES, QUANTITY_TYPES, pickOneSource } from './quantities';
 import { readHealthKitHeader, readHealthKitLaps, readHealthKitPauses } from './workoutFields';
 
 /**
@@ -66,7 +66,7 @@ export function createHealthKit(store) {
     return readable.get(type);
   }
 
-  const feed = workoutFeed({
+  const feed = createWorkoutFeed({
     markNow: () => store.readAnchor(),
     async readChanges(mark) {
       const { workouts, deletedIds, anchor } = await store.readChanges(mark, PAGE_SIZE);
@@ -95,7 +95,7 @@ export function createHealthKit(store) {
     let sources = await store.readQuantity(workout.id, type, unit, true);
     // Other apps often leave the watch's samples unlinked.
     if (sources.length === 0) sources = await store.readQuantity(workout.id, type, unit, false);
-    return toSeries(readingsOfOneSource(sources, workout.sourceId), workout);
+    return toSeries(pickOneSource(sources, workout.sourceId), workout);
   }
 
   async function getSamples(id) {
@@ -116,7 +116,7 @@ export function createHealthKit(store) {
         alt: route.verticalAccuracy[i] < 0 ? NaN : route.alt[i],
       }))
       .filter((_, i) => route.horizontalAccuracy[i] >= 0);
-    return routeAnswer(fixes, workout);
+    return buildRouteAnswer(fixes, workout);
   }
 
   return {

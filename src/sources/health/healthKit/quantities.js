@@ -1,5 +1,5 @@
 import { greatest } from 'd3-array';
-import { cumulativeSeries, levelSeries, rateSeries } from '../readings';
+import { buildCumulativeSeries, buildLevelSeries, buildRateSeries } from '../readings';
 import { isWatch } from './workoutFields';
 
 /**
@@ -11,7 +11,7 @@ import { isWatch } from './workoutFields';
  * @property {number[]} value
  */
 
-const quantity = (name, unit, toSeries = levelSeries) => ({
+const quantity = (name, unit, toSeries = buildLevelSeries) => ({
   type: `HKQuantityTypeIdentifier${name}`,
   unit,
   toSeries,
@@ -20,8 +20,8 @@ const quantity = (name, unit, toSeries = levelSeries) => ({
 const hr = quantity('HeartRate', 'count/min');
 const onFoot = {
   hr,
-  distance: quantity('DistanceWalkingRunning', 'm', cumulativeSeries),
-  cadence: quantity('StepCount', 'count', rateSeries),
+  distance: quantity('DistanceWalkingRunning', 'm', buildCumulativeSeries),
+  cadence: quantity('StepCount', 'count', buildRateSeries),
 };
 
 /** Each sport's series, and the HealthKit quantity that it comes from. */
@@ -36,12 +36,12 @@ export const QUANTITIES = {
   walk: onFoot,
   cycle: {
     hr,
-    distance: quantity('DistanceCycling', 'm', cumulativeSeries),
+    distance: quantity('DistanceCycling', 'm', buildCumulativeSeries),
     speed: quantity('CyclingSpeed', 'm/s'),
     cyclePower: quantity('CyclingPower', 'W'),
     cycleCadence: quantity('CyclingCadence', 'count/min'),
   },
-  swim: { hr, distance: quantity('DistanceSwimming', 'm', cumulativeSeries) },
+  swim: { hr, distance: quantity('DistanceSwimming', 'm', buildCumulativeSeries) },
   other: { hr },
 };
 
@@ -54,11 +54,11 @@ export const QUANTITY_TYPES = [
  * @param {QuantityColumns[]} sources
  * @returns {import('../readings').Reading[]}
  */
-export function readingsOfOneSource(sources, workoutSourceId) {
-  const fullest = (some) => greatest(some, ({ value }) => value.length);
+export function pickOneSource(sources, workoutSourceId) {
+  const pickFullest = (some) => greatest(some, ({ value }) => value.length);
   const chosen =
     sources.find(({ sourceId }) => sourceId === workoutSourceId) ??
-    fullest(sources.filter(({ productType }) => isWatch(productType))) ??
-    fullest(sources);
+    pickFullest(sources.filter(({ productType }) => isWatch(productType))) ??
+    pickFullest(sources);
   return chosen?.value.map((value, i) => ({ start: chosen.start[i], end: chosen.end[i], value })) ?? [];
 }

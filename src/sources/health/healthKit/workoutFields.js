@@ -1,4 +1,4 @@
-import { secondsInto, totalSeconds } from '../readings';
+import { toWorkoutSeconds, sumSeconds } from '../readings';
 
 /**
  * What the native module forwards. Instants are epoch milliseconds, and what HealthKit lacks is absent.
@@ -51,13 +51,13 @@ const BY_HAND = { pause: 'resume' };
 const BY_HAND_OR_MOTION = { pause: 'resume', motionPaused: 'motionResumed' };
 
 /** The spans in which any of these kinds of stop is on. A repeated pause or resume changes nothing. */
-function stoppedSpans(details, endings) {
+function findStoppedSpans(details, endings) {
   const spans = [];
   const awaited = new Set();
   for (const { type, start } of sortEvents(details)) {
-    const atS = secondsInto(details, start);
+    const atS = toWorkoutSeconds(details, start);
     if (endings[type]) {
-      if (awaited.size === 0) spans.push([atS, secondsInto(details, details.end)]);
+      if (awaited.size === 0) spans.push([atS, toWorkoutSeconds(details, details.end)]);
       awaited.add(endings[type]);
     } else if (awaited.delete(type) && awaited.size === 0) {
       spans[spans.length - 1][1] = atS;
@@ -69,17 +69,17 @@ function stoppedSpans(details, endings) {
 /** Stops that the watch sensed count only where the stated active time agrees with that. */
 export function readHealthKitPauses(details) {
   const pausedS = (details.end - details.start) / 1000 - details.duration;
-  const error = (spans) => Math.abs(totalSeconds(spans) - pausedS);
-  const byHand = stoppedSpans(details, BY_HAND);
-  const withMotion = stoppedSpans(details, BY_HAND_OR_MOTION);
+  const error = (spans) => Math.abs(sumSeconds(spans) - pausedS);
+  const byHand = findStoppedSpans(details, BY_HAND);
+  const withMotion = findStoppedSpans(details, BY_HAND_OR_MOTION);
   return error(withMotion) < error(byHand) ? withMotion : byHand;
 }
 
 /** An interval workout has a step for each lap. Any other has one step in all, and perhaps lap events. */
 export function readHealthKitLaps(details) {
   const lap = ({ start, end = details.end, duration = null, distanceM = null }) => ({
-    startS: secondsInto(details, start),
-    endS: secondsInto(details, end),
+    startS: toWorkoutSeconds(details, start),
+    endS: toWorkoutSeconds(details, end),
     activeSeconds: duration,
     distanceM,
   });

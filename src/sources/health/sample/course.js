@@ -1,11 +1,11 @@
-import { wander } from './waves';
+import { createWave } from './waves';
 
 const NORTH_LEG_M = 1700;
 
 /** A winding loop of `steps` equal steps, as metres east and north of its start. */
-function windingLoop(random, steps, stepM) {
+function drawWindingLoop(random, steps, stepM) {
   const lengthM = steps * stepM;
-  const bend = wander(random, [
+  const bend = createWave(random, [
     [lengthM / 2.3, 0.55],
     [lengthM / 5.1, 0.6],
     [lengthM / 11.7, 0.45],
@@ -28,10 +28,10 @@ function windingLoop(random, steps, stepM) {
 }
 
 /** Due north for over a mile, round a loop, and back south. */
-function lollipop(random, steps, stepM) {
+function drawOutAndLoop(random, steps, stepM) {
   const legSteps = Math.ceil(NORTH_LEG_M / stepM);
   const leg = Array.from({ length: legSteps }, (_, i) => (i + 1) * stepM);
-  const loop = windingLoop(random, steps - 2 * legSteps, stepM).map(([east, north]) => [
+  const loop = drawWindingLoop(random, steps - 2 * legSteps, stepM).map(([east, north]) => [
     east,
     north + leg.at(-1),
   ]);
@@ -47,14 +47,14 @@ export function layCourse(recipe, random) {
   const { distanceM, activeSeconds, hillM = 0, efforts = [], sport } = recipe;
   const steps = Math.ceil(distanceM / (sport === 'cycle' ? 50 : 20));
   const stepM = distanceM / steps;
-  const points = [[0, 0], ...(recipe.startsNorth ? lollipop : windingLoop)(random, steps, stepM)];
+  const points = [[0, 0], ...(recipe.startsNorth ? drawOutAndLoop : drawWindingLoop)(random, steps, stepM)];
 
-  const hills = wander(random, [
+  const hills = createWave(random, [
     [distanceM, hillM],
     [distanceM / 3, hillM * 0.55],
     [distanceM / 7, hillM * 0.16],
   ]);
-  const legs = wander(random, [
+  const legs = createWave(random, [
     [2900, 0.008],
     [730, 0.012],
     [270, 0.01],

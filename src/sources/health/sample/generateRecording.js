@@ -1,5 +1,5 @@
 import { layCourse } from './course';
-import { seededRandom, wander } from './waves';
+import { seededRandom, createWave } from './waves';
 
 const HOME = { lat: 52.06, lon: 5.33 };
 const METRES_A_DEGREE = 111_195;
@@ -62,7 +62,7 @@ export function generateRecording(recipe) {
   const { sport, activeSeconds, indoor, stops = [], everyS = 1 } = recipe;
   const random = seededRandom(recipe.seed);
   const course = layCourse(recipe, random);
-  const sway = wander(random, [
+  const sway = createWave(random, [
     [173, 0.6],
     [47, 0.4],
   ]);
@@ -115,12 +115,12 @@ export function generateRecording(recipe) {
     ...blank,
     series: Object.fromEntries(columns.map(([name, v]) => [name, { t, v }])),
     pauses: stops.map(({ atS, seconds }) => [elapsedAt(atS), elapsedAt(atS) + seconds]),
-    laps: recipe.lapsByEffort ? lapsByEffort(recipe.efforts, course, elapsedAt) : [],
+    laps: recipe.lapsByEffort ? buildEffortLaps(recipe.efforts, course, elapsedAt) : [],
     route: indoor ? null : { t, lat, lon },
   };
 }
 
-function lapsByEffort(efforts, course, elapsedAt) {
+function buildEffortLaps(efforts, course, elapsedAt) {
   const activeAt = (metres) => course.activeS[Math.round(metres / course.stepM)];
   return efforts.map(({ toM, rest = false }, index) => {
     const fromM = efforts[index - 1]?.toM ?? 0;

@@ -75,26 +75,26 @@ const RECENT_WEEKS = [
   [41, '18:05', run(5210, 1610)],
 ];
 
-function startDaysAgo(now, daysAgo, time) {
+function getStartDaysAgo(now, daysAgo, time) {
   const [hours, minutes] = time.split(':').map(Number);
   return +set(subDays(now, daysAgo), { hours, minutes, seconds: 0, milliseconds: 0 });
 }
 
-const dated = (now, rows) =>
+const addDates = (now, rows) =>
   rows.map(([daysAgo, time, workout], index) => ({
     id: `sample-${index}`,
     seed: index + 1,
-    start: startDaysAgo(now, daysAgo, time),
+    start: getStartDaysAgo(now, daysAgo, time),
     ...workout,
   }));
 
 /** A watch run, and another app's copy of it a minute later. */
-function withCopy([original, ...older]) {
+function addCopy([original, ...older]) {
   const copy = { id: `${original.id}-copy`, start: +addMinutes(original.start, 1), copiedBy: 'Another app' };
   return [{ ...original, ...copy, distanceM: original.distanceM * 1.01 }, original, ...older];
 }
 
-function tenYears(count) {
+function generateTenYears(count) {
   const random = seededRandom(count);
   return Array.from({ length: count }, (_, index) => {
     const daysAgo = 1 + Math.floor((index * 3652) / count);
@@ -120,9 +120,9 @@ const TWO_RUNS = [
 /** Each set of sample workouts, newest first, as of `now`. */
 export const SAMPLE_SETS = {
   none: () => [],
-  recent: (now) => withCopy(dated(now, RECENT_WEEKS)),
-  twoRuns: (now) => dated(now, TWO_RUNS),
-  duplicate: (now) => withCopy(dated(now, [[1, '08:12', run(10_000, 3050)]])),
+  recent: (now) => addCopy(addDates(now, RECENT_WEEKS)),
+  twoRuns: (now) => addDates(now, TWO_RUNS),
+  duplicate: (now) => addCopy(addDates(now, [[1, '08:12', run(10_000, 3050)]])),
   // It opens on the same page as twoRuns, so that the two launches can be compared.
-  tenYears: (now) => dated(now, [TWO_RUNS[0], ...tenYears(3000).slice(1)]),
+  tenYears: (now) => addDates(now, [TWO_RUNS[0], ...generateTenYears(3000).slice(1)]),
 };

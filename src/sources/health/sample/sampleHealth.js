@@ -15,7 +15,7 @@ export function createSampleHealth({ workouts, access = 'granted' }) {
   const readable = () => (access === 'granted' ? (recipes ??= workouts()) : []);
 
   // Samples and route are asked for one after the other, so the last recording is held on to.
-  function recordingOf(id) {
+  function getRecording(id) {
     if (latest?.id === id) return latest;
     const recipe = readable().find((each) => each.id === id);
     if (!recipe) throw new Error(`There is no workout ${id}`);
@@ -41,12 +41,12 @@ export function createSampleHealth({ workouts, access = 'granted' }) {
     },
 
     async getSamples(id) {
-      const { series, pauses, breaks, laps } = recordingOf(id);
+      const { series, pauses, breaks, laps } = getRecording(id);
       return { series, pauses, breaks, laps };
     },
 
     async getRoute(id) {
-      const { route } = recordingOf(id);
+      const { route } = getRecording(id);
       return route ? { status: 'ready', route } : { status: 'none' };
     },
   };

@@ -8,7 +8,7 @@ export function seededRandom(seed) {
  * A smooth wandering line: sine waves at random phases, added up.
  * @param {[length: number, height: number][]} waves
  */
-export function wander(random, waves) {
+export function createWave(random, waves) {
   const parts = waves.map(([length, height]) => ({
     rate: (2 * Math.PI) / length,
     phase: random() * 7,
