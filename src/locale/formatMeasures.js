@@ -43,7 +43,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   const shortNumber = (value, digits = 2) =>
     number(value, digits).replace(/[^\d]0+$|([^\d]\d*[1-9])0+$/, '$1');
 
-  /** Speech is worded only when it is asked for, since most figures are only shown. */
+  /** `spoken` is translated lazily, since most figures are only shown. */
   function figure(known, value, unit, speak) {
     return {
       value: known ? value : DASH,

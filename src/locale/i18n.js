@@ -5,7 +5,7 @@ import { CATALOGUES } from './languages';
 
 export const i18n = createInstance();
 
-/** Words a key in the current language, for code outside components. */
+/** Translates a key into the current language, for code outside components. */
 export const t = (key, values) => i18n.t(key, values);
 
 /** Holds `format`, which is replaced whenever the language or a unit changes. */

@@ -1,7 +1,7 @@
 import { METRES_IN } from '@/domain/measures';
 
 /**
- * What the user typed, as a number, or why it is none. `units:typed.<problem>` words each problem.
+ * What the user typed, as a number, or why it is none. `units:typed.<problem>` has each problem's message.
  * @typedef {{value: number} | {problem: 'empty' | 'notANumber' | 'ambiguous' | 'notATime'}} Parsed
  */
 

@@ -14,8 +14,8 @@
  * @property {string[]} deletedIds
  * @property {string | null} cursor Opaque; the next call takes it
  * @property {boolean} hasMore
- * @property {{after: number, before: number, ids: string[]}} [listedSpan] All that the store holds with a start
- *   between these instants. It also holds one that starts at `after`, so its history reaches that far
+ * @property {{after: number, before: number, ids: string[]}} [listedSpan] The ids of every workout in the store that starts
+ *   between these instants. One starts at `after`, which proves that its history reaches that far
  * @property {string} [accessKey] Differs between two listings from one cursor if other types can be read by now
  *
  * @typedef {Samples & {partial?: boolean}} HealthSamples Partial where a series failed, and may be read later

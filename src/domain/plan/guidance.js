@@ -5,7 +5,7 @@ const TAP_GAP_S = 15;
 const SETTLING_S = 15;
 /** Just outside the band the needle leans this far, so that a glance tells it from upright. */
 const LEAST_LEAN = 0.25;
-/** This share of the band's edge beyond that edge, the needle lies flat. */
+/** The needle lies flat once the reading is past the band's edge by this share of the edge's value. */
 const FULL_LEAN_AT = 0.15;
 const ROUNDING = 1e-6;
 
@@ -58,7 +58,7 @@ function calculateNeedle(progress, band) {
   return { reading, zone: 'in', needle: 0 };
 }
 
-/** Spends a tick on the steps. What lies beyond a step's end goes to the next, in that one's measure. */
+/** Advances by one tick. Time or distance past a step's end carries over to the next step. */
 function moveOn(steps, { step, done }, tick) {
   let unspent = 1;
   for (; step < steps.length; step++, done = 0) {

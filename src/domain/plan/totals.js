@@ -36,7 +36,7 @@ function sumOver(blocks, spanOf) {
 }
 
 /**
- * A total that any block leaves unknown is null, never a part of the truth.
+ * A total is null if any block's part is unknown, never a partial sum.
  * @param {import('./shapes').Block[]} blocks
  * @returns {{steps: number, seconds: Span | null, workMetres: Span | null, workSeconds: Span | null}}
  */

@@ -43,7 +43,7 @@ function roundFigures(hour) {
 }
 
 function calculateWindPenalty(windMs, gustMs, stepMs) {
-  // Whole centimetres a second, so that no floating-point crumb tips it over a step.
+  // Whole centimetres a second, so that floating-point error cannot cross a step.
   const feltCms = Math.round(100 * (windMs + Math.max(0, (gustMs ?? 0) - windMs) / 2));
   return countStepsOver(feltCms, 100 * EASY_WIND_MS, 100 * stepMs);
 }

@@ -1,4 +1,4 @@
-/** The values of `ys` where the rising column `xs` first reaches each rising target. Its ends hold beyond it. */
+/** Interpolates `ys` at each target. `xs` and `targets` must rise; a target outside `xs` gets the end's value. */
 export function interpolateAt(xs, ys, targets) {
   const count = targets.length;
   const values = new Float64Array(count);
@@ -60,7 +60,7 @@ export function unpackColumn(changes, per) {
   return changes.map((change) => (value += change) / per);
 }
 
-/** Works something out once for each column or page that it is given. */
+/** Caches a function's result for each object that it is given. */
 export function memoiseByRef(work) {
   const known = new WeakMap();
   return (subject) => {

@@ -4,7 +4,7 @@
  * @typedef {import('../sports').Sport} Sport
  * @typedef {import('../metrics').Metric} Metric
  *
- * @typedef {object} Series Two columns of one length. Series may share one `t`, so nobody changes them.
+ * @typedef {object} Series Two columns of one length. Series may share one `t`, so never mutate them.
  * @property {ArrayLike<number>} t
  * @property {ArrayLike<number>} v NaN where the value is unknown
  *
@@ -93,7 +93,7 @@
  * @property {object | null} route Packed
  * @property {Partial<Record<Metric, {average: number, values: (number | null)[]}>>} overviews
  *
- * @typedef {{fromM: number, toM: number}} Selection The part of a workout that its page points out.
+ * @typedef {{fromM: number, toM: number}} Selection The part of a workout that is highlighted on the map and charts.
  */
 
 export {};

@@ -6,7 +6,7 @@ export const MAX_XML_DEPTH = 64;
  *   | 'tooLarge' | 'tooLong' | 'tooDeep' | 'unreadable'} FileErrorCode
  */
 
-/** Why a file gives no workout. The catalogues word each code. */
+/** Why a file gives no workout. The catalogues have a message for each code. */
 export class FileError extends Error {
   name = 'FileError';
 

@@ -3,9 +3,9 @@ import { withSport } from './fileSports';
 
 /** Route planners, and devices whose clock is not set, write the year 1, 1970 or 9999. */
 const [EARLIEST, LATEST] = [Date.UTC(1980, 0), Date.UTC(2200, 0)];
-/** A time this far from the middle of a workout is a clock's slip. */
+/** A time this far from the middle of a workout is a clock error. */
 const REACH_MS = 30 * DAY_MS;
-/** In these columns, as for a heart, 0 means that the sensor gave nothing. */
+/** In these columns, 0 means that the sensor gave nothing. */
 const NEVER_ZERO = ['hr', 'stride', 'gct', 'vertOsc'];
 
 const isInstant = (time) => time >= EARLIEST && time <= LATEST;
@@ -40,7 +40,7 @@ function keepRowsWithin(points, from, to) {
   return { points: Object.fromEntries(columns), first, last };
 }
 
-/** Blanks what stands for "no reading", and says whether anything but zeros is left. */
+/** Sets "no reading" values to NaN in place. Returns whether any non-zero value is left. */
 function blankInvalidValues(name, values) {
   const lowest = name === 'altitude' ? -1000 : NEVER_ZERO.includes(name) ? Number.MIN_VALUE : 0;
   let hasReading = false;

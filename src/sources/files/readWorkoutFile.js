@@ -26,7 +26,7 @@ async function createSourceId(bytes) {
  * Reads a TCX, GPX or FIT file, or a run from our watch app. Rejects with a FileError.
  * @param {{name: string, bytes: Uint8Array}} file
  * @returns {Promise<import('@/domain/workout/shapes').Recording[]>} At least one, in the file's order.
- *   Give one whose sport is null its answer through `withSport`
+ *   If its sport is null, set the user's choice with `withSport`
  */
 export async function readWorkoutFile({ name, bytes }) {
   if (bytes.length === 0) throw new FileError('empty');

@@ -4,28 +4,28 @@ import { closeGaps, widenGaps } from './accessGaps';
  * @typedef {object} WorkoutStore The reads that both health stores offer.
  * @property {() => Promise<string>} markNow Marks the point from which changes count
  * @property {(mark: string) => Promise<Changes | null>} readChanges Null if the mark has expired
- * @property {(before: number, limit: number, backTo: number) => Promise<Page>} readOlder Those that start
+ * @property {(before: number, limit: number, backTo: number) => Promise<OlderPage>} readOlder Those that start
  *   before an instant, newest first. It may leave out those that start before `backTo`
  * @property {(workout: Header) => Promise<string[]>} withheldFrom The types that a listed workout is read without
  * @property {(type: string, workoutId: string) => Promise<boolean>} canRead Whether such a type is allowed by now
  *
  * @typedef {import('@/domain/workout/shapes').WorkoutHeader} Header
- * @typedef {{workouts: Header[], hasMore: boolean}} Page
+ * @typedef {{workouts: Header[], hasMore: boolean}} OlderPage
  * @typedef {{workouts: Header[], deletedIds: string[], mark: string, hasMore: boolean}} Changes
- * @typedef {{before: number, seen: string[], backTo?: number}} Place How far a walk back through time has come
- * @typedef {Place & {mark: string, gaps: import('./accessGaps').AccessGaps, reread?: Place}} Cursor
+ * @typedef {{before: number, seen: string[], backTo?: number}} Position How far paging back through history has come
+ * @typedef {Position & {mark: string, gaps: import('./accessGaps').AccessGaps, reread?: Position}} Cursor
  */
 
 export const PAGE_SIZE = 20;
 
-/** @type {Place} */
+/** @type {Position} */
 const NEWEST = { before: Date.UTC(2200, 0), seen: [] };
 
 /**
- * A store lists changes oldest first, but the newest workout must show first. So the cursor holds a mark for
- * changes, taken before anything is read, and a place in a walk back through time. That place stays once the
- * walk has ended, so that older history which the user allows later is found. A type that is allowed later
- * starts a second walk, over the workouts that were read without it.
+ * A store lists changes oldest first, but the newest workout must show first. So the cursor holds a change
+ * token (`mark`), taken before anything is read, and a position for paging back through history. The position
+ * is kept after the last page, to find older history that the user allows later. A type that is allowed later
+ * starts a second pass (`reread`) over the workouts that were read without it.
  * @param {WorkoutStore} store
  * @returns {import('../contracts').HealthSource['listWorkouts']}
  */
@@ -50,7 +50,7 @@ export const createWorkoutFeed = (store) =>
         ? { ...NEWEST, backTo: Math.min(backTo, cursor.reread?.backTo ?? Infinity) }
         : cursor.reread;
     const again = rereadFrom && (await readOlderPage(store, rereadFrom));
-    // Nor does a refusal end the second walk.
+    // Nor does a refusal end the second pass.
     const isRereading = again && (again.hasMore || (again.isEmpty && older.isEmpty));
 
     const listed = [...changes.workouts, ...older.unseen, ...(again?.unseen ?? [])];
@@ -69,7 +69,7 @@ export const createWorkoutFeed = (store) =>
     };
   };
 
-/** One page of a walk. Copies can start in the same instant, so the next page overlaps this one's last. */
+/** One page of history. Copies can start in the same instant, so the next page overlaps this one's last. */
 async function readOlderPage(store, { before, seen, backTo }) {
   const page = await store.readOlder(before, PAGE_SIZE + seen.length, backTo ?? -Infinity);
   if (page.workouts.length === 0) {

@@ -62,11 +62,11 @@ export function createAppleWatch(session) {
     const bytes = new TextEncoder().encode(await session.readInbox(name));
     await notify(runListeners, { name, bytes, setAside: () => session.setAside(name) });
     await session.clearInbox(name);
-    // If this does not get through, the watch sends the run again, and is told then.
+    // If this receipt is lost, the watch sends the run again and gets another.
     await session.transfer(name, JSON.stringify({ stored: name }));
   }
 
-  // What a listener could not take stays in the inbox, and is offered at the next look.
+  // A run that a listener rejects stays in the inbox until the next check.
   const leaveForLater = () => {};
   let lastLook = Promise.resolve();
   function checkInbox() {

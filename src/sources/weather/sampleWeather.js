@@ -7,7 +7,7 @@ const WARMEST_HOUR = 14;
 const SOLAR_NOON = 13;
 const SHOWER_HOURS = 2.5;
 
-/** They take turns, so that any two days in a row have something to say. `warmth` is added to the season's. */
+/** Days cycle through these, so that any two in a row differ. `warmth` is added to the season's. */
 const KINDS_OF_DAY = [
   { warmth: 0, clear: 0.5, windMs: 5.5, fromDeg: 230, rain: 0.75, rainAt: 18 },
   { warmth: 4, clear: 1, windMs: 4.5, fromDeg: 140, rain: 0.1, rainAt: 20 },

@@ -4,7 +4,7 @@ import { sumPausedSeconds } from './pauses';
 /**
  * @typedef {object} Clock Turns elapsed time into active time.
  * @property {import('./pauses').Pause[]} pauses
- * @property {number} rate Active seconds for each second outside pauses. It takes up what rounding leaves
+ * @property {number} rate Active seconds for each second outside pauses. Near 1; it absorbs rounding
  * @property {(t: ArrayLike<number>) => Float64Array} activeTimes For a rising column of elapsed times
  */
 
@@ -25,7 +25,7 @@ export function createActiveClock({ pauses, activeSeconds }, spanS) {
       resumedS = to;
       for (; i < count && t[i] <= to; i++) activeS[i] = reachedS;
     }
-    // Rounding may carry the last times a hair past the total.
+    // Rounding may carry the last times just past the total.
     for (i = count - 1; activeS[i] > activeSeconds; i--) activeS[i] = activeSeconds;
     return activeS;
   });

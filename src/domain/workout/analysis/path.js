@@ -1,14 +1,14 @@
 import { cosDegrees, measureLine, METRES_PER_DEGREE, wrapDegrees } from '../geo';
 import { getReachM } from './reach';
 
-/** Fewer fixes than this, out of reach of the rest, are a fault and not a part of the way. */
+/** Fewer fixes than this, out of reach of the rest, are a GPS fault. */
 const FEWEST_FIXES = 10;
-/** Among tall buildings, the whole way can shift by this much. */
+/** Among tall buildings, the whole route can shift by this much. */
 const SHIFT_M = 500;
-/** How many groups back the way may pick up again after a fault. */
+/** How many earlier groups of fixes the route may rejoin after a fault. */
 const LOOK_BACK = 8;
 
-/** Measures along the fixes. A step out of reach has no length, and its index is listed in `jumps`. */
+/** Sums the distance along the fixes. An impossibly fast step adds none, and its index is listed in `jumps`. */
 function measurePath(route, limits, spanS) {
   const { t: times, lat: lats, lon: lons } = route;
   const rows = times.length;
@@ -41,14 +41,14 @@ function measurePath(route, limits, spanS) {
     distanceM[count++] = total;
   }
   const [y, x, along] = [lat, lon, distanceM].map((column) => column.subarray(0, count));
-  // Where no row was dropped, what is worked out for the source's times serves the path too.
+  // If no row was dropped, reuse the source's time column, so that results cached for it are shared.
   return {
     path: { t: count === rows ? times : t.subarray(0, count), lat: y, lon: x, distanceM: along },
     jumps,
   };
 }
 
-/** Of the runs of fixes between jumps, those that belong to the way: each as `[first, after last]`. */
+/** The segments between jumps that are real route, each as `[first, after last]`. */
 function findValidSegments({ t, lat, lon }, jumps, limits) {
   const getPlace = (i) => ({ lat: lat[i], lon: lon[i] });
   const canReach = (a, b, slackM = 0) =>
@@ -56,7 +56,7 @@ function findValidSegments({ t, lat, lon }, jumps, limits) {
   const groups = [];
   [0, ...jumps].forEach((from, k) => {
     const to = jumps[k] ?? t.length;
-    // The way may pick up an earlier group again, if that leaves out less than it joins.
+    // Rejoin an earlier group if that drops fewer fixes than the group holds.
     const earliest = Math.max(0, groups.length - LOOK_BACK);
     let best = -1;
     for (let g = groups.length - 1, between = 0; g >= earliest; between += groups[g--].fixes) {

@@ -5,7 +5,7 @@ const LONGEST_TYPICAL_STEP_S = 60;
 /** Devices correct their count by a few strides, either way. More than this is a fault or a restart. */
 const CORRECTION_M = 50;
 
-/** The device's own count, made to start at 0 and never fall. Null if it says too little. */
+/** The device's distance series, made to start at 0 and never fall. Null if it is empty or too sparse. */
 function buildCountedProgress({ t: times, v }, limits, spanS) {
   const rows = times.length;
   const t = new Float64Array(rows + 1);
@@ -32,7 +32,7 @@ function buildCountedProgress({ t: times, v }, limits, spanS) {
     t[count] = lastT = time;
     distanceM[count++] = total += step;
   }
-  // Where the series is whole from the start, what is worked out for its times serves the progress too.
+  // If no row was dropped or added, reuse the time column, so that results cached for it are shared.
   const isWhole = count === rows + 1 && times[0] === 0 && distanceM[1] === 0;
   const progress = {
     t: isWhole ? times : t.subarray(0, count),

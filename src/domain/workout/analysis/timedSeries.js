@@ -1,7 +1,7 @@
 import { METRIC_TRAITS } from '@/domain/metrics';
 import { memoiseByRef, findTypicalStep } from '../columns';
 
-/** A sample stands for the time until the next one, but not through a long silence. */
+/** A sample's value holds until the next sample, for this long at most. */
 const LONGEST_HOLD_S = 60;
 const NO_TIME_S = 1e-3;
 const SAME_STEP_S = 1e-6;

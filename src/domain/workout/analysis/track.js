@@ -41,7 +41,7 @@ function fitDistances({ distanceM: measured }, paused, { beforeM, scale, totalM 
   return distanceM;
 }
 
-/** Whether the stated distance can stand beside what the points measure. */
+/** Whether the stated distance is plausible, given what the points measure. */
 function isBelievable(statedM, measuredM, { isCounted, indoor, reachableM }) {
   if (statedM > measuredM * 2) return !isCounted && statedM <= reachableM;
   // A treadmill's total is corrected by hand, and a GPS path wanders. An outdoor count does neither.
@@ -61,7 +61,7 @@ export function buildTrack(progress, clock, { statedM, activeSeconds, indoor, li
   const coveredS = lastItem(times) - times[0];
   if (!(measuredM >= LEAST_M && coveredS > 0)) return { distanceM: statedM, track: null };
 
-  // What the points lack was first of all covered before the first of them or after the last.
+  // Distance that the points lack goes first to the time before the first point and after the last.
   const outsideS = activeSeconds - coveredS;
   const outsideM = Math.max(0, Math.min((statedM ?? 0) - measuredM, (measuredM * outsideS) / coveredS));
   const setting = { isCounted: progress.isCounted, indoor, reachableM: limits.lasting * activeSeconds };

@@ -17,7 +17,7 @@ const STRETCH = 0.75;
 const SLOWEST_SHOWN = 2.2;
 
 /**
- * The calm line of a page's chart card.
+ * The smoothed line of a chart card.
  * @returns {ChartLine}
  */
 export function buildOverviewLine(detail, metric) {

@@ -5,7 +5,7 @@ import { findTypicalStep, interpolateAt } from '../columns';
 import { averageBetween } from '../analysis/timedSeries';
 
 /**
- * @typedef {object} Readings Every sound sample of one metric, outside pauses.
+ * @typedef {object} Readings Every valid sample of one metric, outside pauses.
  * @property {Float64Array} values
  * @property {Float64Array} time Active seconds
  * @property {Float64Array | null} distance Metres; null without a track

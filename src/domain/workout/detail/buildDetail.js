@@ -4,7 +4,7 @@ import { packOverviews } from './overviews';
 import { packProfile } from './distanceProfile';
 import { packRouteLine } from './routeLine';
 
-/** Raise this when a change to the analysis makes stored pages or summaries out of date. */
+/** Raise this when a change to the analysis makes cached details or summaries out of date. */
 export const ANALYSIS_VERSION = 1;
 
 /**

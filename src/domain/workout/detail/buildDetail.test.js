@@ -11,34 +11,34 @@ import { METRICS } from '@/domain/metrics';
 import { SPORTS } from '@/domain/sports';
 import { buildSplits } from '../splits/splits';
 
-const pageFor = (recipe) => buildDetail(analyse(buildRecording(recipe)));
+const detailFor = (recipe) => buildDetail(analyse(buildRecording(recipe)));
 const EVERY_METRIC = { hr: 151, cadence: 172, runPower: 260, stride: 1.16, gct: 244, vertOsc: 8.6 };
 
-describe('a page', () => {
+describe('a detail', () => {
   test.each([
     [1, 'run', 3.3, 11_000],
     [24, 'run', 2, 20_000],
     [24, 'other', 80, 48_000],
   ])('of %d h (%s at %d m/s) is under %d bytes', (hours, sport, speedMs, bytes) => {
     const legs = [{ seconds: hours * 3600, speedMs, headingDeg: 130, gradient: 0.001, ...EVERY_METRIC }];
-    expect(JSON.stringify(pageFor({ sport, legs, stepS: 10 })).length).toBeLessThan(bytes);
+    expect(JSON.stringify(detailFor({ sport, legs, stepS: 10 })).length).toBeLessThan(bytes);
   });
 
   test('has a chart for each metric with values, and no other', () => {
-    const { overviews } = pageFor({
+    const { overviews } = detailFor({
       legs: [{ distanceM: 3000, hr: 150, cadence: 0, runPower: 0, gct: NaN }],
     });
     expect(Object.keys(overviews)).toEqual(['speed', 'hr', 'altitude']);
   });
 
   test('of a workout without samples is empty', () => {
-    expect(pageFor({ series: {}, route: null })).toMatchObject({
+    expect(detailFor({ series: {}, route: null })).toMatchObject({
       place: null,
       profile: null,
       route: null,
       laps: [],
     });
-    expect(pageFor({ series: {}, route: null }).overviews).toEqual({});
+    expect(detailFor({ series: {}, route: null }).overviews).toEqual({});
   });
 
   test('is the same when samples come out of order, or each series has its own times', () => {
@@ -61,17 +61,17 @@ describe('a page', () => {
 
 describe('the route line', () => {
   test('finds the place at a distance', () => {
-    const line = unpackRouteLine(pageFor({ legs: [{ distanceM: 1112 }, { distanceM: 1112, paceS: 600 }] }));
+    const line = unpackRouteLine(detailFor({ legs: [{ distanceM: 1112 }, { distanceM: 1112, paceS: 600 }] }));
     expect(placeAlong(line, 1112).lat).toBeCloseTo(52.01, 4);
   });
 
   test('is not drawn across a move during a pause', () => {
     const legs = [{ distanceM: 2000 }, { pauseS: 900, movedM: 3000 }, { distanceM: 2000 }];
-    expect(sliceRoute(unpackRouteLine(pageFor({ legs })))).toHaveLength(2);
+    expect(sliceRoute(unpackRouteLine(detailFor({ legs })))).toHaveLength(2);
   });
 
   test('stays whole across the antimeridian', () => {
-    const detail = pageFor({
+    const detail = detailFor({
       from: { lat: -16.8, lon: 179.98 },
       legs: [{ distanceM: 5000, headingDeg: 90 }],
     });

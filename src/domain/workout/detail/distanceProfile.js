@@ -15,8 +15,8 @@ import { averageBetween } from '../analysis/timedSeries';
  * @property {number[] | null} lon
  */
 
-/** The steps in one unit that a page keeps of each column. */
-const KEPT_PER = { activeS: 100, pausedS: 1, hr: 10, heightM: 10, lat: 1e5, lon: 1e5 };
+/** Each column's precision when packed, in steps per unit. */
+const STEPS_PER_UNIT = { activeS: 100, pausedS: 1, hr: 10, heightM: 10, lat: 1e5, lon: 1e5 };
 const MOST_STRETCHES = 450;
 const LONGEST_EXACT_M = 1_000_000;
 const LONGEST_POOL_SWIM_M = 20_000;
@@ -56,7 +56,7 @@ export function sumPausesBefore({ clock, summary }, activeTimesS) {
   });
 }
 
-/** The profile as a page keeps it. Its marks follow from the distance, so they are not stored. */
+/** Packs the profile for a WorkoutDetail. Its marks follow from the distance, so they are not stored. */
 export function packProfile(analysis) {
   const { summary, track, clock, path, series, relief } = analysis;
   const activeS = findActiveTimes(track, placeMarks(summary));
@@ -70,7 +70,7 @@ export function packProfile(analysis) {
     lon: path && interpolateAt(fixesS, path.lon, activeS),
   };
   return Object.fromEntries(
-    Object.entries(KEPT_PER).map(([name, per]) => [
+    Object.entries(STEPS_PER_UNIT).map(([name, per]) => [
       name,
       columns[name] ? packColumn(columns[name], per) : null,
     ]),
@@ -80,7 +80,7 @@ export function packProfile(analysis) {
 /** @type {(detail: import('../shapes').WorkoutDetail) => Profile} */
 export const unpackProfile = memoiseByRef((detail) => {
   const profile = { distanceM: Array.from(placeMarks(detail)) };
-  for (const [name, per] of Object.entries(KEPT_PER)) {
+  for (const [name, per] of Object.entries(STEPS_PER_UNIT)) {
     profile[name] = detail.profile[name] && unpackColumn(detail.profile[name], per);
   }
   profile.activeS = profile.activeS.map((time) => Math.min(time, detail.activeSeconds));

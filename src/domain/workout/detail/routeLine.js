@@ -9,10 +9,10 @@ import { measureLine } from '../geo';
  * @property {number} lengthM
  */
 
-const PAGE_STEPS = 360;
+const PACKED_STEPS = 360;
 const SHORTEST_STEP_M = 5;
 const LEAP_M = 60;
-const KEPT_PER_DEGREE = 1e5;
+const STEPS_PER_DEGREE = 1e5;
 
 /** @returns {RouteLine} */
 export function traceRoute({ path, track, clock }, mostSteps) {
@@ -25,14 +25,14 @@ export function traceRoute({ path, track, clock }, mostSteps) {
 }
 
 export function packRouteLine(analysis) {
-  const { lat, lon, lengthM } = traceRoute(analysis, PAGE_STEPS);
-  return { lat: packColumn(lat, KEPT_PER_DEGREE), lon: packColumn(lon, KEPT_PER_DEGREE), lengthM };
+  const { lat, lon, lengthM } = traceRoute(analysis, PACKED_STEPS);
+  return { lat: packColumn(lat, STEPS_PER_DEGREE), lon: packColumn(lon, STEPS_PER_DEGREE), lengthM };
 }
 
 /** @type {(detail: import('../shapes').WorkoutDetail) => RouteLine} */
 export const unpackRouteLine = memoiseByRef(({ route }) => ({
-  lat: unpackColumn(route.lat, KEPT_PER_DEGREE),
-  lon: unpackColumn(route.lon, KEPT_PER_DEGREE),
+  lat: unpackColumn(route.lat, STEPS_PER_DEGREE),
+  lon: unpackColumn(route.lon, STEPS_PER_DEGREE),
   lengthM: route.lengthM,
 }));
 

@@ -1,8 +1,8 @@
-/** Seconds are told in steps of this, and less is not worth telling. */
+/** Seconds are rounded to this step, and a smaller cause is dropped. */
 export const STEP_S = 5;
 
 const roundToStep = (seconds) => Math.max(STEP_S, Math.round(seconds / STEP_S) * STEP_S);
-const sumField = (claims, end) => claims.reduce((sum, claim) => sum + claim[end], 0);
+const sumField = (causes, end) => causes.reduce((sum, cause) => sum + cause[end], 0);
 
 /**
  * Fits what the models predict into what was really lost or gained: rounded, the largest first, and
@@ -13,21 +13,21 @@ const sumField = (claims, end) => claims.reduce((sum, claim) => sum + claim[end]
  */
 export function attributeSeconds(predicted, wholeS) {
   const isLargeEnough = ({ lowS, highS }) => (lowS + highS) / 2 >= STEP_S;
-  const told = predicted.filter(isLargeEnough).sort((a, b) => b.lowS + b.highS - (a.lowS + a.highS));
-  const share = Math.min(1, wholeS / sumField(told, 'lowS'));
-  const shared = told.map((claim) => ({ ...claim, lowS: claim.lowS * share, highS: claim.highS * share }));
-  if (shared.length > 1 && !shared.every(isLargeEnough)) return attributeSeconds(told.slice(0, -1), wholeS);
+  const ranked = predicted.filter(isLargeEnough).sort((a, b) => b.lowS + b.highS - (a.lowS + a.highS));
+  const share = Math.min(1, wholeS / sumField(ranked, 'lowS'));
+  const shared = ranked.map((cause) => ({ ...cause, lowS: cause.lowS * share, highS: cause.highS * share }));
+  if (shared.length > 1 && !shared.every(isLargeEnough)) return attributeSeconds(ranked.slice(0, -1), wholeS);
 
-  const claims = shared.map((claim) => ({
-    ...claim,
-    lowS: roundToStep(claim.lowS),
-    highS: roundToStep(claim.highS),
+  const causes = shared.map((cause) => ({
+    ...cause,
+    lowS: roundToStep(cause.lowS),
+    highS: roundToStep(cause.highS),
   }));
-  while (sumField(claims, 'highS') > wholeS) {
-    const claim = claims.find(({ lowS, highS }) => highS > lowS) ?? claims[0];
-    claim.highS -= STEP_S;
-    claim.lowS = Math.min(claim.lowS, claim.highS);
-    if (claim.highS === 0) claims.splice(claims.indexOf(claim), 1);
+  while (sumField(causes, 'highS') > wholeS) {
+    const cause = causes.find(({ lowS, highS }) => highS > lowS) ?? causes[0];
+    cause.highS -= STEP_S;
+    cause.lowS = Math.min(cause.lowS, cause.highS);
+    if (cause.highS === 0) causes.splice(causes.indexOf(cause), 1);
   }
-  return claims.sort((a, b) => b.lowS + b.highS - (a.lowS + a.highS));
+  return causes.sort((a, b) => b.lowS + b.highS - (a.lowS + a.highS));
 }

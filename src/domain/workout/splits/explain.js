@@ -25,8 +25,8 @@ import { buildStretches } from './stretches';
  *   so steeply that runners brake. The model counts every descent as a gain, so this has no seconds
  */
 
-/** The models are for running. For rides and walks they only tell, at this speed, whether a cause stands out. */
-const YARDSTICK_MS = 1000 / 300;
+/** The models are for running. Other sports use them at this speed, only to see whether a cause stands out. */
+const REFERENCE_SPEED_MS = 1000 / 300;
 const KINDS = {
   hill: { slower: ['climb', 'lessDescent'], faster: ['descent', 'lessClimb'] },
   wind: { slower: ['headwind', 'lessTailwind'], faster: ['tailwind', 'lessHeadwind'] },
@@ -85,7 +85,7 @@ function explain(row, own, typical, isTimed) {
   if (wholeS < STEP_S) return { verdict: 'typical', lostS, causes: [], restS: isTimed ? 0 : null, known };
 
   const verdict = lostS > 0 ? 'slower' : 'faster';
-  const flatS = row.distanceM * (isTimed ? typical.pace / (1 + typical.hill) : 1 / YARDSTICK_MS);
+  const flatS = row.distanceM * (isTimed ? typical.pace / (1 + typical.hill) : 1 / REFERENCE_SPEED_MS);
   const toSeconds = (share) => Math.sign(lostS) * share * flatS;
   const predict = (of, ends) => {
     const [lowS, highS] = ends.map((end) => toSeconds(own[end] - typical[end]));
@@ -112,11 +112,11 @@ function explain(row, own, typical, isTimed) {
   return { verdict, lostS, causes, restS, known, ...(lostS > 0 && steepDescentM > 0 && { steepDescentM }) };
 }
 
-/** @param {(row: object) => object[] | null} peersOf The rows that one is held against */
+/** @param {(row: object) => object[] | null} peersOf The rows that one is compared with */
 function explainRows(detail, rows, hours, peersOf) {
   const timed = rows.filter((row) => row.speedMs);
   const isTimed = getSportTraits(detail.sport).splitCauses === 'timed';
-  const speedMs = isTimed ? findMedian(timed.map((row) => row.speedMs)) : YARDSTICK_MS;
+  const speedMs = isTimed ? findMedian(timed.map((row) => row.speedMs)) : REFERENCE_SPEED_MS;
   const conditions = new Map(timed.map((row) => [row, measureConditions(detail, row, hours, speedMs)]));
   const typicals = new Map();
   return rows.map((row) => {
@@ -140,7 +140,7 @@ export function explainSplits(detail, splits, { hours }) {
 const isNear = (a, b, share) => Math.abs(a - b) <= a * share;
 
 /**
- * Each lap against the median of those like it, so that a repeat is not held against a recovery.
+ * Each lap against the median of those like it, so that a repeat is not compared with a recovery.
  * @returns {(Explanation | null)[]} One for each; null for a recovery, or with fewer than three alike
  */
 export function explainLaps(detail, laps, { hours }) {

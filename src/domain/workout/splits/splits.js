@@ -45,7 +45,7 @@ export function findHourDuring({ activeS, pausedS }, detail, hours) {
   return findHourAt(hours, detail.movingStart + middleS * 1000);
 }
 
-/** What the profile and the weather say of the way between two distances. */
+/** Time, heart rate, bearing and weather between two distances. */
 export function measureBetween(detail, fromM, toM, hours) {
   const part = sliceProfile(unpackProfile(detail), fromM, toM);
   const { lat, lon } = part;
@@ -68,7 +68,7 @@ export function measureBetween(detail, fromM, toM, hours) {
   };
 }
 
-/** Numbers the rows and marks the fastest and slowest of those that count, unless they are as good as even. */
+/** Numbers the rows and marks the fastest and slowest of those that count, unless they are within 0.2%. */
 export function rankRows(rows, counts) {
   const timed = rows.map((row, k) => ({
     ...row,

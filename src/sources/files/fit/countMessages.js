@@ -6,7 +6,7 @@ export function countMessages(bytes, most) {
   const sizes = new Array(16).fill(0);
   let [at, count] = [0, 0];
 
-  /** Passes a count and that many field definitions, and gives the size of those fields. */
+  /** Skips a count and that many field definitions. Returns the size of those fields. */
   function skipFields() {
     let size = 0;
     for (let left = bytes[at++]; left > 0; left--, at += 3) size += bytes[at + 1];

@@ -5,7 +5,7 @@ import { FileError } from '../FileError';
 
 // The watch writes this file: see docs/watch.md.
 
-/** The watch learns its distance every few seconds. One that stands for longer is a real stop. */
+/** The watch updates its distance every few seconds. No change for longer than this is a real stop. */
 const LONGEST_STALE_S = 10;
 
 const upTo50 = (item) => v.pipe(v.array(item), v.maxLength(50));
@@ -27,7 +27,7 @@ const Heading = v.object({
 const progress = { active: v.number(), metres: v.number() };
 const Moment = v.object({ t: v.number(), ...progress, stepEnds: v.optional(v.array(v.object(progress))) });
 
-/** Null for a line that a crash has torn. */
+/** Null for a line that a crash cut short. */
 function parseLine(line, shape) {
   try {
     const value = JSON.parse(line);

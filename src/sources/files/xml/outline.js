@@ -44,7 +44,7 @@ export function findRoot(text) {
 }
 
 /**
- * One quick walk over the tags, for what txml does not do: it refuses a file that is cut off or nested too
+ * One quick scan of the tags, for what txml does not do: it refuses a file that is cut off or nested too
  * deeply before any tree is built, and lifts the points out.
  * @returns The document with each run of points as one empty element, `<trkpt run="3"/>`, and those runs
  */

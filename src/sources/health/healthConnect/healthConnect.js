@@ -25,7 +25,7 @@ const TYPES = [
 
 const toRead = (types) => types.map((recordType) => ({ accessType: 'read', recordType }));
 
-/** The rate limit, the store being updated, and a read in the background without leave for that. */
+/** The rate limit, the store being updated, and a read in the background without permission. */
 const PASSING_FAULTS = ['SERVICE_UNAVAILABLE', 'UNDERLYING_ERROR', 'IO_EXCEPTION', 'PERMISSION_ERROR'];
 
 const isBusy = (error) => PASSING_FAULTS.includes(error.code);
@@ -45,7 +45,7 @@ const toIsoTime = (instant) => new Date(instant).toISOString();
 export function createHealthConnect(library) {
   let isConnected = false;
   let hasPrompted = false;
-  // Reads are rate limited, so what the last page read serves the calls that follow it.
+  // Reads are rate limited, so the last listing's records are cached for the calls that follow it.
   const listed = new Map();
   let grantedAtListing = [];
 
@@ -139,7 +139,7 @@ export function createHealthConnect(library) {
     },
     async canRead(type, id) {
       if (type !== ROUTE) return grantedAtListing.includes(type);
-      // The library never reports leave to read routes, so a withheld one is tried. If its session has gone,
+      // The library never reports the permission to read routes, so a withheld one is tried. If its session has gone,
       // reading the others again finds the next one to try.
       const session = await library.readRecord(SESSION, id).catch(rethrowIfBusy);
       return !session || !isRouteWithheld(session);

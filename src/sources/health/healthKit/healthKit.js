@@ -41,7 +41,7 @@ const busyWhenLocked = (read) => (argument) =>
 export function createHealthKit(store) {
   async function getAccess() {
     if (!store.isAvailable()) return 'unavailable';
-    // Only workouts and routes decide: a type that is new since the first prompt takes nothing away.
+    // Only workouts and routes decide: a type added since the first prompt does not reset access.
     return (await store.needsPrompt([])) ? 'unasked' : 'unknown';
   }
 
