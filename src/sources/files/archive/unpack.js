@@ -10,8 +10,8 @@ const isZip = ([p, k]) => p === 0x50 && k === 0x4b;
  */
 export async function unpack(file) {
   if (!isZip(file.bytes)) return { count: 1, files: [file] };
-  const { countWorkoutFiles, workoutFilesIn } = await import('./zip');
+  const { countWorkoutFiles, extractWorkoutFiles } = await import('./zip');
   const count = countWorkoutFiles(file.bytes);
   if (count === 0) throw new FileError('notWorkout');
-  return { count, files: workoutFilesIn(file.bytes) };
+  return { count, files: extractWorkoutFiles(file.bytes) };
 }
