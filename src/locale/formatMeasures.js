@@ -1,5 +1,7 @@
 import { METRES_IN } from '@/domain/measures';
-import { twoDigits } from './formatDates';
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { getSportTraits, POOL_SPLIT } from '@/domain/sports';
+import { padTwoDigits } from './formatDates';
 
 /**
  * @typedef {object} Figure A measure in the user's units. An unknown one is a dash.
@@ -20,8 +22,8 @@ const LONGEST_IN_SECONDS = 100;
 function writeClockTime(seconds) {
   const whole = Math.round(seconds);
   const minutes = Math.floor(whole / 60);
-  const lead = whole < 3600 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
-  return `${lead}:${twoDigits(whole % 60)}`;
+  const lead = whole < 3600 ? minutes : `${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}`;
+  return `${lead}:${padTwoDigits(whole % 60)}`;
 }
 
 export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark }, t) {
@@ -41,7 +43,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   const shortNumber = (value, digits = 2) =>
     number(value, digits).replace(/[^\d]0+$|([^\d]\d*[1-9])0+$/, '$1');
 
-  /** Speech is worded only when it is asked for, since most figures are only shown. */
+  /** `spoken` is translated lazily, since most figures are only shown. */
   function figure(known, value, unit, speak) {
     return {
       value: known ? value : DASH,
@@ -64,15 +66,15 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   const inUnit = (metres, unit, ...style) => amount((metres ?? NaN) / METRES_IN[unit], unit, ...style);
 
   /** The hours, minutes and seconds that are not zero. */
-  function partsOf(whole) {
+  function splitDuration(whole) {
     const parts = { h: Math.floor(whole / 3600), min: Math.floor(whole / 60) % 60, s: whole % 60 };
     return Object.entries(parts)
       .filter(([unit, count]) => count > 0 || (unit === 's' && whole === 0))
       .map(([unit, count]) => amount(count, unit));
   }
 
-  const spokenDuration = (seconds) =>
-    partsOf(Math.round(seconds))
+  const speakDuration = (seconds) =>
+    splitDuration(Math.round(seconds))
       .map((part) => part.spoken)
       .join(' ');
 
@@ -81,7 +83,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     const wordSpan = (whole, form) =>
       whole < LONGEST_IN_SECONDS
         ? amount(whole, 's')[form]
-        : partsOf(whole)
+        : splitDuration(whole)
             .map((part) => part[form])
             .join(NO_BREAK);
     const [from, to] = [Math.round(seconds), Math.round(most)];
@@ -99,7 +101,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
       const time =
         whole > 60 && whole < 3600 && whole % 60 > 0
           ? t('units:minutesAndSeconds', { count: Math.floor(whole / 60), seconds: whole % 60 })
-          : spokenDuration(whole);
+          : speakDuration(whole);
       return t(`units:spokenPace.${per}`, { time });
     });
   }
@@ -109,25 +111,24 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     amount(((metresPerSecond ?? NaN) * 3600) / unitM, inMiles ? 'mph' : 'kmh', 1);
   const height = (metres) => inUnit(metres, heightUnit);
 
-  /** Runs and walks show pace, swims the time per 100 m or yd, and the rest speed. */
+  const poolSplitM = POOL_SPLIT * METRES_IN[poolUnit];
+  const getSplitM = (sport) => (getSportTraits(sport).inPool ? poolSplitM : unitM);
+  const getDistanceUnit = (sport) => (getSportTraits(sport).inPool ? poolUnit : distanceUnit);
+
+  /** Pace or speed, whichever the sport shows. */
   function tempo(metresPerSecond, sport) {
-    if (sport === 'swim')
-      return timePer((100 * METRES_IN[poolUnit]) / metresPerSecond, inMiles ? 'per100yd' : 'per100m');
-    return showsPace(sport) ? pace(METRES_IN.km / metresPerSecond) : speed(metresPerSecond);
+    const { inPool, showsPace } = getSportTraits(sport);
+    if (inPool) return timePer(poolSplitM / metresPerSecond, inMiles ? 'per100yd' : 'per100m');
+    return showsPace ? pace(METRES_IN.km / metresPerSecond) : speed(metresPerSecond);
   }
 
-  const byMetric = {
-    speed: tempo,
-    hr: (value) => amount(value, 'bpm'),
-    cadence: (value, sport) => amount(value, sport === 'swim' ? 'strokes' : 'spm'),
-    runPower: (value) => amount(value, 'w'),
-    stride: (value) => inUnit(value, heightUnit, 2),
-    gct: (value) => amount(value, 'ms'),
-    vertOsc: (value) => amount(value, 'cm', 1),
-    altitude: height,
-    cyclePower: (value) => amount(value, 'w'),
-    cycleCadence: (value) => amount(value, 'rpm'),
-  };
+  /** @param {import('@/domain/metrics').Metric} name */
+  function metric(name, value, sport) {
+    const { kind, unit, digits } = METRIC_TRAITS[name];
+    if (kind === 'tempo') return tempo(value, sport);
+    if (kind === 'length') return inUnit(value, heightUnit, digits);
+    return amount(value, getSportTraits(sport).metricWords[name]?.unit ?? unit, digits);
+  }
 
   function temperature(celsius) {
     const degrees = Math.round(temperatureUnit === 'F' ? (celsius ?? NaN) * 1.8 + 32 : (celsius ?? NaN));
@@ -150,30 +151,32 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   }
 
   return {
-    /** The length of a split, in metres */
+    /** A kilometre or a mile, in metres */
     unitM,
-    /** The length of a swim's split, in metres */
-    poolSplitM: 100 * METRES_IN[poolUnit],
+    /** The length of a sport's split, in metres */
+    getSplitM,
+    /** The unit of a sport's distances, a key of `METRES_IN` */
+    getDistanceUnit,
+    heightUnit,
     number,
     shortNumber,
     /** A value that is already in `unit`, a key of `units:symbol` */
     amount,
     /** 12.04 km; a swim in metres or yards */
     distance: (metres, sport) =>
-      sport === 'swim' ? inUnit(metres, poolUnit) : inUnit(metres, distanceUnit, 2),
+      getSportTraits(sport).inPool ? inUnit(metres, poolUnit) : inUnit(metres, distanceUnit, 2),
     /** 800 m or 1.5 km: a round distance, in the unit given or else the device's */
     roundDistance: (metres, unit = distanceUnit, digits = 2) => inUnit(metres, unit, digits, shortNumber),
     /** 59:48 */
     duration: (seconds) =>
-      figure(Number.isFinite(seconds), writeClockTime(seconds), '', () => spokenDuration(seconds)),
+      figure(Number.isFinite(seconds), writeClockTime(seconds), '', () => speakDuration(seconds)),
     timeSpan,
     pace,
     speed,
     tempo,
     height,
-    heartRate: byMetric.hr,
-    /** @param {import('@/domain/workout/shapes').Metric} metric */
-    metric: (metric, value, sport) => byMetric[metric](value, sport),
+    heartRate: (value) => metric('hr', value),
+    metric,
     temperature,
     wind: (metresPerSecond) => amount(metresPerSecond, 'mps', 1),
     rain: (mm) => (inMiles ? amount((mm ?? NaN) / MM_IN_INCH, 'in', 2) : amount(mm, 'mm', 1)),
@@ -182,6 +185,3 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     compass,
   };
 }
-
-/** Whether a sport's tempo is a time per distance, where less is faster. */
-export const showsPace = (sport) => sport === 'run' || sport === 'walk' || sport === 'swim';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MINUTE_MS } from '@/domain/measures';
-import { SPORTS } from '@/domain/workout/shapes';
+import { SPORTS } from '@/domain/sports';
 
 /**
  * @typedef {import('@/domain/workout/shapes').Summary & Record<keyof typeof COLUMNS, any>} StoredWorkout

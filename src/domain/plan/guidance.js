@@ -5,7 +5,7 @@ const TAP_GAP_S = 15;
 const SETTLING_S = 15;
 /** Just outside the band the needle leans this far, so that a glance tells it from upright. */
 const LEAST_LEAN = 0.25;
-/** This share of the band's edge beyond that edge, the needle lies flat. */
+/** The needle lies flat once the reading is past the band's edge by this share of the edge's value. */
 const FULL_LEAN_AT = 0.15;
 const ROUNDING = 1e-6;
 
@@ -58,7 +58,7 @@ function calculateNeedle(progress, band) {
   return { reading, zone: 'in', needle: 0 };
 }
 
-/** Spends a tick on the steps. What lies beyond a step's end goes to the next, in that one's measure. */
+/** Advances by one tick. Time or distance past a step's end carries over to the next step. */
 function moveOn(steps, { step, done }, tick) {
   let unspent = 1;
   for (; step < steps.length; step++, done = 0) {
@@ -70,13 +70,13 @@ function moveOn(steps, { step, done }, tick) {
   return { step, done: 0 };
 }
 
-const enteringStep = (steps, progress) => ({
+const enterStep = (steps, progress) => ({
   ...progress,
   settlingUntil: progress.seconds + SETTLING_S,
   tap: progress.step < steps.length ? 'step' : 'finish',
 });
 
-function withBandTap(steps, progress) {
+function addBandTap(steps, progress) {
   const { zone } = calculateNeedle(progress, steps[progress.step]?.block.band);
   if (zone === 'in') return { ...progress, settlingUntil: 0 };
   const mayTap = progress.seconds >= Math.max(progress.settlingUntil, progress.quietUntil) - ROUNDING;
@@ -99,13 +99,13 @@ export function advance(steps, progress, tick) {
     ],
     tap: null,
   };
-  return moved.step > progress.step ? enteringStep(steps, moved) : withBandTap(steps, moved);
+  return moved.step > progress.step ? enterStep(steps, moved) : addBandTap(steps, moved);
 }
 
 /** @type {(steps: Steps, progress: Progress) => Progress} */
 export const skipStep = (steps, progress) =>
   progress.step < steps.length
-    ? enteringStep(steps, { ...progress, step: progress.step + 1, done: 0 })
+    ? enterStep(steps, { ...progress, step: progress.step + 1, done: 0 })
     : { ...progress, tap: null };
 
 /** What the watch's pages show. `needle` runs from −1 (left) through 0 (up) to 1, and is null at rest. */

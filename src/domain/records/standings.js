@@ -1,6 +1,7 @@
 import { group } from 'd3-array';
-import { inDateOrder } from './dateOrder';
-import { DISTANCE_KEYS, RECORD_SPORTS } from './distances';
+import { RECORD_SPORTS } from '../sports';
+import { sortByDate } from './dateOrder';
+import { DISTANCE_KEYS } from './distances';
 import { borrowZone, findDuplicates } from './duplicates';
 
 const PLACES = 3;
@@ -14,7 +15,7 @@ const TIE_S = 1e-6;
  * @typedef {{distanceKey: string, rank: number}} Medal The rank that it took on its day.
  *
  * @typedef {object} PersonalRecord
- * @property {'run' | 'cycle'} sport
+ * @property {import('../sports').Sport} sport
  * @property {string} distanceKey
  * @property {number} rank 1 to 3
  * @property {number} seconds
@@ -40,19 +41,19 @@ const TIE_S = 1e-6;
  * @returns {Standings}
  */
 export function buildStandings(workouts, choices = {}) {
-  const inOrder = inDateOrder(workouts);
+  const inOrder = sortByDate(workouts);
   const originalOf = findDuplicates(inOrder, (id) => choices[id]?.preferred);
   const copies = group(
     inOrder.filter(({ id }) => originalOf.has(id)),
     ({ id }) => originalOf.get(id),
   );
-  const idsWith = (choice) =>
+  const collectIds = (choice) =>
     new Set(
       Object.keys(choices)
         .filter((id) => choices[id][choice])
         .map((id) => originalOf.get(id) ?? id),
     );
-  const leftOut = idsWith('leftOut');
+  const leftOut = collectIds('leftOut');
 
   const shown = [];
   const medals = new Map();
@@ -62,7 +63,7 @@ export function buildStandings(workouts, choices = {}) {
     const workout = borrowZone(listed, copies.get(listed.id));
     shown.push(workout);
     const ofSport = podiums.get(workout.sport);
-    const won = ofSport && !leftOut.has(workout.id) && compete(workout, ofSport);
+    const won = ofSport && !leftOut.has(workout.id) && rankEfforts(workout, ofSport);
     if (won) medals.set(workout.id, won);
   });
 
@@ -71,7 +72,7 @@ export function buildStandings(workouts, choices = {}) {
     shown: shown.reverse(),
     originalOf,
     copies,
-    favourites: idsWith('favourite'),
+    favourites: collectIds('favourite'),
     leftOut,
     medals,
     records,
@@ -83,7 +84,7 @@ export function buildStandings(workouts, choices = {}) {
  * @param {PersonalRecord[][]} podiums Its sport's, by distance
  * @returns {Medal[] | null}
  */
-function compete(workout, podiums) {
+function rankEfforts(workout, podiums) {
   const { efforts } = workout;
   let won = null;
   for (let distance = 0; distance < efforts.length; distance++) {

@@ -1,14 +1,16 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, wallClock } from '../measures';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { DAY_MS, HOUR_MS, wallClock } from '../measures';
 import { judgeHour } from './judgeHour';
 import { CAUTIONS } from './shapes';
 
 /** An hour, or the day, is no longer worth naming with only this much of it left. */
-const TOO_LITTLE_MS = 30 * MINUTE_MS;
+const TOO_FEW_MINUTES = 30;
 const CLEARLY_BETTER = 2;
 
 const deviceZone = () => null;
 
-/** Numbers the calendar days. Counting this way, and not in 24 hours, holds through clock changes. */
+/** Numbers the calendar days. It takes any zone, which date-fns does not, and holds through clock changes. */
 export const dayNumber = (instant, zone = deviceZone) =>
   Math.floor(wallClock(instant, zone(instant)) / DAY_MS);
 
@@ -19,7 +21,7 @@ function getLight(hours) {
 }
 
 /** The longest run at the top score, then the earliest. */
-function bestWindow(hours, tomorrow) {
+function findBestWindow(hours, tomorrow) {
   const score = Math.max(0, ...hours.map((hour) => hour.score ?? 0));
   let longest = [];
   let run = [];
@@ -30,7 +32,7 @@ function bestWindow(hours, tomorrow) {
   if (longest.length === 0) return null;
   return {
     start: longest[0].start,
-    end: longest[0].start + longest.length * HOUR_MS,
+    end: +addHours(longest[0].start, longest.length),
     score,
     tomorrow,
     cautions: CAUTIONS.filter((name) => longest.some((hour) => hour.cautions.includes(name))),
@@ -38,21 +40,21 @@ function bestWindow(hours, tomorrow) {
   };
 }
 
-function dayOutlook(hours, open, tomorrow) {
-  const bestWhere = (isWanted) =>
-    bestWindow(
+function buildDayOutlook(hours, open, tomorrow) {
+  const findBestWhere = (isWanted) =>
+    findBestWindow(
       open.filter((hour) => isWanted(hour.weather)),
       tomorrow,
     );
   return {
     hours,
-    best: bestWindow(open, tomorrow),
-    bestInDaylight: bestWhere((weather) => weather.daylight),
-    bestWithoutThunder: bestWhere((weather) => !weather.thunder),
+    best: findBestWindow(open, tomorrow),
+    bestInDaylight: findBestWhere((weather) => weather.daylight),
+    bestWithoutThunder: findBestWhere((weather) => !weather.thunder),
   };
 }
 
-function alternativesTo(best, today, tomorrow) {
+function findAlternatives(best, today, tomorrow) {
   const day = best.tomorrow ? tomorrow : today;
   const better = !best.tomorrow && tomorrow.bestInDaylight?.score >= best.score + CLEARLY_BETTER;
   const daylight = day.bestInDaylight ?? (better ? null : tomorrow.bestInDaylight);
@@ -85,13 +87,13 @@ export function buildOutlook(forecast, activity, now, zone = deviceZone) {
     hours.push({ start, ...judgeHour(byStart.get(start) ?? {}, activity) });
   }
 
-  const soon = now + TOO_LITTLE_MS;
+  const soon = +addMinutes(now, TOO_FEW_MINUTES);
   const left =
-    dayNumber(soon, zone) > thisDay ? [] : todayHours.filter((hour) => hour.start + HOUR_MS > soon);
-  const today = dayOutlook(todayHours, left, false);
-  const tomorrow = dayOutlook(tomorrowHours, tomorrowHours, true);
+    dayNumber(soon, zone) > thisDay ? [] : todayHours.filter((hour) => addHours(hour.start, 1) > soon);
+  const today = buildDayOutlook(todayHours, left, false);
+  const tomorrow = buildDayOutlook(tomorrowHours, tomorrowHours, true);
   const best = today.best ?? tomorrow.best;
-  return { today, tomorrow, best, alternatives: best ? alternativesTo(best, today, tomorrow) : [] };
+  return { today, tomorrow, best, alternatives: best ? findAlternatives(best, today, tomorrow) : [] };
 }
 
 /** Every hour from the current one to the end of tomorrow. */

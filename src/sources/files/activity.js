@@ -6,7 +6,7 @@
  *   units: `lat`, `lon`, `distance` and metrics. `cadence` and `cyclePower` hold any sport's cadence and power
  *
  * @typedef {object} Activity
- * @property {import('@/domain/workout/shapes').Sport | null} sport
+ * @property {import('@/domain/sports').Sport | null} sport
  * @property {boolean} indoor
  * @property {string} sourceName The device or app, if the file names one
  * @property {boolean} fromWatch
@@ -22,7 +22,7 @@
  * @property {number} [avgHr]
  */
 
-export const unknownColumn = (length) => new Float64Array(length).fill(NaN);
+export const createEmptyColumn = (length) => new Float64Array(length).fill(NaN);
 
 /** Minutes east of UTC, or null if no zone on earth lies there. */
-export const zoneOrNull = (minutes) => (Math.abs(minutes) <= 14 * 60 ? minutes : null);
+export const parseZone = (minutes) => (Math.abs(minutes) <= 14 * 60 ? minutes : null);

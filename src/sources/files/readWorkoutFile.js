@@ -1,6 +1,6 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { assembleRecording } from './assembleRecording';
 import { FileError, refuseIfTooLarge } from './FileError';
-import { sha256 } from './sha256';
 
 const MAX_SOURCE_NAME = 80;
 
@@ -18,7 +18,7 @@ async function readActivities(bytes) {
 
 /** The same for the same bytes, under any name and on any device. */
 async function createSourceId(bytes) {
-  const hash = new Uint8Array(await sha256(bytes), 0, 10);
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes), 0, 10);
   return `file-${Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('')}`;
 }
 
@@ -26,7 +26,7 @@ async function createSourceId(bytes) {
  * Reads a TCX, GPX or FIT file, or a run from our watch app. Rejects with a FileError.
  * @param {{name: string, bytes: Uint8Array}} file
  * @returns {Promise<import('@/domain/workout/shapes').Recording[]>} At least one, in the file's order.
- *   Give one whose sport is null its answer through `withSport`
+ *   If its sport is null, set the user's choice with `withSport`
  */
 export async function readWorkoutFile({ name, bytes }) {
   if (bytes.length === 0) throw new FileError('empty');

@@ -1,5 +1,5 @@
 import { findBestEfforts } from '@/domain/records/bestEfforts';
-import { RECORD_SPORTS } from '@/domain/records/distances';
+import { RECORD_SPORTS } from '@/domain/sports';
 import { analyse } from '@/domain/workout/analysis/analyse';
 import { ANALYSIS_VERSION } from '@/domain/workout/detail/buildDetail';
 import { roundForStorage } from '@/storage/workoutTable';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { SPORTS } from '@/domain/workout/shapes';
+import { SPORTS } from '@/domain/sports';
 import { sameJson } from '@/lib/sameJson';
 import { roundForStorage } from '@/storage/workoutTable';
 

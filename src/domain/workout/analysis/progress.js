@@ -1,12 +1,12 @@
-import { lastItem, typicalStep } from '../columns';
-import { reachM } from './speedLimits';
+import { lastItem, findTypicalStep } from '../columns';
+import { getReachM } from './reach';
 
 const LONGEST_TYPICAL_STEP_S = 60;
 /** Devices correct their count by a few strides, either way. More than this is a fault or a restart. */
 const CORRECTION_M = 50;
 
-/** The device's own count, made to start at 0 and never fall. Null if it says too little. */
-function countedProgress({ t: times, v }, limits, spanS) {
+/** The device's distance series, made to start at 0 and never fall. Null if it is empty or too sparse. */
+function buildCountedProgress({ t: times, v }, limits, spanS) {
   const rows = times.length;
   const t = new Float64Array(rows + 1);
   const distanceM = new Float64Array(rows + 1);
@@ -21,10 +21,10 @@ function countedProgress({ t: times, v }, limits, spanS) {
     let step = value - reading;
     if (step < 0) {
       if (step > -CORRECTION_M && value > reading / 2) continue;
-      step = value <= reachM(limits, time - lastT) ? value : 0;
-    } else if (step > burst && step > reachM(limits, time - lastT)) {
+      step = value <= getReachM(limits, time - lastT) ? value : 0;
+    } else if (step > burst && step > getReachM(limits, time - lastT)) {
       // A count that stood still and then catches up, as in a tunnel or a pool, moved all along.
-      if (step <= reachM(limits, time - t[movedAt]) + (time > 0 ? CORRECTION_M : 0)) count = movedAt + 1;
+      if (step <= getReachM(limits, time - t[movedAt]) + (time > 0 ? CORRECTION_M : 0)) count = movedAt + 1;
       else step = 0;
     }
     reading = value;
@@ -32,14 +32,14 @@ function countedProgress({ t: times, v }, limits, spanS) {
     t[count] = lastT = time;
     distanceM[count++] = total += step;
   }
-  // Where the series is whole from the start, what is worked out for its times serves the progress too.
+  // If no row was dropped or added, reuse the time column, so that results cached for it are shared.
   const isWhole = count === rows + 1 && times[0] === 0 && distanceM[1] === 0;
   const progress = {
     t: isWhole ? times : t.subarray(0, count),
     distanceM: distanceM.subarray(isWhole ? 1 : 0, count),
     isCounted: true,
   };
-  return total > 0 && typicalStep(progress.t) <= LONGEST_TYPICAL_STEP_S ? progress : null;
+  return total > 0 && findTypicalStep(progress.t) <= LONGEST_TYPICAL_STEP_S ? progress : null;
 }
 
 /**
@@ -47,7 +47,7 @@ function countedProgress({ t: times, v }, limits, spanS) {
  * @returns {import('../shapes').Progress | null}
  */
 export function buildProgress({ series, path, statedM, limits, spanS }) {
-  const counted = series && countedProgress(series, limits, spanS);
+  const counted = series && buildCountedProgress(series, limits, spanS);
   if (!counted || !path) return counted ?? path;
   const countedM = lastItem(counted.distanceM);
   const gaveUp = countedM < lastItem(path.distanceM) / 2 && !(Math.abs(statedM - countedM) < countedM / 4);

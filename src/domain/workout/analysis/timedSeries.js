@@ -1,37 +1,20 @@
-import { memoiseByRef, typicalStep } from '../columns';
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { memoiseByRef, findTypicalStep } from '../columns';
 
-/** For each metric, the values that a body can give, and the steps in one unit that a page keeps. */
-export const METRIC_RULES = {
-  speed: { low: 0, high: 100, per: 1000 },
-  hr: { low: 25, high: 250, per: 1 },
-  cadence: { low: 1, high: 320, per: 2 },
-  runPower: { low: 0, high: 2500, per: 1 },
-  stride: { low: 0.05, high: 4, per: 200 },
-  gct: { low: 50, high: 1500, per: 1 },
-  vertOsc: { low: 0.5, high: 30, per: 20 },
-  altitude: { low: -450, high: 9000, per: 10 },
-  cyclePower: { low: 0, high: 3000, per: 1 },
-  cycleCadence: { low: 1, high: 250, per: 2 },
-};
-
-/** The average that the head of the page gives for a metric, so that its chart gives the same. */
-export const headlineAverage = ({ avgHr, distanceM, activeSeconds }, metric) =>
-  ({ hr: avgHr, speed: distanceM && distanceM / activeSeconds })[metric];
-
-/** A sample stands for the time until the next one, but not through a long silence. */
+/** A sample's value holds until the next sample, for this long at most. */
 const LONGEST_HOLD_S = 60;
 const NO_TIME_S = 1e-3;
 const SAME_STEP_S = 1e-6;
 
 /**
  * Places each series on the active clock.
- * @returns {Partial<Record<import('../shapes').Metric, import('../shapes').TimedSeries>>}
+ * @returns {Partial<Record<import('@/domain/metrics').Metric, import('../shapes').TimedSeries>>}
  */
-export function timedSeries(series, clock, activeSeconds) {
-  const timingOf = memoiseByRef((t) => {
+export function buildTimedSeries(series, clock, activeSeconds) {
+  const getTiming = memoiseByRef((t) => {
     const activeS = clock.activeTimes(t);
     const last = t.length - 1;
-    const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * typicalStep(t) : 0);
+    const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * findTypicalStep(t) : 0);
     const runs = { ends: [], heldS: [] };
     for (let i = 0, time = activeS[0], least = 0, most = -1; i <= last; i++) {
       const next = i < last ? activeS[i + 1] : activeSeconds;
@@ -46,12 +29,12 @@ export function timedSeries(series, clock, activeSeconds) {
     runs.ends.push(last + 1);
     return { activeS, runs };
   });
-  const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_RULES);
-  return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...timingOf(t) }]));
+  const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_TRAITS);
+  return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...getTiming(t) }]));
 }
 
 /** The last sample at or before each edge. Metrics that share their times share this too. */
-const samplesAt = memoiseByRef((edgesS) =>
+const findSamplesAt = memoiseByRef((edgesS) =>
   memoiseByRef((activeS) => {
     const rows = [];
     for (let k = 0, i = 0, last = activeS.length - 1; k < edgesS.length; k++) {
@@ -68,10 +51,10 @@ const samplesAt = memoiseByRef((edgesS) =>
  * A metric's mean by active time between each edge and the next (NaN where it is unknown), and over them all.
  * @param {ArrayLike<number>} edgesS Rising active times
  */
-export function meansBetween({ activeS, runs, v }, metric, edgesS) {
-  const { low, high } = METRIC_RULES[metric];
+export function averageBetween({ activeS, runs, v }, metric, edgesS) {
+  const { low, high } = METRIC_TRAITS[metric];
   const { ends, heldS } = runs;
-  const rows = samplesAt(edgesS)(activeS);
+  const rows = findSamplesAt(edgesS)(activeS);
   const means = new Float64Array(rows.length - 1);
   let [i, run, sum, seconds, sumBefore, secondsBefore] = [0, 0, 0, 0, 0, 0];
   for (let k = 0; k < rows.length; k++) {

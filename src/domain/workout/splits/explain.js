@@ -1,7 +1,8 @@
 import { sum } from 'd3-array';
+import { getSportTraits } from '@/domain/sports';
 import { attributeSeconds, STEP_S } from './attribution';
 import { findMedian } from '../columns';
-import { CHEST_WIND_SHARES, slopeFactor, windFactor } from './effort';
+import { CHEST_WIND_SHARES, calculateSlopeFactor, calculateWindFactor } from './effort';
 import { buildStretches } from './stretches';
 
 /**
@@ -10,7 +11,7 @@ import { buildStretches } from './stretches';
  * @property {'climb' | 'lessDescent' | 'headwind' | 'lessTailwind' | 'descent' | 'lessClimb' | 'tailwind' |
  *   'lessHeadwind'} kind The first four slow a split. "Less" is against the typical split, as when a flat
  *   kilometre is fast because the others went uphill
- * @property {number | null} lowS Positive and in steps of 5; null for rides and walks
+ * @property {number | null} lowS Positive and in steps of 5; null where the sport's causes are only named
  * @property {number | null} highS The same as `lowS`, unless the wind gives a range
  * @property {number} [heightM] How far it climbed, or for a fast split descended
  *
@@ -18,14 +19,14 @@ import { buildStretches } from './stretches';
  * @property {'slower' | 'faster' | 'typical'} verdict Typical is within 5 s
  * @property {number} lostS Whole seconds against the typical pace, over the split's true length; a gain is negative
  * @property {Cause[]} causes The largest first. They never add up to more than was lost or gained
- * @property {number | null} restS What they leave unexplained, and 0 if under 5 s; null for rides and walks
+ * @property {number | null} restS What they leave unexplained, and 0 if under 5 s; null where the sport's causes are only named
  * @property {{hill: boolean, wind: boolean}} known Which causes could be looked at
  * @property {number} [steepDescentM] On a slow split of a run that is not fully explained: how far it dropped
  *   so steeply that runners brake. The model counts every descent as a gain, so this has no seconds
  */
 
-/** The models are for running. For rides and walks they only tell, at this speed, whether a cause stands out. */
-const YARDSTICK_MS = 1000 / 300;
+/** The models are for running. Other sports use them at this speed, only to see whether a cause stands out. */
+const REFERENCE_SPEED_MS = 1000 / 300;
 const KINDS = {
   hill: { slower: ['climb', 'lessDescent'], faster: ['descent', 'lessClimb'] },
   wind: { slower: ['headwind', 'lessTailwind'], faster: ['tailwind', 'lessHeadwind'] },
@@ -40,23 +41,27 @@ const STEEP_SHARE = 1 / 3;
 const getPace = (row) => row.seconds / row.distanceM;
 
 /** The share of time that `factor` adds over a split, or null where what it needs is unknown. */
-function addedShare(stretches, needs, factor) {
+function calculateAddedShare(stretches, needs, factor) {
   if (stretches.some((stretch) => stretch[needs] === null)) return null;
   const addedM = sum(stretches, (stretch) => stretch.lengthM * (factor(stretch) - 1));
   return addedM / sum(stretches, (stretch) => stretch.lengthM);
 }
 
 function measureConditions(detail, row, hours, speedMs) {
-  if (row.fromM === null || row.toM <= row.fromM || ['swim', 'other'].includes(detail.sport)) return {};
+  if (row.fromM === null || row.toM <= row.fromM || !getSportTraits(detail.sport).splitCauses) return {};
   const stretches = buildStretches(detail, row, hours);
   const [windLow, windHigh] = CHEST_WIND_SHARES.map((share) =>
-    addedShare(stretches, 'headwindMs', ({ headwindMs }) => windFactor(speedMs, headwindMs * share)),
+    calculateAddedShare(stretches, 'headwindMs', ({ headwindMs }) =>
+      calculateWindFactor(speedMs, headwindMs * share),
+    ),
   );
   const steep = stretches.filter(({ riseM, lengthM }) => riseM / lengthM <= BRAKING_GRADIENT);
   const isSteep = sum(steep, (stretch) => stretch.lengthM) >= (row.toM - row.fromM) * STEEP_SHARE;
   return {
     steepDescentM: isSteep ? -sum(steep, (stretch) => stretch.riseM) : 0,
-    hill: addedShare(stretches, 'riseM', ({ riseM, lengthM }) => slopeFactor(riseM / lengthM)),
+    hill: calculateAddedShare(stretches, 'riseM', ({ riseM, lengthM }) =>
+      calculateSlopeFactor(riseM / lengthM),
+    ),
     windLow,
     windHigh,
     climbM: sum(stretches, ({ riseM }) => Math.max(0, riseM)),
@@ -73,18 +78,18 @@ function findTypical(peers, conditions) {
   return { pace, hill: median('hill'), windLow: median('windLow'), windHigh: median('windHigh') };
 }
 
-function explain(row, own, typical, isRun) {
+function explain(row, own, typical, isTimed) {
   const lostS = Math.round(row.seconds - typical.pace * row.distanceM) || 0;
   const wholeS = Math.abs(lostS);
   const known = { hill: Number.isFinite(own.hill), wind: Number.isFinite(own.windLow) };
-  if (wholeS < STEP_S) return { verdict: 'typical', lostS, causes: [], restS: isRun ? 0 : null, known };
+  if (wholeS < STEP_S) return { verdict: 'typical', lostS, causes: [], restS: isTimed ? 0 : null, known };
 
   const verdict = lostS > 0 ? 'slower' : 'faster';
-  const flatS = row.distanceM * (isRun ? typical.pace / (1 + typical.hill) : 1 / YARDSTICK_MS);
-  const secondsOf = (share) => Math.sign(lostS) * share * flatS;
+  const flatS = row.distanceM * (isTimed ? typical.pace / (1 + typical.hill) : 1 / REFERENCE_SPEED_MS);
+  const toSeconds = (share) => Math.sign(lostS) * share * flatS;
   const predict = (of, ends) => {
-    const [lowS, highS] = ends.map((end) => secondsOf(own[end] - typical[end]));
-    const kind = KINDS[of][verdict][secondsOf(own[ends[0]]) >= lowS * OWN_SHARE ? 0 : 1];
+    const [lowS, highS] = ends.map((end) => toSeconds(own[end] - typical[end]));
+    const kind = KINDS[of][verdict][toSeconds(own[ends[0]]) >= lowS * OWN_SHARE ? 0 : 1];
     return { of, kind, lowS: Math.max(0, Math.min(lowS, highS)), highS: Math.max(lowS, highS) };
   };
   const predicted = [
@@ -92,7 +97,7 @@ function explain(row, own, typical, isRun) {
     known.wind && predict('wind', ['windLow', 'windHigh']),
   ].filter(Boolean);
 
-  if (!isRun) {
+  if (!isTimed) {
     const causes = attributeSeconds(predicted, Infinity).map((cause) => ({
       ...cause,
       lowS: null,
@@ -107,18 +112,18 @@ function explain(row, own, typical, isRun) {
   return { verdict, lostS, causes, restS, known, ...(lostS > 0 && steepDescentM > 0 && { steepDescentM }) };
 }
 
-/** @param {(row: object) => object[] | null} peersOf The rows that one is held against */
+/** @param {(row: object) => object[] | null} peersOf The rows that one is compared with */
 function explainRows(detail, rows, hours, peersOf) {
   const timed = rows.filter((row) => row.speedMs);
-  const isRun = detail.sport === 'run';
-  const speedMs = isRun ? findMedian(timed.map((row) => row.speedMs)) : YARDSTICK_MS;
+  const isTimed = getSportTraits(detail.sport).splitCauses === 'timed';
+  const speedMs = isTimed ? findMedian(timed.map((row) => row.speedMs)) : REFERENCE_SPEED_MS;
   const conditions = new Map(timed.map((row) => [row, measureConditions(detail, row, hours, speedMs)]));
   const typicals = new Map();
   return rows.map((row) => {
     const peers = row.speedMs && peersOf(row);
     if (!peers) return null;
     if (!typicals.has(peers)) typicals.set(peers, findTypical(peers, conditions));
-    return explain(row, conditions.get(row), typicals.get(peers), isRun);
+    return explain(row, conditions.get(row), typicals.get(peers), isTimed);
   });
 }
 
@@ -135,7 +140,7 @@ export function explainSplits(detail, splits, { hours }) {
 const isNear = (a, b, share) => Math.abs(a - b) <= a * share;
 
 /**
- * Each lap against the median of those like it, so that a repeat is not held against a recovery.
+ * Each lap against the median of those like it, so that a repeat is not compared with a recovery.
  * @returns {(Explanation | null)[]} One for each; null for a recovery, or with fewer than three alike
  */
 export function explainLaps(detail, laps, { hours }) {

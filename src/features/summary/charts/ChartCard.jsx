@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { overviewLine } from '@/domain/workout/charts/chartLines';
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { buildOverviewLine } from '@/domain/workout/charts/chartLines';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
@@ -22,17 +23,17 @@ export function ChartCard({ metric, detail, climbM, selection, onOpen }) {
   const { sport } = detail;
 
   const { plot, range } = useMemo(() => {
-    const line = overviewLine(detail, metric);
+    const line = buildOverviewLine(detail, metric);
     const range = getChartRange(line.y, metric, sport);
     const height = PLOT_HEIGHT * Math.sqrt(textScale);
     return { range, plot: layOutPlot({ line, range, metric, sport, format, width, height, textScale }) };
   }, [detail, metric, sport, format, width, textScale]);
 
   const name = metricName(t, metric, sport);
-  const isAltitude = metric === 'altitude';
-  const figure = format.metric(metric, isAltitude ? climbM : detail.overviews[metric].average, sport);
+  const { isTerrain } = METRIC_TRAITS[metric];
+  const figure = format.metric(metric, isTerrain ? climbM : detail.overviews[metric].average, sport);
   const [low, high] = range.map((value) => format.metric(metric, value, sport).spoken);
-  const spoken = isAltitude
+  const spoken = isTerrain
     ? t('charts:card.spokenAltitude', { climb: figure.spoken, low, high })
     : t('charts:card.spoken', { metric: name, average: figure.spoken, low, high });
 
@@ -49,7 +50,7 @@ export function ChartCard({ metric, detail, climbM, selection, onOpen }) {
           {name}
         </AppText>
         <View style={styles.figure}>
-          {isAltitude && <Icon name="arrow" size={16} color={ink.soft} turnDeg={45} />}
+          {isTerrain && <Icon name="arrow" size={16} color={ink.soft} turnDeg={45} />}
           <AppText variant="bigFigure">
             {figure.value}
             <AppText variant="small" style={styles.unit}>

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { expandSteps } from '@/domain/plan/sets';
+import { PLAN_SPORTS } from '@/domain/sports';
 import { FileError } from '../FileError';
 
 // The watch writes this file: see docs/watch.md.
 
-/** The watch learns its distance every few seconds. One that stands for longer is a real stop. */
+/** The watch updates its distance every few seconds. No change for longer than this is a real stop. */
 const LONGEST_STALE_S = 10;
 
 const upTo50 = (item) => v.pipe(v.array(item), v.maxLength(50));
@@ -13,7 +14,7 @@ const Heading = v.object({
   start: v.number(),
   utcOffsetMin: v.number(),
   plan: v.object({
-    sport: v.picklist(['run', 'walk', 'cycle']),
+    sport: v.picklist(PLAN_SPORTS),
     indoor: v.boolean(),
     sets: upTo50(
       v.object({
@@ -26,7 +27,7 @@ const Heading = v.object({
 const progress = { active: v.number(), metres: v.number() };
 const Moment = v.object({ t: v.number(), ...progress, stepEnds: v.optional(v.array(v.object(progress))) });
 
-/** Null for a line that a crash has torn. */
+/** Null for a line that a crash cut short. */
 function parseLine(line, shape) {
   try {
     const value = JSON.parse(line);
@@ -37,7 +38,7 @@ function parseLine(line, shape) {
 }
 
 /** Repeating a distance until the next one comes would read as stopping and sprinting. */
-function freshDistances(moments) {
+function dropRepeatedDistances(moments) {
   const distances = Float64Array.from(moments, ({ metres }) => metres);
   for (let from = 0, to = 1; to < moments.length; to++) {
     if (moments[to].metres === moments[from].metres) continue;
@@ -90,7 +91,7 @@ export function readWatchRun(bytes) {
   const column = (name) => Float64Array.from(moments, (moment) => moment[name] ?? NaN);
   const points = {
     time: column('t').map(instantAt),
-    distance: freshDistances(moments),
+    distance: dropRepeatedDistances(moments),
     speed: column('speed'),
     hr: column('hr'),
     lat: column('lat'),
