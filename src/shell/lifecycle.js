@@ -27,6 +27,7 @@ function requestNewHealthTypes(services) {
 /** Starts what can wait until the first page shows. */
 export function afterFirstPage(services) {
   import('@/state/plans/plans').then(({ getPlanStore }) => getPlanStore(services).getState().open());
+  import('@/sources/files/device/shareFile').then(({ sweepAtLaunch }) => sweepAtLaunch());
   getLogbookStore(services).getState().refresh();
   requestNewHealthTypes(services);
   feedWatch(services);

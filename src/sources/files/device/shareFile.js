@@ -1,21 +1,19 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { sweepExports, writeExport } from './exportCache.native';
 import { ShareError } from './ShareError';
 
-function writeToCache(name, bytes) {
+export { sweepAtLaunch, sweepExports } from './exportCache.native';
+
+/** Opens the share sheet. The file stays until a later sweep, since the app that takes it may read it later. */
+export async function shareFile({ name, bytes, mimeType }) {
+  // The previous part of a ZIP may still be uploading.
+  await sweepExports({ spareRecent: true });
+  let uri;
   try {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(bytes);
-    return file.uri;
+    uri = writeExport(name, bytes);
   } catch (cause) {
     throw new ShareError('unwritable', { cause });
   }
-}
-
-/** Opens the share sheet. The file stays in the cache, since the app that takes it may read it later. */
-export async function shareFile({ name, bytes, mimeType }) {
-  const uri = writeToCache(name, bytes);
   try {
     await shareAsync(uri, { mimeType, dialogTitle: name });
   } catch (cause) {

@@ -1,3 +1,5 @@
+export { sweepAtLaunch, sweepExports } from './exportCache';
+
 /** Long enough for any browser to have started the download. */
 const KEPT_MS = 60_000;
 
