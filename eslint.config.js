@@ -121,6 +121,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'waitForTimeout',
+          message: 'Wait for a condition (e2e/support/waits.js), or use page.clock.',
+        },
+      ],
+    },
+  },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ['*.js', 'scripts/**', 'e2e/**', 'plugins/**', 'targets/**'],

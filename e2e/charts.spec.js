@@ -1,6 +1,7 @@
 const { centreOf, dragByTouch } = require('./support/phone');
 const { chooseInMenu, shownWorkout, swipe } = require('./support/summary');
 const { expect, test } = require('./support/test');
+const { waitUntilStill } = require('./support/waits');
 
 const idsOf = (locator) => locator.evaluateAll((all) => all.map((element) => element.dataset.testid));
 const cardsOf = (page) => idsOf(shownWorkout(page).locator('button[data-testid^="chart-"]'));
@@ -36,11 +37,9 @@ test('chart detail is read by dragging and by keyboard, by distance or by time',
   await expect(reading).toContainText('Average');
 
   const middle = await centreOf(chart);
-  await dragByTouch(page, { ...middle, x: 60 }, middle);
+  await dragByTouch(page, { ...middle, x: 60 }, middle, { fling: false });
   await expect(reading).toHaveText(/^1\d\d bpm4\.\d\d\skm · 2\d:\d\d$/);
 
-  // Chromium takes a tap right after a swipe for stopping its fling.
-  await page.waitForTimeout(500);
   await page.getByRole('tab', { name: 'Time' }).tap();
   await expect(chart).toContainText('min');
   await chart.press('End');
@@ -62,11 +61,17 @@ test('chart detail is read by dragging and by keyboard, by distance or by time',
   expect(mostPoints).toBeLessThanOrEqual(1000);
 });
 
+/** A row turns amber once the list has taken hold of it. */
+const expectHeld = (page, metric) =>
+  expect(page.getByTestId(`order-${metric}`)).toHaveCSS('background-color', 'rgb(248, 230, 196)');
+
 test('a dragged order holds for every workout and after a reload', async ({ page }) => {
   await chooseInMenu(page, 'Reorder charts');
   const [from, to] = [page.getByTestId('grip-cadence'), page.getByTestId('grip-speed')];
   await from.tap({ trial: true });
-  await dragByTouch(page, await centreOf(from), await centreOf(to), { holdMs: 150 });
+  await dragByTouch(page, await centreOf(from), await centreOf(to), {
+    holdUntil: () => expectHeld(page, 'cadence'),
+  });
   await expect(page.getByText('Cadence is now 1 of 10.')).toBeVisible();
 
   await page.reload();
@@ -106,9 +111,9 @@ test.describe('with a mouse', () => {
     await page.getByTestId('grip-speed').hover();
     const { x, y } = await centreOf(page.getByTestId('grip-cadence'));
     await page.mouse.down();
-    await page.waitForTimeout(150);
+    await expectHeld(page, 'speed');
     await page.mouse.move(x, y, { steps: 12 });
-    await page.waitForTimeout(150);
+    await waitUntilStill(page);
     await page.mouse.up();
     await expect(page.getByText('Pace or speed is now 3 of 10.')).toBeVisible();
   });

@@ -15,21 +15,27 @@ const openByButton = (page, files) =>
   pickFiles(page, files, () => page.getByRole('button', { name: OPEN }).tap());
 const openByMenu = (page, files) => pickFiles(page, files, () => chooseInMenu(page, OPEN));
 
-async function downloaded(page, start) {
-  const [download] = await Promise.all([page.waitForEvent('download'), start()]);
-  return asUpload(download.suggestedFilename(), readFileSync(await download.path()));
+async function download(page, start) {
+  const [file] = await Promise.all([page.waitForEvent('download'), start()]);
+  return asUpload(file.suggestedFilename(), readFileSync(await file.path()));
 }
 
-test('acceptance 12: Export TCX gives a valid file, which opens with the same distance', async ({ page }) => {
+test('acceptance 12: Export TCX gives a file that opens with the same distance', async ({ page }) => {
   await page.goto('/?scenario=two-runs');
   await expect(largeFigure(page)).toHaveText('8.05km');
-  const file = await downloaded(page, () => chooseInMenu(page, 'Export TCX'));
+  const file = await download(page, () => chooseInMenu(page, 'Export TCX'));
   expect(file.name).toMatch(/^\d{4}-\d\d-\d\d-\d{4}-run\.tcx$/);
-  if (hasOutsideFiles) expect(await schemaErrors(file.buffer.toString())).toEqual([]);
 
   await page.goto('/?scenario=empty');
   await openByButton(page, file);
   await expect(largeFigure(page)).toHaveText('8.05km');
+});
+
+test('acceptance 12: the exported file is valid by Garmin’s schemas', async ({ page }) => {
+  test.skip(!hasOutsideFiles, 'Needs the schemas in ../shared');
+  await page.goto('/?scenario=two-runs');
+  const file = await download(page, () => chooseInMenu(page, 'Export TCX'));
+  expect(await schemaErrors(file.buffer.toString())).toEqual([]);
 });
 
 test('a new user opens a marathon, sees its route, splits and charts, and finds it after a reload', async ({
@@ -91,7 +97,7 @@ test('all kept workouts move to another device as one ZIP', async ({ page }) => 
   await openByButton(page, files);
   await expect(page.getByText('30 workouts added')).toBeVisible();
   await chooseInMenu(page, 'Export all kept workouts');
-  const zip = await downloaded(page, () => page.getByRole('button', { name: 'Download' }).tap());
+  const zip = await download(page, () => page.getByRole('button', { name: 'Download' }).tap());
 
   await page.goto('/?scenario=denied');
   await openByButton(page, zip);

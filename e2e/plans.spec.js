@@ -1,9 +1,7 @@
 const { centreOf, dragByTouch } = require('./support/phone');
 const { button, openPlans } = require('./support/plans');
 const { expect, test } = require('./support/test');
-
-/** Chromium spends a tap that comes straight after a swipe on stopping the fling. */
-const FLING_MS = 1000;
+const { waitUntilStill } = require('./support/waits');
 
 async function saveClassic(page, classic) {
   await button(page, 'New').tap();
@@ -28,20 +26,35 @@ test('a swipe deletes a plan, Undo brings it back, and a short swipe does nothin
   await saveClassic(page, 'tempo');
   const plan = page.getByTestId('plan');
   const { y } = await centreOf(plan);
-  await dragByTouch(page, { x: 280, y }, { x: 250, y });
+  await dragByTouch(page, { x: 280, y }, { x: 250, y }, { fling: false });
   await expect.poll(async () => Math.round((await plan.boundingBox()).x)).toBe(16);
-  await page.waitForTimeout(FLING_MS);
+  await waitUntilStill(page);
   await plan.tap();
   await button(page, 'Cancel').tap();
 
-  await dragByTouch(page, { x: 280, y }, { x: 40, y });
+  await dragByTouch(page, { x: 280, y }, { x: 40, y }, { fling: false });
   await expect(page.getByText('No plans yet')).toBeVisible();
-  await page.waitForTimeout(FLING_MS);
   await button(page, 'Undo').tap();
   await expect(plan).toHaveText(/Tempo run.*Pending/);
   await openPlans(page, 'watch-asleep');
   await page.getByText('Tempo run').tap();
   await expect(page.getByTestId('block')).toHaveCount(3);
+});
+
+test('two plans deleted one after the other can both be undone, one notice at a time', async ({ page }) => {
+  await openPlans(page);
+  await saveClassic(page, 'tempo');
+  await saveClassic(page, 'bike');
+  for (const name of ['Tempo run', 'Bike intervals']) {
+    await button(page, `Options for ${name}`).tap();
+    await page.getByRole('menuitem', { name: 'Delete' }).tap();
+    await expect(page.getByRole('alert')).toContainText(name);
+  }
+  await button(page, 'Undo').tap();
+  await expect(page.getByRole('alert')).toContainText('Tempo run');
+  await button(page, 'Undo').tap();
+  await expect(page.getByTestId('plan')).toHaveText([/Bike intervals/, /Tempo run/]);
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('a swipe with the mouse that is taken back neither deletes the plan nor opens it', async ({ page }) => {
@@ -52,7 +65,7 @@ test('a swipe with the mouse that is taken back neither deletes the plan nor ope
   await page.mouse.down();
   for (const x of [220, 290]) await page.mouse.move(x, y, { steps: 5 });
   await page.mouse.up();
-  await page.waitForTimeout(FLING_MS);
+  await waitUntilStill(page);
   await expect(page.getByTestId('plan')).toBeVisible();
   await expect(page.getByTestId('editor')).toHaveCount(0);
   await page.getByText('Tempo run').click();

@@ -16,7 +16,7 @@ function gpxUpload(name, { day = 10, km = 3, ...fields } = {}) {
   );
 }
 
-/** Gives files to the picker that `open` opens. */
+/** Calls `open`, and chooses `files` in the picker that appears. */
 async function pickFiles(page, files, open) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
   await chooser.setFiles(files);

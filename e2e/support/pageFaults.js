@@ -1,13 +1,13 @@
 /** Runs in the page. Lists raw keys, text that is cut short or overlaps, and targets too small for a thumb. */
 function findPageFaults() {
-  const SLACK = 1.5;
+  const TOLERANCE = 1.5;
   const MARGIN = 4;
   const faults = new Set();
-  const stage = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
+  const root = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
   const isShown = (element) =>
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
     !element.closest('[inert]');
-  const scrollerOf = (element) => {
+  const findScroller = (element) => {
     let parent = element.parentElement;
     while (parent && !/auto|scroll/.test(getComputedStyle(parent).overflow)) parent = parent.parentElement;
     return parent;
@@ -17,7 +17,7 @@ function findPageFaults() {
     return hidden !== null && hidden.getBoundingClientRect().height > innerHeight / 2;
   };
 
-  function checkWords(text) {
+  function checkRawText(text) {
     if (/{{|\b[a-z]+:[a-z]+[.A-Z]|^[a-z]+(\.[a-zA-Z_]{4,})+$|\bundefined\b|\bNaN\b|Infinity/.test(text)) {
       faults.add(`raw: ${text}`);
     }
@@ -34,10 +34,10 @@ function findPageFaults() {
       }
       const isFramed = overflowX !== 'visible' || (borderLeftWidth !== '0px' && borderRightWidth !== '0px');
       const sticksOut = rects.some(
-        (rect) => rect.left < edge.left - SLACK || rect.right > edge.right + SLACK,
+        (rect) => rect.left < edge.left - TOLERANCE || rect.right > edge.right + TOLERANCE,
       );
       if (isFramed && sticksOut) faults.add(`clipped: ${text}`);
-      if (box === element && overflowY === 'hidden' && box.scrollHeight > box.clientHeight + SLACK)
+      if (box === element && overflowY === 'hidden' && box.scrollHeight > box.clientHeight + TOLERANCE)
         faults.add(`clipped: ${text}`);
     }
   }
@@ -48,13 +48,13 @@ function findPageFaults() {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const lines = new Set([...range.getClientRects()].map((rect) => Math.round(rect.top)));
-      // No line holds a word as long as this at twice the text size.
+      // A word of 14 letters or more cannot fit on one line at 200%, so it may break.
       if (lines.size > 1 && word.length < 14) faults.add(`broken over two lines: ${word}`);
     }
   }
 
   const texts = [];
-  const walker = document.createTreeWalker(stage, NodeFilter.SHOW_TEXT);
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const element = node.parentElement;
@@ -67,28 +67,28 @@ function findPageFaults() {
       range.setEnd(node, index + word.length);
       return [...range.getClientRects()];
     });
-    checkWords(text);
+    checkRawText(text);
     checkClipping(element, words, text);
     checkBrokenWords(node);
-    if (!element.closest('[role="alert"]')) texts.push({ text, words, scroller: scrollerOf(element) });
+    if (!element.closest('[role="alert"]')) texts.push({ text, words, scroller: findScroller(element) });
   }
 
   // A line's box is taller than its letters, so only its middle half counts.
-  const cross = (a, b) =>
-    Math.min(a.right, b.right) - Math.max(a.left, b.left) > SLACK &&
+  const overlaps = (a, b) =>
+    Math.min(a.right, b.right) - Math.max(a.left, b.left) > TOLERANCE &&
     Math.abs(a.top + a.height / 2 - (b.top + b.height / 2)) < (a.height + b.height) / 4;
   texts.forEach((one, index) => {
     for (const other of texts.slice(index + 1)) {
-      if (one.scroller === other.scroller && one.words.some((a) => other.words.some((b) => cross(a, b)))) {
+      if (one.scroller === other.scroller && one.words.some((a) => other.words.some((b) => overlaps(a, b)))) {
         faults.add(`overlap: ${one.text} / ${other.text}`);
       }
     }
   });
 
-  for (const element of stage.querySelectorAll('[aria-label]')) checkWords(element.ariaLabel);
+  for (const element of root.querySelectorAll('[aria-label]')) checkRawText(element.ariaLabel);
 
   const roles = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch', 'menuitem', 'slider'];
-  for (const control of stage.querySelectorAll(`button, input, ${roles.map((role) => `[role="${role}"]`)}`)) {
+  for (const control of root.querySelectorAll(`button, input, ${roles.map((role) => `[role="${role}"]`)}`)) {
     const { width, height } = control.getBoundingClientRect();
     if (isShown(control) && !isCovered(control) && Math.min(width, height) < 43.5) {
       faults.add(

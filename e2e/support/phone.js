@@ -1,3 +1,5 @@
+const { waitForFrames } = require('./waits');
+
 /** The phone that browser tests, benchmarks and screenshots use: English, kilometres, °C, 24 hours. */
 const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -7,17 +9,25 @@ const PHONE = {
   timezoneId: 'Europe/Amsterdam',
 };
 
-/** A real touch: down at `from`, held for `holdMs`, moved in steps to `to`, and lifted. */
-async function dragByTouch(page, from, to, { holdMs = 0, steps = 12 } = {}) {
+/** Chromium starts no fling from a finger that has rested for about 100 ms. */
+const REST_FRAMES = 10;
+
+/**
+ * A real touch: down at `from`, moved to `to` one step a frame, and lifted.
+ * @param {() => Promise<unknown>} [options.holdUntil] Awaited before the finger moves
+ * @param {boolean} [options.fling] False rests the finger before lifting it, since a fling swallows the next tap
+ */
+async function dragByTouch(page, from, to, { holdUntil, fling = true, steps = 12 } = {}) {
   const session = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', [from]);
-  await page.waitForTimeout(holdMs);
+  await holdUntil?.();
   for (let step = 1; step <= steps; step++) {
     const part = step / steps;
     await touch('touchMove', [{ x: from.x + (to.x - from.x) * part, y: from.y + (to.y - from.y) * part }]);
-    await page.waitForTimeout(16);
+    await waitForFrames(page);
   }
+  if (!fling) await waitForFrames(page, REST_FRAMES);
   await touch('touchEnd', []);
   await session.detach();
 }

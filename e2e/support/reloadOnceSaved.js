@@ -1,4 +1,4 @@
-/** A setting shows before it is stored, and a test can reload faster than any person. */
+/** Reloads once the stored settings hold `text`: a setting shows before it is saved. */
 async function reloadOnceSaved(page, text) {
   await page.waitForFunction(
     (wanted) =>

@@ -2,7 +2,7 @@ const HOUR_MS = 3_600_000;
 
 /**
  * Opens the `offline` scenario at `now`, with a stored forecast from that hour on.
- * Each hour is mild but for what `changeAt` gives for its index.
+ * Every hour has mild weather, overridden by `changeAt(index)`.
  */
 async function openWithForecast(page, now, changeAt, { fetchedAt = now, length = 48 } = {}) {
   const mild = {

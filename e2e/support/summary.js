@@ -2,7 +2,7 @@ const { dragByTouch } = require('./phone');
 
 const shownWorkout = (page) => page.getByTestId('workout-page');
 
-/** A finger across the page: left for the older workout, right for the newer. */
+/** Swipes the page: left for the older workout, right for the newer. */
 function swipe(page, direction, options) {
   const ends = [0.85, 0.15].map((share) => ({ x: page.viewportSize().width * share, y: 170 }));
   return dragByTouch(page, ...(direction === 'left' ? ends : ends.reverse()), options);

@@ -40,7 +40,7 @@ module.exports = async ({ page, look, word }) => {
 
   await press('plans:preview.title');
   await press('plans:play.skip');
-  await page.waitForTimeout(1200);
+  await page.getByTestId('needle').waitFor();
   await look('speedometer');
   for (const name of ['metrics', 'intervals']) {
     await choose(`plans:page.${name}`, page.getByRole('tablist', { name: word('plans:preview.pages') }));

@@ -1,0 +1,40 @@
+/** Waits until the page has drawn `count` more frames. */
+const waitForFrames = (page, count = 1) =>
+  page.evaluate(async (frames) => {
+    for (let frame = 0; frame < frames; frame++) await new Promise(requestAnimationFrame);
+  }, count);
+
+/** Waits until scripts and fonts have loaded, and nothing has moved, faded or changed for some frames. */
+const waitUntilStill = (page) =>
+  page.evaluate(async () => {
+    const STILL_FRAMES = 8;
+    let stillFrames = 0;
+    const restart = () => (stillFrames = 0);
+    const isLoading = ({ src }) => src && performance.getEntriesByName(src).length === 0;
+    // A spinner never ends, so it does not count.
+    const isEnding = ({ playState, effect }) =>
+      playState === 'running' && effect.getComputedTiming().endTime < Infinity;
+    // Nor does the watch in a plan's preview, which plays on.
+    const isOnWatch = ({ target }) => target.parentElement?.closest('[data-testid="watch"]');
+
+    const observer = new MutationObserver((changes) => changes.every(isOnWatch) || restart());
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+    addEventListener('scroll', restart, true);
+    while (stillFrames++ < STILL_FRAMES) {
+      await new Promise(requestAnimationFrame);
+      const isBusy =
+        document.fonts.status === 'loading' ||
+        [...document.scripts].some(isLoading) ||
+        document.getAnimations().some(isEnding);
+      if (isBusy) restart();
+    }
+    removeEventListener('scroll', restart, true);
+    observer.disconnect();
+  });
+
+module.exports = { waitForFrames, waitUntilStill };
