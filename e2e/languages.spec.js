@@ -5,10 +5,10 @@ const path = require('node:path');
 const { AxeBuilder } = require('@axe-core/playwright');
 const { findPageFaults } = require('./support/pageFaults');
 const { expect, test } = require('./support/test');
+const { waitUntilStill } = require('./support/waits');
 
 const LOCALES = ['en-US', 'es-ES', 'nl-NL', 'de-DE', 'fr-FR'];
 const TOURS = readdirSync(path.join(__dirname, 'tours')).map((file) => path.basename(file, '.js'));
-const FADE_MS = 350;
 
 const wordsOf = (language) => (key) => {
   const [namespace, name] = key.split(':');
@@ -40,7 +40,7 @@ for (const locale of LOCALES) {
           await session.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
 
           async function look(name) {
-            await page.waitForTimeout(FADE_MS);
+            await waitUntilStill(page);
             await expect(page.locator('html')).toHaveAttribute('lang', language);
             if (process.env.SHOTS) {
               await page.screenshot({
