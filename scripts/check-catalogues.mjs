@@ -6,7 +6,7 @@ import { JsxLexer } from 'i18next-parser';
 const ROOT = path.resolve(import.meta.dirname, '..');
 const CATALOGUES = path.join(ROOT, 'src/locale/catalogues');
 const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
-// Those that the app loads. The system's own prompts are worded by its configuration instead.
+// The catalogues that the app loads. The text of system prompts is in plugins/system-words.
 const NAMESPACES = readFileSync(path.join(CATALOGUES, 'en/index.js'), 'utf8').match(/\w+(?=\.json)/g);
 const faults = [];
 
@@ -59,7 +59,7 @@ class KeyLexer extends JsxLexer {
 }
 
 /** The keys that the code asks for. In a key built from a template, each `${…}` stands for one name. */
-function keysInCode() {
+function findKeysInCode() {
   const files = readdirSync(path.join(ROOT, 'src'), { recursive: true })
     .map((file) => path.join('src', file))
     .filter((file) => /(?<!\.test)\.jsx?$/.test(file));
@@ -67,7 +67,7 @@ function keysInCode() {
   return files.flatMap((file) => {
     const code = readFileSync(path.join(ROOT, file), 'utf8');
     const literal = new KeyLexer().extract(code, file).map(({ key }) => key);
-    // The lexer passes over a key in a template or a condition.
+    // The lexer misses a key in a template or a condition.
     const built = [...code.matchAll(/(['`])([a-z]+):((?:[\w.]|\$\{.+?\})+)\1/g)]
       .filter(([, , namespace]) => NAMESPACES.includes(namespace))
       .map(([quoted]) => quoted.slice(1, -1));
@@ -80,7 +80,7 @@ const patternOf = (key) => new RegExp(`^${key.replace(/\$\{.+?\}/g, '\\w+').repl
 
 function compareWithCode(english) {
   const unused = new Set([...english.keys()].filter((key) => NAMESPACES.includes(key.split(':')[0])));
-  for (const { key, file } of keysInCode()) {
+  for (const { key, file } of findKeysInCode()) {
     const pattern = patternOf(key);
     const found = [...english.keys()].filter((each) => pattern.test(each));
     if (found.length === 0) faults.push(`${file}: ${key} is in no catalogue`);

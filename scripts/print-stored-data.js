@@ -12,7 +12,7 @@ import { eightHundreds, steadyPlan } from '../test/support/plans';
 import { TEST_NOW } from '../test/support/services';
 
 /** A run and another app's copy of it, and an older run whose route needs consent. */
-function healthStore() {
+function createHealthStore() {
   const older = { ...SAMPLE_SETS.twoRuns(TEST_NOW)[1], everyS: 20 };
   const sample = createSampleHealth({ workouts: () => [...SAMPLE_SETS.duplicate(TEST_NOW), older] });
   return {
@@ -28,7 +28,7 @@ async function main() {
   const phone = {
     backend: memoryBackend(),
     keptFiles: memoryFiles(),
-    health: healthStore(),
+    health: createHealthStore(),
     weather: createSampleWeather({ now: () => TEST_NOW, preset: 'north-wind' }),
     watch: { kind: 'none' },
   };

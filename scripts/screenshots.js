@@ -8,7 +8,7 @@ const { ROOT } = require('./lib/run');
 
 const GAP = 16;
 
-/** Each leaves the app on the screen to picture, and the next goes on from there. */
+/** Each opens one screen for the picture, starting from the previous one. */
 const SCENES = [
   (page) => shownWorkout(page).getByText('Sample weather').waitFor(),
   (page) => shownWorkout(page).getByTestId('slowest-split').tap(),

@@ -2,7 +2,7 @@
 const { spawn } = require('node:child_process');
 const { serveBuild } = require('./lib/serve');
 
-// The browser keeps the app's data by address, so the port never changes by itself.
+// A browser stores data per address, so falling back to another port would hide the user's data.
 const PORT = Number(process.env.PORT ?? 8081);
 const OPENER = { darwin: 'open', win32: 'explorer' }[process.platform] ?? 'xdg-open';
 

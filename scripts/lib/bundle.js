@@ -13,7 +13,7 @@ function bundleForNode(entry) {
     bundle: true,
     platform: 'node',
     external: ['@babel/core', '@playwright/test', 'esbuild', 'hermes-engine-cli'],
-    // The bundle lies elsewhere, and scripts find the project's root from their own folder.
+    // Scripts find the project's root from __dirname, which would otherwise be the bundle's folder.
     define: { __dirname: JSON.stringify(__dirname) },
     logLevel: 'error',
   });

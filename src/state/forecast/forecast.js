@@ -7,7 +7,7 @@ import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
 
 const FRESH_MS = 30 * MINUTE_MS;
-const WEATHER_DEADLINE_MS = 20_000;
+const WEATHER_TIMEOUT_MS = 20_000;
 
 /**
  * @typedef {object} Forecast
@@ -30,28 +30,28 @@ export const [getForecastStore, useForecast] = defineSlice((services, set, get) 
 
   // A time in the future means that the clock was set back, and says nothing about age.
   const isFresh = (instant) => now() >= instant && now() - instant <= FRESH_MS;
-  const newerOf = (held, other) =>
-    !other || (held?.fetchedAt > other.fetchedAt && held.fetchedAt <= now()) ? held : other;
+  const pickNewer = (current, other) =>
+    !other || (current?.fetchedAt > other.fetchedAt && current.fetchedAt <= now()) ? current : other;
 
   async function load() {
     const stored = await row.read().catch(showError);
-    set({ forecast: newerOf(get().forecast, stored) });
+    set({ forecast: pickNewer(get().forecast, stored) });
   }
   row.watch(load);
 
-  function change(changed) {
-    set({ forecast: changed(get().forecast) });
-    return row.update(changed).catch(showError);
+  function change(update) {
+    set({ forecast: update(get().forecast) });
+    return row.update(update).catch(showError);
   }
 
-  /** Resolves to whether it got a forecast. An answer without a single score replaces nothing. */
-  async function fetchFor(place) {
-    const hours = await withTimeout(weather.forecast(place.lat, place.lon), WEATHER_DEADLINE_MS).catch(
+  /** Resolves with whether it got a forecast. One that gives no scores is dropped, and the old one stays. */
+  async function fetchForecast(place) {
+    const hours = await withTimeout(weather.forecast(place.lat, place.lon), WEATHER_TIMEOUT_MS).catch(
       () => [],
     );
     const fetched = { fetchedAt: now(), place, hours };
     if (!v.is(ForecastShape, fetched) || !hasScores(buildOutlook(hours, 'run', now()))) return false;
-    await change((held) => newerOf(held, fetched));
+    await change((current) => pickNewer(current, fetched));
     return true;
   }
 
@@ -59,17 +59,17 @@ export const [getForecastStore, useForecast] = defineSlice((services, set, get) 
   async function locateAndFetch(mayAsk) {
     const { status, lat, lon } = await location.locate({ mayAsk });
     if (status === 'found') {
-      return (await fetchFor({ lat: roundCoordinate(lat), lon: roundCoordinate(lon), foundAt: now() }))
+      return (await fetchForecast({ lat: roundCoordinate(lat), lon: roundCoordinate(lon), foundAt: now() }))
         ? null
         : 'unreachable';
     }
     const lastPlace = get().forecast?.place;
-    if (lastPlace && status === 'refused') await change((held) => held && { ...held, place: null });
-    else if (lastPlace) await fetchFor(lastPlace);
+    if (lastPlace && status === 'refused') await change((current) => current && { ...current, place: null });
+    else if (lastPlace) await fetchForecast(lastPlace);
     return status;
   }
 
-  /** After a refusal only the user's own tap brings the system's prompt back. */
+  /** Once location is refused, only a refresh by the user asks for it again. */
   async function refresh({ byUser = false } = {}) {
     if (weather.kind === 'none' || get().refreshing) return;
     set({ refreshing: true });
@@ -86,7 +86,7 @@ export const [getForecastStore, useForecast] = defineSlice((services, set, get) 
     load,
     refresh,
 
-    /** Shows what is stored, then refreshes it if it is old. The place's age counts: the user may have travelled. */
+    /** Shows what is stored, then refreshes it if it is old. Age is that of the location, as the user may have moved. */
     async open() {
       await load();
       if (get().problem || !isFresh(get().forecast?.place?.foundAt)) await refresh();
@@ -97,7 +97,7 @@ export const [getForecastStore, useForecast] = defineSlice((services, set, get) 
       await load();
       const { forecast } = get();
       if (weather.kind !== 'none' && forecast?.place && !isFresh(forecast.fetchedAt))
-        await fetchFor(forecast.place);
+        await fetchForecast(forecast.place);
     },
   };
 });

@@ -5,26 +5,26 @@ import { t } from '@/locale/i18n';
 /** @typedef {{text: string, spoken: string}} Phrase */
 
 const NO_BREAK = '\u00a0';
-const MOST_LISTED = 7;
+const MAX_LISTED = 7;
 
-/** Words a phrase for the eye and, only when asked, for the ear. */
-const phrase = (word) => ({
-  text: word('text'),
+/** `spoken`, for screen readers, is only worked out when it is read. */
+const buildPhrase = (describe) => ({
+  text: describe('text'),
   get spoken() {
-    return word('spoken');
+    return describe('spoken');
   },
 });
 
-/** Words the parts of a plan, for the screens and the watch alike. */
+/** Describes the parts of a plan in words, for both the screens and the watch. */
 export function planWords(format) {
   /** @returns {Phrase} 800 m, 5 min, 30 s or 1:30 */
-  function amount({ measure, amount: size, unit }) {
+  function describeAmount({ measure, amount: size, unit }) {
     if (measure === 'distance') return format.roundDistance(size, unit, 3);
     if (size < 60) return format.amount(size, 's');
     return size % 60 === 0 ? format.amount(size / 60, 'min') : format.duration(size);
   }
 
-  function endsOf(band) {
+  function formatEnds(band) {
     const { targetKind, targetLow, targetHigh } = band;
     if (targetKind === 'pace') return [targetLow, targetHigh].map(format.pace);
     if (targetKind === 'hr') return [targetLow, targetHigh].map((bpm) => format.heartRate(bpm));
@@ -33,36 +33,38 @@ export function planWords(format) {
   }
 
   /** @returns {Phrase} 3:50–4:00 /km */
-  function target(band) {
-    if (!band.targetKind) return phrase(() => t('plans:target.none'));
-    const [from, to] = endsOf(band);
-    return phrase((voice) =>
+  function describeTarget(band) {
+    if (!band.targetKind) return buildPhrase(() => t('plans:target.none'));
+    const [from, to] = formatEnds(band);
+    return buildPhrase((voice) =>
       voice === 'text'
         ? t('units:range', { from: from.value, to: to.value }) + NO_BREAK + to.unit
         : t('plans:line.spokenRange', { from: from.spoken, to: to.spoken }),
     );
   }
 
-  function repeated(block, voice) {
-    const values = { repeats: block.repeats, amount: amount(block)[voice] };
+  function describeRepeats(block, voice) {
+    const values = { repeats: block.repeats, amount: describeAmount(block)[voice] };
     if (block.repeats === 1) return values.amount;
     return voice === 'text' ? t('plans:line.repeated', values) : t('plans:line.spokenRepeated', values);
   }
 
   /** @returns {Phrase} The plan in one line: 6 × 800 m at 3:50–4:00 /km */
-  function line(plan) {
+  function describePlan(plan) {
     const work = plan.blocks.filter((block) => block.kind === 'work');
-    return phrase((voice) => {
+    return buildPhrase((voice) => {
       if (plan.type !== 'interval') {
-        const values = { target: target(getPlanTarget(plan))[voice] };
+        const values = { target: describeTarget(getPlanTarget(plan))[voice] };
         return plan.indoor ? t('plans:line.indoor', values) : t(`plans:line.${plan.type}`, values);
       }
-      if (work.length > MOST_LISTED)
+      if (work.length > MAX_LISTED)
         return t('plans:line.efforts', { count: calculatePlanTotals(work).steps });
-      const efforts = work.map((block) => repeated(block, voice)).join(voice === 'text' ? ' + ' : ', ');
-      const targets = new Set(work.map((block) => target(block).text));
+      const efforts = work
+        .map((block) => describeRepeats(block, voice))
+        .join(voice === 'text' ? ' + ' : ', ');
+      const targets = new Set(work.map((block) => describeTarget(block).text));
       return targets.size === 1 && work[0].targetKind
-        ? t('plans:line.atTarget', { efforts, target: target(work[0])[voice] })
+        ? t('plans:line.atTarget', { efforts, target: describeTarget(work[0])[voice] })
         : efforts;
     });
   }
@@ -70,8 +72,8 @@ export function planWords(format) {
   return {
     type: (type) => t(`plans:type.${type}`),
     kind: (kind) => t(`plans:kind.${kind}`),
-    amount,
-    target,
-    line,
+    amount: describeAmount,
+    target: describeTarget,
+    line: describePlan,
   };
 }

@@ -3,59 +3,66 @@ import { currentFormat, localeStore, t } from '@/locale/i18n';
 import { STORAGE_KEYS } from '@/storage/keys';
 import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
-import { isWholeRecord, removed, retried, reworded, sentAgain, written } from './planRecord';
+import {
+  applyEdit,
+  applyWording,
+  isValidRecord,
+  markForResend,
+  markRemoved,
+  resetFailed,
+} from './planRecord';
 import { createSyncQueue } from './syncQueue';
 
-/** What the watch's labels depend on. */
-function currentWording() {
+/** The language and units of the watch's labels. A change means that every plan is sent again. */
+function getWording() {
   const { language, distanceUnit, decimalMark } = currentFormat()?.conventions ?? {};
   return [language, distanceUnit, decimalMark].join(' ');
 }
 
-const newestFirst = (a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1);
+const compareNewestFirst = (a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1);
 
 export const [getPlanStore, usePlans] = defineSlice((services, set, get) => {
   const family = services.storage.family(STORAGE_KEYS.plan);
-  const rowOf = (id) => services.storage.row(STORAGE_KEYS.plan(id), isWholeRecord);
+  const getRow = (id) => services.storage.row(STORAGE_KEYS.plan(id), isValidRecord);
   const { show, showError } = getNoticeStore(services).getState();
   const hasWatch = services.watch.kind !== 'none';
   const records = new Map();
   let opening = null;
-  let follow = null;
+  let scheduleSend = null;
 
-  const listed = () => [...records.values()].filter((record) => !record.removed).sort(newestFirst);
+  const listPlans = () => [...records.values()].filter((record) => !record.removed).sort(compareNewestFirst);
 
-  function take(id, record) {
+  function publish(id, record) {
     if (record) records.set(id, record);
     else records.delete(id);
     if (get().status !== 'ready') return;
-    set({ plans: listed() });
-    follow?.(id, record);
+    set({ plans: listPlans() });
+    scheduleSend?.(id, record);
   }
 
-  const read = async (id) => take(id, await rowOf(id).read());
-  const change = async (id, how) => take(id, await rowOf(id).update(how));
+  const read = async (id) => publish(id, await getRow(id).read());
+  const change = async (id, update) => publish(id, await getRow(id).update(update));
   const write = (plan, updatedAt) =>
-    change(plan.id, (stored) => written(stored, plan, { updatedAt, wording: currentWording() }));
+    change(plan.id, (stored) => applyEdit(stored, plan, { updatedAt, wording: getWording() }));
 
-  function reword() {
-    const wording = currentWording();
-    for (const plan of listed().filter((each) => each.wording !== wording)) {
-      change(plan.id, (stored) => reworded(stored, wording)).catch(showError);
+  function updateWording() {
+    const wording = getWording();
+    for (const plan of listPlans().filter((each) => each.wording !== wording)) {
+      change(plan.id, (stored) => applyWording(stored, wording)).catch(showError);
     }
   }
 
   function startSync() {
-    follow = createSyncQueue(services.watch, change, showError);
-    records.forEach((record, id) => follow(id, record));
-    services.watch.onEmpty?.(() => Promise.all(listed().map(({ id }) => change(id, sentAgain))));
-    localeStore.subscribe(reword);
-    reword();
+    scheduleSend = createSyncQueue(services.watch, change, showError);
+    records.forEach((record, id) => scheduleSend(id, record));
+    services.watch.onEmpty?.(() => Promise.all(listPlans().map(({ id }) => change(id, markForResend))));
+    localeStore.subscribe(updateWording);
+    updateWording();
   }
 
   async function load() {
     await Promise.all((await family.ids()).map(read));
-    set({ status: 'ready', error: null, plans: listed() });
+    set({ status: 'ready', error: null, plans: listPlans() });
     if (hasWatch) startSync();
   }
 
@@ -82,7 +89,7 @@ export const [getPlanStore, usePlans] = defineSlice((services, set, get) => {
       return problems;
     },
 
-    /** A name with no room for "copy" stays as it is. */
+    /** Adds "copy" to the name, unless that makes it too long. */
     duplicate(plan, id) {
       const copy = { ...plan, id, revision: 0 };
       const renamed = { ...copy, name: t('plans:list.copyOf', { name: plan.name }) };
@@ -92,7 +99,7 @@ export const [getPlanStore, usePlans] = defineSlice((services, set, get) => {
     /** Resolves with whether the plan is gone. */
     async remove(plan) {
       try {
-        await change(plan.id, hasWatch ? removed : () => null);
+        await change(plan.id, hasWatch ? markRemoved : () => null);
       } catch (error) {
         showError(error);
         return false;
@@ -102,6 +109,6 @@ export const [getPlanStore, usePlans] = defineSlice((services, set, get) => {
       return true;
     },
 
-    retry: (id) => change(id, retried).catch(showError),
+    retry: (id) => change(id, resetFailed).catch(showError),
   };
 });

@@ -17,28 +17,28 @@ const SettingsShape = v.object({
   healthAsked: v.optional(v.boolean(), false),
 });
 
-const withDefaults = (stored) => v.parse(SettingsShape, stored ?? {});
+const applyDefaults = (stored) => v.parse(SettingsShape, stored ?? {});
 
 export const [getSettingsStore, useSettingsSlice] = defineSlice((services, set) => {
   const row = services.storage.row(STORAGE_KEYS.settings, (value) => v.is(SettingsShape, value));
   const showError = (error) => getNoticeStore(services).getState().showError(error);
-  /** Changes on their way to storage, which a read that began before them must not undo. */
-  const saving = new Set();
+  /** Changes still being saved. They are laid over each read, so that a slow read cannot undo them. */
+  const unsaved = new Set();
   const load = () =>
-    row.read().then((stored) => set(Object.assign(withDefaults(stored), ...saving)), showError);
+    row.read().then((stored) => set(Object.assign(applyDefaults(stored), ...unsaved)), showError);
   row.watch(load);
 
   return {
-    ...withDefaults(null),
+    ...applyDefaults(null),
     load,
-    /** Shows the change at once, and stores only it, so that what another tab changed stays. */
+    /** Applies the patch at once. Only its fields are stored, so another tab's changes stay. */
     change(patch) {
       set(patch);
-      saving.add(patch);
+      unsaved.add(patch);
       return row
         .update((stored) => ({ ...stored, ...patch }))
         .catch(showError)
-        .finally(() => saving.delete(patch));
+        .finally(() => unsaved.delete(patch));
     },
   };
 });

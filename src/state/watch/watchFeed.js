@@ -16,8 +16,8 @@ export const [getWatchFeedStore] = defineSlice((services) => {
   const notices = getNoticeStore(services).getState();
   let isOpen = false;
 
-  /** Resolves with whether there is a watch to take it. */
-  function share() {
+  /** Resolves with whether a watch received it. */
+  function sendContext() {
     const context = buildWatchContext({
       format: currentFormat(),
       weatherHours: forecast.getState().forecast?.hours ?? [],
@@ -30,27 +30,27 @@ export const [getWatchFeedStore] = defineSlice((services) => {
     );
   }
 
-  /** Without a watch, nobody is waiting for the weather, so no call is made for it. */
+  /** Fetches the weather only if there is a watch to show it. */
   async function refresh() {
     await forecast.getState().load();
-    if (!(await share())) return;
+    if (!(await sendContext())) return;
     await forecast.getState().refreshLastPlace();
-    await share();
+    await sendContext();
   }
 
-  /** Null for a file that no later try would read either. */
+  /** Returns null for a damaged or empty file, which a retry would not fix. */
   async function readOrSetAside({ setAside, ...file }) {
     try {
       return { ...file, recordings: await readWorkoutFile(file) };
     } catch (error) {
       if (!(error instanceof FileError)) throw error;
-      const holdsNothing = error.code === 'noTimes';
-      if (!holdsNothing && (await setAside())) notices.show({ text: t('files:watchRunSetAside') });
+      const isEmpty = error.code === 'noTimes';
+      if (!isEmpty && (await setAside())) notices.show({ text: t('files:watchRunSetAside') });
       return null;
     }
   }
 
-  /** Rejecting leaves the run with the link, which offers it again. */
+  /** If this rejects, the watch link keeps the run and delivers it again. */
   async function keepRun(run) {
     try {
       const file = await readOrSetAside(run);
@@ -68,9 +68,9 @@ export const [getWatchFeedStore] = defineSlice((services) => {
         isOpen = true;
         watch.onRecording(keepRun);
         watch.onEmpty(refresh);
-        localeStore.subscribe(share);
-        forecast.subscribe((after, before) => after.forecast !== before.forecast && share());
-        settings.subscribe((after, before) => after.todayActivity !== before.todayActivity && share());
+        localeStore.subscribe(sendContext);
+        forecast.subscribe((after, before) => after.forecast !== before.forecast && sendContext());
+        settings.subscribe((after, before) => after.todayActivity !== before.todayActivity && sendContext());
       }
       return refresh();
     },
