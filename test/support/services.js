@@ -14,6 +14,7 @@ export function testServices({ backend = memoryBackend(), ...overrides } = {}) {
     watch: createSampleWatch(),
     weather: { kind: 'none' },
     keptFiles: memoryFiles(),
+    sweepExports: async () => {},
     health: createSampleHealth({ workouts: () => [] }),
     ...overrides,
   };

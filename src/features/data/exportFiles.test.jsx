@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { deviceServices } from '@/shell/deviceServices';
 import { SourceBusy } from '@/sources/contracts';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 import { unpack } from '@/sources/files/archive/unpack';
@@ -107,6 +108,18 @@ test('with storage full, all kept workouts are still exported', async () => {
     .forEach((name) => phone.backend.rows.delete(name));
   await chooseInMenu('Export all kept workouts');
   expect(await screen.findByText(/^2 workouts are ready/, {}, SLOWLY)).toBeOnTheScreen();
+});
+
+test('removing a workout takes its export out of the cache', async () => {
+  await launch({ ...(await phoneWithKept('2026-03-01')), sweepExports: deviceServices().sweepExports });
+  fireEvent.press((await shownPage()).getByTestId('older-workout'));
+  await chooseInMenu('Export TCX');
+  await sharedFile();
+  const exported = new File(shareAsync.mock.calls[0][0]);
+  await chooseInMenu('Remove this workout');
+  expect(exported.exists).toBe(true);
+  fireEvent.press(await screen.findByRole('button', { name: 'Remove' }));
+  await waitFor(() => expect(exported.exists).toBe(false));
 });
 
 test('a single kept workout needs no ZIP', async () => {

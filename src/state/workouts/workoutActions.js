@@ -34,6 +34,7 @@ export function createWorkoutActions(services, loadEntries) {
     const { favourite, leftOut } = entry;
     await choices.change(forEachId(getIds(inHealth), { favourite, leftOut }));
     await removeKeptWorkouts(services, getIds(all.filter(({ kept }) => kept)));
+    await services.sweepExports();
     if (inHealth.length > 0) notices.show({ text: t('logbook:stillInHealth') });
   }
 
