@@ -8,9 +8,12 @@ const waitForFrames = (page, count = 1) =>
 const waitUntilStill = (page) =>
   page.evaluate(async () => {
     const STILL_FRAMES = 8;
+    const deadline = performance.now() + 30_000;
     let stillFrames = 0;
     const restart = () => (stillFrames = 0);
-    const isLoading = ({ src }) => src && performance.getEntriesByName(src).length === 0;
+    // A tour holds a script back in order to look at the progress sheet.
+    const isHeldBack = () => document.querySelector('[aria-modal="true"] [role="progressbar"]');
+    const isLoading = ({ src }) => src && performance.getEntriesByName(src).length === 0 && !isHeldBack();
     // A spinner never ends, so it does not count.
     const isEnding = ({ playState, effect }) =>
       playState === 'running' && effect.getComputedTiming().endTime < Infinity;
@@ -32,6 +35,7 @@ const waitUntilStill = (page) =>
         [...document.scripts].some(isLoading) ||
         document.getAnimations().some(isEnding);
       if (isBusy) restart();
+      if (performance.now() > deadline) throw new Error('The page did not come to rest within 30 s.');
     }
     removeEventListener('scroll', restart, true);
     observer.disconnect();
