@@ -13,7 +13,8 @@ const waitUntilStill = (page) =>
     const restart = () => (stillFrames = 0);
     // A tour holds a script back in order to look at the progress sheet.
     const isHeldBack = () => document.querySelector('[aria-modal="true"] [role="progressbar"]');
-    const isLoading = ({ src }) => src && performance.getEntriesByName(src).length === 0 && !isHeldBack();
+    // Expo keeps a script in the head only while it loads.
+    const isLoading = () => document.head.querySelector('script[src]') && !isHeldBack();
     // A spinner never ends, so it does not count.
     const isEnding = ({ playState, effect }) =>
       playState === 'running' && effect.getComputedTiming().endTime < Infinity;
@@ -31,9 +32,7 @@ const waitUntilStill = (page) =>
     while (stillFrames++ < STILL_FRAMES) {
       await new Promise(requestAnimationFrame);
       const isBusy =
-        document.fonts.status === 'loading' ||
-        [...document.scripts].some(isLoading) ||
-        document.getAnimations().some(isEnding);
+        document.fonts.status === 'loading' || isLoading() || document.getAnimations().some(isEnding);
       if (isBusy) restart();
       if (performance.now() > deadline) throw new Error('The page did not come to rest within 30 s.');
     }
