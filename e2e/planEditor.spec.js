@@ -194,6 +194,8 @@ test('the preview follows the effort slider, taps, and fast-forwards to the end'
   await expect(slider).toHaveAttribute('aria-valuenow', '-10');
   await page.clock.runFor(6000);
   await expect(page.getByTestId('watch')).toContainText('Too slow');
+  await slider.press('ArrowRight');
+  await expect(slider).toHaveAttribute('aria-valuenow', '-9');
   await slider.press('End');
   await page.clock.runFor(6000);
   await expect(page.getByTestId('watch')).toContainText('Too fast');

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MOST_EFFORT } from '@/domain/plan/simulation';
 import { impactAsync } from 'expo-haptics';
 import { memoryBackend } from '@test/memoryBackend';
 import { eightHundreds, steadyPlan } from '@test/plans';
@@ -157,11 +158,7 @@ test('the preview knocks once on leaving the band, and not again within 15 secon
   expect(screen.getByText('On target')).toBeOnTheScreen();
   impactAsync.mockClear();
 
-  for (let swipe = 0; swipe < 5; swipe++) {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'decrement' },
-    });
-  }
+  fireEvent(screen.getByLabelText('Effort'), 'change', { nativeEvent: { value: MOST_EFFORT - 5 } });
   await pass(2000);
   expect(screen.getByText('Too slow')).toBeOnTheScreen();
   expect(screen.getByText('Wrist tap: speed up')).toBeOnTheScreen();
