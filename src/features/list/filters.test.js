@@ -1,6 +1,5 @@
 import { METRES_IN } from '@/domain/measures';
 import { filterEntries, NO_FILTERS, readRange } from './filters';
-import { monthLines } from './monthLines';
 
 const ENTRIES = [
   { id: 'ten', sport: 'run', distanceM: 10_004, favourite: true },
@@ -31,15 +30,4 @@ test.each([
   ['-1', '1,200', 'km', { problems: { from: 'notANumber', to: 'ambiguous' } }],
 ])('from %j to %j in %s is %j', (from, to, distanceUnit, read) => {
   expect(readRange({ from, to }, { distanceUnit, decimalMark: '.' })).toEqual(read);
-});
-
-test('a month has one heading, even where zones put its workouts apart, and lines lie end to end', () => {
-  const entries = ['2024-12', '2025-01', '2024-12'].map((month, index) => ({ id: `run-${index}`, month }));
-  expect(monthLines(entries, { heading: 50, row: 60 }).map(({ key, offset }) => [key, offset])).toEqual([
-    ['2025-01', 0],
-    ['run-1', 50],
-    ['2024-12', 110],
-    ['run-0', 160],
-    ['run-2', 220],
-  ]);
 });

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/domain/measures';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { EASY_WIND_MS, TOLERANCES } from '@/domain/score/judgeHour';
 import { currentFormat, t } from '@/locale/i18n';
 
@@ -8,7 +8,8 @@ import { currentFormat, t } from '@/locale/i18n';
  */
 
 const NOTABLE_RAIN_MM = 0.2;
-const SHORTEST_DAY_MS = 23 * HOUR_MS;
+/** The day on which the clocks go forward. */
+const SHORTEST_DAY_HOURS = 23;
 
 function formatFigures(weather, voice) {
   const format = currentFormat();
@@ -81,7 +82,7 @@ export function describeEvidence(penalty, { penalties, weather }, voice) {
 export function windowSentence({ start, end, score, tomorrow }) {
   const day = tomorrow ? 'tomorrow' : 'today';
   // "00:00–00:00" would read as no time at all.
-  if (end - start >= SHORTEST_DAY_MS) return t(`today:window.allDay.${day}`, { score });
+  if (differenceInHours(end, start) >= SHORTEST_DAY_HOURS) return t(`today:window.allDay.${day}`, { score });
   return t(`today:window.hours.${day}`, { range: currentFormat().timeRange(start, end), score });
 }
 

@@ -1,6 +1,6 @@
+import { addHours } from 'date-fns/addHours';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { HOUR_MS } from '@/domain/measures';
 import { listOutlookHours } from '@/domain/score/outlook';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { RoundButton } from '@/shared/components/RoundButton';
@@ -19,7 +19,7 @@ export function HourSheet({ outlook, activity, start, onChange }) {
   const index = hours.findIndex((hour) => hour.start === start);
   if (index < 0) return <BottomSheet visible={false} />;
 
-  const range = format.timeRange(start, start + HOUR_MS);
+  const range = format.timeRange(start, addHours(start, 1).getTime());
   const day = index < outlook.today.hours.length ? 'today' : 'tomorrow';
   const stepTo = (hour) => ({ disabled: !hour, onPress: () => onChange(hour.start) });
 

@@ -1,6 +1,7 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { dayNumber } from '@/domain/score/outlook';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
@@ -14,10 +15,9 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
   const { t } = useTranslation();
   const format = useFormat();
   const time = format.time(fetchedAt);
-  const stamp =
-    dayNumber(fetchedAt) === dayNumber(now)
-      ? t('today:updated', { time })
-      : t('today:updatedOn', { day: format.shortDay(fetchedAt), time });
+  const stamp = isSameDay(fetchedAt, now)
+    ? t('today:updated', { time })
+    : t('today:updatedOn', { day: format.shortDay(fetchedAt), time });
 
   return (
     <Tappable
@@ -32,7 +32,7 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
         {children}
       </View>
       {refreshing ? (
-        <ActivityIndicator aria-hidden color={ink.soft} style={styles.spinner} />
+        <ActivityIndicator aria-hidden color={ink.soft} size={ICON} />
       ) : (
         <Icon name="refresh" size={ICON} color={ink.soft} />
       )}
@@ -43,5 +43,4 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
 const styles = StyleSheet.create({
   stamp: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   text: { flexShrink: 1 },
-  spinner: { width: ICON, height: ICON, transform: [{ scale: 0.7 }] },
 });

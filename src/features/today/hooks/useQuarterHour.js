@@ -1,9 +1,10 @@
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { MINUTE_MS } from '@/domain/measures';
 import { useServices } from '@/state/slice';
 
-const QUARTER_MS = 15 * MINUTE_MS;
+// Not date-fns's roundToNearestMinutes: it sets local minutes, which is an hour off when the clocks go back.
+const QUARTER_MS = minutesToMilliseconds(15);
 
 /** When the current quarter of an hour began. In every zone, hours, half hours and midnight fall on one. */
 export function useQuarterHour() {

@@ -1,7 +1,8 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
-import { dayNumber, hasScores, buildOutlook } from '@/domain/score/outlook';
+import { hasScores, buildOutlook } from '@/domain/score/outlook';
 import { ACTIVITIES } from '@/domain/score/shapes';
 import { EmptyView } from '@/shared/components/EmptyView';
 import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
@@ -90,7 +91,7 @@ function ForecastPage() {
             label={t('today:now')}
           />
           {outlook.best && <DayLine outlook={outlook} />}
-          <HoursAhead key={dayNumber(now)} outlook={outlook} activity={activity} />
+          <HoursAhead key={startOfDay(now).getTime()} outlook={outlook} activity={activity} />
           {!isSample && credit}
         </>
       ) : problem && !refreshing ? (
