@@ -1,22 +1,29 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragToDismiss } from '../hooks/useDragToDismiss';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { COLUMN_WIDTH, ground, space } from '../theme';
+import { COLUMN_WIDTH, corner, ground, space } from '../theme';
 import { AppText } from './AppText';
 import { QueuedModal } from './QueuedModal';
 import { RoundButton } from './RoundButton';
 
-/** While it waits to leave and fades, a sheet keeps what it last showed. */
+/** Not re-rendered once hidden, so that the sheet keeps its content while it fades out. */
 const Panel = memo(
-  function Panel({ title, onClose, footer, scrollRef, children }) {
+  function Panel({ title, onClose, footer, scrollRef, drag, children }) {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     return (
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
-        <View accessibilityViewIsModal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <View style={styles.head}>
+        <Animated.View
+          accessibilityViewIsModal
+          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: drag.offset }] }]}
+        >
+          <View testID="sheet-header" style={styles.head} {...drag.panHandlers}>
+            <View style={styles.handleRow}>
+              <View style={styles.handle} />
+            </View>
             <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
               {title}
             </AppText>
@@ -30,7 +37,7 @@ const Panel = memo(
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
         <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
       </KeyboardAvoidingView>
     );
@@ -39,11 +46,12 @@ const Panel = memo(
 );
 
 /**
- * A sheet at the foot of the screen, which scrolls and stays above the keyboard.
+ * A sheet at the foot of the screen, which scrolls, stays above the keyboard, and closes when its header is dragged down.
  * Its `footer` stays in sight. `onDismiss` is called on iOS once the sheet has gone.
  * Hide it with `visible`, never by unmounting it, which iOS cannot wait for.
  */
 export function BottomSheet({ visible, onDismiss, ...panel }) {
+  const drag = useDragToDismiss(visible, panel.onClose);
   return (
     <QueuedModal
       transparent
@@ -56,7 +64,7 @@ export function BottomSheet({ visible, onDismiss, ...panel }) {
       onDismiss={onDismiss}
     >
       <View inert={!visible} style={[styles.fill, !visible && styles.leaving]}>
-        <Panel visible={visible} {...panel} />
+        <Panel visible={visible} drag={drag} {...panel} />
       </View>
     </QueuedModal>
   );
@@ -82,7 +90,12 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
     paddingBottom: space.sm,
+    // Keeps a browser from scrolling, refreshing or selecting text during the drag.
+    touchAction: 'none',
+    userSelect: 'none',
   },
+  handleRow: { position: 'absolute', top: space.sm, left: 0, right: 0, alignItems: 'center' },
+  handle: { width: 36, height: 4, borderRadius: corner.round, backgroundColor: ground.handle },
   title: { flex: 1 },
   footer: { paddingHorizontal: space.md, paddingVertical: 12, borderTopWidth: 1, borderColor: ground.rule },
   content: { padding: space.md, paddingTop: space.xs, gap: space.sm },

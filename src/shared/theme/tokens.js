@@ -5,6 +5,7 @@ export const ground = {
   card: '#FDFAF3',
   sunken: '#EEE6D4',
   rule: '#E3D9C6',
+  handle: '#CFC3AB',
   scrim: 'rgba(38, 33, 26, 0.4)',
 };
 
