@@ -1,53 +1,60 @@
-import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import { amber, ground, ink, space, TOUCH_TARGET } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { Chip, TouchableRipple } from 'react-native-paper';
+import { amber, ground, ink, space, TEXT_PRESETS, TOUCH_TARGET } from '../theme';
 import { hapticTick } from '../touchFeedback';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+const { maxScale, style: LABEL } = TEXT_PRESETS.smallStrong;
+
+const renderTick = () => <Icon name="check" size={14} color={amber.deep} />;
+
 /**
- * A chip that is on or off; a tick shows which, besides the colour. Paper's own Chip cuts long labels short
- * and is too low for a thumb.
+ * A chip that is on or off; a tick shows which, besides the colour.
+ * Paper's Chip cannot tell a browser that it is checked, so the touchable around it has the role and the state.
  * @param {{role?: 'radio' | 'checkbox' | 'button'}} props A button opens a choice, and its label says what was chosen
  */
 export function ChoiceChip({ label, checked, role = 'radio', testID, onPress }) {
-  const color = checked ? amber.deep : ink.soft;
   return (
     <TouchableRipple
       borderless
       role={role}
       testID={testID}
+      aria-label={label}
       aria-checked={role === 'button' ? undefined : checked}
-      style={[styles.chip, checked && styles.checked]}
+      style={styles.target}
       onPress={() => {
         hapticTick();
         onPress();
       }}
     >
-      <>
-        {checked && <Icon name="check" size={14} color={color} />}
-        <AppText variant="smallStrong" color={color} style={styles.label}>
+      <View importantForAccessibility="no-hide-descendants" pointerEvents="none">
+        <Chip
+          mode="outlined"
+          accessibilityRole="none"
+          icon={checked ? renderTick : undefined}
+          maxFontSizeMultiplier={maxScale}
+          style={[styles.chip, checked && styles.checked]}
+          textStyle={[LABEL, styles.label, checked && styles.checkedLabel]}
+        >
           {label}
-        </AppText>
-      </>
+        </Chip>
+      </View>
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
+  target: { maxWidth: '100%', borderRadius: TOUCH_TARGET / 2 },
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexDirection: 'column',
     justifyContent: 'center',
-    gap: space.xs,
     minHeight: TOUCH_TARGET,
-    maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingLeft: space.xs,
     borderRadius: TOUCH_TARGET / 2,
-    borderWidth: 1,
     borderColor: ground.rule,
     backgroundColor: ground.card,
   },
   checked: { backgroundColor: amber.tint, borderColor: amber.tint },
-  label: { flexShrink: 1 },
+  label: { marginLeft: 12, color: ink.soft },
+  checkedLabel: { marginLeft: space.xs, color: amber.deep },
 });

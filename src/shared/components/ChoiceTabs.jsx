@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { corner, ground, ink, space } from '../theme';
+import { TouchableRipple } from 'react-native-paper';
+import { corner, ground, ink, space, TOUCH_TARGET } from '../theme';
 import { hapticTick } from '../touchFeedback';
 import { AppText } from './AppText';
-import { Tappable } from './Tappable';
 
 /**
- * One of a few choices, side by side; they wrap when the words need more room.
+ * A segmented control on Paper's ripple, which wraps when its labels need more room. Paper's SegmentedButtons
+ * cuts them short at 320 px and 200% text, and does not tell a browser which segment is selected.
  * @param {{label: string, choices: {value: string, label: string}[]}} props
  */
 export function ChoiceTabs({ label, choices, value, onChange, style }) {
@@ -14,7 +15,8 @@ export function ChoiceTabs({ label, choices, value, onChange, style }) {
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (
-          <Tappable
+          <TouchableRipple
+            borderless
             key={choice.value}
             role="tab"
             aria-selected={chosen}
@@ -27,7 +29,7 @@ export function ChoiceTabs({ label, choices, value, onChange, style }) {
             <AppText variant="smallStrong" color={chosen ? ink.full : ink.soft} style={styles.label}>
               {choice.label}
             </AppText>
-          </Tappable>
+          </TouchableRipple>
         );
       })}
     </View>
@@ -43,6 +45,8 @@ const styles = StyleSheet.create({
   },
   choice: {
     flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.xs,

@@ -1,22 +1,24 @@
 import { StyleSheet, View } from 'react-native';
-import { amber, space } from '../theme';
-import { AppText } from './AppText';
+import { HelperText } from 'react-native-paper';
+import { amber, space, TEXT_PRESETS } from '../theme';
 import { Icon } from './Icon';
 
-/** An error beside what it is about, or nothing if there is none. */
+const { maxScale, style: TEXT } = TEXT_PRESETS.smallStrong;
+
+/** An inline error message. Renders nothing without `text`. */
 export function ErrorText({ text }) {
   if (!text) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.row}>
       <Icon name="warning" size={18} color={amber.deep} />
-      <AppText variant="smallStrong" color={amber.deep} style={styles.text}>
+      <HelperText type="error" padding="none" maxFontSizeMultiplier={maxScale} style={[TEXT, styles.text]}>
         {text}
-      </AppText>
+      </HelperText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 0, color: amber.deep },
 });

@@ -1,10 +1,11 @@
 import { useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { amber, ground, panels, space } from '../theme';
+import { Platform } from 'react-native';
+import { amber } from '../theme';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { ListRow } from './ListRow';
+import { RowGroup } from './RowGroup';
 
 /** @param {{items: ({icon: string, label: string, onPress: () => void} | false)[]}} props */
 export function MenuSheet({ visible, title, items, onClose }) {
@@ -24,31 +25,18 @@ export function MenuSheet({ visible, title, items, onClose }) {
 
   return (
     <BottomSheet visible={visible} title={title} onClose={onClose} onDismiss={runChosen}>
-      <View role="menu" style={panels.card}>
-        {items.filter(Boolean).map((item, index) => (
-          <Tappable
+      <RowGroup role="menu">
+        {items.filter(Boolean).map((item) => (
+          <ListRow
             key={item.label}
             role="menuitem"
-            style={[styles.item, index > 0 && styles.divided]}
+            left={<Icon name={item.icon} color={amber.deep} />}
             onPress={() => choose(item)}
           >
-            <Icon name={item.icon} color={amber.deep} />
-            <AppText style={styles.label}>{item.label}</AppText>
-          </Tappable>
+            <AppText>{item.label}</AppText>
+          </ListRow>
         ))}
-      </View>
+      </RowGroup>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 14,
-    marginHorizontal: space.md,
-  },
-  divided: { borderTopWidth: 1, borderColor: ground.rule },
-  label: { flex: 1 },
-});

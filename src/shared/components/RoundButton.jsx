@@ -1,18 +1,26 @@
 import { StyleSheet } from 'react-native';
-import { corner, ground } from '../theme';
+import { IconButton } from 'react-native-paper';
+import { corner, ground, ink, TOUCH_TARGET } from '../theme';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
 
-/** An icon button; `label` is its accessible name. */
-export function RoundButton({ icon, label, color, bare = false, style, ...rest }) {
+/** An icon button; `label` is its accessible name. `bare` leaves out the disc. */
+export function RoundButton({ icon, label, color = ink.full, bare = false, style, ...rest }) {
   return (
-    <Tappable aria-label={label} style={[styles.button, !bare && styles.disc, style]} {...rest}>
-      <Icon name={icon} size={20} color={color} />
-    </Tappable>
+    <IconButton
+      icon={(look) => <Icon name={icon} size={20} color={look.color} />}
+      iconColor={color}
+      accessibilityLabel={label}
+      hitSlop={0}
+      style={[styles.frame, style]}
+      contentStyle={[styles.target, !bare && styles.disc]}
+      {...rest}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.round },
+  // Paper's frame would clip the browser's focus ring.
+  frame: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, overflow: 'visible' },
+  target: { borderRadius: corner.round },
   disc: { backgroundColor: ground.card, borderWidth: 1, borderColor: ground.rule },
 });

@@ -1,32 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
-import { amber, ground, ink } from '../theme';
+import { ListRow } from './ListRow';
+import { amber, corner, ground, ink, space } from '../theme';
 import { hapticTick } from '../touchFeedback';
 
-/** A yes or no, with its box and its label as one target. */
+/** A checkbox with its label, as one target. The box is ours, because Paper's Checkbox draws only from an icon font. */
 export function TickRow({ label, checked, onChange }) {
   return (
-    <Tappable
+    <ListRow
+      borderless
       role="checkbox"
       aria-checked={checked}
       style={styles.row}
+      left={
+        <View style={[styles.box, checked && styles.ticked]}>
+          {checked && <Icon name="check" size={16} color={ground.card} />}
+        </View>
+      }
       onPress={() => {
         hapticTick();
         onChange(!checked);
       }}
     >
-      <View style={[styles.box, checked && styles.ticked]}>
-        {checked && <Icon name="check" size={16} color={ground.card} />}
-      </View>
-      <AppText style={styles.label}>{label}</AppText>
-    </Tappable>
+      <AppText>{label}</AppText>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: {
+    marginHorizontal: -space.sm,
+    paddingVertical: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: space.sm,
+    borderRadius: corner.control,
+  },
   box: {
     width: 24,
     height: 24,
@@ -38,5 +47,4 @@ const styles = StyleSheet.create({
     backgroundColor: ground.card,
   },
   ticked: { borderColor: amber.deep, backgroundColor: amber.deep },
-  label: { flex: 1 },
 });

@@ -21,6 +21,8 @@ export const CONTROL_THEME = {
     onSurface: ink.full,
     surfaceVariant: ground.sunken,
     onSurfaceVariant: ink.soft,
+    surfaceDisabled: ground.sunken,
+    onSurfaceDisabled: `${ink.full}61`,
     outline: ink.soft,
     outlineVariant: ground.rule,
     inverseSurface: ink.full,

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/locale/i18n';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
-import { Tappable } from '@/shared/components/Tappable';
+import { ListRow } from '@/shared/components/ListRow';
 import { amber, corner, ground, space } from '@/shared/theme';
 
-/** Two lines of text, or four where they are stacked, and the room around them. */
+/** Two lines of text, or four when stacked, plus padding. */
 export const rowHeight = ({ textScale, isCompact }) =>
   Math.ceil((isCompact ? 72 : 40) * Math.max(1, textScale)) + 22;
 
-/** It takes `format` and uses no hook, since a fling mounts hundreds. */
+/** `format` is a prop, not a store subscription, because a fast scroll mounts hundreds of rows. */
 export const WorkoutRow = memo(function WorkoutRow({
   entry,
   format,
@@ -41,52 +41,48 @@ export const WorkoutRow = memo(function WorkoutRow({
     </>
   );
 
+  const figures = (
+    <View style={!stacked && styles.figures}>
+      <View style={styles.marked}>
+        <AppText variant="figure">{lead.text}</AppText>
+        {stacked && marks}
+      </View>
+      {details.length > 0 && (
+        <AppText variant="smallFigure">{details.map((figure) => figure.text).join(' · ')}</AppText>
+      )}
+    </View>
+  );
+
   return (
-    <Tappable
+    <ListRow
+      borderless
       testID="workout-row"
       aria-label={spoken.filter(Boolean).join(', ')}
-      style={[
-        styles.row,
-        stacked && styles.stacked,
-        isFirst && styles.first,
-        isLast && styles.last,
-        { height },
-      ]}
+      description={format.shortDay(start, utcOffsetMin)}
+      right={figures}
+      style={[styles.row, isFirst && styles.first, isLast && styles.last, { height }]}
+      containerStyle={stacked ? styles.stacked : styles.sideBySide}
       onPress={() => onOpen(entry.id)}
     >
-      <View>
-        <View style={styles.marked}>
-          <AppText variant="strong">{name}</AppText>
-          {!stacked && marks}
-        </View>
-        <AppText variant="small">{format.shortDay(start, utcOffsetMin)}</AppText>
+      <View style={styles.marked}>
+        <AppText variant="strong">{name}</AppText>
+        {!stacked && marks}
       </View>
-      <View style={!stacked && styles.figures}>
-        <View style={styles.marked}>
-          <AppText variant="figure">{lead.text}</AppText>
-          {stacked && marks}
-        </View>
-        {details.length > 0 && (
-          <AppText variant="smallFigure">{details.map((figure) => figure.text).join(' · ')}</AppText>
-        )}
-      </View>
-    </Tappable>
+    </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
     marginHorizontal: space.md,
-    paddingHorizontal: space.md,
+    paddingVertical: 0,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: ground.rule,
     backgroundColor: ground.card,
   },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start', justifyContent: 'center' },
+  sideBySide: { columnGap: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
   marked: { flexDirection: 'row', alignItems: 'center', gap: 6 },

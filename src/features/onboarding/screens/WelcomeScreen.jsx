@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   story: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
   title: { gap: space.sm },
   promise: { flexDirection: 'row', gap: 12 },
-  link: { alignSelf: 'flex-start', gap: 14, paddingLeft: 2, marginTop: -space.sm },
+  link: { alignSelf: 'flex-start', gap: 14, paddingLeft: 10, marginTop: -space.sm },
   words: { flex: 1 },
   button: {
     minHeight: 52,

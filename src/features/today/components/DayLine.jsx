@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { listOutlookHours } from '@/domain/score/outlook';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { amber, ground, space } from '@/shared/theme';
+import { amber, space } from '@/shared/theme';
 import { windowSentence } from '../todayText';
 import { CautionLine } from './CautionLine';
 
@@ -26,7 +27,8 @@ export function DayLine({ outlook }) {
       <WindowCautions window={best} />
       {hasHoles && <AppText variant="small">{t('today:someHoursMissing')}</AppText>}
       {alternatives.map(({ kind, window }) => (
-        <View key={kind} style={[styles.alternative, !stormy && styles.onTint]}>
+        <View key={kind} style={styles.alternative}>
+          <Divider bold style={[styles.divider, !stormy && styles.onTint]} />
           <AppText variant="small">{t(`today:alternative.${kind}`)}</AppText>
           <AppText variant="strong">{windowSentence(window)}</AppText>
           <WindowCautions window={window} />
@@ -46,6 +48,7 @@ function WindowCautions({ window }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
-  alternative: { gap: 2, marginTop: space.sm, paddingTop: 12, borderTopWidth: 1, borderColor: ground.rule },
-  onTint: { borderColor: `${amber.line}40` },
+  alternative: { gap: 2 },
+  divider: { marginTop: space.sm, marginBottom: 10 },
+  onTint: { backgroundColor: `${amber.line}40` },
 });

@@ -1,10 +1,12 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { LOWEST_SCORE, pointsLost, rankPenalties, TOP_SCORE } from '@/domain/score/judgeHour';
 import { AppText } from '@/shared/components/AppText';
 import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { amber, ground, ink, space } from '@/shared/theme';
+import { amber, ink, space } from '@/shared/theme';
 import { describeEvidence } from '../todayText';
 
 /** All four penalties, the largest first, so that the score can be checked by eye. */
@@ -27,32 +29,31 @@ export function PenaltyRows({ hour }) {
   return (
     <View>
       {rankPenalties(hour.penalties).map((penalty) => (
-        <AccessibleGroup key={penalty} label={spokenRow(penalty)} style={styles.row}>
-          <AppText variant="small" style={styles.words}>
-            <AppText variant="strong">{nameOf(penalty)}</AppText> {describeEvidence(penalty, hour, 'text')}
-          </AppText>
-          <AppText variant="figure" color={hour.penalties[penalty] ? amber.deep : ink.soft}>
-            {format.number(-(hour.penalties[penalty] ?? NaN))}
-          </AppText>
-        </AccessibleGroup>
+        <Fragment key={penalty}>
+          <Divider bold />
+          <AccessibleGroup label={spokenRow(penalty)} style={styles.row}>
+            <AppText variant="small" style={styles.words}>
+              <AppText variant="strong">{nameOf(penalty)}</AppText> {describeEvidence(penalty, hour, 'text')}
+            </AppText>
+            <AppText variant="figure" color={hour.penalties[penalty] ? amber.deep : ink.soft}>
+              {format.number(-(hour.penalties[penalty] ?? NaN))}
+            </AppText>
+          </AccessibleGroup>
+        </Fragment>
       ))}
       {hour.score !== null && TOP_SCORE - lost < LOWEST_SCORE && (
-        <AppText variant="small" style={styles.row}>
-          {t('today:heldAtOne', { lost })}
-        </AppText>
+        <>
+          <Divider bold />
+          <AppText variant="small" style={styles.row}>
+            {t('today:heldAtOne', { lost })}
+          </AppText>
+        </>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingVertical: 6,
-    borderTopWidth: 1,
-    borderColor: ground.rule,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
   words: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { Tappable } from '@/shared/components/Tappable';
+import { ListRow } from '@/shared/components/ListRow';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { space, TOUCH_TARGET } from '@/shared/theme';
+import { corner, space, TOUCH_TARGET } from '@/shared/theme';
 import { usePlanWords } from '../../hooks/usePlanWords';
 
 /** A block, which opens in its sheet. Its child is the grip, if it can move. */
@@ -16,18 +16,18 @@ export function BlockRow({ block, onEdit, children }) {
   const target = words.target(block);
   return (
     <View style={styles.row}>
-      <Tappable
+      <ListRow
+        borderless
         testID="block"
         aria-label={t('plans:block.spoken', { kind, amount: amount.spoken, target: target.spoken })}
         style={[styles.block, !children && styles.gripless]}
+        description={target.text}
+        right={<AppText variant="figure">{amount.text}</AppText>}
+        containerStyle={styles.wrapping}
         onPress={() => onEdit({ block })}
       >
-        <View style={styles.words}>
-          <AppText variant="strong">{kind}</AppText>
-          <AppText variant="small">{target.text}</AppText>
-        </View>
-        <AppText variant="figure">{amount.text}</AppText>
-      </Tappable>
+        <AppText variant="strong">{kind}</AppText>
+      </ListRow>
       {children}
     </View>
   );
@@ -35,15 +35,7 @@ export function BlockRow({ block, onEdit, children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  block: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.sm,
-    paddingLeft: space.md,
-    paddingVertical: 10,
-  },
+  block: { flex: 1, paddingVertical: 10, paddingRight: 0, borderRadius: corner.card },
   gripless: { paddingRight: TOUCH_TARGET },
-  words: { flexGrow: 1, flexShrink: 1 },
+  wrapping: { flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CLASSICS } from '@/domain/plan/classics';
 import { groupIntoSets } from '@/domain/plan/sets';
 import { AppText } from '@/shared/components/AppText';
+import { ListRow } from '@/shared/components/ListRow';
+import { RowGroup } from '@/shared/components/RowGroup';
 import { SectionHeading } from '@/shared/components/SectionHeading';
-import { Tappable } from '@/shared/components/Tappable';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
-import { ground, panels, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
 import { usePlanWords } from '../../hooks/usePlanWords';
 import { ProfileBars } from '../ProfileBars';
@@ -19,49 +19,38 @@ export function Classics({ onChoose }) {
   return (
     <>
       <SectionHeading title={t('plans:classics.title')} />
-      <View style={panels.card}>
-        {Object.entries(CLASSICS).map(([key, classic], index) => {
+      <RowGroup>
+        {Object.entries(CLASSICS).map(([key, classic]) => {
           const [name, line] = [t(`plans:classic.${key}`), words.line(classic)];
           return (
-            <Tappable
+            <ListRow
               key={key}
               testID={`classic-${key}`}
               aria-label={[name, line.spoken].join('. ')}
-              style={[styles.row, index > 0 && styles.divided]}
+              description={line.text}
+              right={
+                !isCompact && (
+                  <View>
+                    <ProfileBars
+                      sets={groupIntoSets(classic.blocks)}
+                      sport={classic.sport}
+                      width={96}
+                      height={26}
+                    />
+                  </View>
+                )
+              }
               onPress={() => {
                 hapticTick();
                 onChoose(classic, name);
               }}
             >
-              <View style={styles.words}>
-                <AppText variant="strong">{name}</AppText>
-                <AppText variant="small">{line.text}</AppText>
-              </View>
-              {!isCompact && (
-                <ProfileBars
-                  sets={groupIntoSets(classic.blocks)}
-                  sport={classic.sport}
-                  width={96}
-                  height={26}
-                />
-              )}
-            </Tappable>
+              <AppText variant="strong">{name}</AppText>
+            </ListRow>
           );
         })}
-      </View>
+      </RowGroup>
       <AppText variant="small">{t('plans:classics.help')}</AppText>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    marginHorizontal: space.md,
-    paddingVertical: 12,
-  },
-  divided: { borderTopWidth: 1, borderColor: ground.rule },
-  words: { flex: 1 },
-});

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  add: { alignSelf: 'flex-start', paddingHorizontal: space.md, marginBottom: space.xs },
+  add: { alignSelf: 'flex-start', marginHorizontal: space.sm, marginBottom: space.xs },
 });

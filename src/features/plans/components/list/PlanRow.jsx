@@ -5,8 +5,8 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
 import { RoundButton } from '@/shared/components/RoundButton';
-import { Tappable } from '@/shared/components/Tappable';
 import { amber, corner, ground, ink, panels, space } from '@/shared/theme';
 import { usePlans } from '@/state/plans/plans';
 import { useServices } from '@/state/slice';
@@ -50,28 +50,31 @@ export const PlanRow = memo(function PlanRow({ plan, onEdit, onMenu }) {
     >
       <View testID="plan" style={panels.card}>
         <View style={styles.top}>
-          <Tappable
+          <ListRow
+            borderless
             aria-label={[plan.name, sport, line.spoken, sync].filter(Boolean).join('. ')}
             style={styles.words}
             onPointerDown={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
             onPress={(event) => endsSwipe(event?.nativeEvent) || onEdit(plan)}
           >
-            <AppText variant="tinyLabel">{sport}</AppText>
-            <AppText variant="statement">{plan.name}</AppText>
-            <AppText>{line.text}</AppText>
-            {sync && (
-              <View style={styles.sync}>
-                <Icon name={SYNC_ICONS[plan.syncState]} size={16} color={syncColor} />
-                <AppText
-                  variant={hasFailed ? 'smallStrong' : 'small'}
-                  color={syncColor}
-                  style={styles.shrinking}
-                >
-                  {sync}
-                </AppText>
-              </View>
-            )}
-          </Tappable>
+            <View style={styles.lines}>
+              <AppText variant="tinyLabel">{sport}</AppText>
+              <AppText variant="statement">{plan.name}</AppText>
+              <AppText>{line.text}</AppText>
+              {sync && (
+                <View style={styles.sync}>
+                  <Icon name={SYNC_ICONS[plan.syncState]} size={16} color={syncColor} />
+                  <AppText
+                    variant={hasFailed ? 'smallStrong' : 'small'}
+                    color={syncColor}
+                    style={styles.shrinking}
+                  >
+                    {sync}
+                  </AppText>
+                </View>
+              )}
+            </View>
+          </ListRow>
           <RoundButton
             bare
             icon="more"
@@ -104,7 +107,8 @@ const styles = StyleSheet.create({
     backgroundColor: amber.deep,
   },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
-  words: { flex: 1, gap: 2, padding: space.md, paddingRight: 0 },
+  words: { flex: 1, paddingVertical: space.md, paddingRight: 0, borderRadius: corner.card },
+  lines: { gap: 2 },
   menu: { margin: space.xs },
   sync: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
   shrinking: { flexShrink: 1 },
