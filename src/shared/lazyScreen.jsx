@@ -2,10 +2,10 @@ import { lazy, Suspense } from 'react';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { Spinner } from './components/Spinner';
 
-/** The component that a module exports as `name`, loaded when it is first drawn. */
+/** The component that a module exports as `name`, loaded when it is first rendered. */
 export const lazyScreen = (load, name) => lazy(() => load().then((module) => ({ default: module[name] })));
 
-/** A navigator's `screenLayout`: waits for a lazy screen, and keeps its faults to itself. */
+/** A navigator's `screenLayout`: a spinner while a lazy screen loads, and an error boundary around it. */
 export const withScreenBoundary = ({ children }) => (
   <ErrorBoundary>
     <Suspense fallback={<Spinner />}>{children}</Suspense>

@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 /**
- * Whose tiles lie under a route. Without a key, mounting Google's map crashes the app.
- * @returns {'apple' | 'google' | null} Null where routes are drawn on plain paper
+ * The map provider for routes. Without a key, mounting Google's map crashes the app.
+ * @returns {'apple' | 'google' | null} Null where routes are drawn without a map
  */
 export function mapProvider() {
   if (Platform.OS === 'ios') return 'apple';

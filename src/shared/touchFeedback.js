@@ -1,6 +1,6 @@
 import { ImpactFeedbackStyle, impactAsync, selectionAsync } from 'expo-haptics';
 
-// A device without a haptic engine rejects, and that is no fault.
+// A device without a haptic engine rejects, which is not an error.
 const ignore = () => {};
 
 export const hapticTick = () => selectionAsync().catch(ignore);

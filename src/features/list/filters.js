@@ -19,10 +19,11 @@ export const isLimited = ({ minKm, maxKm }) => minKm !== null || maxKm !== null;
  * @param {Filters} filters
  */
 export function filterEntries(entries, { sportFilter, distanceFilter, favouritesOnly }, unitM) {
-  const hundredths = (metres) => Math.round((metres / unitM) * 100);
-  const least = hundredths((distanceFilter.minKm ?? 0) * METRES_IN.km);
-  const most = hundredths((distanceFilter.maxKm ?? Infinity) * METRES_IN.km);
-  const isInRange = (metres) => metres !== null && hundredths(metres) >= least && hundredths(metres) <= most;
+  const toHundredths = (metres) => Math.round((metres / unitM) * 100);
+  const least = toHundredths((distanceFilter.minKm ?? 0) * METRES_IN.km);
+  const most = toHundredths((distanceFilter.maxKm ?? Infinity) * METRES_IN.km);
+  const isInRange = (metres) =>
+    metres !== null && toHundredths(metres) >= least && toHundredths(metres) <= most;
   const anyDistance = !isLimited(distanceFilter);
 
   return entries.filter(

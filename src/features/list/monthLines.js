@@ -22,7 +22,7 @@ const getMonthStart = ({ start, utcOffsetMin }) =>
  * @param {{heading: number, row: number}} heights
  * @returns {Line[]}
  */
-export function monthLines(entries, heights) {
+export function buildMonthLines(entries, heights) {
   // A map, because workouts from different zones can interleave around the end of a month.
   const months = new Map();
   for (const entry of entries) {

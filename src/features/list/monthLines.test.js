@@ -1,9 +1,9 @@
-import { monthLines } from './monthLines';
+import { buildMonthLines } from './monthLines';
 
 const HEIGHTS = { heading: 50, row: 60 };
 const workout = (id, time, utcOffsetMin) => ({ id, start: Date.parse(time), utcOffsetMin });
 const outline = (entries) =>
-  monthLines(entries, HEIGHTS).map(({ isHeading, entry, offset }) => [
+  buildMonthLines(entries, HEIGHTS).map(({ isHeading, entry, offset }) => [
     isHeading ? 'month' : entry.id,
     offset,
   ]);

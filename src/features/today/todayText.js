@@ -26,7 +26,10 @@ function formatFigures(weather, voice) {
 
 const isGusty = ({ gustMs, windMs }) => gustMs > windMs;
 
-/** @param {HourScore} hour Thunder comes before any reason, and no caution leaves a 10 sounding perfect */
+/**
+ * A score's headline. Thunder comes before any reason, and a 10 with a caution names the caution.
+ * @param {HourScore} hour
+ */
 export function describeScore({ reason, cautions }) {
   if (cautions.includes('thunder')) return t('today:caution.thunder');
   if (reason === null) return t('today:noScore');
@@ -79,7 +82,7 @@ export function describeEvidence(penalty, { penalties, weather }, voice) {
 }
 
 /** @param {import('@/domain/score/shapes').TimeWindow} window */
-export function windowSentence({ start, end, score, tomorrow }) {
+export function describeWindow({ start, end, score, tomorrow }) {
   const day = tomorrow ? 'tomorrow' : 'today';
   // "00:00–00:00" would read as no time at all.
   if (differenceInHours(end, start) >= SHORTEST_DAY_HOURS) return t(`today:window.allDay.${day}`, { score });
@@ -87,7 +90,7 @@ export function windowSentence({ start, end, score, tomorrow }) {
 }
 
 /** One hour as a screen reader says it in the row of hours. */
-export function spokenHour(hour, isBest) {
+export function describeHourAloud(hour, isBest) {
   const time = currentFormat().time(hour.start);
   const { score, reason, cautions } = hour;
   return [

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Ring } from './Ring';
 
-/** An empty, blocked or failed state: what happened, and as its children what to do next. Put it in a scroll view. */
+/** An empty, blocked or error state. Its children are the actions. Put it in a scroll view. */
 export function EmptyView({ icon, title, body, children }) {
   return (
     <View style={styles.message}>

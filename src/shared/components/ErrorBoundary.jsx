@@ -3,7 +3,7 @@ import { t } from '@/locale/i18n';
 import { ActionButton } from './ActionButton';
 import { EmptyView } from './EmptyView';
 
-function CannotShow({ onRetry }) {
+function DefaultFallback({ onRetry }) {
   return (
     <EmptyView icon="warning" title={t('common:cannotShow')} body={t('common:unexpected')}>
       <ActionButton label={t('common:retry')} onPress={onRetry} />
@@ -11,7 +11,7 @@ function CannotShow({ onRetry }) {
   );
 }
 
-/** Keeps a fault in drawing its children from spoiling anything around them. A `fallback` is given `onRetry`. */
+/** Catches render errors in its children. The `fallback` component receives `onRetry`. */
 export class ErrorBoundary extends Component {
   state = { failed: false };
 
@@ -20,7 +20,7 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    const { children, fallback: Fallback = CannotShow } = this.props;
+    const { children, fallback: Fallback = DefaultFallback } = this.props;
     return this.state.failed ? <Fallback onRetry={() => this.setState({ failed: false })} /> : children;
   }
 }

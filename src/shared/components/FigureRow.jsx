@@ -5,18 +5,22 @@ import { AppText } from './AppText';
 import { AccessibleGroup } from './AccessibleGroup';
 
 const CARD_MARGINS = 40;
-const longestWord = (text) => Math.max(...text.split(' ').map((word) => word.length));
+const measureLongestWord = (text) => Math.max(...text.split(' ').map((word) => word.length));
 
 function estimateWidth({ value, label }, textScale) {
-  const scaleOf = (variant) => Math.min(textScale, TEXT_PRESETS[variant].maxScale);
+  const getScale = (variant) => Math.min(textScale, TEXT_PRESETS[variant].maxScale);
   return (
-    12 + Math.max(value.length * 12.1 * scaleOf('bigFigure'), longestWord(label) * 8 * scaleOf('tinyLabel'))
+    12 +
+    Math.max(
+      value.length * 12.1 * getScale('bigFigure'),
+      measureLongestWord(label) * 8 * getScale('tinyLabel'),
+    )
   );
 }
 
 /**
- * A divided row of figures, which folds into two columns, or one, where it would not fit.
- * @param {{figures: {label: string, value: string, spoken: string}[]}} props `spoken` names the figure too
+ * A divided row of figures, which wraps into two columns, or one, where it would not fit.
+ * @param {{figures: {label: string, value: string, spoken: string}[]}} props `spoken` is the accessible name
  */
 export function FigureRow({ figures }) {
   const { width, textScale } = useLayoutMetrics();
@@ -26,7 +30,7 @@ export function FigureRow({ figures }) {
   const columns = fitsOneRow ? figures.length : Math.max(...widths) * 2 <= room ? 2 : 1;
 
   return (
-    <View style={[styles.row, !fitsOneRow && styles.folded]}>
+    <View style={[styles.row, !fitsOneRow && styles.wrapped]}>
       {figures.map((figure, index) => (
         <AccessibleGroup
           key={figure.label}
@@ -49,7 +53,7 @@ export function FigureRow({ figures }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  folded: { flexWrap: 'wrap', rowGap: space.md },
+  wrapped: { flexWrap: 'wrap', rowGap: space.md },
   cell: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2 },
   divided: { borderLeftWidth: 1, borderColor: ground.rule },
   label: { textAlign: 'center' },

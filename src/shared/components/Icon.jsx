@@ -2,7 +2,7 @@ import Svg, { Path } from 'react-native-svg';
 import { ink } from '../theme';
 import { ICON_PATHS } from './iconPaths';
 
-/** An icon. It is decoration: what it means is said by text or a label beside it. */
+/** An SVG icon, hidden from screen readers: the text or label beside it gives the meaning. */
 export function Icon({ name, size = 22, color = ink.full, filled = false, turnDeg = 0 }) {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={FIXED}>

@@ -13,7 +13,7 @@ export function MenuSheet({ visible, title, items, onClose }) {
 
   function choose(item) {
     onClose();
-    // iOS cannot present a picker or the share sheet while this sheet is still leaving.
+    // iOS cannot present a picker or the share sheet while this sheet is still fading out.
     if (Platform.OS === 'ios') chosen.current = item;
     else item.onPress();
   }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ground } from '../theme';
 
-/** Paper that keeps clear of the status bar and, on a screen without the tab bar (`full`), the home bar. */
+/** A screen's background and safe area. `full` is for screens without the tab bar, which need the bottom inset too. */
 export function ScreenFrame({ full = false, ...rest }) {
   return <SafeAreaView edges={full ? ['top', 'bottom'] : ['top']} style={styles.frame} {...rest} />;
 }

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { panels } from '../theme';
 
-/** A screen's scrolling content, with the page's margins and gaps. The keyboard can scroll it too. */
+/** A screen's scrolling content, with the page's margins and gaps. It is focusable, so that arrow keys scroll it. */
 export function ScrollingPage({ contentContainerStyle, ...rest }) {
   return (
     <ScrollView

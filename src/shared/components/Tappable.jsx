@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../theme';
 
-/** Whatever can be tapped: large enough for a thumb, and dimmed while pressed. */
+/** A Pressable of at least 44 pt that dims while pressed. For targets that are not a button, chip or list row. */
 export function Tappable({ style, role = 'button', ...rest }) {
   return (
     <Pressable

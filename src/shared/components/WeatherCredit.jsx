@@ -9,14 +9,14 @@ import { Tappable } from './Tappable';
 const LEGAL_PAGE = 'https://developer.apple.com/weatherkit/data-source-attribution/';
 
 /**
- * The credit that must stand wherever weather shows. `modified` is for what the app works out from it.
+ * The attribution that Apple requires wherever weather shows. Set `modified` beside values derived from it.
  * @param {{weather: {kind: string, getAttribution: Function}, modified?: boolean}} props
  */
 export function WeatherCredit({ weather, modified = false }) {
   const { t } = useTranslation();
   const [attribution, setAttribution] = useState(null);
   useEffect(() => {
-    // Offline the mark cannot be had, and the name stands in for it.
+    // Offline the logo cannot be fetched, so the name shows instead.
     if (weather.kind === 'system') weather.getAttribution().then(setAttribution, () => {});
   }, [weather]);
 

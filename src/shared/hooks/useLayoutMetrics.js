@@ -3,7 +3,7 @@ import { COLUMN_WIDTH } from '../theme';
 import { BROWSER_TEXT_SCALE } from '../theme/browserTextScale';
 
 /**
- * What a layout has to work with. `room` is the width as text feels it: a 390 px phone at 200% text has 195.
+ * Width and text scale for layouts. `room` is the width divided by the text scale: a 390 px phone at 200% text has 195.
  * `isCompact` means that rows of text should stack.
  */
 export function useLayoutMetrics() {

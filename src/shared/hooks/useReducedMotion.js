@@ -4,12 +4,12 @@ import { AccessibilityInfo } from 'react-native';
 let reduced = false;
 
 function subscribe(notify) {
-  const take = (value) => {
+  const update = (value) => {
     reduced = Boolean(value);
     notify();
   };
-  AccessibilityInfo.isReduceMotionEnabled().then(take);
-  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', take);
+  AccessibilityInfo.isReduceMotionEnabled().then(update);
+  const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', update);
   return () => subscription?.remove();
 }
 

@@ -9,7 +9,7 @@ import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
 import { ANY_DISTANCE, readRange } from '../filters';
 
-/** What was typed and not applied is still there when the sheet is opened again. */
+/** Edits the distance filter. Text that was not applied is kept until the sheet opens again. */
 export function DistanceSheet({ visible, current, onChange, onClose }) {
   const { t } = useTranslation();
   const { conventions, roundDistance } = useFormat();
@@ -31,7 +31,7 @@ export function DistanceSheet({ visible, current, onChange, onClose }) {
     else setProblems(read.problems);
   }
 
-  const errorOf = (problem) =>
+  const describeProblem = (problem) =>
     problem && (problem === 'reversed' ? t('list:distance.reversed') : t(`units:typed.${problem}`));
 
   return (
@@ -46,7 +46,7 @@ export function DistanceSheet({ visible, current, onChange, onClose }) {
             maxLength={10}
             label={t(`list:distance.${end}`, { unit: roundDistance(0).unit })}
             value={typed[end]}
-            error={errorOf(problems[end])}
+            error={describeProblem(problems[end])}
             style={!isCompact && styles.half}
             onChangeText={(text) => {
               setEdits({ ...edits, [end]: text });

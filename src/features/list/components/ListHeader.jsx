@@ -45,7 +45,7 @@ export const ListHeader = memo(function ListHeader() {
   );
 });
 
-/** Apart, so that an import's progress redraws nothing else. */
+/** A separate component, so that import progress re-renders nothing else. */
 function Note() {
   const showsSamples = useLogbook((logbook) => logbook.showsSamples);
   const importing = useLogbook((logbook) => logbook.importing);
@@ -60,7 +60,7 @@ function DistanceChip({ range, onChange }) {
     km === null ? null : format.roundDistance(km * METRES_IN.km),
   );
 
-  function label() {
+  function getLabel() {
     if (from && to) return t('units:range', { from: from.value, to: to.text });
     if (from) return t('list:distance.atLeast', { distance: from.text });
     return to ? t('list:distance.atMost', { distance: to.text }) : t('list:distance.title');
@@ -71,7 +71,7 @@ function DistanceChip({ range, onChange }) {
       <ChoiceChip
         role="button"
         testID="distance-filter"
-        label={label()}
+        label={getLabel()}
         checked={isLimited(range)}
         onPress={() => setOpen(true)}
       />

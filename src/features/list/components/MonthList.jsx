@@ -5,17 +5,17 @@ import { AppText } from '@/shared/components/AppText';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
-import { monthLines } from '../monthLines';
-import { rowHeight, WorkoutRow } from './WorkoutRow';
+import { buildMonthLines } from '../monthLines';
+import { getRowHeight, WorkoutRow } from './WorkoutRow';
 
 const HEADING_HEIGHT = 50;
 
 /** Workouts under their months. Only those near the screen are mounted, a few at a time. */
 export function MonthList({ entries, header, empty, onOpen }) {
   const format = useFormat();
-  const room = useLayoutMetrics();
-  const row = rowHeight(room);
-  const lines = useMemo(() => monthLines(entries, { heading: HEADING_HEIGHT, row }), [entries, row]);
+  const metrics = useLayoutMetrics();
+  const row = getRowHeight(metrics);
+  const lines = useMemo(() => buildMonthLines(entries, { heading: HEADING_HEIGHT, row }), [entries, row]);
   const [headerHeight, setHeaderHeight] = useState(0);
   const list = useRef(null);
   useScrollToTop(list);
@@ -24,7 +24,7 @@ export function MonthList({ entries, header, empty, onOpen }) {
     isHeading ? (
       <MonthHeading entry={entry} format={format} />
     ) : (
-      <WorkoutRow {...{ entry, format, isFirst, isLast, onOpen }} height={row} stacked={room.isCompact} />
+      <WorkoutRow {...{ entry, format, isFirst, isLast, onOpen }} height={row} stacked={metrics.isCompact} />
     );
 
   return (

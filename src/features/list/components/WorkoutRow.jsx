@@ -7,7 +7,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { amber, corner, ground, space } from '@/shared/theme';
 
 /** Two lines of text, or four when stacked, plus padding. */
-export const rowHeight = ({ textScale, isCompact }) =>
+export const getRowHeight = ({ textScale, isCompact }) =>
   Math.ceil((isCompact ? 72 : 40) * Math.max(1, textScale)) + 22;
 
 /** `format` is a prop, not a store subscription, because a fast scroll mounts hundreds of rows. */

@@ -13,7 +13,7 @@ import { getNoticeStore } from '@/state/notices';
 import { useImportStore } from '@/state/files/importFiles';
 import { useServices } from '@/state/slice';
 
-/** Blocks a workout screen while health access is missing. Kept workouts need no access, so they still show. */
+/** Blocks a workout screen while health access is missing. Workouts stored in the app need no access, so they still show. */
 export function HealthGate({ children }) {
   const { t } = useTranslation();
   const services = useServices();

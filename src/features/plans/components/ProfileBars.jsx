@@ -16,18 +16,18 @@ function drawOutline(bar, width, height) {
   return `${start}${corner(1, -1)}h${h}${corner(1, 1)}v${v}${corner(-1, 1)}h${-h}${corner(-1, -1)}z`;
 }
 
-/** A workout as bars: work is tall and amber. It is decoration, since the totals and the blocks say the same. */
+/** A workout as bars: work is tall and amber. Hidden from screen readers, since the totals and the blocks say the same. */
 export const ProfileBars = memo(function ProfileBars({ sets, sport, width, height }) {
   const bars = buildEffortProfile(sets, sport, width / NARROWEST_BAR);
-  const pathOf = (isWork) =>
+  const buildPath = (isWork) =>
     bars
       .filter((bar) => bar.isWork === isWork)
       .map((bar) => drawOutline(bar, width, height))
       .join('');
   return (
     <Svg aria-hidden width={width} height={height}>
-      <Path d={pathOf(false)} fill={ground.rule} />
-      <Path d={pathOf(true)} fill={amber.line} />
+      <Path d={buildPath(false)} fill={ground.rule} />
+      <Path d={buildPath(true)} fill={amber.line} />
     </Svg>
   );
 });

@@ -1,27 +1,27 @@
 import { measured, timed } from '@/domain/plan/classics';
 import { canRepeat, groupIntoSets } from '@/domain/plan/sets';
 
-// The editor's sets and blocks have a `key`. Each change leaves the sets that it does not touch as they are,
-// so that only the changed ones redraw, and keeps the warm-up first and the cool-down last.
+// The editor's sets and blocks have a `key`. Untouched sets keep their identity, so that only changed
+// ones re-render. The warm-up stays first and the cool-down last.
 
 let lastKey = 0;
-const keyed = (part) => ({ ...part, key: ++lastKey });
-const keyedSet = (set) => keyed({ ...set, blocks: set.blocks.map(keyed) });
+const addKey = (part) => ({ ...part, key: ++lastKey });
+const addSetKeys = (set) => addKey({ ...set, blocks: set.blocks.map(addKey) });
 
-export const keyedSets = (blocks) => groupIntoSets(blocks).map(keyedSet);
+export const createKeyedSets = (blocks) => groupIntoSets(blocks).map(addSetKeys);
 export const isRepeating = (set) => canRepeat(set.blocks[0]);
-export const countBlocks = (sets) => sets.flatMap((set) => set.blocks);
+export const listBlocks = (sets) => sets.flatMap((set) => set.blocks);
 
-const holding = (key) => (set) => set.blocks.some((block) => block.key === key);
+const containsBlock = (key) => (set) => set.blocks.some((block) => block.key === key);
 
-const inOrder = (sets) => [
+const sortSets = (sets) => [
   ...sets.filter((set) => set.blocks[0].kind === 'warmup'),
   ...sets.filter(isRepeating),
   ...sets.filter((set) => set.blocks[0].kind === 'cooldown'),
 ];
 
 /** Puts `part` before the one with `beforeKey`, or last. */
-function inserted(parts, part, beforeKey) {
+function insertBefore(parts, part, beforeKey) {
   const index = parts.findIndex(({ key }) => key === beforeKey);
   return index < 0 ? [...parts, part] : [...parts.slice(0, index), part, ...parts.slice(index)];
 }
@@ -30,35 +30,35 @@ const changeBlocks = (sets, isWanted, change) =>
   sets.map((set) => (isWanted(set) ? { ...set, blocks: change(set.blocks) } : set));
 
 const swapBlock = (sets, key, swap) =>
-  changeBlocks(sets, holding(key), (blocks) =>
+  changeBlocks(sets, containsBlock(key), (blocks) =>
     blocks.flatMap((block) => (block.key === key ? swap(block) : block)),
   );
 
-const withoutEmpty = (sets) => sets.filter((set) => set.blocks.length > 0);
+const removeEmptySets = (sets) => sets.filter((set) => set.blocks.length > 0);
 
 /** A block to start from: like the last of its kind, since workouts tend to keep their pace. */
-export function suggestedBlock(sets, kind, sport) {
-  const { key, ...last } = countBlocks(sets).findLast((block) => block.kind === kind) ?? {};
+export function suggestBlock(sets, kind, sport) {
+  const { key, ...last } = listBlocks(sets).findLast((block) => block.kind === kind) ?? {};
   if (key) return last;
   if (kind === 'work') return sport === 'run' ? measured(kind, 400) : timed(kind, 300);
   return timed(kind, kind === 'recovery' ? 120 : 600);
 }
 
-/** To the end of a set or, with no `setKey`, as a set of its own. */
+/** Adds a block to the end of a set or, with no `setKey`, as a set of its own. */
 export const addBlock = (sets, block, setKey) =>
   setKey
     ? changeBlocks(
         sets,
         (set) => set.key === setKey,
-        (blocks) => [...blocks, keyed(block)],
+        (blocks) => [...blocks, addKey(block)],
       )
-    : inOrder([...sets, keyedSet({ repeats: 1, blocks: [block] })]);
+    : sortSets([...sets, addSetKeys({ repeats: 1, blocks: [block] })]);
 
 export const replaceBlock = (sets, key, block) => swapBlock(sets, key, (old) => ({ ...old, ...block }));
-export const duplicateBlock = (sets, key) => swapBlock(sets, key, (block) => [block, keyed(block)]);
-export const removeBlock = (sets, key) => withoutEmpty(swapBlock(sets, key, () => []));
+export const duplicateBlock = (sets, key) => swapBlock(sets, key, (block) => [block, addKey(block)]);
+export const removeBlock = (sets, key) => removeEmptySets(swapBlock(sets, key, () => []));
 
-export const aimAllWork = (sets, { targetKind, targetLow, targetHigh }) =>
+export const applyTargetToAllWork = (sets, { targetKind, targetLow, targetHigh }) =>
   changeBlocks(sets, isRepeating, (blocks) =>
     blocks.map((block) => (block.kind === 'work' ? { ...block, targetKind, targetLow, targetHigh } : block)),
   );
@@ -66,7 +66,7 @@ export const aimAllWork = (sets, { targetKind, targetLow, targetHigh }) =>
 export const repeatSet = (sets, key, repeats) =>
   sets.map((set) => (set.key === key ? { ...set, repeats } : set));
 export const duplicateSet = (sets, key) =>
-  sets.flatMap((set) => (set.key === key ? [set, keyedSet(set)] : set));
+  sets.flatMap((set) => (set.key === key ? [set, addSetKeys(set)] : set));
 export const removeSet = (sets, key) => sets.filter((set) => set.key !== key);
 
 /**
@@ -75,21 +75,21 @@ export const removeSet = (sets, key) => sets.filter((set) => set.key !== key);
  */
 export function listDropSlots(sets, key) {
   const repeating = sets.filter(isRepeating);
-  const among = (parts, setKey) =>
+  const listSlots = (parts, setKey) =>
     [...parts, null].map((part, index) => ({
       setKey,
       beforeKey: part?.key,
       afterKey: parts[index - 1]?.key,
     }));
   return repeating.some((set) => set.key === key)
-    ? among(repeating)
-    : repeating.flatMap((set) => among(set.blocks, set.key));
+    ? listSlots(repeating)
+    : repeating.flatMap((set) => listSlots(set.blocks, set.key));
 }
 
 const isOwnPlace = (slot, key) => slot.beforeKey === key || slot.afterKey === key;
 
-/** The nearest other place above and below, where there is one. */
-export function slotsBeside(sets, key) {
+/** The nearest drop slots above and below, if any. */
+export function findAdjacentSlots(sets, key) {
   const slots = listDropSlots(sets, key);
   const own = slots.findIndex((slot) => isOwnPlace(slot, key));
   return own < 0 ? {} : { up: slots[own - 1], down: slots[own + 2] };
@@ -98,14 +98,14 @@ export function slotsBeside(sets, key) {
 /** Moves a block or a set. */
 export function moveTo(sets, key, slot) {
   if (isOwnPlace(slot, key)) return sets;
-  const mover = [...sets, ...countBlocks(sets)].find((part) => part.key === key);
-  if (!slot.setKey) return inOrder(inserted(removeSet(sets, key), mover, slot.beforeKey));
+  const mover = [...sets, ...listBlocks(sets)].find((part) => part.key === key);
+  if (!slot.setKey) return sortSets(insertBefore(removeSet(sets, key), mover, slot.beforeKey));
   const lifted = swapBlock(sets, key, () => []);
-  return withoutEmpty(
+  return removeEmptySets(
     changeBlocks(
       lifted,
       (set) => set.key === slot.setKey,
-      (blocks) => inserted(blocks, mover, slot.beforeKey),
+      (blocks) => insertBefore(blocks, mover, slot.beforeKey),
     ),
   );
 }

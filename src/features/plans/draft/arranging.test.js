@@ -5,12 +5,12 @@ import { flattenSets } from '@/domain/plan/sets';
 import { validatePlan } from '@/domain/plan/validate';
 import {
   addBlock,
-  countBlocks,
+  listBlocks,
   duplicateSet,
   isRepeating,
-  keyedSets,
+  createKeyedSets,
   moveTo,
-  slotsBeside,
+  findAdjacentSlots,
   listDropSlots,
 } from './arranging';
 
@@ -28,30 +28,30 @@ test('the warm-up goes first and the cool-down last, in whatever order they are 
 });
 
 test('moving down goes through a set and into the next, and an emptied set goes', () => {
-  let sets = keyedSets(flattenSets([times(2, work(100)), times(3, work(200))]));
+  let sets = createKeyedSets(flattenSets([times(2, work(100)), times(3, work(200))]));
   const { key } = sets[0].blocks[0];
-  expect(slotsBeside(sets, key).up).toBeUndefined();
-  sets = moveTo(sets, key, slotsBeside(sets, key).down);
+  expect(findAdjacentSlots(sets, key).up).toBeUndefined();
+  sets = moveTo(sets, key, findAdjacentSlots(sets, key).down);
   expect(amountsOf(sets)).toEqual([[100, 200]]);
-  sets = moveTo(sets, key, slotsBeside(sets, key).down);
+  sets = moveTo(sets, key, findAdjacentSlots(sets, key).down);
   expect(flattenSets(sets)).toMatchObject([
     { amount: 200, repeats: 3 },
     { amount: 100, repeats: 3 },
   ]);
-  expect(slotsBeside(sets, key).down).toBeUndefined();
+  expect(findAdjacentSlots(sets, key).down).toBeUndefined();
 });
 
 test('a duplicated set stays a set of its own once it is saved', () => {
-  const sets = keyedSets(eightHundreds().blocks);
+  const sets = createKeyedSets(eightHundreds().blocks);
   const saved = flattenSets(duplicateSet(sets, sets[1].key));
-  expect(amountsOf(keyedSets(saved))).toEqual([[900], [800, 120], [800, 120], [600]]);
+  expect(amountsOf(createKeyedSets(saved))).toEqual([[900], [800, 120], [800, 120], [600]]);
 });
 
 test.each(Object.keys(CLASSICS))('no series of moves loses a block of %s or makes it unsound', (name) => {
   fc.assert(
     fc.property(fc.array(fc.tuple(fc.nat(), fc.nat())), (moves) => {
-      let sets = keyedSets(CLASSICS[name].blocks);
-      const keysOf = () => new Set(countBlocks(sets).map((block) => block.key));
+      let sets = createKeyedSets(CLASSICS[name].blocks);
+      const keysOf = () => new Set(listBlocks(sets).map((block) => block.key));
       const keys = keysOf();
       for (const [which, where] of moves) {
         const movers = sets.filter(isRepeating).flatMap((set) => [set, ...set.blocks]);

@@ -1,9 +1,9 @@
 import { flattenSets } from '@/domain/plan/sets';
 import { NO_TARGET, TARGET_KINDS, getPlanTarget } from '@/domain/plan/shapes';
 import { validateBlock, validatePlan } from '@/domain/plan/validate';
-import { keyedSets } from './arranging';
+import { createKeyedSets } from './arranging';
 import { createFieldEntry, readEntry } from './entries';
-import { wordProblems } from './problemWords';
+import { describeProblems } from './problemMessages';
 
 /**
  * A draft holds what was typed for every type and measure, so that changing one and changing back loses nothing.
@@ -44,7 +44,7 @@ export const createPlanDraft = (plan) => ({
   sport: plan.sport,
   indoor: plan.indoor,
   bands: buildBandEntries(getPlanTarget(plan)),
-  sets: keyedSets(plan.blocks),
+  sets: createKeyedSets(plan.blocks),
 });
 
 /** The plan that a draft makes, without an id, and its errors by field. */
@@ -59,7 +59,7 @@ export function readPlanDraft({ name, type, sport, indoor, bands, sets }, format
     ...getDraftValues(entries, format),
     blocks: type === 'interval' ? flattenSets(sets).map(({ key, ...block }) => block) : [],
   };
-  return { plan, errors: wordProblems(validatePlan(plan), entries, format) };
+  return { plan, errors: describeProblems(validatePlan(plan), entries, format) };
 }
 
 export const createBlockDraft = (block) => ({
@@ -80,9 +80,9 @@ export function readBlockDraft(draft, format) {
   const entries = { amount: draft[measure], ...draft.bands[targetKind] };
   const unit = draft[measure].unit ?? null;
   const block = { kind, measure, unit, ...NO_TARGET, targetKind, ...getDraftValues(entries, format) };
-  return { block, errors: wordProblems(validateBlock(block), entries, format) };
+  return { block, errors: describeProblems(validateBlock(block), entries, format) };
 }
 
-const withoutKeys = (draft) => JSON.stringify(draft, (name, value) => (name === 'key' ? undefined : value));
+const stripKeys = (draft) => JSON.stringify(draft, (name, value) => (name === 'key' ? undefined : value));
 
-export const draftsDiffer = (one, other) => one !== other && withoutKeys(one) !== withoutKeys(other);
+export const draftsDiffer = (one, other) => one !== other && stripKeys(one) !== stripKeys(other);

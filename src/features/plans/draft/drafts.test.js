@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { speak } from '@test/locales';
 import { eightHundreds, measured, paceTarget, steadyPlan, timed } from '@test/plans';
 import { createBlockDraft, createPlanDraft, readBlockDraft, readPlanDraft } from './drafts';
-import { getEntryTexts, withTexts, withUnit } from './entries';
+import { getEntryTexts, setEntryTexts, setEntryUnit } from './entries';
 
 const plain = (text) => text?.replaceAll('\u00a0', ' ');
 
@@ -10,8 +10,8 @@ async function readTyped(tag, type, low, high) {
   const format = await speak(tag);
   const draft = { ...createPlanDraft(eightHundreds()), type };
   const band = draft.bands[type];
-  band.targetLow = withTexts(band.targetLow, low, format);
-  band.targetHigh = withTexts(band.targetHigh, high, format);
+  band.targetLow = setEntryTexts(band.targetLow, low, format);
+  band.targetHigh = setEntryTexts(band.targetHigh, high, format);
   return readPlanDraft(draft, format);
 }
 
@@ -31,7 +31,7 @@ test('a value that is changed and typed back is untouched', async () => {
   const draft = createPlanDraft(steadyPlan());
   const { pace } = draft.bands;
   expect(getEntryTexts(pace.targetHigh, format)).toEqual(['6', '26']);
-  pace.targetHigh = withTexts(withTexts(pace.targetHigh, ['6', '2'], format), ['6', '26'], format);
+  pace.targetHigh = setEntryTexts(setEntryTexts(pace.targetHigh, ['6', '2'], format), ['6', '26'], format);
   expect(readPlanDraft(draft, format).plan.targetHigh).toBe(240);
 });
 
@@ -62,14 +62,14 @@ test.each([
 ])('the time %j is %i s', async (texts, seconds) => {
   const format = await speak();
   const draft = createBlockDraft(timed('work', 60));
-  draft.time = withTexts(draft.time, texts, format);
+  draft.time = setEntryTexts(draft.time, texts, format);
   expect(readBlockDraft(draft, format)).toEqual({ block: timed('work', seconds), errors: {} });
 });
 
 test('"0,8" and then km is 800 m, and a change of measure and back keeps it', async () => {
   const format = await speak();
   const draft = createBlockDraft(measured('work', 400));
-  draft.distance = withUnit(withTexts(draft.distance, ['0,8'], format), 'km', format);
+  draft.distance = setEntryUnit(setEntryTexts(draft.distance, ['0,8'], format), 'km', format);
   expect(plain(readBlockDraft({ ...draft, measure: 'time' }, format).errors.amount)).toBe(
     'Enter 5 s to 6 h.',
   );

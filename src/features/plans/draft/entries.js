@@ -40,21 +40,21 @@ export const isClock = ({ kind }) => kind === 'time' || kind === 'pace';
 /** @returns {Entry} */
 export const createFieldEntry = (kind, value = null, unit) => ({ kind, value, typed: null, unit });
 
-function savedTexts(entry, format) {
+function formatSavedTexts(entry, format) {
   if (entry.value !== null) return KINDS[entry.kind].show(entry, format);
   return isClock(entry) ? ['', ''] : [''];
 }
 
-export const getEntryTexts = (entry, format) => entry.typed ?? savedTexts(entry, format);
+export const getEntryTexts = (entry, format) => entry.typed ?? formatSavedTexts(entry, format);
 
-/** Typing back what was there makes the entry untouched again. */
-export function withTexts(entry, texts, format) {
-  const isAsSaved = savedTexts(entry, format).every((text, index) => text === texts[index]);
+/** Retyping the saved text marks the entry as untouched again. */
+export function setEntryTexts(entry, texts, format) {
+  const isAsSaved = formatSavedTexts(entry, format).every((text, index) => text === texts[index]);
   return { ...entry, typed: isAsSaved ? null : texts };
 }
 
-/** The number stays and its meaning changes, as when "1" is typed first and "km" chosen after. */
-export const withUnit = (entry, unit, format) =>
+/** Changes the unit without converting the number, as when "1" is typed first and "km" chosen after. */
+export const setEntryUnit = (entry, unit, format) =>
   unit === entry.unit ? entry : { ...entry, unit, value: null, typed: getEntryTexts(entry, format) };
 
 /** @returns {import('@/locale/parse').Parsed} */

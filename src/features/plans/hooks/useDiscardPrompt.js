@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useUnloadPrompt } from './useUnloadPrompt';
 
-/** Holds back every way out of a screen with unsaved changes, until the user has answered. */
+/** Blocks leaving a screen with unsaved changes until the user confirms. */
 export function useDiscardPrompt(hasChanges) {
   const navigation = useNavigation();
   const [isAsking, setAsking] = useState(false);

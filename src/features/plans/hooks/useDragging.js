@@ -9,8 +9,8 @@ const SCROLL_ZONE = { top: 140, bottom: 70 };
 const SCROLL_STEP = 10;
 const FRAME_MS = 16;
 
-// A drag list of the usual kind is flat and takes over the page's scrolling, while blocks move within and
-// between sets, on a page that must still scroll. So only the grips take the gesture, and this does the rest.
+// Not react-native-draggable-flatlist: it is flat and takes over scrolling, while blocks move within and
+// between sets on a page that must still scroll. Only the grips take the gesture.
 function createDragging(changeSets, page) {
   const views = new Map();
   const shift = new Animated.Value(0);
@@ -21,7 +21,7 @@ function createDragging(changeSets, page) {
   let drag = null;
   let justEnded = false;
 
-  const boxOf = (key) =>
+  const measureBox = (key) =>
     new Promise((resolve) =>
       views
         .get(key)
@@ -29,7 +29,7 @@ function createDragging(changeSets, page) {
     );
 
   async function placed(slot) {
-    const box = await boxOf(slot.beforeKey ?? slot.afterKey);
+    const box = await measureBox(slot.beforeKey ?? slot.afterKey);
     return { slot, y: slot.beforeKey ? box.top : box.bottom };
   }
 
@@ -91,7 +91,7 @@ function createDragging(changeSets, page) {
       };
       drag = started;
       const slots = listDropSlots(sets, key).filter((slot) => views.has(slot.beforeKey ?? slot.afterKey));
-      const [box, ...places] = await Promise.all([boxOf(key), ...slots.map(placed)]);
+      const [box, ...places] = await Promise.all([measureBox(key), ...slots.map(placed)]);
       if (drag !== started) return;
       Object.assign(drag, { box, places });
       follow();

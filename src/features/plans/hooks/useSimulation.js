@@ -9,14 +9,14 @@ const TAP_SHOWN_MS = 2500;
 
 const START = { progress: AT_START, tick: null, lastTap: null };
 
-/** `lastTap` is a new object for each tap, so that two of a kind are two. */
-const taking = (state, progress, tick = state.tick) => ({
+/** `lastTap` is a new object for each tap, so that two equal taps in a row both fire. */
+const applyProgress = (state, progress, tick = state.tick) => ({
   progress,
   tick,
   lastTap: progress.tap ? { kind: progress.tap } : state.lastTap,
 });
 
-/** Plays a plan's steps through the watch's guidance rules, with a made-up athlete. */
+/** Plays a plan's steps through the watch's guidance rules, with a simulated athlete. */
 export function useSimulation(steps, sport) {
   const [state, setState] = useState(START);
   const [effort, setEffort] = useState(0);
@@ -32,7 +32,7 @@ export function useSimulation(steps, sport) {
       let after = before;
       for (let second = 0; second < seconds && steps[after.progress.step]; second++) {
         const next = simulateTick(steps[after.progress.step].block, sport, effort, after.progress.seconds);
-        after = taking(after, advance(steps, after.progress, next), next);
+        after = applyProgress(after, advance(steps, after.progress, next), next);
       }
       return after;
     }),
@@ -64,10 +64,11 @@ export function useSimulation(steps, sport) {
     setRate,
     isPaused,
     togglePause() {
-      if (!isPaused) setState((now) => taking(now, advance(steps, now.progress, { paused: true }), null));
+      if (!isPaused)
+        setState((now) => applyProgress(now, advance(steps, now.progress, { paused: true }), null));
       setPaused(!isPaused);
     },
-    skip: () => setState((now) => taking(now, skipStep(steps, now.progress))),
+    skip: () => setState((now) => applyProgress(now, skipStep(steps, now.progress))),
     restart() {
       setState(START);
       setPaused(false);

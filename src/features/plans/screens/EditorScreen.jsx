@@ -15,7 +15,7 @@ import { IntervalsPart } from '../components/editor/IntervalsPart';
 import { NameField } from '../components/editor/NameField';
 import { SteadyPart } from '../components/editor/SteadyPart';
 import { TypeAndSport } from '../components/editor/TypeAndSport';
-import { keyedSets } from '../draft/arranging';
+import { createKeyedSets } from '../draft/arranging';
 import { BLANK_PLAN, draftsDiffer, createPlanDraft, readPlanDraft } from '../draft/drafts';
 import { useDragging } from '../hooks/useDragging';
 import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
@@ -28,8 +28,8 @@ export function EditorScreen({ navigation, route }) {
   const [identity] = useState(() => ({ id: saved?.id ?? randomUUID(), revision: saved?.revision }));
   const [opened] = useState(() => createPlanDraft(saved ?? BLANK_PLAN));
   const [draft, setDraft] = useState(opened);
-  const [refusedType, setRefusedType] = useState(null);
-  const [error, setFault] = useState(null);
+  const [invalidType, setInvalidType] = useState(null);
+  const [error, setError] = useState(null);
   const page = useRef(null);
 
   const change = useCallback((patch) => setDraft((now) => ({ ...now, ...patch })), []);
@@ -40,37 +40,37 @@ export function EditorScreen({ navigation, route }) {
         ...now,
         sport,
         name: now.name.trim() ? now.name : name,
-        sets: keyedSets(blocks),
+        sets: createKeyedSets(blocks),
       })),
     [],
   );
   const dragging = useDragging(draft.sets, changeSets, page);
-  // Looking through the types of a new plan is nothing to lose.
+  // Switching a new plan's type does not count as an unsaved change.
   const leaving = useDiscardPrompt(draftsDiffer(opened, saved ? draft : { ...draft, type: opened.type }));
 
   const { plan, errors } = readPlanDraft(draft, format);
-  // Until Save is refused, only a name that has grown too long is pointed out.
-  const shown = refusedType === draft.type ? errors : { name: draft.name.trim() && errors.name };
+  // Until a save fails validation, only a name that is too long shows an error.
+  const shown = invalidType === draft.type ? errors : { name: draft.name.trim() && errors.name };
 
-  /** Shows every error, and tells whether there was any. */
-  function refuses(wrong) {
+  /** Shows and announces the errors. Returns whether there were any. */
+  function showErrors(fieldErrors) {
     Keyboard.dismiss();
-    const texts = Object.values(wrong);
+    const texts = Object.values(fieldErrors);
     if (texts.length === 0) return false;
-    setRefusedType(draft.type);
+    setInvalidType(draft.type);
     page.current.scrollTo({ y: 0, animated: false });
     AccessibilityInfo.announceForAccessibility(texts.join(' '));
     return true;
   }
 
   function save() {
-    setFault(null);
-    if (!refuses(errors)) savePlan({ ...plan, ...identity }).then(leaving.leave, setFault);
+    setError(null);
+    if (!showErrors(errors)) savePlan({ ...plan, ...identity }).then(leaving.leave, setError);
   }
 
   function preview() {
-    const { name, ...wrong } = errors;
-    if (!refuses(wrong)) navigation.navigate('PlanPreview', { plan });
+    const { name, ...fieldErrors } = errors;
+    if (!showErrors(fieldErrors)) navigation.navigate('PlanPreview', { plan });
   }
 
   return (

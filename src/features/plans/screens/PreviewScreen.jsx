@@ -17,7 +17,7 @@ import { EffortSlider } from '../components/preview/EffortSlider';
 import { PlayControls } from '../components/preview/PlayControls';
 import { Playhead } from '../components/preview/Playhead';
 import { WatchCase } from '../components/preview/WatchCase';
-import { readingFigure, WATCH_PAGES } from '../components/preview/WatchPages';
+import { formatReading, WATCH_PAGES } from '../components/preview/WatchPages';
 import { usePlanWords } from '../hooks/usePlanWords';
 import { useSimulation } from '../hooks/useSimulation';
 
@@ -37,7 +37,7 @@ export function PreviewScreen({ navigation, route }) {
   const metric = band?.metric ?? 'speed';
   const figures = Object.entries({ raw: tick?.[metric], mean: smoothed(progress, metric) }).map(
     ([key, value]) => {
-      const [label, figure] = [t(`plans:reading.${key}`), readingFigure(value, band, plan.sport, format)];
+      const [label, figure] = [t(`plans:reading.${key}`), formatReading(value, band, plan.sport, format)];
       return { label, value: figure.value, spoken: [label, figure.spoken].join(', ') };
     },
   );

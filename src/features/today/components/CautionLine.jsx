@@ -4,14 +4,14 @@ import { Icon } from '@/shared/components/Icon';
 import { corner, ground, ink, space } from '@/shared/theme';
 import { WEATHER_ICONS } from '../weatherIcons';
 
-/** What the score leaves out. Thunder is the one thing in the app that is set in reverse, so it cannot be missed. */
+/** A warning that the score does not include. Thunder is light on dark, so that it cannot be missed. */
 export function CautionLine({ caution, text }) {
-  const grave = caution === 'thunder';
-  const color = grave ? ground.card : ink.full;
+  const severe = caution === 'thunder';
+  const color = severe ? ground.card : ink.full;
   return (
-    <View style={[styles.line, grave && styles.grave]}>
+    <View style={[styles.line, severe && styles.severe]}>
       <Icon name={WEATHER_ICONS[caution]} size={18} color={color} />
-      <AppText variant={grave ? 'smallStrong' : 'small'} color={color} style={styles.text}>
+      <AppText variant={severe ? 'smallStrong' : 'small'} color={color} style={styles.text}>
         {text}
       </AppText>
     </View>
@@ -20,6 +20,6 @@ export function CautionLine({ caution, text }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grave: { padding: space.sm, paddingRight: 12, borderRadius: corner.control, backgroundColor: ink.full },
+  severe: { padding: space.sm, paddingRight: 12, borderRadius: corner.control, backgroundColor: ink.full },
   text: { flex: 1 },
 });

@@ -9,19 +9,19 @@ import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, ink, space, TOUCH_TARGET } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
 import { WEATHER_ICONS } from '../weatherIcons';
-import { spokenHour } from '../todayText';
+import { describeHourAloud } from '../todayText';
 
 const MARGINS = 2 * (space.md + space.sm + 1);
 const ICON_SIZE = 14;
 const POINT_HEIGHT = 4;
-/** Of the mono figures under the bars, at the usual text size. */
+/** The width of one character of the hour labels, at 100% text size. */
 const LETTER_WIDTH = 6.7;
 
 const isWithin = (window, hour) => hour.start >= window?.start && hour.start < window?.end;
 
 /**
- * A bar for each hour. Every one is wide enough for a thumb, so the row wraps, in even parts, rather than
- * hide the evening off the edge.
+ * A bar for each hour. Each is at least 44 pt wide, so they wrap into even rows instead of
+ * scrolling sideways.
  * @param {{day: import('@/domain/score/shapes').DayOutlook, onOpen: (start: number) => void}} props
  */
 export const HourBars = memo(function HourBars({ day, onOpen }) {
@@ -43,7 +43,7 @@ export const HourBars = memo(function HourBars({ day, onOpen }) {
         return (
           <Tappable
             key={hour.start}
-            aria-label={spokenHour(hour, isBest)}
+            aria-label={describeHourAloud(hour, isBest)}
             style={[styles.hour, cell, index < (rows - 1) * columns && styles.ruled]}
             onPress={() => {
               hapticTick();
@@ -67,7 +67,7 @@ export const HourBars = memo(function HourBars({ day, onOpen }) {
   );
 });
 
-/** As tall as the score, with the gravest caution inside. */
+/** As tall as the score, with the most severe caution inside. */
 function Bar({ hour: { score, cautions }, isBest, isBestByDay }) {
   const stormy = cautions[0] === 'thunder';
   const height = ICON_SIZE + space.xs + ((score ?? 1) - 1) * POINT_HEIGHT;

@@ -10,7 +10,7 @@ import { space } from '@/shared/theme';
 import { useServices } from '@/state/slice';
 import { ScoreCard } from './ScoreCard';
 
-/** The reasons of the hour that begins at `start`. It goes when that hour has passed. */
+/** Explains the score of the hour that begins at `start`. Closes once that hour has passed. */
 export function HourSheet({ outlook, activity, start, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -7,7 +7,7 @@ import { space } from '@/shared/theme';
 import { HourBars } from './HourBars';
 import { HourSheet } from './HourSheet';
 
-/** The hours until midnight, with tomorrow's one tap away, or outright once today is over. */
+/** The hours until midnight, with a toggle for tomorrow's. Once today is over, only tomorrow's show. */
 export function HoursAhead({ outlook, activity }) {
   const { t } = useTranslation();
   const [wantsTomorrow, setWantsTomorrow] = useState(false);

@@ -15,12 +15,12 @@ export function PenaltyRows({ hour }) {
   const format = useFormat();
   const lost = pointsLost(hour.penalties);
 
-  const nameOf = (penalty) =>
+  const getName = (penalty) =>
     penalty === 'sun' && !hour.penalties.sun ? t('today:mildSun') : t(`today:penalty.${penalty}`);
 
-  function spokenRow(penalty) {
+  function describeRowAloud(penalty) {
     const count = hour.penalties[penalty];
-    const values = { name: nameOf(penalty), evidence: describeEvidence(penalty, hour, 'spoken') };
+    const values = { name: getName(penalty), evidence: describeEvidence(penalty, hour, 'spoken') };
     return count
       ? t('today:spokenPenalty.costs', { ...values, count })
       : t('today:spokenPenalty.free', values);
@@ -31,9 +31,9 @@ export function PenaltyRows({ hour }) {
       {rankPenalties(hour.penalties).map((penalty) => (
         <Fragment key={penalty}>
           <Divider bold />
-          <AccessibleGroup label={spokenRow(penalty)} style={styles.row}>
+          <AccessibleGroup label={describeRowAloud(penalty)} style={styles.row}>
             <AppText variant="small" style={styles.words}>
-              <AppText variant="strong">{nameOf(penalty)}</AppText> {describeEvidence(penalty, hour, 'text')}
+              <AppText variant="strong">{getName(penalty)}</AppText> {describeEvidence(penalty, hour, 'text')}
             </AppText>
             <AppText variant="figure" color={hour.penalties[penalty] ? amber.deep : ink.soft}>
               {format.number(-(hour.penalties[penalty] ?? NaN))}

@@ -12,7 +12,7 @@ import { describeScore, describeReason } from '../todayText';
 import { CautionLine } from './CautionLine';
 import { PenaltyRows } from './PenaltyRows';
 
-/** One hour's score, why, and what the score leaves out. Under thunder the ring loses its amber. */
+/** One hour's score, with its reason, cautions and penalties. The ring is grey when there is thunder. */
 export function ScoreCard({ hour, activity, label, testID }) {
   const { t } = useTranslation();
   const format = useFormat();

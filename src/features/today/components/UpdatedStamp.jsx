@@ -10,7 +10,7 @@ import { ink, space } from '@/shared/theme';
 
 const ICON = 16;
 
-/** The forecast's age. A tap refreshes it, for whoever cannot pull: a mouse, a keyboard, a screen reader. */
+/** The forecast's age. A tap refreshes it, since a mouse, keyboard or screen reader cannot pull to refresh. */
 export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
 import { useForecast } from '@/state/forecast/forecast';
 
-/** The forecast's state, kept fresh for as long as the screen is in view. `now` moving on checks its age again. */
+/** The forecast's state, refreshed while the screen is focused. Its age is checked whenever `now` changes. */
 export function useFreshForecast(now) {
   const state = useForecast((all) => all);
   const { open, refresh } = state;

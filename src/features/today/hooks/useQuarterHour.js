@@ -6,7 +6,7 @@ import { useServices } from '@/state/slice';
 // Not date-fns's roundToNearestMinutes: it sets local minutes, which is an hour off when the clocks go back.
 const QUARTER_MS = minutesToMilliseconds(15);
 
-/** When the current quarter of an hour began. In every zone, hours, half hours and midnight fall on one. */
+/** The start of the current quarter hour. Every time zone's hours and midnight begin on one. */
 export function useQuarterHour() {
   const { now } = useServices();
   const subscribe = useCallback(
@@ -18,7 +18,7 @@ export function useQuarterHour() {
         notify();
       }
       tick();
-      // Timers stand still while the app is in the background.
+      // Timers are paused while the app is in the background.
       const subscription = AppState.addEventListener('change', tick);
       return () => {
         clearTimeout(timer);

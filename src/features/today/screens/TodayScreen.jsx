@@ -15,8 +15,8 @@ import { useFormat } from '@/shared/hooks/useFormat';
 import { amber } from '@/shared/theme';
 import { useSettingsSlice } from '@/state/settings/settings';
 import { useServices } from '@/state/slice';
-import { DayLine } from '../components/DayLine';
-import { NoForecast, StaleForecastNote } from '../components/ForecastTrouble';
+import { BestTimeCard } from '../components/BestTimeCard';
+import { NoForecast, StaleForecastNote } from '../components/ForecastErrors';
 import { HoursAhead } from '../components/HoursAhead';
 import { ScoreCard } from '../components/ScoreCard';
 import { UpdatedStamp } from '../components/UpdatedStamp';
@@ -41,7 +41,7 @@ function NoWeatherService() {
 function ForecastPage() {
   const { t } = useTranslation();
   const { weather } = useServices();
-  // The page's sentences hold figures, so all of it redraws when a unit changes.
+  // Re-renders the whole page when a unit changes, since its sentences contain figures.
   useFormat();
   const now = useQuarterHour();
   const { forecast, refreshing, problem, refresh } = useFreshForecast(now);
@@ -51,7 +51,7 @@ function ForecastPage() {
 
   const outlook = forecast && buildOutlook(forecast.hours, activity, now);
   const retry = () => refresh({ byUser: true });
-  const trouble = { problem, busy: refreshing, onRetry: retry };
+  const errorProps = { problem, busy: refreshing, onRetry: retry };
 
   // Sample weather says so at the top, before anyone takes its advice.
   const isSample = weather.kind === 'sample';
@@ -77,7 +77,7 @@ function ForecastPage() {
       </TitleRow>
       {outlook && hasScores(outlook) ? (
         <>
-          {problem && <StaleForecastNote {...trouble} />}
+          {problem && <StaleForecastNote {...errorProps} />}
           <ChoiceTabs
             label={t('today:activities')}
             choices={ACTIVITIES.map((value) => ({ value, label: t(`today:activity.${value}`) }))}
@@ -90,12 +90,12 @@ function ForecastPage() {
             activity={activity}
             label={t('today:now')}
           />
-          {outlook.best && <DayLine outlook={outlook} />}
+          {outlook.best && <BestTimeCard outlook={outlook} />}
           <HoursAhead key={startOfDay(now).getTime()} outlook={outlook} activity={activity} />
           {!isSample && credit}
         </>
       ) : problem && !refreshing ? (
-        <NoForecast ranOut={Boolean(forecast)} {...trouble} />
+        <NoForecast ranOut={Boolean(forecast)} {...errorProps} />
       ) : (
         <Spinner />
       )}

@@ -16,7 +16,7 @@ export function BandFields({ kind, bands, errors, autoFocus, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { isCompact } = useLayoutMetrics();
-  const headingOf = (title) =>
+  const getHeading = (title) =>
     kind === 'pace' ? t('plans:entry.per', { title, per: format.pace(null).unit }) : title;
   return (
     <View style={[styles.ends, !isCompact && styles.sideBySide]}>
@@ -25,7 +25,7 @@ export function BandFields({ kind, bands, errors, autoFocus, onChange }) {
           key={field}
           testID={field}
           title={t(`plans:end.${end}`)}
-          heading={headingOf(t(`plans:end.${end}`))}
+          heading={getHeading(t(`plans:end.${end}`))}
           entry={bands[kind][field]}
           error={errors[field]}
           autoFocus={autoFocus && index === 0}

@@ -8,18 +8,18 @@ import { SectionHeading } from '@/shared/components/SectionHeading';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
-import { withUnit } from '../../draft/entries';
+import { setEntryUnit } from '../../draft/entries';
 import { BandFields } from './BandFields';
 import { EntryField } from './EntryField';
 
 const NONE = 'none';
 
-/** A block's kind, length and target. `onChange` takes a patch of the draft; `firstWrongRef` gets the first view with an error. */
-export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
+/** A block's kind, length and target. `onChange` takes a patch of the draft; `firstErrorRef` gets the first view with an error. */
+export function BlockFields({ draft, errors, firstErrorRef, isNew, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { isCompact } = useLayoutMetrics();
-  // The keypad comes up for what the user has just asked for, and for a new block's length.
+  // Which field gets the focus: the one whose tab was just chosen, or a new block's length.
   const [asked, setAsked] = useState(isNew ? 'measure' : null);
   const { kind, measure, targetKind, distance } = draft;
 
@@ -45,7 +45,7 @@ export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
         onChange={(value) => choose('measure', value)}
       />
       <View
-        ref={errors.amount ? firstWrongRef : null}
+        ref={errors.amount ? firstErrorRef : null}
         collapsable={false}
         style={[styles.amount, !isCompact && styles.sideBySide]}
       >
@@ -65,7 +65,7 @@ export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
             choices={DISTANCE_UNITS.map((value) => ({ value, label: t(`units:symbol.${value}`) }))}
             value={distance.unit}
             style={!isCompact && styles.units}
-            onChange={(unit) => onChange({ distance: withUnit(distance, unit, format) })}
+            onChange={(unit) => onChange({ distance: setEntryUnit(distance, unit, format) })}
           />
         )}
       </View>
@@ -81,7 +81,7 @@ export function BlockFields({ draft, errors, firstWrongRef, isNew, onChange }) {
       />
       {targetKind && (
         <View
-          ref={!errors.amount && (errors.targetLow || errors.targetHigh) ? firstWrongRef : null}
+          ref={!errors.amount && (errors.targetLow || errors.targetHigh) ? firstErrorRef : null}
           collapsable={false}
         >
           <BandFields

@@ -7,13 +7,13 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { amber, corner, ink, panels, space } from '@/shared/theme';
-import { countBlocks, isRepeating } from '../../draft/arranging';
+import { listBlocks, isRepeating } from '../../draft/arranging';
 import { BlockRow } from './BlockRow';
 import { SetCard } from './SetCard';
 
-const SETS_IN_SIGHT = 3;
+const INITIAL_SETS = 3;
 
-/** Marks at both edges, where they cross no text, the place where a dragged block or set will land. */
+/** Shows where a dragged block or set will land. Drawn at the edges only, so that it covers no text. */
 function DropMarker({ dragging }) {
   const isDragging = useStore(dragging.held, ({ key }) => key !== null);
   return (
@@ -24,12 +24,12 @@ function DropMarker({ dragging }) {
 /** The warm-up, the sets and the cool-down, with a button wherever one can be added. */
 export const BlockList = memo(function BlockList({ sets, dragging, onChange, onEdit, onMenu }) {
   const { t } = useTranslation();
-  const blocks = countBlocks(sets);
+  const blocks = listBlocks(sets);
   const hasRoom = blocks.length < LIMITS.blocks;
-  // A long plan opens at once, and the rest of it is drawn in the background.
-  const mostDrawn = useDeferredValue(LIMITS.blocks, SETS_IN_SIGHT);
+  // Renders the first sets at once and defers the rest, so that a long plan opens quickly.
+  const renderedSets = useDeferredValue(LIMITS.blocks, INITIAL_SETS);
 
-  const addButton = (kind) =>
+  const renderAddButton = (kind) =>
     hasRoom && (
       <ActionButton
         look={kind === 'work' ? 'outlined' : 'quiet'}
@@ -40,9 +40,9 @@ export const BlockList = memo(function BlockList({ sets, dragging, onChange, onE
       />
     );
 
-  function endOfPlan(kind) {
+  function renderEndBlock(kind) {
     const block = blocks.find((each) => each.kind === kind);
-    if (!block) return addButton(kind);
+    if (!block) return renderAddButton(kind);
     return (
       <View style={panels.card}>
         <BlockRow block={block} onEdit={onEdit} />
@@ -53,10 +53,10 @@ export const BlockList = memo(function BlockList({ sets, dragging, onChange, onE
   return (
     <View ref={dragging.refFor('list')} collapsable={false} style={styles.list}>
       <SectionHeading title={t('plans:editor.blocks')} />
-      {endOfPlan('warmup')}
+      {renderEndBlock('warmup')}
       {sets
         .filter(isRepeating)
-        .slice(0, mostDrawn)
+        .slice(0, renderedSets)
         .map((set, index) => (
           <SetCard
             key={set.key}
@@ -69,10 +69,10 @@ export const BlockList = memo(function BlockList({ sets, dragging, onChange, onE
             onMenu={onMenu}
           />
         ))}
-      {addButton('work') || (
+      {renderAddButton('work') || (
         <AppText variant="small">{t('plans:problem.tooManyBlocks', { most: LIMITS.blocks })}</AppText>
       )}
-      {endOfPlan('cooldown')}
+      {renderEndBlock('cooldown')}
       <DropMarker dragging={dragging} />
     </View>
   );

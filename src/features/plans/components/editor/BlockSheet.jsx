@@ -10,8 +10,8 @@ import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import {
   addBlock,
-  aimAllWork,
-  countBlocks,
+  applyTargetToAllWork,
+  listBlocks,
   duplicateBlock,
   removeBlock,
   replaceBlock,
@@ -20,28 +20,28 @@ import { createBlockDraft, draftsDiffer, readBlockDraft } from '../../draft/draf
 import { BlockFields } from './BlockFields';
 import { DiscardChoice } from './DiscardChoice';
 
-/** Edits a block of the plan, or a new one, which has no key yet. Only a sound block gets out. */
+/** Edits a block of the plan, or a new one, which has no key yet. Only a valid block is saved. */
 export function BlockSheet({ visible, block: original, setKey, sets, onChange, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [opened] = useState(() => createBlockDraft(original));
   const [draft, setDraft] = useState(opened);
-  const [aimsAll, setAimsAll] = useState(false);
-  const [refusals, setRefusals] = useState(0);
+  const [appliesToAll, setAppliesToAll] = useState(false);
+  const [failedSaves, setFailedSaves] = useState(0);
   const [isAsking, setAsking] = useState(false);
   const scroll = useRef(null);
-  const firstWrong = useRef(null);
+  const firstError = useRef(null);
 
   useEffect(() => {
-    firstWrong.current?.measureLayout(scroll.current.getInnerViewRef(), (x, y) =>
+    firstError.current?.measureLayout(scroll.current.getInnerViewRef(), (x, y) =>
       scroll.current?.scrollTo({ y, animated: false }),
     );
-  }, [refusals]);
+  }, [failedSaves]);
 
   const { key } = original;
   const { block, errors } = readBlockDraft(draft, format);
-  const blocks = countBlocks(sets);
-  const canAimAll =
+  const blocks = listBlocks(sets);
+  const canApplyToAll =
     block.kind === 'work' && blocks.some((other) => other.kind === 'work' && other.key !== key);
 
   function finish(change) {
@@ -52,11 +52,11 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
   function keep(andThen = (kept) => kept) {
     if (Object.keys(errors).length > 0) {
       Keyboard.dismiss();
-      return setRefusals(refusals + 1);
+      return setFailedSaves(failedSaves + 1);
     }
     finish((now) => {
       const kept = key ? replaceBlock(now, key, block) : addBlock(now, block, setKey);
-      return andThen(canAimAll && aimsAll ? aimAllWork(kept, block) : kept);
+      return andThen(canApplyToAll && appliesToAll ? applyTargetToAllWork(kept, block) : kept);
     });
   }
 
@@ -78,12 +78,14 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
     >
       <BlockFields
         draft={draft}
-        errors={refusals > 0 ? errors : {}}
-        firstWrongRef={firstWrong}
+        errors={failedSaves > 0 ? errors : {}}
+        firstErrorRef={firstError}
         isNew={!key}
         onChange={(patch) => setDraft((now) => ({ ...now, ...patch }))}
       />
-      {canAimAll && <TickRow label={t('plans:block.aimAll')} checked={aimsAll} onChange={setAimsAll} />}
+      {canApplyToAll && (
+        <TickRow label={t('plans:block.aimAll')} checked={appliesToAll} onChange={setAppliesToAll} />
+      )}
       {key && (
         <View style={styles.actions}>
           {canRepeat(block) && blocks.length < LIMITS.blocks && (

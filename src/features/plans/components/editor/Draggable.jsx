@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { RoundButton } from '@/shared/components/RoundButton';
 import { corner, ground, ink } from '@/shared/theme';
 
-/** A block or a set, which follows the finger while it is held, and rises while one of `innerKeys` is. */
+/** A block or set that follows the finger. It is drawn on top while it, or one of `innerKeys`, is dragged. */
 export function Draggable({ dragging, partKey, innerKeys, style, ...rest }) {
   const isHeld = useStore(dragging.held, ({ key }) => key === partKey);
-  const holdsHeld = useStore(dragging.held, ({ key }) => Boolean(innerKeys?.includes(key)));
+  const hasHeldChild = useStore(dragging.held, ({ key }) => Boolean(innerKeys?.includes(key)));
   const ref = useMemo(() => dragging.refFor(partKey), [dragging, partKey]);
   return (
     <Animated.View
@@ -16,7 +16,7 @@ export function Draggable({ dragging, partKey, innerKeys, style, ...rest }) {
       collapsable={false}
       style={[
         style,
-        (isHeld || holdsHeld) && styles.raised,
+        (isHeld || hasHeldChild) && styles.raised,
         isHeld && [styles.held, { transform: [{ translateY: dragging.shift }] }],
       ]}
       {...rest}
@@ -24,7 +24,7 @@ export function Draggable({ dragging, partKey, innerKeys, style, ...rest }) {
   );
 }
 
-/** Dragged, it moves its block or set. Pressed, it opens their menu, which moves them without a drag. */
+/** The drag handle. A press opens a menu that can move the block or set without dragging. */
 export function Grip({ dragging, partKey, label, onMenu }) {
   const pan = useMemo(
     () =>

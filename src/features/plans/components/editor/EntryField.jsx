@@ -5,12 +5,12 @@ import { LabelledField } from '@/shared/components/LabelledField';
 import { ErrorText } from '@/shared/components/ErrorText';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ground, space } from '@/shared/theme';
-import { isClock, getEntryTexts, withTexts } from '../../draft/entries';
+import { isClock, getEntryTexts, setEntryTexts } from '../../draft/entries';
 
 const KEYPADS = { distance: 'decimal', speed: 'decimal' };
 
-/** Shows a time as it is read: "3:50" among the minutes fills both fields, and 5 seconds are 05. */
-function tidyClock(texts) {
+/** Normalises a typed time: "3:50" among the minutes fills both fields, and 5 seconds are 05. */
+function normaliseClock(texts) {
   const [minutes, seconds] = /^[^:]*:[^:]*$/.test(texts[0]) ? texts[0].split(':') : texts;
   return [minutes, seconds.replace(/^\d$/, '0$&')];
 }
@@ -23,8 +23,8 @@ function listUnits(entry, { conventions }) {
 }
 
 /**
- * One value: a number, or minutes and seconds. Its error stands above the inputs, where a keyboard that leaves
- * them in sight leaves it too.
+ * One value: a number, or minutes and seconds. Its error is above the inputs, so that the keyboard
+ * cannot cover it.
  * @param {{entry: import('../../draft/entries').Entry, title: string, heading?: string}} props
  *   `title` names the inputs for a screen reader, and `heading` is shown
  */
@@ -32,7 +32,7 @@ export function EntryField({ title, heading, entry, error, autoFocus, testID, st
   const { t } = useTranslation();
   const format = useFormat();
   const texts = getEntryTexts(entry, format);
-  const take = (next) => onChange(withTexts(entry, next, format));
+  const changeTexts = (next) => onChange(setEntryTexts(entry, next, format));
 
   return (
     <View style={[styles.field, style]}>
@@ -55,8 +55,8 @@ export function EntryField({ title, heading, entry, error, autoFocus, testID, st
             autoFocus={autoFocus && index === 0}
             value={texts[index]}
             style={styles.input}
-            onChangeText={(text) => take(texts.map((each, at) => (at === index ? text : each)))}
-            onBlur={() => entry.typed && isClock(entry) && take(tidyClock(texts))}
+            onChangeText={(text) => changeTexts(texts.map((each, at) => (at === index ? text : each)))}
+            onBlur={() => entry.typed && isClock(entry) && changeTexts(normaliseClock(texts))}
           />
         ))}
       </View>

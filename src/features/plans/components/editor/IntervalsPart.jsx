@@ -1,6 +1,6 @@
 import { memo, useCallback, useState } from 'react';
 import { ErrorText } from '@/shared/components/ErrorText';
-import { suggestedBlock } from '../../draft/arranging';
+import { suggestBlock } from '../../draft/arranging';
 import { BlockList } from './BlockList';
 import { BlockSheet } from './BlockSheet';
 import { Classics } from './Classics';
@@ -16,7 +16,7 @@ export const IntervalsPart = memo(function IntervalsPart({
   onChange,
   onClassic,
 }) {
-  // In the sheet: a `block` of the plan, or the `kind` of a new one and the `setKey` that it will join.
+  // What the sheet edits: a `block` of the plan, or the `kind` of a new one and the `setKey` that it will join.
   const [edited, setEdited] = useState(null);
   // Each opening is a new sheet with a draft of its own. The last one stays mounted, so that it can fade out.
   const edit = useCallback(
@@ -43,7 +43,7 @@ export const IntervalsPart = memo(function IntervalsPart({
         <BlockSheet
           key={edited.opening}
           visible={edited.isOpen}
-          block={edited.block ?? suggestedBlock(sets, edited.kind, sport)}
+          block={edited.block ?? suggestBlock(sets, edited.kind, sport)}
           setKey={edited.setKey}
           sets={sets}
           onChange={onChange}

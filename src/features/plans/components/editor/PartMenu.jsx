@@ -2,25 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/domain/plan/validate';
 import { MenuSheet } from '@/shared/components/MenuSheet';
 import {
-  countBlocks,
+  listBlocks,
   duplicateBlock,
   duplicateSet,
   isRepeating,
   moveTo,
   removeBlock,
   removeSet,
-  slotsBeside,
+  findAdjacentSlots,
 } from '../../draft/arranging';
 
-/** What can be done with the block or set that has `partKey`, moving it too. */
+/** The menu of the block or set with `partKey`: move, add, duplicate and delete. */
 export function PartMenu({ visible, partKey, sets, onChange, onEdit, onClose }) {
   const { t } = useTranslation();
-  const blocks = countBlocks(sets);
+  const blocks = listBlocks(sets);
   const block = blocks.find(({ key }) => key === partKey);
   const repeating = sets.filter(isRepeating);
   const set = repeating.find(({ key }) => key === partKey);
   const room = LIMITS.blocks - blocks.length;
-  const { up, down } = slotsBeside(sets, partKey);
+  const { up, down } = findAdjacentSlots(sets, partKey);
 
   const item = (icon, label, change, ...args) => ({
     icon,

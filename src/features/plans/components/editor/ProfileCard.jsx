@@ -13,14 +13,14 @@ import { ProfileBars } from '../ProfileBars';
 const isExact = (span) => span !== null && span.low === span.high;
 const midpoint = ({ low, high }) => (low + high) / 2;
 
-/** An estimate is no finer than a minute, unless it is under two. */
-function roughTime(seconds, format) {
+/** Rounds an estimate to minutes, or to seconds if it is under two minutes. */
+function formatEstimate(seconds, format) {
   if (seconds < 120) return format.amount(seconds, 's');
   return seconds < 3 * 3600 ? format.amount(seconds / 60, 'min') : format.amount(seconds / 3600, 'h', 1);
 }
 
 /** Metric work stays metric on any device, as its blocks do. */
-function workDistance(metres, blocks, format) {
+function formatWorkDistance(metres, blocks, format) {
   if (blocks.some((block) => block.kind === 'work' && block.unit === 'mi'))
     return format.roundDistance(metres, 'mi');
   return format.roundDistance(metres, metres < 1000 ? 'm' : 'km');
@@ -28,9 +28,9 @@ function workDistance(metres, blocks, format) {
 
 function buildTotalFigures(blocks, { steps, seconds, workMetres, workSeconds }, format, t) {
   const time =
-    seconds && (isExact(seconds) ? format.duration(seconds.low) : roughTime(midpoint(seconds), format));
+    seconds && (isExact(seconds) ? format.duration(seconds.low) : formatEstimate(midpoint(seconds), format));
   const work = isExact(workMetres)
-    ? workDistance(workMetres.low, blocks, format)
+    ? formatWorkDistance(workMetres.low, blocks, format)
     : isExact(workSeconds) && format.duration(workSeconds.low);
   const hasWork = blocks.some((block) => block.kind === 'work');
   return [
@@ -56,7 +56,7 @@ function buildTotalFigures(blocks, { steps, seconds, workMetres, workSeconds }, 
   ].filter(Boolean);
 }
 
-/** The workout at a glance, with only those totals that its blocks give. */
+/** The plan's profile and the totals that can be calculated from its blocks. */
 export function ProfileCard({ sets, sport }) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -14,7 +14,7 @@ import { usePlanWords } from '../../hooks/usePlanWords';
 
 const SYNC_ICONS = { pending: 'clock', sent: 'check', failed: 'warning' };
 const SWIPE_TO_DELETE = 110;
-const SLIP = 8;
+const CLICK_SLOP = 8;
 
 const renderBin = () => (
   <View style={styles.bin}>
@@ -31,7 +31,7 @@ export const PlanRow = memo(function PlanRow({ plan, onEdit, onMenu }) {
   const pressedAtX = useRef(0);
   // In a browser, letting go of a swipe with the mouse is a click too.
   const endsSwipe = (click) =>
-    click?.pointerType === 'mouse' && Math.abs(click.pageX - pressedAtX.current) > SLIP;
+    click?.pointerType === 'mouse' && Math.abs(click.pageX - pressedAtX.current) > CLICK_SLOP;
 
   const line = usePlanWords().line(plan);
   const sport = t(`common:sport.${plan.sport}`);

@@ -13,7 +13,7 @@ function drawArc(degrees) {
   return `M${SIZE / 2 - across} ${SIZE / 2 - up}a${RADIUS} ${RADIUS} 0 0 1 ${2 * across} 0`;
 }
 
-/** The speedometer. `needle` is −1 at the left, 0 upright and 1 at the right; at rest it is null, and unseen. */
+/** The speedometer. `needle` is −1 at the left, 0 upright and 1 at the right; null hides it. */
 export function Dial({ needle }) {
   const isCalm = useReducedMotion();
   const [lean] = useState(() => new Animated.Value(needle ?? 0));

@@ -5,7 +5,7 @@ import { amber, ground, ink, space } from '@/shared/theme';
 const FACE = { width: 208, height: 248 };
 const MARGINS = 52;
 
-/** A watch of about true size, which grows with the text. Its rim lights up while it taps. */
+/** A watch frame of about real size, which scales with the text. Its rim lights up during a haptic alert. */
 export function WatchCase({ isTapping, children }) {
   const { width, textScale } = useLayoutMetrics();
   const faceWidth = Math.min(FACE.width * Math.max(1, textScale), width - MARGINS);

@@ -8,8 +8,8 @@ import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ground, ink, space } from '@/shared/theme';
 import { Dial } from './Dial';
 
-/** A reading as its band shows it, or else as the sport does. */
-export function readingFigure(value, band, sport, format) {
+/** Formats a reading in its target's unit or, with no target, the sport's. */
+export function formatReading(value, band, sport, format) {
   if (band?.shows === 'hr') return format.heartRate(value);
   if (band?.shows === 'speed') return format.speed(value);
   return format.tempo(value ?? NaN, band ? 'run' : sport);
@@ -45,7 +45,7 @@ function SpeedometerPage({ guidance, progress, sport, isPaused }) {
   return (
     <View style={styles.page}>
       <Dial needle={needle} />
-      <Reading figure={readingFigure(smoothed(progress, band?.metric ?? 'speed'), band, sport, format)} />
+      <Reading figure={formatReading(smoothed(progress, band?.metric ?? 'speed'), band, sport, format)} />
       <Line variant="strong" color={amber.tint}>
         {getVerdict(guidance, isPaused, t)}
       </Line>
@@ -60,14 +60,14 @@ function MetricsPage({ progress, sport }) {
     <View style={[styles.page, styles.spaced]}>
       <Reading figure={format.duration(progress.seconds)} />
       <Reading variant="bigFigure" figure={format.distance(progress.metres)} />
-      <Reading variant="bigFigure" figure={readingFigure(smoothed(progress, 'speed'), null, sport, format)} />
+      <Reading variant="bigFigure" figure={formatReading(smoothed(progress, 'speed'), null, sport, format)} />
       <Reading variant="bigFigure" figure={format.heartRate(smoothed(progress, 'hr'))} />
     </View>
   );
 }
 
 /** Counts down in metres on any device, as a track does, until a kilometre or more is left. */
-function leftFigure({ block, left }, format) {
+function formatRemaining({ block, left }, format) {
   if (block.measure === 'time') return format.duration(Math.ceil(left));
   return left < METRES_IN.km ? format.amount(Math.ceil(left), 'm') : format.distance(left);
 }
@@ -82,7 +82,9 @@ function IntervalsPage({ guidance, progress }) {
         {block?.label ?? t('plans:watch.finished')}
       </Line>
       {repeats > 1 && <Line>{t('plans:watch.repeat', { repeat, repeats })}</Line>}
-      <Reading figure={left === null ? format.duration(progress.seconds) : leftFigure(guidance, format)} />
+      <Reading
+        figure={left === null ? format.duration(progress.seconds) : formatRemaining(guidance, format)}
+      />
       <Line>{left === null ? t('plans:watch.elapsed') : t('plans:watch.left')}</Line>
       {left !== null && (
         <>

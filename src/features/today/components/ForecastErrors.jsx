@@ -12,12 +12,12 @@ const CAN_OPEN_SETTINGS = Platform.OS !== 'web';
 
 const needsSettings = (problem) => problem === 'refused' || problem === 'off';
 
-function wayForward(problem, t) {
+function describeNextStep(problem, t) {
   if (problem === 'refused' && !CAN_OPEN_SETTINGS) return t('today:allowInBrowser');
   return t(`today:problem.${problem}.next`);
 }
 
-function Remedies({ problem, busy, onRetry, look }) {
+function RecoveryButtons({ problem, busy, onRetry, look }) {
   const { t } = useTranslation();
   const opensSettings = CAN_OPEN_SETTINGS && needsSettings(problem);
   return (
@@ -35,23 +35,23 @@ function Remedies({ problem, busy, onRetry, look }) {
   );
 }
 
-/** In place of the scores: why there are none. `ranOut` means that a stored forecast has become too old. */
-export function NoForecast({ problem, ranOut, ...remedies }) {
+/** Explains why there are no scores. `ranOut` means that a stored forecast has become too old. */
+export function NoForecast({ problem, ranOut, ...buttonProps }) {
   const { t } = useTranslation();
   const title = ranOut && problem === 'unreachable' ? t('today:ranOut') : t(`today:problem.${problem}.title`);
   return (
     <EmptyView
       icon={problem === 'unreachable' ? 'warning' : 'place'}
       title={title}
-      body={wayForward(problem, t)}
+      body={describeNextStep(problem, t)}
     >
-      <Remedies problem={problem} look="filled" {...remedies} />
+      <RecoveryButtons problem={problem} look="filled" {...buttonProps} />
     </EmptyView>
   );
 }
 
-/** Above the scores: why they may be for another time or place. */
-export function StaleForecastNote({ problem, ...remedies }) {
+/** Warns that the scores may be for another time or place. */
+export function StaleForecastNote({ problem, ...buttonProps }) {
   const { t } = useTranslation();
   const isOffline = problem === 'unreachable';
   return (
@@ -61,9 +61,9 @@ export function StaleForecastNote({ problem, ...remedies }) {
           {isOffline ? t('today:lastForecast') : t(`today:problem.${problem}.title`)}
         </AppText>
         {!isOffline && <AppText variant="small">{t('today:lastPlace')}</AppText>}
-        {needsSettings(problem) && <AppText variant="small">{wayForward(problem, t)}</AppText>}
+        {needsSettings(problem) && <AppText variant="small">{describeNextStep(problem, t)}</AppText>}
       </View>
-      <Remedies problem={problem} look="plain" {...remedies} />
+      <RecoveryButtons problem={problem} look="plain" {...buttonProps} />
     </Card>
   );
 }

@@ -5,11 +5,11 @@ import { listOutlookHours } from '@/domain/score/outlook';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { amber, space } from '@/shared/theme';
-import { windowSentence } from '../todayText';
+import { describeWindow } from '../todayText';
 import { CautionLine } from './CautionLine';
 
 /** When to go. A window with thunder is only "the highest score": it is not offered as the best time. */
-export function DayLine({ outlook }) {
+export function BestTimeCard({ outlook }) {
   const { t } = useTranslation();
   const { best, alternatives, today } = outlook;
   const stormy = best.cautions.includes('thunder');
@@ -22,7 +22,7 @@ export function DayLine({ outlook }) {
       <AppText variant="label" color={amber.deep} role="heading" aria-level={2}>
         {stormy ? t('today:highestScore') : t('today:bestTime')}
       </AppText>
-      <AppText variant="statement">{windowSentence(best)}</AppText>
+      <AppText variant="statement">{describeWindow(best)}</AppText>
       {best.light === 'day' && !stormy && <AppText variant="small">{t('today:inDaylight')}</AppText>}
       <WindowCautions window={best} />
       {hasHoles && <AppText variant="small">{t('today:someHoursMissing')}</AppText>}
@@ -30,7 +30,7 @@ export function DayLine({ outlook }) {
         <View key={kind} style={styles.alternative}>
           <Divider bold style={[styles.divider, !stormy && styles.onTint]} />
           <AppText variant="small">{t(`today:alternative.${kind}`)}</AppText>
-          <AppText variant="strong">{windowSentence(window)}</AppText>
+          <AppText variant="strong">{describeWindow(window)}</AppText>
           <WindowCautions window={window} />
         </View>
       ))}
