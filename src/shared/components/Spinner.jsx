@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { amber, space } from '../theme';
 
+/**
+ * The platform's spinner. On the web Paper's re-renders on every frame, which restarts the render of the lazy
+ * screen that it stands in for: on a slow device that screen never appears.
+ */
 export function Spinner() {
   const { t } = useTranslation();
   return <ActivityIndicator aria-label={t('common:loading')} color={amber.line} style={styles.middle} />;

@@ -55,7 +55,7 @@ export const WorkoutRow = memo(function WorkoutRow({
 
   return (
     <ListRow
-      borderless
+      borderless={isFirst || isLast}
       testID="workout-row"
       aria-label={spoken.filter(Boolean).join(', ')}
       description={format.shortDay(start, utcOffsetMin)}

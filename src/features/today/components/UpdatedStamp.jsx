@@ -1,7 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
@@ -32,7 +31,7 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
         {children}
       </View>
       {refreshing ? (
-        <ActivityIndicator aria-hidden color={ink.soft} size={ICON} />
+        <ActivityIndicator aria-hidden color={ink.soft} style={styles.spinner} />
       ) : (
         <Icon name="refresh" size={ICON} color={ink.soft} />
       )}
@@ -43,4 +42,5 @@ export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) 
 const styles = StyleSheet.create({
   stamp: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
   text: { flexShrink: 1 },
+  spinner: { width: ICON, height: ICON, transform: [{ scale: 0.7 }] },
 });
