@@ -1,10 +1,10 @@
 import { memo, useCallback, useState } from 'react';
 import { ErrorText } from '@/shared/components/ErrorText';
 import { suggestBlock } from '../../draft/arranging';
-import { BlockList } from './BlockList';
-import { BlockSheet } from './BlockSheet';
+import { BlockList } from './blocks/BlockList';
+import { BlockSheet } from './blocks/BlockSheet';
 import { Classics } from './Classics';
-import { PartMenu } from './PartMenu';
+import { PartMenu } from './blocks/PartMenu';
 import { ProfileCard } from './ProfileCard';
 
 /** The profile and the blocks of an interval plan. `onChange` takes a function from sets to sets. */

@@ -15,10 +15,10 @@ import {
   duplicateBlock,
   removeBlock,
   replaceBlock,
-} from '../../draft/arranging';
-import { createBlockDraft, draftsDiffer, readBlockDraft } from '../../draft/drafts';
+} from '../../../draft/arranging';
+import { createBlockDraft, draftsDiffer, readBlockDraft } from '../../../draft/drafts';
 import { BlockFields } from './BlockFields';
-import { DiscardChoice } from './DiscardChoice';
+import { DiscardChoice } from '../DiscardChoice';
 
 /** Edits a block of the plan, or a new one, which has no key yet. Only a valid block is saved. */
 export function BlockSheet({ visible, block: original, setKey, sets, onChange, onClose }) {

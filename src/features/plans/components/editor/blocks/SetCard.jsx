@@ -6,7 +6,7 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { ErrorText } from '@/shared/components/ErrorText';
 import { amber, ground, panels, space } from '@/shared/theme';
-import { repeatSet } from '../../draft/arranging';
+import { repeatSet } from '../../../draft/arranging';
 import { BlockRow } from './BlockRow';
 import { Draggable, Grip } from './Draggable';
 import { RepeatStepper } from './RepeatStepper';

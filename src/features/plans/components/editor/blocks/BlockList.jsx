@@ -7,7 +7,7 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { SectionHeading } from '@/shared/components/SectionHeading';
 import { amber, corner, ink, panels, space } from '@/shared/theme';
-import { listBlocks, isRepeating } from '../../draft/arranging';
+import { listBlocks, isRepeating } from '../../../draft/arranging';
 import { BlockRow } from './BlockRow';
 import { SetCard } from './SetCard';
 

@@ -10,7 +10,7 @@ import {
   removeBlock,
   removeSet,
   findAdjacentSlots,
-} from '../../draft/arranging';
+} from '../../../draft/arranging';
 
 /** The menu of the block or set with `partKey`: move, add, duplicate and delete. */
 export function PartMenu({ visible, partKey, sets, onChange, onEdit, onClose }) {

@@ -8,9 +8,9 @@ import { SectionHeading } from '@/shared/components/SectionHeading';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
-import { setEntryUnit } from '../../draft/entries';
-import { BandFields } from './BandFields';
-import { EntryField } from './EntryField';
+import { setEntryUnit } from '../../../draft/entries';
+import { BandFields } from '../BandFields';
+import { EntryField } from '../EntryField';
 
 const NONE = 'none';
 

@@ -4,7 +4,7 @@ import { AppText } from '@/shared/components/AppText';
 import { ListRow } from '@/shared/components/ListRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { corner, space, TOUCH_TARGET } from '@/shared/theme';
-import { usePlanWords } from '../../hooks/usePlanWords';
+import { usePlanWords } from '../../../hooks/usePlanWords';
 
 /** A block, which opens in its sheet. Its child is the grip, if it can move. */
 export function BlockRow({ block, onEdit, children }) {
