@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/domain/measures';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { EASY_WIND_MS, TOLERANCES } from '@/domain/score/judgeHour';
 import { currentFormat, t } from '@/locale/i18n';
 
@@ -8,7 +8,8 @@ import { currentFormat, t } from '@/locale/i18n';
  */
 
 const NOTABLE_RAIN_MM = 0.2;
-const SHORTEST_DAY_MS = 23 * HOUR_MS;
+/** The day on which the clocks go forward. */
+const SHORTEST_DAY_HOURS = 23;
 
 function formatFigures(weather, voice) {
   const format = currentFormat();
@@ -25,7 +26,10 @@ function formatFigures(weather, voice) {
 
 const isGusty = ({ gustMs, windMs }) => gustMs > windMs;
 
-/** @param {HourScore} hour Thunder comes before any reason, and no caution leaves a 10 sounding perfect */
+/**
+ * A score's headline. Thunder comes before any reason, and a 10 with a caution names the caution.
+ * @param {HourScore} hour
+ */
 export function describeScore({ reason, cautions }) {
   if (cautions.includes('thunder')) return t('today:caution.thunder');
   if (reason === null) return t('today:noScore');
@@ -78,15 +82,15 @@ export function describeEvidence(penalty, { penalties, weather }, voice) {
 }
 
 /** @param {import('@/domain/score/shapes').TimeWindow} window */
-export function windowSentence({ start, end, score, tomorrow }) {
+export function describeWindow({ start, end, score, tomorrow }) {
   const day = tomorrow ? 'tomorrow' : 'today';
   // "00:00–00:00" would read as no time at all.
-  if (end - start >= SHORTEST_DAY_MS) return t(`today:window.allDay.${day}`, { score });
+  if (differenceInHours(end, start) >= SHORTEST_DAY_HOURS) return t(`today:window.allDay.${day}`, { score });
   return t(`today:window.hours.${day}`, { range: currentFormat().timeRange(start, end), score });
 }
 
 /** One hour as a screen reader says it in the row of hours. */
-export function spokenHour(hour, isBest) {
+export function describeHourAloud(hour, isBest) {
   const time = currentFormat().time(hour.start);
   const { score, reason, cautions } = hour;
   return [

@@ -1,6 +1,6 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { dayNumber } from '@/domain/score/outlook';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
@@ -9,15 +9,14 @@ import { ink, space } from '@/shared/theme';
 
 const ICON = 16;
 
-/** The forecast's age. A tap refreshes it, for whoever cannot pull: a mouse, a keyboard, a screen reader. */
+/** The forecast's age. A tap refreshes it, since a mouse, keyboard or screen reader cannot pull to refresh. */
 export function UpdatedStamp({ fetchedAt, now, refreshing, onPress, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const time = format.time(fetchedAt);
-  const stamp =
-    dayNumber(fetchedAt) === dayNumber(now)
-      ? t('today:updated', { time })
-      : t('today:updatedOn', { day: format.shortDay(fetchedAt), time });
+  const stamp = isSameDay(fetchedAt, now)
+    ? t('today:updated', { time })
+    : t('today:updatedOn', { day: format.shortDay(fetchedAt), time });
 
   return (
     <Tappable

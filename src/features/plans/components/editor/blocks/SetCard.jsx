@@ -6,7 +6,7 @@ import { ActionButton } from '@/shared/components/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { ErrorText } from '@/shared/components/ErrorText';
 import { amber, ground, panels, space } from '@/shared/theme';
-import { repeatSet } from '../../draft/arranging';
+import { repeatSet } from '../../../draft/arranging';
 import { BlockRow } from './BlockRow';
 import { Draggable, Grip } from './Draggable';
 import { RepeatStepper } from './RepeatStepper';
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  add: { alignSelf: 'flex-start', paddingHorizontal: space.md, marginBottom: space.xs },
+  add: { alignSelf: 'flex-start', marginHorizontal: space.sm, marginBottom: space.xs },
 });

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { listOutlookHours } from '@/domain/score/outlook';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { amber, ground, space } from '@/shared/theme';
-import { windowSentence } from '../todayText';
+import { amber, space } from '@/shared/theme';
+import { describeWindow } from '../todayText';
 import { CautionLine } from './CautionLine';
 
 /** When to go. A window with thunder is only "the highest score": it is not offered as the best time. */
-export function DayLine({ outlook }) {
+export function BestTimeCard({ outlook }) {
   const { t } = useTranslation();
   const { best, alternatives, today } = outlook;
   const stormy = best.cautions.includes('thunder');
@@ -21,14 +22,15 @@ export function DayLine({ outlook }) {
       <AppText variant="label" color={amber.deep} role="heading" aria-level={2}>
         {stormy ? t('today:highestScore') : t('today:bestTime')}
       </AppText>
-      <AppText variant="statement">{windowSentence(best)}</AppText>
+      <AppText variant="statement">{describeWindow(best)}</AppText>
       {best.light === 'day' && !stormy && <AppText variant="small">{t('today:inDaylight')}</AppText>}
       <WindowCautions window={best} />
       {hasHoles && <AppText variant="small">{t('today:someHoursMissing')}</AppText>}
       {alternatives.map(({ kind, window }) => (
-        <View key={kind} style={[styles.alternative, !stormy && styles.onTint]}>
+        <View key={kind} style={styles.alternative}>
+          <Divider bold style={[styles.divider, !stormy && styles.onTint]} />
           <AppText variant="small">{t(`today:alternative.${kind}`)}</AppText>
-          <AppText variant="strong">{windowSentence(window)}</AppText>
+          <AppText variant="strong">{describeWindow(window)}</AppText>
           <WindowCautions window={window} />
         </View>
       ))}
@@ -46,6 +48,7 @@ function WindowCautions({ window }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
-  alternative: { gap: 2, marginTop: space.sm, paddingTop: 12, borderTopWidth: 1, borderColor: ground.rule },
-  onTint: { borderColor: `${amber.line}40` },
+  alternative: { gap: 2 },
+  divider: { marginTop: space.sm, marginBottom: 10 },
+  onTint: { backgroundColor: `${amber.line}40` },
 });
