@@ -1,6 +1,6 @@
 const { withMainActivity } = require('expo/config-plugins');
 
-/** src/shell/usePrivacyLink.js listens for this. It never leaves the activity, so it needs no scheme of its own. */
+/** src/shell/navigation/usePrivacyLink.js listens for this. It never leaves the activity, so it needs no scheme of its own. */
 const PRIVACY_URL = 'runninglogwatch://your-data';
 
 const MEMBERS = `

@@ -1,6 +1,6 @@
 import { lazy, Suspense } from 'react';
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { Spinner } from './components/Spinner';
+import { ErrorBoundary } from './components/feedback/ErrorBoundary';
+import { Spinner } from './components/feedback/Spinner';
 
 /** The component that a module exports as `name`, loaded when it is first rendered. */
 export const lazyScreen = (load, name) => lazy(() => load().then((module) => ({ default: module[name] })));

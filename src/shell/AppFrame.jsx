@@ -9,7 +9,7 @@ import { useOnForeground } from '@/shared/hooks/useOnForeground';
 import { AppProviders } from './AppProviders';
 import { afterFirstPage, onForeground } from './lifecycle';
 import { NoticeBar } from './NoticeBar';
-import { RootNavigator } from './RootNavigator';
+import { RootNavigator } from './navigation/RootNavigator';
 
 /** The whole app on the given services, as a phone-width column. */
 export function AppFrame({ services }) {

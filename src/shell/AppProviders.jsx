@@ -4,7 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n, t } from '@/locale/i18n';
 import { Icon } from '@/shared/components/Icon';
-import { ModalQueueProvider } from '@/shared/components/QueuedModal';
+import { ModalQueueProvider } from '@/shared/components/sheets/QueuedModal';
 import { amber, ground, ink } from '@/shared/theme';
 import { CONTROL_THEME } from '@/shared/theme/controlTheme';
 import { ServicesContext } from '@/state/slice';

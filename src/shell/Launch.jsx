@@ -1,13 +1,13 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { followDevice } from '@/locale/device';
-import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
+import { ErrorBoundary } from '@/shared/components/feedback/ErrorBoundary';
 import { FONT_FILES } from '@/shared/theme/fontFiles';
 import { AppFrame } from './AppFrame';
-import { scheduleBackgroundTask } from './backgroundTask';
+import { scheduleBackgroundTask } from './background/backgroundTask';
 import { LaunchError } from './LaunchError';
 import { prepareState } from './lifecycle';
-import { appServices } from './services';
+import { appServices } from './services/appServices';
 
 /** A start that takes longer shows the message too, and still goes on if it ends well. */
 const SLOWEST_START_MS = 15_000;

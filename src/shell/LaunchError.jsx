@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { launchWords } from '@/locale/launchWords';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { EmptyView } from '@/shared/components/EmptyView';
-import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { EmptyView } from '@/shared/components/feedback/EmptyView';
+import { ScrollingPage } from '@/shared/components/layout/ScrollingPage';
 import { COLUMN_WIDTH, ground, space } from '@/shared/theme';
 
 /** Needs no provider, service or loaded catalogue, since any of them may be what failed. */

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { AppText } from '@/shared/components/AppText';
-import { RoundButton } from '@/shared/components/RoundButton';
-import { Tappable } from '@/shared/components/Tappable';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
+import { Tappable } from '@/shared/components/controls/Tappable';
 import { amber, corner, ground, space } from '@/shared/theme';
 import { useNotices } from '@/state/notices';
-import { TAB_BAR_ROW } from './TabBar';
+import { TAB_BAR_ROW } from './navigation/TabBar';
 
 const SHOWN_MS = 10_000;
 

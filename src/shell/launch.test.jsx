@@ -4,15 +4,15 @@ import { deviceLocale } from '@test/locales';
 import { testServices } from '@test/services';
 import { WelcomeScreen } from '@/features/onboarding/screens/WelcomeScreen';
 import { CATALOGUES } from '@/locale/languages';
-import { scheduleBackgroundTask } from './backgroundTask';
+import { scheduleBackgroundTask } from './background/backgroundTask';
 import { Launch } from './Launch';
 import { prepareState } from './lifecycle';
-import { pickServices } from './pickServices';
+import { pickServices } from './services/pickServices';
 
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: () => [{}] }));
-jest.mock('./backgroundTask', () => ({ scheduleBackgroundTask: jest.fn() }));
-jest.mock('./pickServices', () => ({ pickServices: jest.fn() }));
+jest.mock('./background/backgroundTask', () => ({ scheduleBackgroundTask: jest.fn() }));
+jest.mock('./services/pickServices', () => ({ pickServices: jest.fn() }));
 jest.mock('./lifecycle', () => ({ afterFirstPage() {}, prepareState: jest.fn() }));
 jest.mock('@/features/onboarding/screens/WelcomeScreen', () => ({ WelcomeScreen: jest.fn() }));
 

@@ -4,7 +4,7 @@ import { t } from '@/locale/i18n';
 import { getLogbookStore } from '@/state/workouts/logbook';
 import { getNoticeStore } from '@/state/notices';
 import { getSettingsStore } from '@/state/settings/settings';
-import { feedWatch } from './watchWork';
+import { feedWatch } from './background/watchWork';
 
 /** Reads the little that the first page needs. */
 export async function prepareState(services) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { deviceServices } from '@/shell/deviceServices';
+import { deviceServices } from '@/shell/services/deviceServices';
 import { SourceBusy } from '@/sources/contracts';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 import { unpack } from '@/sources/files/archive/unpack';

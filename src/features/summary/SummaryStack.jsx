@@ -6,7 +6,7 @@ import { SummaryScreen } from './screens/SummaryScreen';
 const Stack = createNativeStackNavigator();
 
 const RouteScreen = lazyScreen(() => import('./route/RouteScreen'), 'RouteScreen');
-const ChartDetailScreen = lazyScreen(() => import('./charts/ChartDetailScreen'), 'ChartDetailScreen');
+const ChartDetailScreen = lazyScreen(() => import('./charts/detail/ChartDetailScreen'), 'ChartDetailScreen');
 
 /** The shell gives the chart order screen, since it decides how that is loaded. */
 export function SummaryStack({ chartOrderScreen }) {

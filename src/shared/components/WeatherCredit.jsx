@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { AppText } from './AppText';
-import { Tappable } from './Tappable';
+import { Tappable } from './controls/Tappable';
 
 const LEGAL_PAGE = 'https://developer.apple.com/weatherkit/data-source-attribution/';
 

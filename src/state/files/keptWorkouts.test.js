@@ -20,7 +20,7 @@ test('a file’s bytes are kept, with each of its workouts and the sport that th
 
   const app = await openApp(phone);
   expect(app.ids()).toEqual([ids[1], ids[0]]);
-  expect(app.entry(ids[0])).toMatchObject({ sport: 'cycle', kept: true, sample: false, month: '2026-03' });
+  expect(app.entry(ids[0])).toMatchObject({ sport: 'cycle', kept: true, sample: false });
   expect(await app.logbook().readRecording(ids[1])).toEqual(file.recordings[1]);
 });
 

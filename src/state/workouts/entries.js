@@ -1,4 +1,3 @@
-import { wallClock } from '@/domain/measures';
 import { buildStandings } from '@/domain/records/standings';
 import { sameJson } from '@/lib/sameJson';
 import { getAppName } from '@/sources/health/appNames';
@@ -11,8 +10,8 @@ import { isSameWorkout } from '@/storage/workoutTable';
  * @property {import('@/domain/records/standings').Medal[]} medals
  * @property {{id: string, sourceName: string, kept: boolean}[]} copies Its duplicates, which do not show
  *
- * @typedef {import('@/storage/workoutTable').StoredWorkout & Marks & {month: string, sample: boolean}} Entry
- *   A workout as the screens show it. Its month is 'YYYY-MM', in its own zone.
+ * @typedef {import('@/storage/workoutTable').StoredWorkout & Marks & {sample: boolean}} Entry
+ *   A workout as the screens show it.
  */
 
 const NONE = [];
@@ -55,7 +54,6 @@ export function createEntryBuilder({ health }) {
       ...workout,
       ...marks,
       sourceName: nameSource(workout),
-      month: wallClock(workout.start, workout.utcOffsetMin).toISOString().slice(0, 7),
       sample: !workout.kept && isSampleSource(),
     };
     built.set(workout.id, { workout, entry });

@@ -102,8 +102,8 @@ test('a kept copy that hides behind a health workout can be removed', async () =
   ]);
 });
 
-test('the copy that shows borrows its twin’s zone, for its month and its records too', async () => {
+test('the copy that shows borrows its twin’s zone, for its records too', async () => {
   const { app, ids } = await openWith(['Forerunner'], [IN_HEALTH]);
-  expect(app.logbook().entries).toMatchObject([{ id: ids[0], utcOffsetMin: -600, month: '2026-02' }]);
+  expect(app.logbook().entries).toMatchObject([{ id: ids[0], utcOffsetMin: -600 }]);
   expect(app.logbook().records[0].utcOffsetMin).toBe(-600);
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { BottomSheet } from '@/shared/components/BottomSheet';
-import { ErrorText } from '@/shared/components/ErrorText';
+import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
+import { ErrorText } from '@/shared/components/feedback/ErrorText';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import { useExportStore } from '@/state/files/exportFiles';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { BottomSheet } from '@/shared/components/BottomSheet';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { useShowWorkout } from '@/shared/hooks/useShowWorkout';
 import { useImportStore } from '@/state/files/importFiles';
 import { FileProgress } from './FileProgress';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { BottomSheet } from '@/shared/components/BottomSheet';
-import { LabelledField } from '@/shared/components/LabelledField';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
+import { LabelledField } from '@/shared/components/controls/LabelledField';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/locale/i18n';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
-import { ListRow } from '@/shared/components/ListRow';
+import { ListRow } from '@/shared/components/layout/ListRow';
 import { amber, corner, ground, space } from '@/shared/theme';
 
 /** Two lines of text, or four when stacked, plus padding. */

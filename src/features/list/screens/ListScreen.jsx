@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { EmptyView } from '@/shared/components/EmptyView';
-import { LogbookPending } from '@/shared/components/LogbookPending';
-import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { EmptyView } from '@/shared/components/feedback/EmptyView';
+import { LogbookPending } from '@/shared/components/feedback/LogbookPending';
+import { ScreenFrame } from '@/shared/components/layout/ScreenFrame';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useShowWorkout } from '@/shared/hooks/useShowWorkout';
 import { useLogbook } from '@/state/workouts/logbook';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { EmptyView } from '@/shared/components/EmptyView';
-import { ScreenFrame } from '@/shared/components/ScreenFrame';
-import { ScrollingPage } from '@/shared/components/ScrollingPage';
-import { YourDataLink } from '@/shared/components/YourDataLink';
+import { EmptyView } from '@/shared/components/feedback/EmptyView';
+import { ScreenFrame } from '@/shared/components/layout/ScreenFrame';
+import { ScrollingPage } from '@/shared/components/layout/ScrollingPage';
+import { YourDataLink } from '@/shared/components/controls/YourDataLink';
 import { amber, space } from '@/shared/theme';
 import { useLogbook } from '@/state/workouts/logbook';
 import { mayRead } from '@/state/workouts/entries';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Ring } from '@/shared/components/Ring';
-import { ScreenFrame } from '@/shared/components/ScreenFrame';
-import { ScrollingPage } from '@/shared/components/ScrollingPage';
-import { YourDataLink } from '@/shared/components/YourDataLink';
+import { ScreenFrame } from '@/shared/components/layout/ScreenFrame';
+import { ScrollingPage } from '@/shared/components/layout/ScrollingPage';
+import { YourDataLink } from '@/shared/components/controls/YourDataLink';
 import { amber, ink, space } from '@/shared/theme';
 import { useLogbook } from '@/state/workouts/logbook';
 import { useServices } from '@/state/slice';

@@ -5,7 +5,7 @@ import { METRIC_TRAITS } from '@/domain/metrics';
 import { buildOverviewLine } from '@/domain/workout/charts/chartLines';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { ink, panels, space } from '@/shared/theme';
 import { getChartRange } from './axes';

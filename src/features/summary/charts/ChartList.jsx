@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { SectionHeading } from '@/shared/components/SectionHeading';
+import { SectionHeading } from '@/shared/components/layout/SectionHeading';
 import { ChartCard } from './ChartCard';
-import { useChartOrder } from './useChartOrder';
+import { useChartOrder } from './order/useChartOrder';
 
 /** A heading and a card for each metric that the workout has, as siblings, so that the page spaces them. */
 export function ChartList({ entry, detail, selection, onOpen }) {

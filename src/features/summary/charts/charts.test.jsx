@@ -4,9 +4,9 @@ import { newPhone, openApp } from '@test/logbook';
 import { renderInApp } from '@test/renderApp';
 import { runOn } from '@test/scriptedHealth';
 import { getSettingsStore } from '@/state/settings/settings';
-import { ChartDetailScreen } from './ChartDetailScreen';
+import { ChartDetailScreen } from './detail/ChartDetailScreen';
 import { ChartList } from './ChartList';
-import { ChartOrderScreen } from './ChartOrderScreen';
+import { ChartOrderScreen } from './order/ChartOrderScreen';
 
 const ID = 'run-1';
 const HIDDEN = { includeHiddenElements: true };

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { LogbookNote } from '@/shared/components/LogbookNote';
+import { LogbookNote } from '@/shared/components/feedback/LogbookNote';
 import { amber, space } from '@/shared/theme';
 import { useLogbook } from '@/state/workouts/logbook';
 

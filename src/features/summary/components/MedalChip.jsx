@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RECORD_METRES } from '@/domain/records/distances';
 import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/Card';
-import { BottomSheet } from '@/shared/components/BottomSheet';
+import { Card } from '@/shared/components/layout/Card';
+import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { Icon } from '@/shared/components/Icon';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, space } from '@/shared/theme';
 

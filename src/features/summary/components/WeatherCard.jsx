@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/Card';
+import { Card } from '@/shared/components/layout/Card';
 import { Icon } from '@/shared/components/Icon';
-import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
-import { Spinner } from '@/shared/components/Spinner';
+import { AccessibleGroup } from '@/shared/components/layout/AccessibleGroup';
+import { Spinner } from '@/shared/components/feedback/Spinner';
 import { WeatherCredit } from '@/shared/components/WeatherCredit';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ink, space } from '@/shared/theme';

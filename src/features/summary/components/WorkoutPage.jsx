@@ -1,9 +1,9 @@
 import { memo, useCallback, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { ErrorBoundary } from '@/shared/components/ErrorBoundary';
-import { ScrollingPage } from '@/shared/components/ScrollingPage';
-import { Spinner } from '@/shared/components/Spinner';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { ErrorBoundary } from '@/shared/components/feedback/ErrorBoundary';
+import { ScrollingPage } from '@/shared/components/layout/ScrollingPage';
+import { Spinner } from '@/shared/components/feedback/Spinner';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { unpackRouteLine } from '@/domain/workout/detail/routeLine';
-import { Tappable } from '@/shared/components/Tappable';
+import { Tappable } from '@/shared/components/controls/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ground, panels } from '@/shared/theme';

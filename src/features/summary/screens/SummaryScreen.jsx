@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { ScreenFrame } from '@/shared/components/layout/ScreenFrame';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
 import { ImportProgress } from '../components/ImportProgress';
 import { NoWorkouts } from '../components/NoWorkouts';

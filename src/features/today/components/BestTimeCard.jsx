@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { listOutlookHours } from '@/domain/score/outlook';
 import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/Card';
+import { Card } from '@/shared/components/layout/Card';
 import { amber, space } from '@/shared/theme';
 import { describeWindow } from '../todayText';
 import { CautionLine } from './CautionLine';

@@ -1,10 +1,10 @@
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/Card';
-import { EmptyView } from '@/shared/components/EmptyView';
+import { Card } from '@/shared/components/layout/Card';
+import { EmptyView } from '@/shared/components/feedback/EmptyView';
 import { space } from '@/shared/theme';
 
 /** A browser's settings cannot be opened from a page. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { SectionHeading } from '@/shared/components/SectionHeading';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { SectionHeading } from '@/shared/components/layout/SectionHeading';
 import { space } from '@/shared/theme';
 import { HourBars } from './HourBars';
 import { HourSheet } from './HourSheet';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { LOWEST_SCORE, pointsLost, rankPenalties, TOP_SCORE } from '@/domain/score/judgeHour';
 import { AppText } from '@/shared/components/AppText';
-import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
+import { AccessibleGroup } from '@/shared/components/layout/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ink, space } from '@/shared/theme';
 import { describeEvidence } from '../todayText';

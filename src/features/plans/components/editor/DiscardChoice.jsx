@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/shared/components/ActionButton';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
 
 export function DiscardChoice({ onKeep, onDiscard }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { ErrorText } from '@/shared/components/ErrorText';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { ErrorText } from '@/shared/components/feedback/ErrorText';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
 import { describeError } from '@/state/notices';

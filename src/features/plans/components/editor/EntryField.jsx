@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { LabelledField } from '@/shared/components/LabelledField';
-import { ErrorText } from '@/shared/components/ErrorText';
+import { LabelledField } from '@/shared/components/controls/LabelledField';
+import { ErrorText } from '@/shared/components/feedback/ErrorText';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ground, space } from '@/shared/theme';
 import { isClock, getEntryTexts, setEntryTexts } from '../../draft/entries';

@@ -1,5 +1,5 @@
 import { memo, useCallback, useState } from 'react';
-import { ErrorText } from '@/shared/components/ErrorText';
+import { ErrorText } from '@/shared/components/feedback/ErrorText';
 import { suggestBlock } from '../../draft/arranging';
 import { BlockList } from './blocks/BlockList';
 import { BlockSheet } from './blocks/BlockSheet';

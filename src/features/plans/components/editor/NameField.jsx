@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { ErrorText } from '@/shared/components/ErrorText';
+import { ErrorText } from '@/shared/components/feedback/ErrorText';
 import { amber, ground, ink, space, TEXT_PRESETS, TOUCH_TARGET } from '@/shared/theme';
 
 /** The plan's name, set as the screen's title. It grows with a long name. */

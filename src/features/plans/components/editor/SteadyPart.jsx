@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/Card';
-import { SectionHeading } from '@/shared/components/SectionHeading';
-import { TickRow } from '@/shared/components/TickRow';
+import { Card } from '@/shared/components/layout/Card';
+import { SectionHeading } from '@/shared/components/layout/SectionHeading';
+import { TickRow } from '@/shared/components/controls/TickRow';
 import { space } from '@/shared/theme';
 import { BandFields } from './BandFields';
 

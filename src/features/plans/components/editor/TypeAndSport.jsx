@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PLAN_TYPES } from '@/domain/plan/shapes';
 import { PLAN_SPORTS } from '@/domain/sports';
-import { ChoiceChip } from '@/shared/components/ChoiceChip';
-import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
+import { ChoiceChip } from '@/shared/components/controls/ChoiceChip';
+import { ChoiceTabs } from '@/shared/components/controls/ChoiceTabs';
 import { space } from '@/shared/theme';
 
 export const TypeAndSport = memo(function TypeAndSport({ type, sport, onChange }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { ChoiceTabs } from '@/shared/components/ChoiceTabs';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { ChoiceTabs } from '@/shared/components/controls/ChoiceTabs';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { space } from '@/shared/theme';
 import { RATES } from '@/features/plans/hooks/useSimulation';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { METRES_IN } from '@/domain/measures';
 import { smoothed } from '@/domain/plan/guidance';
 import { AppText } from '@/shared/components/AppText';
-import { AccessibleGroup } from '@/shared/components/AccessibleGroup';
+import { AccessibleGroup } from '@/shared/components/layout/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ground, ink, space } from '@/shared/theme';
 import { Dial } from './Dial';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
-import { ListRow } from '@/shared/components/ListRow';
+import { ListRow } from '@/shared/components/layout/ListRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { corner, space, TOUCH_TARGET } from '@/shared/theme';
 import { usePlanWords } from '../../../hooks/usePlanWords';

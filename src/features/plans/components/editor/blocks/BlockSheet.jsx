@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { canRepeat } from '@/domain/plan/sets';
 import { LIMITS } from '@/domain/plan/validate';
-import { ActionButton } from '@/shared/components/ActionButton';
-import { BottomSheet } from '@/shared/components/BottomSheet';
-import { TickRow } from '@/shared/components/TickRow';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
+import { TickRow } from '@/shared/components/controls/TickRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import {

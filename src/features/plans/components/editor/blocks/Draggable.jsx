@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { corner, ground, ink } from '@/shared/theme';
 
 /** A block or set that follows the finger. It is drawn on top while it, or one of `innerKeys`, is dragged. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/domain/plan/validate';
-import { MenuSheet } from '@/shared/components/MenuSheet';
+import { MenuSheet } from '@/shared/components/sheets/MenuSheet';
 import {
   listBlocks,
   duplicateBlock,

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { clamp } from '@/domain/measures';
 import { LIMITS } from '@/domain/plan/validate';
 import { AppText } from '@/shared/components/AppText';
-import { RoundButton } from '@/shared/components/RoundButton';
+import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, space, TEXT_PRESETS, TOUCH_TARGET } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
