@@ -37,7 +37,7 @@ const babel = {
     ),
 };
 
-/** One script for the Hermes VM that runs the entry's `main`. Modules are picked as Metro does for a phone. */
+/** One script for the Hermes VM that runs the entry's `main`. Packages are picked as Metro does for a phone. */
 async function bundleForHermes(entry) {
   fs.mkdirSync(CACHE, { recursive: true });
   const { outputFiles } = await build({
@@ -56,7 +56,7 @@ async function bundleForHermes(entry) {
     supported: { 'const-and-let': false, 'dynamic-import': false },
     mainFields: ['react-native', 'browser', 'module', 'main'],
     conditions: ['react-native'],
-    resolveExtensions: ['.native.js', '.js', '.ts', '.json'],
+    resolveExtensions: ['.js', '.ts', '.json'],
     alias: {
       'expo-crypto': './scripts/hermes/standIns/expoCrypto.js',
       'expo-linking': './scripts/hermes/standIns/expoLinking.js',

@@ -6,7 +6,6 @@ import { createStore, useStore } from 'zustand';
  * @property {() => number} now The clock
  * @property {ReturnType<typeof import('@/storage/jsonRows').openJsonRows>} storage
  * @property {import('@/storage/keptFiles').KeptFiles} keptFiles
- * @property {() => Promise<void>} sweepExports Deletes the exported files that lie in the cache; never rejects
  * @property {import('@/sources/contracts').HealthSource} health
  * @property {import('@/sources/contracts').WeatherSource} weather
  * @property {import('@/sources/contracts').WatchLink} watch

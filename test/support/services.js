@@ -14,7 +14,6 @@ export function testServices({ backend = memoryBackend(), ...overrides } = {}) {
     watch: createSampleWatch(),
     weather: { kind: 'none' },
     keptFiles: memoryFiles(),
-    sweepExports: async () => {},
     health: createSampleHealth({ workouts: () => [] }),
     ...overrides,
   };

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { deviceServices } from '@/shell/services/deviceServices';
 import { SourceBusy } from '@/sources/contracts';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 import { unpack } from '@/sources/files/archive/unpack';
@@ -111,7 +110,7 @@ test('with storage full, all kept workouts are still exported', async () => {
 });
 
 test('removing a workout takes its export out of the cache', async () => {
-  await launch({ ...(await phoneWithKept('2026-03-01')), sweepExports: deviceServices().sweepExports });
+  await launch(await phoneWithKept('2026-03-01'));
   fireEvent.press((await shownPage()).getByTestId('older-workout'));
   await chooseInMenu('Export TCX');
   await sharedFile();

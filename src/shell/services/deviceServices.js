@@ -9,5 +9,4 @@ export const deviceServices = (space = 'user') => ({
   location: deviceLocation,
   storage: openJsonRows(AsyncStorage, space),
   keptFiles: openKeptFiles(space),
-  sweepExports: async () => (await import('@/sources/files/device/shareFile')).sweepExports(),
 });

@@ -1,4 +1,5 @@
 import { t } from '@/locale/i18n';
+import { sweepExports } from '@/sources/files/device/exportCache';
 import { keepFile, reconcileImports, removeKeptWorkouts } from '../files/keptWorkouts';
 import { requestRoute } from '../healthSync/recheckWorkouts';
 import { getNoticeStore } from '../notices';
@@ -34,7 +35,7 @@ export function createWorkoutActions(services, loadEntries) {
     const { favourite, leftOut } = entry;
     await choices.change(forEachId(getIds(inHealth), { favourite, leftOut }));
     await removeKeptWorkouts(services, getIds(all.filter(({ kept }) => kept)));
-    await services.sweepExports();
+    await sweepExports();
     if (inHealth.length > 0) notices.show({ text: t('logbook:stillInHealth') });
   }
 
