@@ -7,7 +7,8 @@ import { WorkoutTableShape } from './workoutTable';
 const byId = (shape) => v.record(v.string(), shape);
 const place = { distanceKey: v.picklist(DISTANCE_KEYS), rank: v.picklist([1, 2, 3]) };
 const isOn = v.optional(v.boolean());
-const Choice = v.object({ favourite: isOn, leftOut: isOn, preferred: isOn });
+const text = v.optional(v.string());
+const Choice = v.object({ favourite: isOn, leftOut: isOn, preferred: isOn, title: text, note: text });
 
 /** A workout's detail, good for one version of the analysis and one stamp of the recording. */
 const StampedDetail = v.object({ version: v.number(), stamp: v.string(), detail: v.looseObject({}) });

@@ -29,6 +29,9 @@ const COLUMNS = {
   indoor: flag,
   fromWatch: flag,
   hasRoute: flag,
+  endsEarly: flag,
+  /** The source's own; the user's is among their choices. */
+  title: optional(v.nullable(v.string())),
   /** Its best effort at each record distance that it holds. */
   efforts: optional(v.array(v.tuple([v.number(), v.number()])), []),
   /** It comes from a kept file, not from the health store. */

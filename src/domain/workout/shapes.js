@@ -41,7 +41,14 @@
  * @property {number[]} breaks When each track segment after the first begins
  * @property {Lap[]} laps
  *
- * @typedef {WorkoutHeader & Samples & {route: Route | null}} Recording What every source yields.
+ * @typedef {object} Remarks What only some sources say.
+ * @property {string} [title]
+ * @property {boolean} [endsEarly] The file was never closed, and stops before the workout did
+ * @property {boolean} [isAssisted] An e-bike, which sets no records
+ * @property {boolean} [isUndated] Its clock counted from power-on, so only the user knows the day
+ * @property {number} [poolLengthM]
+ *
+ * @typedef {WorkoutHeader & Samples & Remarks & {route: Route | null}} Recording What every source yields.
  *
  * @typedef {object} Analysed What the analysis adds to a header, or always fills in.
  * @property {Sport} sport

@@ -16,6 +16,8 @@ export const summariseUnread = (header) => ({
   avgHr: header.avgHr || null,
   elevationGainM: null,
   hasRoute: false,
+  endsEarly: false,
+  title: null,
   efforts: [],
   kept: false,
   unread: true,
@@ -41,6 +43,8 @@ export function summarise(recording, kept) {
     elevationGainM: roundForStorage(summary.elevationGainM),
     avgHr: roundForStorage(summary.avgHr),
     hasRoute: summary.hasRoute,
+    endsEarly: recording.endsEarly === true,
+    title: recording.title || null,
     efforts: areValid
       ? efforts.map(([seconds, offsetM]) => [roundForStorage(seconds), Math.round(offsetM)])
       : [],

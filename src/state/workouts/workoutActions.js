@@ -39,6 +39,23 @@ export function createWorkoutActions(services, loadEntries) {
     if (inHealth.length > 0) notices.show({ text: t('logbook:stillInHealth') });
   }
 
+  /**
+   * Keeps files that have been read. Each call saves and redraws once, so many files are best given together.
+   * @param {{name: string, bytes: Uint8Array, recordings: object[], title?: string, note?: string}[]} files
+   * @returns {Promise<{ids: string[], added: number, copies: number}[]>} A copy is kept, but adds no workout
+   */
+  async function keepFiles(files) {
+    const results = [];
+    for (const file of files) {
+      await loadEntries();
+      const { ids, newIds } = await keepFile(services, file);
+      const withCopies = (await loadEntries()).filter((entry) => entry.copies.length > 0);
+      const copies = newIds.filter((id) => withCopies.some((entry) => standsFor(entry, id))).length;
+      results.push({ ids, added: newIds.length - copies, copies });
+    }
+    return results;
+  }
+
   return {
     setFavourite: withEntry((entry, id, favourite) => chooseForAll(entry, { favourite })),
     setLeftOut: withEntry((entry, id, leftOut) => chooseForAll(entry, { leftOut })),
@@ -58,14 +75,8 @@ export function createWorkoutActions(services, loadEntries) {
 
     // The rest reject when they fail, and their callers say why.
 
-    /** @returns {Promise<{ids: string[], added: number, copies: number}>} A copy is kept, but adds no workout */
-    async keepFile(file) {
-      await loadEntries();
-      const { ids, newIds } = await keepFile(services, file);
-      const withCopies = (await loadEntries()).filter((entry) => entry.copies.length > 0);
-      const copies = newIds.filter((id) => withCopies.some((entry) => standsFor(entry, id))).length;
-      return { ids, added: newIds.length - copies, copies };
-    },
+    keepFiles,
+    keepFile: async (file) => (await keepFiles([file]))[0],
 
     readRecording: (id) => readWholeRecording(services, id),
 

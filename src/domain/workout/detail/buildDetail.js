@@ -5,7 +5,7 @@ import { packProfile } from './distanceProfile';
 import { packRouteLine } from './routeLine';
 
 /** Raise this when a change to the analysis makes cached details or summaries out of date. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 
 /**
  * @param {import('../shapes').Analysis} analysis
