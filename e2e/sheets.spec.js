@@ -7,7 +7,7 @@ const headerTop = async (page) => (await headerOf(page).boundingBox()).y;
 
 async function dragHeader(page, distance) {
   const from = await centreOf(headerOf(page));
-  await dragByTouch(page, from, { ...from, y: from.y + distance });
+  await dragByTouch(page, from, { ...from, y: from.y + distance }, { fling: false });
 }
 
 async function openHour(page) {

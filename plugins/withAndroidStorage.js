@@ -10,17 +10,18 @@ const {
 /** AsyncStorage's own limit is 6 MB, which a lifetime of workouts outgrows. */
 const STORAGE_MB = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' };
 
-const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
-  .map((domain) => `    <exclude domain="${domain}" path="." />`)
-  .join('\n');
+const listDomains = (rule) =>
+  ['root', 'file', 'database', 'sharedpref', 'external']
+    .map((domain) => `    <${rule} domain="${domain}" path="." />`)
+    .join('\n');
 
 const RULES = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>
   <cloud-backup>
-${EXCLUSIONS}
+${listDomains('exclude')}
   </cloud-backup>
   <device-transfer>
-${EXCLUSIONS}
+${listDomains('include')}
   </device-transfer>
 </data-extraction-rules>
 `;
@@ -28,13 +29,13 @@ ${EXCLUSIONS}
 async function writeRules(config) {
   const folder = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res/xml');
   await mkdir(folder, { recursive: true });
-  await writeFile(path.join(folder, 'no_extraction.xml'), RULES);
+  await writeFile(path.join(folder, 'data_extraction_rules.xml'), RULES);
   return config;
 }
 
 function nameRules(config) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
-  application.$['android:dataExtractionRules'] = '@xml/no_extraction';
+  application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
   return config;
 }
 
@@ -43,7 +44,7 @@ function raiseLimit(config) {
   return config;
 }
 
-/** From Android 12, `allowBackup: false` alone still lets health data be copied to another device. */
+/** From Android 12 these rules decide: nothing goes to a cloud, and all moves directly to the user's next phone. */
 module.exports = function withAndroidStorage(config) {
   const withRules = withAndroidManifest(withDangerousMod(config, ['android', writeRules]), nameRules);
   return withGradleProperties(withRules, raiseLimit);

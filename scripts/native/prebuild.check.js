@@ -191,13 +191,13 @@ describe('Android', () => {
     assert.ok(named(false).includes('ACCESS_FINE_LOCATION'));
   });
 
-  test('backup and device transfer are off', async () => {
+  test('cloud backup is off, and the direct transfer to a new phone is on', async () => {
     const [{ $: application }] = (await readManifest()).application;
     assert.equal(application['android:allowBackup'], 'false');
     const rules = read(`${MAIN}/res/${application['android:dataExtractionRules'].slice(1)}.xml`);
     assert.match(
       rules,
-      /<cloud-backup>\s*<exclude domain="root".*<device-transfer>\s*<exclude domain="root"/s,
+      /<cloud-backup>\s*<exclude domain="root".*<device-transfer>\s*<include domain="root"/s,
     );
   });
 

@@ -6,6 +6,7 @@ import { createStore, useStore } from 'zustand';
  * @property {() => number} now The clock
  * @property {ReturnType<typeof import('@/storage/jsonRows').openJsonRows>} storage
  * @property {import('@/storage/keptFiles').KeptFiles} keptFiles
+ * @property {import('@/storage/keptFiles').KeptFiles} keptDetails Their workouts' details, which can be built again
  * @property {import('@/sources/contracts').HealthSource} health
  * @property {import('@/sources/contracts').WeatherSource} weather
  * @property {import('@/sources/contracts').WatchLink} watch

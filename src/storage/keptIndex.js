@@ -1,12 +1,8 @@
+import { group } from 'd3-array';
 import { STORAGE_KEYS } from './keys';
 import { logbookRows } from './logbookRows';
 
-/**
- * @typedef {object} KeptFile
- * @property {string} name As it was opened
- * @property {Record<string, import('@/domain/workout/shapes').Sport | null>} sports By workout id; null once
- *   the user has removed that workout
- */
+/** @typedef {import('./logbookRows').KeptFile} KeptFile */
 
 /** The kept files by source id. Its last character picks the row, so that years of files make no large one. */
 export function openKeptIndex(storage) {
@@ -19,12 +15,18 @@ export function openKeptIndex(storage) {
       return Object.assign({}, ...(await Promise.all(parts.map((part) => rows.keptIndex(part).read()))));
     },
 
-    /** @param {(file: KeptFile | undefined) => KeptFile | undefined} change */
-    update: (sourceId, change) =>
-      rows.keptIndex(sourceId.slice(-1)).update((stored) => {
-        const { [sourceId]: before, ...others } = stored ?? {};
-        const file = change(before);
-        return file ? { ...others, [sourceId]: file } : others;
-      }),
+    /** @param {(file: KeptFile | undefined, sourceId: string) => KeptFile | undefined} change Undefined is no entry */
+    async update(sourceIds, change) {
+      for (const [part, ids] of group(sourceIds, (sourceId) => sourceId.slice(-1))) {
+        await rows.keptIndex(part).update((stored) => {
+          const files = { ...stored };
+          for (const sourceId of ids) {
+            files[sourceId] = change(files[sourceId], sourceId);
+            if (!files[sourceId]) delete files[sourceId];
+          }
+          return files;
+        });
+      }
+    },
   };
 }

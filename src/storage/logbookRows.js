@@ -11,7 +11,7 @@ const text = v.optional(v.string());
 const Choice = v.object({ favourite: isOn, leftOut: isOn, preferred: isOn, title: text, note: text });
 
 /** A workout's detail, good for one version of the analysis and one stamp of the recording. */
-const StampedDetail = v.object({ version: v.number(), stamp: v.string(), detail: v.looseObject({}) });
+export const StampedDetail = v.object({ version: v.number(), stamp: v.string(), detail: v.looseObject({}) });
 
 /** All that a launch shows before it reads any month. */
 const LaunchSnapshot = v.object({
@@ -53,12 +53,23 @@ const Records = v.array(
   }),
 );
 
-const KeptIndex = byId(v.object({ name: v.string(), sports: byId(v.nullable(v.picklist(SPORTS))) }));
+/** @typedef {v.InferOutput<typeof KeptFile>} KeptFile */
+const KeptFile = v.object({
+  /** As it was opened. */
+  name: v.string(),
+  /** By workout id; null once the user has removed that workout. */
+  sports: byId(v.nullable(v.picklist(SPORTS))),
+  /** The start that the user gave to each workout whose clock was not set. */
+  starts: v.optional(byId(v.number())),
+  backedUp: isOn,
+});
+
+export const KeptIndex = byId(KeptFile);
 
 /** Each cached detail's workout id and size, the last used first. */
 const DetailUse = v.array(v.tuple([v.string(), v.number()]));
 
-const Choices = byId(Choice);
+export const Choices = byId(Choice);
 
 /** The logbook's rows, each of which can tell a valid value from a damaged one. */
 export function logbookRows(storage) {

@@ -103,7 +103,7 @@ describe.each(RELEASES)('what %s stored', (release) => {
     async function rewriteEverything(phone) {
       const opened = await openAll(phone);
       const writer = getWorkoutWriter(opened.services).getState();
-      for (const { id, weather } of opened.logbook().entries) await writer.saveWeather(id, weather);
+      for (const { id, weather } of opened.logbook().entries) await writer.saveWeather([[id, weather]]);
       await opened.settings().change({});
       await yieldToUi();
     }

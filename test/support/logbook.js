@@ -15,6 +15,7 @@ import { testServices } from './services';
 export const newPhone = (recordings, options) => ({
   backend: memoryBackend(),
   keptFiles: memoryFiles(),
+  keptDetails: memoryFiles(),
   health: scriptedHealth(recordings, options),
 });
 

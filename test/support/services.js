@@ -14,6 +14,7 @@ export function testServices({ backend = memoryBackend(), ...overrides } = {}) {
     watch: createSampleWatch(),
     weather: { kind: 'none' },
     keptFiles: memoryFiles(),
+    keptDetails: memoryFiles(),
     health: createSampleHealth({ workouts: () => [] }),
     ...overrides,
   };

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { unzipSync } from 'fflate';
 import { SourceBusy } from '@/sources/contracts';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
-import { unpack } from '@/sources/files/archive/unpack';
 import { gpxFile, newPhone, openApp } from '@test/logbook';
 import { describeWithOutsideFiles } from '@test/outsideFiles';
 import { renderApp } from '@test/renderApp';
@@ -22,6 +22,11 @@ async function launch(phone = newPhone([runOn(1)])) {
   await renderApp({ services: testServices(phone) });
   await shownPage();
   return phone;
+}
+
+async function chooseInYourData(name) {
+  await chooseInMenu('Your data');
+  fireEvent.press(await screen.findByRole('button', { name: RegExp(`^${name}`) }));
 }
 
 async function sharedFile() {
@@ -70,6 +75,11 @@ test.each([
     ({ health }) => health.held.set('run-1', runOn(1, { series: {}, route: null })),
     /only part of this workout/,
   ],
+  [
+    'the source no longer gives a metric that the page charts',
+    ({ health }) => delete health.held.get('run-1').series.altitude,
+    /only part of this workout/,
+  ],
   ['storage is full', () => jest.spyOn(File.prototype, 'write').mockImplementation(fullDisk), /may be full/],
   ['there is no share sheet', () => shareAsync.mockRejectedValueOnce(new Error()), /share sheet could not/],
 ])('an export says why it failed when %s', async (_, spoil, message) => {
@@ -83,13 +93,13 @@ test('all kept workouts go in a ZIP that opens again, and one that cannot be rea
   const [oldest] = keptFiles.files.keys();
   keptFiles.files.set(oldest, keptFiles.files.get(oldest).slice(0, 500));
 
-  await chooseInMenu('Export all kept workouts');
+  await chooseInYourData('Export all kept workouts');
   expect(await screen.findByText(/^2 workouts are ready/, {}, SLOWLY)).toBeOnTheScreen();
   expect(screen.getByText('The workout of 1 Mar 2026 could not be read, and is left out.')).toBeOnTheScreen();
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save or share' })));
 
   const zip = await sharedFile();
-  const files = [...(await unpack(zip)).files];
+  const files = Object.entries(unzipSync(zip.bytes)).map(([name, bytes]) => ({ name, bytes }));
   expect([zip, ...files].map(({ name }) => name)).toEqual([
     'running-log-2027-01-06.zip',
     '2026-03-03-0800-walk.tcx',
@@ -105,7 +115,7 @@ test('with storage full, all kept workouts are still exported', async () => {
   [...phone.backend.rows.keys()]
     .filter((name) => /page|2026-03/.test(name))
     .forEach((name) => phone.backend.rows.delete(name));
-  await chooseInMenu('Export all kept workouts');
+  await chooseInYourData('Export all kept workouts');
   expect(await screen.findByText(/^2 workouts are ready/, {}, SLOWLY)).toBeOnTheScreen();
 });
 
@@ -121,9 +131,29 @@ test('removing a workout takes its export out of the cache', async () => {
   await waitFor(() => expect(exported.exists).toBe(false));
 });
 
+test('a backup is shared as one ZIP, and the reminder goes', async () => {
+  await launch(await phoneWithKept('2026-03-01', '2026-03-02'));
+  await chooseInYourData('Save a backup');
+  const reminder = '2 workouts are only in this app, and in no backup.';
+  const share = await screen.findByRole('button', { name: 'Save or share' }, SLOWLY);
+  expect(screen.getByText(reminder, { includeHiddenElements: true })).toBeOnTheScreen();
+  fireEvent.press(share);
+  const { name, bytes } = await sharedFile();
+  expect([name, Object.keys(unzipSync(bytes)).length]).toEqual(['running-log-backup-2027-01-06.zip', 3]);
+  await waitFor(() => expect(screen.queryByText(reminder, { includeHiddenElements: true })).toBeNull());
+});
+
+test('a backup that does not fit says so, and leaves no part of itself behind', async () => {
+  await launch(await phoneWithKept('2026-03-01'));
+  jest.spyOn(File.prototype, 'write').mockImplementation(fullDisk);
+  await chooseInYourData('Save a backup');
+  expect(await screen.findByText(/may be full/, {}, SLOWLY)).toBeOnTheScreen();
+  expect(new File(Paths.cache, 'exports', 'running-log-backup-2027-01-06.zip').exists).toBe(false);
+});
+
 test('a single kept workout needs no ZIP', async () => {
   await launch(await phoneWithKept('2026-03-01'));
-  await chooseInMenu('Export all kept workouts');
+  await chooseInYourData('Export all kept workouts');
   expect((await sharedFile()).name).toBe('2026-03-01-0800-walk.tcx');
 });
 
@@ -135,6 +165,6 @@ test('a kept workout that is hidden as a duplicate is exported with the rest', a
     .logbook()
     .keepFile(await gpxFile(['2026-03-01', '2026-03-02'], { sport: 'walk' }));
   await launch(phone);
-  await chooseInMenu('Export all kept workouts');
+  await chooseInYourData('Export all kept workouts');
   expect(await screen.findByText(/^3 workouts are ready/, {}, SLOWLY)).toBeOnTheScreen();
 });

@@ -9,4 +9,5 @@ export const deviceServices = (space = 'user') => ({
   location: deviceLocation,
   storage: openJsonRows(AsyncStorage, space),
   keptFiles: openKeptFiles(space),
+  keptDetails: openKeptFiles(`${space}-details`),
 });

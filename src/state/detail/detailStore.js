@@ -1,6 +1,7 @@
 import { ANALYSIS_VERSION, buildDetail } from '@/domain/workout/detail/buildDetail';
 import { createJobSharer } from '@/lib/scheduling';
 import { openDetailCache } from '@/storage/detailCache';
+import { openKeptDetails } from '@/storage/keptDetails';
 import { defineSlice } from '../slice';
 import { IncompleteReadError, rereadWorkout } from '../workouts/readRecording';
 
@@ -16,9 +17,10 @@ const stampDetail = ({ stamp }, analysis) => ({
 });
 const hasSamples = ({ series, route }) => Boolean(route) || Object.keys(series).length > 0;
 
-/** Workouts' details: from memory, else from the cache, else built from the recording. It changes no workout. */
+/** Workouts' details: from memory, else from storage, else built from the recording. It changes no workout. */
 export const [getDetailStore] = defineSlice((services) => {
   const cache = openDetailCache(services.storage);
+  const keptDetails = openKeptDetails(services.keptDetails);
   const memory = new Map();
   const shareJob = createJobSharer();
 
@@ -29,15 +31,24 @@ export const [getDetailStore] = defineSlice((services) => {
     return stamped;
   }
 
-  // A detail can always be built again, so a cache that fails is no error.
+  const getShelf = ({ kept }) => (kept ? keptDetails : cache);
+
+  // A detail can always be built again, so failing to store it is no error.
+  const save = (workout, stamped) =>
+    getShelf(workout)
+      .write(workout.id, hold(workout.id, stamped))
+      .catch(() => {});
+
   function add(workout, analysis) {
-    const stamped = hold(workout.id, stampDetail(workout, analysis));
-    cache.write(workout.id, stamped).catch(() => {});
+    const stamped = stampDetail(workout, analysis);
+    save(workout, stamped);
     return stamped;
   }
 
   async function find(entry) {
-    const cached = await cache.read(entry.id).catch(() => null);
+    const cached = await getShelf(entry)
+      .read(entry.id)
+      .catch(() => null);
     if (matches(cached, entry)) return hold(entry.id, cached);
     const { recording, workout, analysis, isIncomplete } = await rereadWorkout(services, entry.id);
     if (!isIncomplete) return add(workout, analysis);
@@ -50,6 +61,8 @@ export const [getDetailStore] = defineSlice((services) => {
 
   return {
     hold,
+    stamp: stampDetail,
+    save,
     add,
     peek,
 

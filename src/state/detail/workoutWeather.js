@@ -45,7 +45,7 @@ export const [getWorkoutWeatherStore] = defineSlice((services) => {
     );
     const hours = pickOwnHours(await withTimeout(call), span);
     const { saveWeather } = getWorkoutWriter(services).getState();
-    await saveWeather(entry.id, hours).catch(() => unsaved.set(entry.id, hours));
+    await saveWeather([[entry.id, hours]]).catch(() => unsaved.set(entry.id, hours));
     return hours;
   }
 

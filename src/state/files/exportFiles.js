@@ -1,16 +1,22 @@
 import { wallClock } from '@/domain/measures';
+import { yieldToUi } from '@/lib/scheduling';
 import { currentFormat, t } from '@/locale/i18n';
 import { SourceBusy } from '@/sources/contracts';
-import { FileError } from '@/sources/files/FileError';
 import { ShareError } from '@/sources/files/device/ShareError';
+import { FileError } from '@/sources/files/FileError';
 import { StorageError } from '@/storage/StorageError';
-import { IncompleteReadError } from '../workouts/readRecording';
-import { getLogbookStore } from '../workouts/logbook';
-import { yieldToUi } from '@/lib/scheduling';
+import { getBackupStatusStore } from '../backup/backupStatus';
 import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
+import { getLogbookStore } from '../workouts/logbook';
+import { IncompleteReadError } from '../workouts/readRecording';
 
-/** @typedef {{name: string, bytes: Uint8Array, mimeType: string}} ExportedFile */
+/**
+ * @typedef {import('@/storage/workoutTable').StoredWorkout} StoredWorkout
+ * @typedef {object} PackEntry One file of a ZIP, read when its turn comes.
+ * @property {() => Promise<{name: string, bytes: Uint8Array}>} read
+ * @property {StoredWorkout[]} [workouts] If it cannot be read, these are left out. Without any, the ZIP fails
+ */
 
 /** 2026-05-10-0912, by the clock where the workout was. */
 const writeStamp = (instant, utcOffsetMin) =>
@@ -27,11 +33,14 @@ function getFailureCause(error) {
   return error instanceof FileError || error instanceof StorageError ? 'keptUnreadable' : 'unreadable';
 }
 
-/** Exporting one workout as TCX, or all kept ones as TCX files in a ZIP. */
+const loadSharing = () => import('@/sources/files/device/shareFile');
+
+/** What goes out: one workout as TCX, all kept ones as TCX files in a ZIP, and a backup. */
 export const [getExportStore, useExportStore] = defineSlice((services, set, get) => {
   const logbook = () => getLogbookStore(services).getState();
   const notices = getNoticeStore(services).getState();
   let isBusy = false;
+  let packed = null;
 
   /** One export at a time: a second tap must not open a second share sheet. */
   async function attempt(job) {
@@ -49,61 +58,88 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
     }
   }
 
-  async function tcxFileOf(id) {
+  async function buildTcxFile(id) {
     const recording = await logbook().readRecording(id);
     const { writeTcx } = await import('@/domain/tcx/writeTcx');
     const bytes = new TextEncoder().encode(writeTcx(recording, { unitM: currentFormat().unitM }));
     return { name: `${nameExport(recording)}.tcx`, bytes, mimeType: 'application/vnd.garmin.tcx+xml' };
   }
 
-  const share = async (file) => (await import('@/sources/files/device/shareFile')).shareFile(file);
+  const shareTcx = async (id) => (await loadSharing()).shareFile(await buildTcxFile(id));
 
-  async function pack(entries) {
-    const { startZips } = await import('@/sources/files/archive/zip');
-    const zips = startZips();
-    const unread = [];
-    set({ visible: true, done: 0, total: entries.length, unread, archives: null, problem: null });
-    for (const entry of entries) {
+  /** @returns {Promise<StoredWorkout[] | null>} Those that were packed; null if the user closed the sheet */
+  async function writeZip(file, entries) {
+    const zip = (await import('@/sources/files/archive/createZip')).createZip(file.append);
+    const included = [];
+    for (const { read, workouts } of entries) {
       await yieldToUi();
-      if (!get().visible) return;
-      await tcxFileOf(entry.id).then(zips.add, () => unread.push(entry));
+      if (!get().visible) return null;
+      const entry = await read().catch((error) => {
+        if (!workouts) throw error;
+        set({ unread: [...get().unread, ...workouts] });
+      });
+      if (entry) await zip.add(entry);
+      if (entry && workouts) included.push(...workouts);
       set({ done: get().done + 1 });
     }
-    const name = `running-log-${writeStamp(services.now()).slice(0, 10)}`;
-    const archives = zips.finish().map((bytes, index, all) => ({
-      name: all.length === 1 ? `${name}.zip` : `${name}-${index + 1}.zip`,
-      bytes,
-      mimeType: 'application/zip',
-    }));
-    if (get().visible) set({ archives, unread: [...unread] });
+    zip.finish();
+    return included;
+  }
+
+  /** @param {() => Promise<PackEntry[]>} listEntries */
+  async function pack(kind, listEntries) {
+    set({ visible: true, kind, done: 0, total: 0, unread: [], packedCount: null, problem: null });
+    const entries = await listEntries();
+    set({ total: entries.length });
+    const day = writeStamp(services.now()).slice(0, 10);
+    const name = `running-log-${kind === 'backup' ? 'backup-' : ''}${day}.zip`;
+    const file = await (await loadSharing()).createOutgoingFile({ name, mimeType: 'application/zip' });
+    let workouts = null;
+    try {
+      workouts = await writeZip(file, entries);
+    } finally {
+      if (!workouts) file.discard();
+    }
+    packed = { file, workouts };
+    if (workouts) set({ packedCount: workouts.length });
   }
 
   return {
-    /** These tell how exporting all kept workouts goes. */
+    /** These tell how the packing of a ZIP goes. */
     visible: false,
+    /** @type {'tcx' | 'backup'} */
+    kind: 'tcx',
     done: 0,
     total: 0,
-    /** @type {import('@/storage/workoutTable').StoredWorkout[]} Those that could not be read, and are left out */
+    /** @type {StoredWorkout[]} Those that could not be read, and are left out */
     unread: [],
-    /** @type {ExportedFile[] | null} Null until they are packed */
-    archives: null,
+    /** @type {number | null} The workouts in the ZIP; null until it is whole */
+    packedCount: null,
     problem: null,
 
-    exportWorkout: (id) => attempt(async () => share(await tcxFileOf(id))),
+    exportWorkout: (id) => attempt(() => shareTcx(id)),
 
     exportAllKept: () =>
       attempt(async () => {
         const kept = await logbook().listKept();
+        const toEntry = (workout) => ({ workouts: [workout], read: () => buildTcxFile(workout.id) });
         if (kept.length === 0) notices.show({ text: t('files:noneKept') });
-        else if (kept.length === 1) await share(await tcxFileOf(kept[0].id));
-        else await pack(kept);
+        else if (kept.length === 1) await shareTcx(kept[0].id);
+        else await pack('tcx', async () => kept.map(toEntry));
       }),
 
-    shareArchive(archive) {
-      set({ problem: null });
-      return attempt(() => share(archive));
-    },
+    saveBackup: () =>
+      attempt(() => pack('backup', async () => (await import('../backup/writeBackup')).listBackup(services))),
 
-    close: () => set({ visible: false, archives: null }),
+    shareZip: () =>
+      attempt(async () => {
+        set({ problem: null });
+        await packed.file.share();
+        if (get().kind !== 'backup') return;
+        const sourceIds = packed.workouts.map(({ sourceId }) => sourceId);
+        await getBackupStatusStore(services).getState().markBackedUp(sourceIds);
+      }),
+
+    close: () => set({ visible: false }),
   };
 });

@@ -1,4 +1,4 @@
-import { withSport } from '@/sources/files/fileSports';
+import { withAnswers } from '@/sources/files/withAnswers';
 import { StorageError } from '@/storage/StorageError';
 
 const FILE_SUFFIX = '.workouts';
@@ -12,10 +12,14 @@ export const writeKeptFile = ({ keptFiles }, sourceId, bytes) => keptFiles.write
 
 export const removeKeptFile = ({ keptFiles }, sourceId) => keptFiles.remove(fileName(sourceId));
 
-export async function listKeptSourceIds({ keptFiles }) {
-  const names = (await keptFiles.list()).filter((name) => name.endsWith(FILE_SUFFIX));
-  return new Set(names.map((name) => name.slice(0, -FILE_SUFFIX.length)));
-}
+/** Null for a name that is no workout file's. */
+export const getSourceIdFromName = (name) =>
+  name.endsWith(FILE_SUFFIX) ? name.slice(0, -FILE_SUFFIX.length) : null;
+
+export const isRouteName = (name) => /^[\w-]+\.route$/.test(name);
+
+export const listKeptSourceIds = async ({ keptFiles }) =>
+  new Set((await keptFiles.list()).flatMap((name) => getSourceIdFromName(name) ?? []));
 
 /** @returns {Promise<import('@/domain/workout/shapes').Recording[]>} */
 export async function readKeptFile({ keptFiles }, sourceId, name) {
@@ -27,11 +31,11 @@ export async function readKeptFile({ keptFiles }, sourceId, name) {
   return recordings;
 }
 
-export async function readKeptRecording(services, { id, sourceId, sourceName, sport }) {
+export async function readKeptRecording(services, { id, sourceId, sourceName, sport, start }) {
   const recordings = await readKeptFile(services, sourceId, sourceName);
-  return withSport(
+  return withAnswers(
     recordings.find((each) => each.id === id),
-    sport,
+    { sport, start },
   );
 }
 

@@ -1,124 +1,115 @@
 import { createTimeSlicer } from '@/lib/scheduling';
-import { withSport } from '@/sources/files/fileSports';
 import { openKeptIndex } from '@/storage/keptIndex';
 import { getDetailStore } from '../detail/detailStore';
 import { forEachId, getChoiceStore } from '../workouts/choices';
 import { summarise } from '../workouts/summarise';
 import { getWorkoutWriter } from '../workouts/workoutWriter';
-import { listKeptSourceIds, readKeptFile, removeKeptFile, writeKeptFile } from './keptBytes';
+import { listKeptSourceIds, removeKeptFile, writeKeptFile } from './keptBytes';
+import { describeInIndex, inKeptTurn, reconcile } from './reconcileImports';
 
 // A workout is kept when the index names it and its file's bytes are there. The write that makes that true, or
 // false, decides what the user is told. All else follows from it, and `reconcile` finishes what could not.
 
-const openIndex = ({ storage }) => openKeptIndex(storage);
-const inTurn = ({ storage }, task) => storage.inTurn('kept', task);
+/**
+ * @typedef {object} ReadFile
+ * @property {string} name
+ * @property {Uint8Array} bytes
+ * @property {import('@/domain/workout/shapes').Recording[]} recordings Those to keep, each with its sport
+ * @property {string} [title] The user's own, as a service's list of activities gives it
+ * @property {string} [note]
+ */
+
+const getSourceId = (file) => file.recordings[0].sourceId;
 const getWriter = (services) => getWorkoutWriter(services).getState();
-const mapSports = (workouts) => Object.fromEntries(workouts.map(({ id, sport }) => [id, sport]));
-const forgetChoices = (services, ids) => getChoiceStore(services).getState().change(forEachId(ids, null));
 
-/** The next opening reconciles again. */
-const leaveForLater = () => {};
-
-async function summariseAll(services, recordings) {
+/** Each new workout, without the analysis, which would hold all of a batch's samples in memory twice. */
+async function summariseNew(services, files, stored) {
   const pause = createTimeSlicer();
-  const workouts = [];
-  for (const recording of recordings) {
-    const { workout, analysis } = summarise(recording, true);
-    getDetailStore(services).getState().add(workout, analysis);
-    workouts.push(workout);
-    await pause();
+  const fresh = new Map();
+  for (const file of files) {
+    for (const recording of file.recordings.filter(({ id }) => !stored.has(id) && !fresh.has(id))) {
+      const { workout, analysis } = summarise(recording, true);
+      await pause();
+      fresh.set(workout.id, {
+        file,
+        workout,
+        stamped: getDetailStore(services).getState().stamp(workout, analysis),
+      });
+      await pause();
+    }
   }
-  return workouts;
+  return [...fresh.values()];
+}
+
+/** All of the files or, where storage fails, none. */
+async function writeFiles(services, files, stored) {
+  const bySourceId = new Map(files.map((file) => [getSourceId(file), file]).reverse());
+  const present = await listKeptSourceIds(services);
+  const sourceIds = [...bySourceId.keys()];
+  const writeBytes = (sourceId) => writeKeptFile(services, sourceId, bySourceId.get(sourceId).bytes);
+
+  // Opening a file again repairs a damaged copy.
+  for (const sourceId of sourceIds.filter((each) => present.has(each))) await writeBytes(sourceId);
+  await openKeptIndex(services.storage).update(sourceIds, (indexed, sourceId) => {
+    const { name, recordings } = bySourceId.get(sourceId);
+    return describeInIndex({ name, ...indexed }, recordings, stored);
+  });
+  const added = sourceIds.filter((each) => !present.has(each));
+  try {
+    for (const sourceId of added) await writeBytes(sourceId);
+  } catch (error) {
+    await Promise.allSettled(added.map((sourceId) => removeKeptFile(services, sourceId)));
+    throw error;
+  }
 }
 
 /**
- * Keeps a file's bytes and stores its workouts. One that is stored already stays as it is.
- * @returns {Promise<{ids: string[], newIds: string[]}>}
+ * Keeps the files' bytes and stores their workouts. One that is stored already stays as it is.
+ * @param {ReadFile[]} files
+ * @returns {Promise<string[][]>} For each file, the ids that are new
  */
-export const keepFile = (services, { name, bytes, recordings }) =>
-  inTurn(services, async () => {
+export const keepFiles = (services, files) =>
+  inKeptTurn(services, async () => {
     const stored = await getWriter(services).reload();
-    const fresh = recordings.filter(({ id }) => !stored.has(id));
-    const newIds = fresh.map(({ id }) => id);
-    const put = await summariseAll(services, fresh);
-    await forgetChoices(services, newIds);
+    const fresh = await summariseNew(services, files, stored);
+    const choices = getChoiceStore(services).getState();
+    await choices.change(
+      forEachId(
+        fresh.map(({ workout }) => workout.id),
+        null,
+      ),
+    );
+    await choices.change(
+      Object.fromEntries(fresh.map(({ workout, file: { title, note } }) => [workout.id, { title, note }])),
+    );
 
-    const { sourceId } = recordings[0];
-    const sports = mapSports(recordings.map((each) => stored.get(each.id) ?? each));
-    const writeIndex = () => openIndex(services).update(sourceId, (file) => ({ name, ...file, sports }));
-    // Also when they are there already: opening a file again repairs a damaged copy.
-    const writeBytes = () => writeKeptFile(services, sourceId, bytes);
-    const hasBytes = (await listKeptSourceIds(services)).has(sourceId);
-    for (const write of hasBytes ? [writeBytes, writeIndex] : [writeIndex, writeBytes]) await write();
-
-    await getWriter(services).saveKept({ put });
-    return { ids: recordings.map(({ id }) => id), newIds };
+    await writeFiles(services, files, stored);
+    for (const { workout, stamped } of fresh)
+      await getDetailStore(services).getState().save(workout, stamped);
+    await getWriter(services).saveKept({ put: fresh.map(({ workout }) => workout) });
+    return files.map((file) => fresh.filter((each) => each.file === file).map(({ workout }) => workout.id));
   });
 
-/** Removes kept workouts, in this order. A file's bytes go with the last of its workouts. */
-export const removeKeptWorkouts = (services, ids) =>
-  inTurn(services, async () => {
+/**
+ * Gives kept workouts another sport, in this order. Null removes them, and a file's bytes go with the last.
+ * @param {import('@/domain/sports').Sport | null} sport
+ */
+export const setKeptSport = (services, ids, sport) =>
+  inKeptTurn(services, async () => {
     const stored = await getWriter(services).reload();
     try {
       for (const { id, sourceId, sourceName } of ids.flatMap((each) => stored.get(each) ?? [])) {
-        await openIndex(services).update(sourceId, (indexed) => {
+        await openKeptIndex(services.storage).update([sourceId], (indexed) => {
           const inFile = [...stored.values()].filter((workout) => workout.sourceId === sourceId);
-          const file = indexed ?? { name: sourceName, sports: mapSports(inFile) };
-          return { ...file, sports: { ...file.sports, [id]: null } };
+          const file = indexed ?? describeInIndex({ name: sourceName }, inFile, stored);
+          return {
+            ...file,
+            sports: { ...file.sports, [id]: sport },
+            backedUp: sport === null && file.backedUp,
+          };
         });
       }
     } finally {
       await reconcile(services);
     }
   });
-
-/** Makes the bytes, the month rows and the choices agree with the index, whichever was lost or left behind. */
-export const reconcileImports = (services) => inTurn(services, () => reconcile(services));
-
-async function reconcile(services) {
-  const stored = await getWriter(services).reload();
-  const index = await openIndex(services).read();
-  const present = await listKeptSourceIds(services);
-  const listIds = ({ sports }, isWanted) =>
-    Object.keys(sports).filter((id) => Boolean(sports[id]) === isWanted);
-
-  const unwantedIds = Object.values(index).flatMap((file) => listIds(file, false));
-  const removeIds = unwantedIds.filter((id) => stored.has(id));
-  const monthsAgree = await getWriter(services).saveKept({ removeIds });
-  await Promise.all(removeIds.map(getDetailStore(services).getState().forget));
-  if (unwantedIds.length > 0) await forgetChoices(services, unwantedIds).catch(leaveForLater);
-
-  for (const sourceId of new Set([...Object.keys(index), ...present])) {
-    const file = index[sourceId];
-    const wantedIds = file && listIds(file, true);
-    if (wantedIds?.length === 0) await dropFile(services, sourceId, monthsAgree).catch(leaveForLater);
-    else if (present.has(sourceId) && !wantedIds?.every((id) => stored.has(id))) {
-      await restoreFile(services, sourceId, file, stored);
-    }
-  }
-}
-
-/** The index remembers a removal for as long as a month still holds the workout. */
-async function dropFile(services, sourceId, monthsAgree) {
-  await removeKeptFile(services, sourceId);
-  if (monthsAgree) await openIndex(services).update(sourceId, () => undefined);
-}
-
-/** Rebuilds a file's entry in the index, or its workouts, from its bytes. */
-async function restoreFile(services, sourceId, file, stored) {
-  const name = file?.name ?? '';
-  // Bytes that cannot be read are left as they are, and tried again on the next opening.
-  const read = await readKeptFile(services, sourceId, name).catch(() => null);
-  if (!read) return;
-  const recordings = read
-    .filter(({ id }) => !file || file.sports[id])
-    .map((each) => withSport(each, file?.sports[each.id] ?? stored.get(each.id)?.sport ?? 'other'));
-  if (!file) {
-    const sports = mapSports(recordings);
-    await openIndex(services)
-      .update(sourceId, () => ({ name, sports }))
-      .catch(leaveForLater);
-  }
-  const missing = recordings.filter(({ id }) => !stored.has(id));
-  await getWriter(services).saveKept({ put: await summariseAll(services, missing) });
-}

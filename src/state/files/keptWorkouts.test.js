@@ -1,6 +1,8 @@
 import { speak } from '@test/locales';
 import { gpxFile, newPhone, openApp, startApp } from '@test/logbook';
 import { runOn } from '@test/scriptedHealth';
+import { fileOf, tcxOf } from '@test/xmlFiles';
+import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 
 const DAYS = ['2026-03-01', '2026-05-01'];
 
@@ -98,4 +100,54 @@ test('without health access only kept workouts show, and the others are not lost
   expect(app.ids()).toEqual(ids);
   await app.logbook().refresh();
   expect(app.ids()).toEqual(['run-1', ...ids]);
+});
+
+test('a kept workout takes another sport for good, with its records, and keeps its star', async () => {
+  const { phone, app, ids } = await phoneWithFile(await gpxFile(DAYS));
+  await app.logbook().setFavourite(ids[0], true);
+  await app.logbook().changeSport(ids[0], 'cycle');
+  phone.backend.rows.delete('user/month/2026-03');
+  for (const each of [app, await openApp(phone)]) {
+    expect(each.logbook().entries).toMatchObject([{ sport: 'run' }, { sport: 'cycle', favourite: true }]);
+    expect(each.logbook().records.filter(({ sport }) => sport === 'cycle')).toHaveLength(2);
+    expect((await each.detail(ids[0])).sport).toBe('cycle');
+  }
+});
+
+test.each([
+  ['walk', { cadence: 170, runPower: 250 }],
+  ['cycle', { cycleCadence: 85, cyclePower: 250 }],
+])('a file that says run becomes a %s, with cadence and power to match', async (sport, expected) => {
+  const file = fileOf(tcxOf(runOn(9, { legs: [{ distanceM: 2000, cadence: 170, runPower: 250 }] })));
+  const { app, ids } = await phoneWithFile({ ...file, recordings: await readWorkoutFile(file) });
+  await app.logbook().changeSport(ids[0], sport);
+  const { distance, altitude, ...series } = (await app.logbook().readRecording(ids[0])).series;
+  expect(Object.fromEntries(Object.entries(series).map(([name, { v }]) => [name, v[1]]))).toEqual(expected);
+});
+
+test('a kept workout’s page needs no parsing after a restart, and goes with the workout', async () => {
+  const { phone, ids } = await phoneWithFile(await gpxFile(DAYS));
+  const app = await openApp(phone);
+  const reads = jest.spyOn(phone.keptFiles, 'read');
+  expect((await app.detail(ids[0])).activeSeconds).toBe(600);
+  expect(reads).not.toHaveBeenCalled();
+  await app.logbook().removeKept(ids[0]);
+  expect([...phone.keptDetails.files.keys()]).toEqual([ids[1]]);
+});
+
+test('files that are kept together are all kept or none, and each is counted once', async () => {
+  const files = await Promise.all(['A', 'A', 'B'].map((creator) => gpxFile([DAYS[0]], { creator })));
+  const phone = newPhone();
+  const app = await openApp(phone);
+  const { write } = phone.keptFiles;
+  jest.spyOn(phone.keptFiles, 'write').mockImplementationOnce(write).mockRejectedValueOnce(new Error('Full'));
+  await expect(app.logbook().keepFiles(files)).rejects.toThrow('Full');
+  expect((await openApp(phone)).ids()).toEqual([]);
+
+  const results = await app.logbook().keepFiles(files);
+  expect(results.map(({ added, copies }) => [added, copies])).toEqual([
+    [1, 0],
+    [0, 0],
+    [0, 1],
+  ]);
 });

@@ -109,6 +109,15 @@ export const [getPlanStore, usePlans] = defineSlice((services, set, get) => {
       return true;
     },
 
+    /** Takes a backup's record of a plan, unless this device has that edit or a later one. */
+    async restore(record) {
+      if (!isValidRecord(record)) return 'invalid';
+      const stored = await getRow(record.id).read();
+      if (stored && !stored.removed && stored.updatedAt >= record.updatedAt) return 'known';
+      await write(record, record.updatedAt);
+      return 'restored';
+    },
+
     retry: (id) => change(id, resetFailed).catch(showError),
   };
 });

@@ -18,10 +18,11 @@ const SettingsShape = v.object({
   healthAsked: v.optional(v.boolean(), false),
 });
 
+const getRow = ({ storage }) => storage.row(STORAGE_KEYS.settings, (value) => v.is(SettingsShape, value));
 const applyDefaults = (stored) => v.parse(SettingsShape, stored ?? {});
 
 export const [getSettingsStore, useSettingsSlice] = defineSlice((services, set) => {
-  const row = services.storage.row(STORAGE_KEYS.settings, (value) => v.is(SettingsShape, value));
+  const row = getRow(services);
   const showError = (error) => getNoticeStore(services).getState().showError(error);
   /** Changes still being saved. They are laid over each read, so that a slow read cannot undo them. */
   const unsaved = new Set();
@@ -43,3 +44,16 @@ export const [getSettingsStore, useSettingsSlice] = defineSlice((services, set) 
     },
   };
 });
+
+/** What the user has set, for a backup. Whether health access was asked is true of this device alone. */
+export async function readStoredSettings(services) {
+  const { healthAsked, ...settings } = (await getRow(services).read()) ?? {};
+  return settings;
+}
+
+/** Takes a backup's settings where this device has set none. One that is not valid is passed over. */
+export async function restoreSettings(services, { healthAsked, ...backedUp }) {
+  const valid = Object.entries(backedUp).filter(([name, value]) => v.is(SettingsShape, { [name]: value }));
+  await getRow(services).update((stored) => ({ ...Object.fromEntries(valid), ...stored }));
+  await getSettingsStore(services).getState().load();
+}

@@ -18,15 +18,25 @@ function applyChanges(stored, changes) {
 export const [getChoiceStore] = defineSlice(({ storage }, set) => {
   const row = logbookRows(storage).choices;
   const load = async () => set({ byId: (await row.read()) ?? {} });
+  const update = async (change) => set({ byId: (await row.update(change)) ?? {} });
   row.watch(() => load().catch(() => {}));
 
   return {
     /** @type {Record<string, Choice> | null} Null until they are read */
     byId: null,
     load,
+    /** Takes a backup's choices where this device has made none. */
+    restore: (backedUp) =>
+      update((stored) =>
+        applyChanges(
+          stored,
+          Object.fromEntries(
+            Object.entries(backedUp).map(([id, choice]) => [id, { ...choice, ...stored?.[id] }]),
+          ),
+        ),
+      ),
     /** @param {Record<string, Choice | null>} changes By workout id; null forgets all of its choices */
-    change: async (changes) =>
-      set({ byId: (await row.update((stored) => applyChanges(stored, changes))) ?? {} }),
+    change: (changes) => update((stored) => applyChanges(stored, changes)),
   };
 });
 

@@ -4,7 +4,8 @@ import { withTimeout } from '@/lib/withTimeout';
 import { t } from '@/locale/i18n';
 import { SourceBusy } from '@/sources/contracts';
 import { StorageError } from '@/storage/StorageError';
-import { reconcileImports } from '../files/keptWorkouts';
+import { applyRestoredWeather } from '../backup/restoredWeather';
+import { reconcileImports } from '../files/reconcileImports';
 import { importFromHealth } from '../healthSync/importFromHealth';
 import { askForAccess, askForNewTypes, readAccess } from '../healthSync/permissions';
 import { getNoticeStore } from '../notices';
@@ -107,7 +108,8 @@ export const [getLogbookStore, useLogbook] = defineSlice((services, set, get) =>
     if (errors.length > 0) reportError(errors[0]);
     else set({ status: 'ready', error: null });
     if (!get().complete) return;
-    // The user did not ask for this, and the old figures stay, so the next opening tries again without a word.
+    // The user did not ask for these, and nothing is lost, so the next opening tries again without a word.
+    await applyRestoredWeather(services).catch(() => {});
     await reanalyse({ mayReadHealth }).catch(() => {});
     await saveSnapshot();
   });

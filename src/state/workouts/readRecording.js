@@ -42,10 +42,3 @@ export async function rereadWorkout(services, id) {
   const { workout, analysis } = summarise(recording, before.kept);
   return { before, recording, workout, analysis, isIncomplete: isPoorer(workout, before) };
 }
-
-/** @returns {Promise<Recording>} Rejects rather than give less than the workout's page shows */
-export async function readWholeRecording(services, id) {
-  const { recording, isIncomplete } = await rereadWorkout(services, id);
-  if (isIncomplete) throw new IncompleteReadError();
-  return recording;
-}

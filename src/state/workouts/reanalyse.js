@@ -1,6 +1,7 @@
 import { ANALYSIS_VERSION } from '@/domain/workout/detail/buildDetail';
 import { createTimeSlicer } from '@/lib/scheduling';
 import { SourceBusy } from '@/sources/contracts';
+import { getDetailStore } from '../detail/detailStore';
 import { rereadWorkout } from './readRecording';
 import { getWorkoutWriter } from './workoutWriter';
 
@@ -34,7 +35,8 @@ export function createReanalysis(services) {
     for (const { id, kept } of outdated) {
       if (!kept && !canReadHealth) continue;
       try {
-        const { before, workout } = await rereadWorkout(services, id);
+        const { before, workout, analysis } = await rereadWorkout(services, id);
+        if (kept) getDetailStore(services).getState().add(workout, analysis);
         unsaved.push({ before, workout });
       } catch (error) {
         if (error instanceof SourceBusy) canReadHealth = false;

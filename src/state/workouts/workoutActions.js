@@ -1,12 +1,29 @@
 import { t } from '@/locale/i18n';
 import { sweepExports } from '@/sources/files/device/exportCache';
-import { keepFile, reconcileImports, removeKeptWorkouts } from '../files/keptWorkouts';
+import { getDetailStore } from '../detail/detailStore';
+import { keepFiles, setKeptSport } from '../files/keptWorkouts';
+import { reconcileImports } from '../files/reconcileImports';
 import { requestRoute } from '../healthSync/recheckWorkouts';
 import { getNoticeStore } from '../notices';
 import { forEachId, getChoiceStore } from './choices';
 import { standsFor } from './entries';
-import { readWholeRecording } from './readRecording';
+import { IncompleteReadError, rereadWorkout } from './readRecording';
 import { getWorkoutWriter } from './workoutWriter';
+
+const getIds = (workouts) => workouts.map(({ id }) => id);
+
+/** The one that shows comes last, so that a failure part of the way leaves it as it was. */
+const getKeptIds = (entry) => getIds([...entry.copies, entry].filter(({ kept }) => kept));
+
+/** The new workouts that add no row: all of a row's copies if it had one before, else all but the first. */
+function findNewCopies(entries, newIds) {
+  const order = new Map(newIds.map((id, index) => [id, index]));
+  const rank = (id) => order.get(id) ?? -1;
+  const groups = entries
+    .filter(({ copies }) => copies.length > 0)
+    .map((entry) => getIds([entry, ...entry.copies]));
+  return new Set(groups.flatMap((ids) => ids.sort((a, b) => rank(a) - rank(b)).slice(1)));
+}
 
 /**
  * What the user can do with a workout. An action on one reaches its copies too.
@@ -15,7 +32,6 @@ import { getWorkoutWriter } from './workoutWriter';
 export function createWorkoutActions(services, loadEntries) {
   const choices = getChoiceStore(services).getState();
   const notices = getNoticeStore(services).getState();
-  const getIds = (workouts) => workouts.map(({ id }) => id);
 
   /** Does nothing for a workout that has gone, and shows what goes wrong. */
   const withEntry =
@@ -29,31 +45,27 @@ export function createWorkoutActions(services, loadEntries) {
   const chooseForAll = (entry, change) => choices.change(forEachId(getIds([entry, ...entry.copies]), change));
 
   async function removeKept(entry) {
-    // The one that shows goes last, so that a failure part of the way leaves it as it was.
-    const all = [...entry.copies, entry];
-    const inHealth = all.filter(({ kept }) => !kept);
+    const inHealth = [entry, ...entry.copies].filter(({ kept }) => !kept);
     const { favourite, leftOut } = entry;
     await choices.change(forEachId(getIds(inHealth), { favourite, leftOut }));
-    await removeKeptWorkouts(services, getIds(all.filter(({ kept }) => kept)));
+    await setKeptSport(services, getKeptIds(entry), null);
     await sweepExports();
     if (inHealth.length > 0) notices.show({ text: t('logbook:stillInHealth') });
   }
 
   /**
    * Keeps files that have been read. Each call saves and redraws once, so many files are best given together.
-   * @param {{name: string, bytes: Uint8Array, recordings: object[], title?: string, note?: string}[]} files
+   * @param {import('../files/keptWorkouts').ReadFile[]} files
    * @returns {Promise<{ids: string[], added: number, copies: number}[]>} A copy is kept, but adds no workout
    */
-  async function keepFiles(files) {
-    const results = [];
-    for (const file of files) {
-      await loadEntries();
-      const { ids, newIds } = await keepFile(services, file);
-      const withCopies = (await loadEntries()).filter((entry) => entry.copies.length > 0);
-      const copies = newIds.filter((id) => withCopies.some((entry) => standsFor(entry, id))).length;
-      results.push({ ids, added: newIds.length - copies, copies });
-    }
-    return results;
+  async function keepAll(files) {
+    await loadEntries();
+    const newIds = await keepFiles(services, files);
+    const copyIds = findNewCopies(await loadEntries(), newIds.flat());
+    return files.map(({ recordings }, index) => {
+      const copies = newIds[index].filter((id) => copyIds.has(id)).length;
+      return { ids: getIds(recordings), added: newIds[index].length - copies, copies };
+    });
   }
 
   return {
@@ -68,6 +80,8 @@ export function createWorkoutActions(services, loadEntries) {
       }),
     ),
 
+    changeSport: withEntry((entry, id, sport) => setKeptSport(services, getKeptIds(entry), sport)),
+
     /** Removes every copy that this app keeps. */
     removeKept: withEntry(removeKept),
 
@@ -75,10 +89,18 @@ export function createWorkoutActions(services, loadEntries) {
 
     // The rest reject when they fail, and their callers say why.
 
-    keepFiles,
-    keepFile: async (file) => (await keepFiles([file]))[0],
+    keepFiles: keepAll,
+    keepFile: async (file) => (await keepAll([file]))[0],
 
-    readRecording: (id) => readWholeRecording(services, id),
+    /** Rejects rather than give less than the workout's page shows. */
+    async readRecording(id) {
+      const { before, recording, analysis, isIncomplete } = await rereadWorkout(services, id);
+      const charted = Object.keys(getDetailStore(services).getState().peek(before)?.detail.overviews ?? {});
+      // Speed also comes from the track.
+      const lacksChart = charted.some((metric) => metric !== 'speed' && !analysis.series[metric]);
+      if (isIncomplete || lacksChart) throw new IncompleteReadError();
+      return recording;
+    },
 
     /** Newest first, with those that are hidden as duplicates, since they too have no other home. */
     async listKept() {

@@ -87,8 +87,13 @@ export const [getWorkoutWriter] = defineSlice(({ storage }, set, get) => {
         return write(changedWorkouts(read, workouts));
       }),
 
-    saveWeather: (id, weather) =>
-      transact((workouts) => workouts.has(id) && write([{ ...workouts.get(id), weather }])),
+    /** @param {[id: string, hours: object[]][]} weatherById */
+    saveWeather: (weatherById) =>
+      transact((workouts) =>
+        write(
+          weatherById.flatMap(([id, weather]) => (workouts.has(id) ? { ...workouts.get(id), weather } : [])),
+        ),
+      ),
 
     /**
      * Follows the index of kept files, which has the last word. So the change holds even if a month cannot be
@@ -96,8 +101,8 @@ export const [getWorkoutWriter] = defineSlice(({ storage }, set, get) => {
      * @returns {Promise<boolean>} Whether the months now agree
      */
     saveKept: ({ put = [], removeIds = [] }) =>
-      transact(async () => {
-        put.forEach((workout) => unsaved.set(workout.id, workout));
+      transact(async (workouts) => {
+        changedWorkouts(put, workouts).forEach((workout) => unsaved.set(workout.id, workout));
         removeIds.forEach((id) => unsaved.set(id, null));
         hasChanged ||= put.length + removeIds.length > 0;
         const removals = [...unsaved.keys()].filter((id) => !unsaved.get(id));

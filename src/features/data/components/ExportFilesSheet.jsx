@@ -1,45 +1,44 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { ErrorText } from '@/shared/components/feedback/ErrorText';
+import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import { useExportStore } from '@/state/files/exportFiles';
 import { FileProgress } from './FileProgress';
 
-/** Packs all kept workouts, and then hands over each ZIP on a tap of its own, as browsers require. */
+/** Packs a backup or all kept workouts, and then hands the ZIP over on a tap of its own, as browsers require. */
 export function ExportFilesSheet() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { visible, done, total, unread, archives, problem, shareArchive, close } = useExportStore(
+  const { visible, kind, done, total, unread, packedCount, problem, shareZip, close } = useExportStore(
     (all) => all,
   );
-  const verb = Platform.OS === 'web' ? 'download' : 'share';
-  const labelOf = (index) =>
-    archives.length === 1
-      ? t(`files:export.${verb}`)
-      : t(`files:export.${verb}Part`, { part: index + 1, parts: archives.length });
+  const isBackup = kind === 'backup';
+  const isReady = packedCount > 0 || (isBackup && packedCount === 0);
 
   return (
-    <BottomSheet visible={visible} title={t('files:export.title')} onClose={close}>
-      {!archives && <FileProgress done={done} total={total} />}
-      {archives?.length > 0 && (
-        <AppText role="status" style={styles.ready}>
-          {t('files:export.ready', { count: total - unread.length })}
-        </AppText>
+    <BottomSheet
+      visible={visible}
+      title={isBackup ? t('data:backup.save') : t('files:export.title')}
+      onClose={close}
+    >
+      {packedCount === null && !problem && <FileProgress done={done} total={total} />}
+      {isReady && (
+        <>
+          <AppText role="status" style={styles.ready}>
+            {isBackup ? t('data:backup.ready') : t('files:export.ready', { count: packedCount })}
+          </AppText>
+          <ActionButton
+            testID="share-archive"
+            icon="share"
+            label={Platform.OS === 'web' ? t('files:export.download') : t('files:export.share')}
+            onPress={shareZip}
+          />
+        </>
       )}
-      {archives?.map((archive, index) => (
-        <ActionButton
-          key={archive.name}
-          testID="share-archive"
-          icon="share"
-          look={archives.length === 1 ? 'filled' : 'outlined'}
-          label={labelOf(index)}
-          onPress={() => shareArchive(archive)}
-        />
-      ))}
       <ErrorText text={problem} />
       {unread.map(({ id, start, utcOffsetMin }) => (
         <ErrorText key={id} text={t('files:export.leftOut', { date: format.date(start, utcOffsetMin) })} />

@@ -10,9 +10,10 @@ import { TitleRow } from '@/shared/components/layout/TitleRow';
 import { mapProvider } from '@/shared/mapProvider';
 import { ground, ink, panels, space } from '@/shared/theme';
 import { useServices } from '@/state/slice';
+import { DataActions } from '../components/DataActions';
 import { buildPolicy } from '../policy';
 
-/** The privacy policy: what is read, what leaves the device and what is stored. */
+/** Files and backups, and the privacy policy: what is read, what leaves the device and what is stored. */
 export function YourDataScreen({ navigation }) {
   const { t } = useTranslation();
   const policy = buildPolicy(useServices(), { isBrowser: Platform.OS === 'web', mapProvider: mapProvider() });
@@ -21,6 +22,7 @@ export function YourDataScreen({ navigation }) {
     <ScreenFrame full>
       <TitleRow title={t('data:title')} style={styles.title} onBack={() => navigation.goBack()} />
       <ScrollingPage testID="your-data" contentContainerStyle={styles.page}>
+        <DataActions />
         <Card highlight>
           <AppText variant="statement">{t('data:lead.title')}</AppText>
           <AppText>{t('data:lead.body')}</AppText>

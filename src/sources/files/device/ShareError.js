@@ -2,7 +2,7 @@
 export class ShareError extends Error {
   name = 'ShareError';
 
-  /** @param {'unwritable' | 'unshared'} code */
+  /** @param {'unwritable' | 'unshared' | 'tooLarge'} code */
   constructor(code, options) {
     super(code, options);
     this.code = code;

@@ -39,10 +39,8 @@ export async function sweepAtLaunch() {
   await sweepExports({ spareRecent: true });
 }
 
-/** Returns the file's URI. */
-export function writeExport(name, bytes) {
+export function createExportFile(name) {
   const file = new File(Paths.cache, 'exports', name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
-  return file.uri;
+  return file;
 }

@@ -1,22 +1,41 @@
 import { shareAsync } from 'expo-sharing';
-import { sweepExports, writeExport } from './exportCache.native';
+import { createExportFile, sweepExports } from './exportCache.native';
 import { ShareError } from './ShareError';
 
 export { sweepAtLaunch, sweepExports } from './exportCache.native';
 
-/** Opens the share sheet. The file stays until a later sweep, since the app that takes it may read it later. */
-export async function shareFile({ name, bytes, mimeType }) {
-  // The previous part of a ZIP may still be uploading.
-  await sweepExports({ spareRecent: true });
-  let uri;
+/**
+ * @typedef {object} OutgoingFile A file that is written in pieces, and then handed over. Errors are ShareErrors.
+ * @property {(bytes: Uint8Array) => void} append
+ * @property {() => Promise<void>} share The file stays until a later sweep, since the app that takes it may read it later
+ * @property {() => void} discard For one that will not be finished
+ */
+
+function writeOrFail(write) {
   try {
-    uri = writeExport(name, bytes);
+    return write();
   } catch (cause) {
     throw new ShareError('unwritable', { cause });
   }
-  try {
-    await shareAsync(uri, { mimeType, dialogTitle: name });
-  } catch (cause) {
-    throw new ShareError('unshared', { cause });
-  }
+}
+
+/** @returns {Promise<OutgoingFile>} */
+export async function createOutgoingFile({ name, mimeType }) {
+  // The previous export may still be uploading.
+  await sweepExports({ spareRecent: true });
+  const file = writeOrFail(() => createExportFile(name));
+  return {
+    append: (bytes) => writeOrFail(() => file.write(bytes, { append: true })),
+    share: () =>
+      shareAsync(file.uri, { mimeType, dialogTitle: name }).catch((cause) => {
+        throw new ShareError('unshared', { cause });
+      }),
+    discard: () => file.exists && file.delete(),
+  };
+}
+
+export async function shareFile({ bytes, ...description }) {
+  const file = await createOutgoingFile(description);
+  file.append(bytes);
+  await file.share();
 }

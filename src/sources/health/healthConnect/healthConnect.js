@@ -116,8 +116,9 @@ export function createHealthConnect(library) {
   const feed = createWorkoutFeed({
     markNow: async () => (await library.getChanges({ recordTypes: [SESSION] })).nextChangesToken,
     async readChanges(changesToken) {
-      const changes = await library.getChanges({ changesToken });
-      if (changes.changesTokenExpired) return null;
+      const changes = await library.getChanges({ changesToken }).catch(rethrowIfBusy);
+      // A token that came along from another phone is refused, and is as good as expired.
+      if (!changes || changes.changesTokenExpired) return null;
       return {
         workouts: await readHeaders(changes.upsertionChanges.map(({ record }) => record)),
         deletedIds: changes.deletionChanges.map(({ recordId }) => recordId),

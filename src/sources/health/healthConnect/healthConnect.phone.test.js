@@ -118,3 +118,12 @@ test('another app’s route needs consent, which the user may refuse', async () 
   library.routesNeedConsent = false;
   expect((await health.getRoute('run')).status).toBe('ready');
 });
+
+test('a changes token from another phone counts as expired', async () => {
+  const library = fakeHealthConnect([inHealthConnect(shortRun('run', 1))]);
+  const source = createHealthConnect(library);
+  await source.requestAccess();
+  const { cursor } = await readToEnd(source);
+  jest.spyOn(library, 'getChanges').mockRejectedValueOnce(new Error('Invalid token'));
+  expect((await readToEnd(source, cursor)).ids).toEqual(['run']);
+});
