@@ -29,7 +29,7 @@ module.exports = async ({ page, look, word }) => {
     await shown.getByTestId('older-workout').tap();
     await shown.waitFor();
     if (name === 'intervals') {
-      await shown.getByRole('tab', { name: word('summary:splits.laps') }).tap();
+      await shown.getByRole('tab', { name: word('story:splits.laps') }).tap();
       await shown.getByTestId('split-2').tap();
     }
     await look(name);

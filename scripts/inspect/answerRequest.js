@@ -11,12 +11,13 @@ import { buildWorkoutReport } from './workoutReport';
  * @property {{windMs: number, windFromDeg: number} | null} [wind]
  * @property {number} [unitM]
  * @property {number} [now]
+ * @property {number} [minutes] The length of an outing
  */
 
 const asJson = (value) => `${JSON.stringify(value, null, 2)}\n`;
 
-async function writeReport({ kind, paths, sport, wind, unitM, now }, readInput) {
-  if (kind === 'forecast') return asJson(buildForecastReport(paths[0], now, readInput));
+async function writeReport({ kind, paths, sport, wind, unitM, now, minutes }, readInput) {
+  if (kind === 'forecast') return asJson(buildForecastReport(paths[0], now, readInput, minutes));
   const recordings = readRecordings(paths, sport, readInput);
   if (kind === 'tcx') return writeTcx((await recordings.next()).value, { unitM });
   return asJson(await buildWorkoutReport(recordings, { unitM, wind }));

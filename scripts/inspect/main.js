@@ -9,7 +9,7 @@ import { readInput } from './readInput';
 
 const USAGE = `Usage: npm run -s inspect -- [--miles] [--sport SPORT] [--wind M/S@DEGREES] FILE…
        npm run -s inspect -- [--miles] [--sport SPORT] --tcx FILE
-       npm run -s inspect -- --forecast FILE --now TIME
+       npm run -s inspect -- --forecast FILE --now TIME [--minutes N]
 With --engine hermes, any of these is worked out on the Hermes VM.`;
 
 const OPTIONS = {
@@ -19,6 +19,7 @@ const OPTIONS = {
   tcx: { type: 'boolean' },
   forecast: { type: 'string' },
   now: { type: 'string' },
+  minutes: { type: 'string' },
   engine: { type: 'string', default: 'node' },
 };
 
@@ -48,6 +49,13 @@ function parseInstant(text = '') {
   return instant;
 }
 
+function parseMinutes(text) {
+  if (text === undefined) return undefined;
+  if (!/^\d+$/.test(text) || text < 30 || text > 240)
+    throw new WrongUsage('--minutes takes a whole number from 30 to 240.');
+  return Number(text);
+}
+
 function readArguments() {
   try {
     return parseArgs({ options: OPTIONS, allowPositionals: true });
@@ -59,7 +67,12 @@ function readArguments() {
 /** @returns {import('./answerRequest').Request} */
 function buildRequest({ values, positionals: paths }) {
   if (values.forecast !== undefined)
-    return { kind: 'forecast', paths: [values.forecast], now: parseInstant(values.now) };
+    return {
+      kind: 'forecast',
+      paths: [values.forecast],
+      now: parseInstant(values.now),
+      minutes: parseMinutes(values.minutes),
+    };
   const sport = values.sport?.toLowerCase();
   if (sport !== undefined && !SPORTS.includes(sport))
     throw new WrongUsage(`--sport takes ${SPORTS.join(', ')}.`);

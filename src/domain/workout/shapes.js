@@ -84,6 +84,8 @@
  * @property {Path | null} path
  * @property {Partial<Record<Metric, TimedSeries>>} series In time order
  * @property {Relief | null} relief
+ * @property {[fromM: number, toM: number][]} vehicles Stretches of the track that were driven
+ * @property {[atM: number, seconds: number][]} rests Active time at the wall of a pool
  * @property {Lap[]} laps
  *
  * @typedef {[fromM: number | null, toM: number | null, distanceM: number, seconds: number, pausedS: number,

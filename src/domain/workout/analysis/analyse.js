@@ -73,6 +73,8 @@ export function analyse(recording) {
     path: outdoorPath,
     series: timed,
     relief,
+    vehicles: [],
+    rests: [],
     laps: recording.laps ?? [],
   };
 }

@@ -13,6 +13,8 @@ export const WorkoutSections = memo(function WorkoutSections({
   entry,
   detail,
   hours,
+  weather,
+  marked,
   routeNeedsConsent,
   onScrollTo,
 }) {
@@ -21,8 +23,8 @@ export const WorkoutSections = memo(function WorkoutSections({
   const requestRoute = useLogbook((logbook) => logbook.requestRoute);
   const [opened, setOpened] = useState(null);
   const selection = useMemo(
-    () => (opened && opened.fromM !== null ? { fromM: opened.fromM, toM: opened.toM } : null),
-    [opened],
+    () => (opened && opened.fromM !== null ? { fromM: opened.fromM, toM: opened.toM } : (marked ?? null)),
+    [opened, marked],
   );
   // The charts lie below the fold, so they follow once the rest is on screen.
   const showsCharts = useDeferredValue(true, false);
@@ -46,6 +48,8 @@ export const WorkoutSections = memo(function WorkoutSections({
       )}
       {hasOnlyTotals && !routeNeedsConsent && <QuietNote icon="pulse" text={t('summary:note.totalsOnly')} />}
       <RouteCard
+        weather={weather}
+        hours={hours}
         detail={detail}
         selection={selection}
         windFromDeg={windFromDeg}

@@ -29,13 +29,13 @@ export function SplitRows({ table, openedIndex, onOpen }) {
 
   const { unit } = format.distance(0, table.sport);
   const headings = {
-    name: table.kind === 'lap' ? t('summary:splits.column.lap') : unit,
+    name: table.kind === 'lap' ? t('story:splits.column.lap') : unit,
     length: unit,
-    time: t('summary:splits.column.time'),
-    tempo: getSportTraits(table.sport).showsPace ? t('summary:splits.column.pace') : format.speed(0).unit,
+    time: t('story:splits.column.time'),
+    tempo: getSportTraits(table.sport).showsPace ? t('story:splits.column.pace') : format.speed(0).unit,
     bar: '',
-    heartRate: t('summary:splits.column.heartRate'),
-    wind: t('summary:splits.column.wind'),
+    heartRate: t('story:splits.column.heartRate'),
+    wind: t('story:splits.column.wind'),
     temperature: format.temperature(0).unit,
   };
 
@@ -61,7 +61,7 @@ export function SplitRows({ table, openedIndex, onOpen }) {
       {isFolded && (
         <ActionButton
           look="plain"
-          label={t('summary:splits.showAll', { total: table.rows.length })}
+          label={t('story:splits.showAll', { total: table.rows.length })}
           onPress={() => setFolded(false)}
         />
       )}

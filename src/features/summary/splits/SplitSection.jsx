@@ -31,7 +31,7 @@ export function SplitSection({ entry, detail, hours, opened, onOpen, onScrollTo 
     !laps.rows.some((lap) => lap.rest) && findSlowestHeadline(splits.rows, splits.explanations);
   const heat = findHeatNote(entry, hours);
   const note = heat && (
-    <QuietNote icon="heat" text={t('summary:note.heat', { value: format.temperature(heat.peakC).text })} />
+    <QuietNote icon="heat" text={t('story:heat', { value: format.temperature(heat.peakC).text })} />
   );
   if (table.rows.length === 0) return note;
 
@@ -50,15 +50,13 @@ export function SplitSection({ entry, detail, hours, opened, onOpen, onScrollTo 
     onOpen(null);
   }
 
-  const names = { splits: t('summary:splits.title'), laps: t('summary:splits.laps') };
+  const names = { splits: t('story:splits.title'), laps: t('story:splits.laps') };
   return (
     <>
       {headline && (
         <Tappable testID="slowest-split" style={styles.headline} onPress={openSlowest}>
           <AppText variant="label" color={amber.deep}>
-            {headline.wholeOnly
-              ? t(`summary:headline.wholeLabel.${splits.kind}`)
-              : t('summary:headline.label')}
+            {headline.wholeOnly ? t(`story:headline.wholeLabel.${splits.kind}`) : t('story:headline.label')}
           </AppText>
           <AppText variant="statement">{wordHeadline(headline, splits.kind, t)}</AppText>
         </Tappable>

@@ -24,7 +24,7 @@ function buildCells(row, { kind, sport }, format, t) {
     time: format.duration(row.seconds).value,
     tempo: format.tempo(row.speedMs, sport).value,
     heartRate: format.heartRate(row.hrAvg).value,
-    wind: row.wind ? t(`summary:splits.wind.${row.wind.kind}`, { value: strength }) : '',
+    wind: row.wind ? t(`story:splits.wind.${row.wind.kind}`, { value: strength }) : '',
     temperature: format.temperature(row.tempC).value,
   };
 }

@@ -7,6 +7,7 @@ import logbook from './logbook.json';
 import onboarding from './onboarding.json';
 import plans from './plans.json';
 import records from './records.json';
+import story from './story.json';
 import summary from './summary.json';
 import today from './today.json';
 import units from './units.json';
@@ -21,6 +22,7 @@ export default {
   onboarding,
   plans,
   records,
+  story,
   summary,
   today,
   units,
