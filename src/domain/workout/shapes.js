@@ -80,7 +80,7 @@
  * @typedef {object} Analysis
  * @property {Summary} summary
  * @property {Track | null} track
- * @property {import('./analysis/clock').Clock} clock
+ * @property {import('./analysis/3-pauses/clock').Clock} clock
  * @property {Path | null} path
  * @property {Partial<Record<Metric, TimedSeries>>} series In time order
  * @property {Relief | null} relief

@@ -8,6 +8,8 @@ const REACH_MS = 30 * DAY_MS;
 /** In these columns, 0 means that the sensor gave nothing. */
 const NEVER_ZERO = ['hr', 'stride', 'gct', 'vertOsc'];
 
+const REMARKS = ['title', 'endsEarly', 'isAssisted', 'isUndated', 'poolLengthM'];
+
 const isInstant = (time) => time >= EARLIEST && time <= LATEST;
 const positiveOrNull = (value) => (value > 0 && value < Infinity ? value : null);
 
@@ -122,6 +124,7 @@ export function assembleRecording(activity) {
       .filter(([pause, resume]) => resume > pause),
     breaks: breaks.filter((time) => time > start && time <= end).map(toElapsedSeconds),
     laps: assembleLaps(activity.laps, start, end),
+    ...Object.fromEntries(REMARKS.filter((name) => activity[name]).map((name) => [name, activity[name]])),
   };
   return withSport(recording, sport);
 }

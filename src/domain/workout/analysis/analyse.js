@@ -1,14 +1,16 @@
 import { METRIC_TRAITS } from '@/domain/metrics';
 import { getSportTraits, SPORTS } from '@/domain/sports';
-import { createActiveClock } from './clock';
 import { lastItem } from '../columns';
-import { hasAltitude, buildRelief } from './elevation';
+import { buildPath } from './2-distance/path';
+import { buildProgress } from './2-distance/progress';
+import { createActiveClock } from './3-pauses/clock';
+import { findPauses } from './3-pauses/pauses';
+import { findRests } from './4-track/rests';
+import { buildTrack } from './4-track/track';
+import { findVehicles } from './4-track/vehicles';
+import { hasAltitude, buildRelief } from './5-sensors/elevation';
 import { averageBetween, buildTimedSeries } from './timedSeries';
-import { buildPath } from './path';
-import { findPauses } from './pauses';
-import { buildProgress } from './progress';
 import { sortByTime, measureSpan } from './timeOrder';
-import { buildTrack } from './track';
 
 function pickAltitude(series, route, { sport, indoor }) {
   const { altitude } = getSportTraits(sport);
@@ -30,21 +32,26 @@ const pickFullest = (tables) => tables.reduce((a, b) => (b.t.length > (a?.t.leng
 export function analyse(recording) {
   const { id, sourceId, sourceName, indoor, fromWatch, start, utcOffsetMin } = recording;
   const sport = SPORTS.includes(recording.sport) ? recording.sport : 'other';
-  const limits = getSportTraits(sport).speedLimits;
+  const traits = getSportTraits(sport);
+  const limits = traits.speedLimits;
   const statedM = recording.distanceM > 0 && recording.distanceM < Infinity ? recording.distanceM : null;
 
   const { series, route } = sortByTime(recording);
   const moving = [series.distance, route].filter(Boolean);
   const spanS = measureSpan(recording, moving) || measureSpan(recording, Object.values(series));
-  const path = buildPath(route, limits, spanS);
-  const counted = series.distance?.v ? series.distance : null;
-  const progress = buildProgress({ series: counted, path, statedM, limits, spanS });
+  const path = buildPath(route, traits, spanS);
+  const progress = buildProgress(recording, series, { traits, path, statedM, spanS });
 
   const unplacedM = progress && statedM ? Math.max(0, statedM - lastItem(progress.distanceM)) : 0;
   const timing = findPauses(recording, progress ?? pickFullest(Object.values(series)), { spanS, unplacedM });
   const { activeSeconds } = timing;
   const clock = createActiveClock(timing, spanS);
-  const { distanceM, track } = buildTrack(progress, clock, { statedM, activeSeconds, indoor, limits });
+  const { distanceM, track } = buildTrack(progress, clock, {
+    statedM,
+    activeSeconds,
+    indoor: indoor || !path,
+    limits,
+  });
 
   const altitude = pickAltitude(series, route, { sport, indoor });
   const timed = buildTimedSeries({ ...series, altitude }, clock, activeSeconds);
@@ -73,8 +80,8 @@ export function analyse(recording) {
     path: outdoorPath,
     series: timed,
     relief,
-    vehicles: [],
-    rests: [],
+    vehicles: track && traits.onFoot && !indoor ? findVehicles(track, limits) : [],
+    rests: track && traits.inPool && !path ? findRests(track) : [],
     laps: recording.laps ?? [],
   };
 }

@@ -1,4 +1,4 @@
-import { memoiseByRef } from '../columns';
+import { memoiseByRef } from '../../columns';
 import { sumPausedSeconds } from './pauses';
 
 /**

@@ -1,5 +1,5 @@
 import { buildRecording } from '@test/recordings';
-import { analyse } from './analyse';
+import { analyse } from '../analyse';
 
 const summaryOf = (recipe) => analyse(buildRecording(recipe)).summary;
 const about = (value, digits = 0) => expect.closeTo(value, digits);

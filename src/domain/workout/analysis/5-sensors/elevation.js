@@ -44,7 +44,7 @@ function levelHeights({ t, v, activeS: times }, pauses) {
 
 /**
  * The ground's shape after a 5-point moving average, and the climb along it.
- * @returns {import('../shapes').Relief}
+ * @returns {import('../../shapes').Relief}
  */
 export function buildRelief(altitude, pauses) {
   const { activeS, heightM: raw } = levelHeights(altitude, pauses);

@@ -1,5 +1,6 @@
-import { cosDegrees, measureLine, METRES_PER_DEGREE, wrapDegrees } from '../geo';
-import { getReachM } from './reach';
+import { cosDegrees, measureLine, METRES_PER_DEGREE, wrapDegrees } from '../../geo';
+import { spreadHeldFixes } from './heldFixes';
+import { measureWithinReach } from './reach';
 
 /** Fewer fixes than this, out of reach of the rest, are a GPS fault. */
 const FEWEST_FIXES = 10;
@@ -7,16 +8,17 @@ const FEWEST_FIXES = 10;
 const SHIFT_M = 500;
 /** How many earlier groups of fixes the route may rejoin after a fault. */
 const LOOK_BACK = 8;
+/** A wild fix makes two fast steps, there and back. A vehicle makes more. */
+const FEWEST_DRIVEN_STEPS = 3;
 
 /** Sums the distance along the fixes. An impossibly fast step adds none, and its index is listed in `jumps`. */
-function measurePath(route, limits, spanS) {
+function measurePath(route, { anyStepM, getMetres }, spanS) {
   const { t: times, lat: lats, lon: lons } = route;
   const rows = times.length;
   const [t, lat, lon, distanceM] = [0, 0, 0, 0].map(() => new Float64Array(rows));
-  const jumps = [];
+  const [jumps, holds] = [[], []];
   const { sqrt } = Math;
-  const { burst } = limits;
-  let [count, total, lastT, lastLat, lastLon, scaledAt, eastScale] = [0, 0, 0, 0, 0, Infinity, 1];
+  let [count, total, movedAt, lastLat, lastLon, scaledAt, eastScale] = [0, 0, 0, 0, 0, Infinity, 1];
   for (let i = 0; i < rows; i++) {
     const time = times[i];
     const y = lats[i];
@@ -32,27 +34,31 @@ function measurePath(route, limits, spanS) {
       east *= eastScale;
       const north = y - lastLat;
       const step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
-      if (step <= burst || step <= getReachM(limits, time - lastT)) total += step;
-      else jumps.push(count);
+      if (step > 0) {
+        // A repeated fix is one fix, so speed counts from when the position last changed.
+        if (step <= anyStepM || step <= getMetres(t[movedAt], time)) total += step;
+        else jumps.push(count);
+        if (count - movedAt > 1) holds.push([movedAt, count]);
+        movedAt = count;
+      }
     }
-    t[count] = lastT = time;
+    t[count] = time;
     lat[count] = lastLat = y;
     lon[count] = lastLon = x;
     distanceM[count++] = total;
   }
   const [y, x, along] = [lat, lon, distanceM].map((column) => column.subarray(0, count));
   // If no row was dropped, reuse the source's time column, so that results cached for it are shared.
-  return {
-    path: { t: count === rows ? times : t.subarray(0, count), lat: y, lon: x, distanceM: along },
-    jumps,
-  };
+  const progress = { t: count === rows ? times : t.subarray(0, count), lat: y, lon: x, distanceM: along };
+  spreadHeldFixes(progress, holds);
+  return { progress, jumps };
 }
 
 /** The segments between jumps that are real route, each as `[first, after last]`. */
-function findValidSegments({ t, lat, lon }, jumps, limits) {
+function findValidSegments({ t, lat, lon }, jumps, reach) {
   const getPlace = (i) => ({ lat: lat[i], lon: lon[i] });
   const canReach = (a, b, slackM = 0) =>
-    measureLine(getPlace(a), getPlace(b)).lengthM <= getReachM(limits, t[b] - t[a]) + slackM;
+    measureLine(getPlace(a), getPlace(b)).lengthM <= reach.getMetres(t[a], t[b]) + slackM;
   const groups = [];
   [0, ...jumps].forEach((from, k) => {
     const to = jumps[k] ?? t.length;
@@ -80,16 +86,18 @@ function findValidSegments({ t, lat, lon }, jumps, limits) {
 
 /**
  * The route without its GPS faults, or null if that leaves no line.
- * @returns {import('../shapes').Path | null}
+ * @returns {import('../../shapes').Path | null}
  */
-export function buildPath(route, limits, spanS) {
+export function buildPath(route, traits, spanS) {
   if (!route?.lat || !route.lon) return null;
-  let { path, jumps } = measurePath(route, limits, spanS);
+  const measure = (reach) => measurePath(route, reach, spanS);
+  const { progress, jumps, reach } = measureWithinReach(measure, traits, FEWEST_DRIVEN_STEPS);
+  let path = progress;
   if (jumps.length) {
     const lat = new Float64Array(path.t.length).fill(NaN);
-    for (const [from, to] of findValidSegments(path, jumps, limits))
+    for (const [from, to] of findValidSegments(path, jumps, reach))
       lat.set(path.lat.subarray(from, to), from);
-    ({ path, jumps } = measurePath({ t: path.t, lat, lon: path.lon.map(wrapDegrees) }, limits, spanS));
+    path = measurePath({ t: path.t, lat, lon: path.lon.map(wrapDegrees) }, reach, spanS).progress;
   }
   return path.distanceM[path.t.length - 1] > 0 ? path : null;
 }

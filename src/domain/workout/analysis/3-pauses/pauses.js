@@ -1,4 +1,4 @@
-import { lastItem, findTypicalStep } from '../columns';
+import { lastItem, findTypicalStep } from '../../columns';
 
 /** @typedef {[startS: number, endS: number]} Pause */
 

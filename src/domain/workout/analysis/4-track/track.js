@@ -1,9 +1,11 @@
-import { bisectRight, sum } from 'd3-array';
-import { lastItem } from '../columns';
+import { bisectLeft, bisectRight, sum } from 'd3-array';
+import { lastItem } from '../../columns';
 
 /** A device counts the few strides between its last sample and the pause, and after it. */
 const STRIDES_M = 20;
 const LEAST_M = 1;
+/** A total that is slower than this is no workout's. */
+const SLOWEST_MS = 0.3;
 
 /** The steps that lie in or across a pause, each with the metres of it that do not count. */
 function findPausedSteps({ t, distanceM, isCounted }, activeS, { pauses, rate }) {
@@ -42,16 +44,24 @@ function fitDistances({ distanceM: measured }, paused, { beforeM, scale, totalM 
 }
 
 /** Whether the stated distance is plausible, given what the points measure. */
-function isBelievable(statedM, measuredM, { isCounted, indoor, reachableM }) {
-  if (statedM > measuredM * 2) return !isCounted && statedM <= reachableM;
-  // A treadmill's total is corrected by hand, and a GPS path wanders. An outdoor count does neither.
+function isBelievable(statedM, measuredM, { isCounted, indoor, activeSeconds, limits }) {
+  const isReachable = statedM <= limits.lasting * activeSeconds;
+  // A treadmill's total is corrected by hand, by any amount.
+  if (indoor && isReachable && statedM >= SLOWEST_MS * activeSeconds) return true;
+  if (statedM > measuredM * 2) return !isCounted && isReachable;
+  // A GPS path wanders. An outdoor count does not.
   return statedM >= (isCounted && !indoor ? measuredM * 0.9 - 50 : measuredM / 2);
+}
+
+/** The active seconds from the first metre to the last. */
+function measureMovingSpan({ distanceM }, times) {
+  return times[bisectLeft(distanceM, lastItem(distanceM))] - times[bisectRight(distanceM, 0) - 1];
 }
 
 /**
  * The workout's distance, and its track if the points can carry that distance.
- * @param {import('../shapes').Progress | null} progress
- * @returns {{distanceM: number | null, track: import('../shapes').Track | null}}
+ * @param {import('../../shapes').Progress | null} progress
+ * @returns {{distanceM: number | null, track: import('../../shapes').Track | null}}
  */
 export function buildTrack(progress, clock, { statedM, activeSeconds, indoor, limits }) {
   if (!progress) return { distanceM: statedM, track: null };
@@ -64,9 +74,11 @@ export function buildTrack(progress, clock, { statedM, activeSeconds, indoor, li
   // Distance that the points lack goes first to the time before the first point and after the last.
   const outsideS = activeSeconds - coveredS;
   const outsideM = Math.max(0, Math.min((statedM ?? 0) - measuredM, (measuredM * outsideS) / coveredS));
-  const setting = { isCounted: progress.isCounted, indoor, reachableM: limits.lasting * activeSeconds };
+  const setting = { isCounted: progress.isCounted, indoor, activeSeconds, limits };
   const stands = statedM !== null && isBelievable(statedM, measuredM + outsideM, setting);
-  if (stands && statedM > measuredM * 2) return { distanceM: statedM, track: null };
+  // Points that hold under half the total missed most of the workout, unless they are a sensor that read low all along.
+  const readsLow = indoor && measureMovingSpan(progress, times) >= activeSeconds * 0.8;
+  if (stands && statedM > measuredM * 2 && !readsLow) return { distanceM: statedM, track: null };
 
   const totalM = stands ? statedM : measuredM;
   const addedM = stands ? outsideM : 0;

@@ -1,0 +1,40 @@
+/** Speed is judged over this long, since each fix is metres off. */
+const JUDGED_S = 5;
+const SHORTEST_DRIVE_S = 30;
+/** Traffic lights and queues. */
+const LONGEST_HALT_S = 180;
+
+/**
+ * The stretches of 30 s or more above a speed, joined where up to 3 minutes lie between them.
+ * @returns {[firstRow: number, lastRow: number][]}
+ */
+export function findFastStretches(t, distanceM, speed, fewestSteps = 1) {
+  const last = t.length - 1;
+  const isFast = (from, to) => distanceM[to] - distanceM[from] > speed * (t[to] - t[from]);
+  const stretches = [];
+
+  function add(from, to) {
+    while (from < to && !isFast(from, from + 1)) from++;
+    while (from > 0 && isFast(from - 1, from)) from--;
+    while (to > from && !isFast(to - 1, to)) to--;
+    while (to < last && isFast(to, to + 1)) to++;
+    if (t[to] - t[from] < SHORTEST_DRIVE_S || to - from < fewestSteps) return;
+    const before = stretches[stretches.length - 1];
+    if (before && t[from] - t[before[1]] <= LONGEST_HALT_S) before[1] = to;
+    else stretches.push([from, to]);
+  }
+
+  let since = -1;
+  for (let from = 0, to = 0; from < last; from = to) {
+    const untilS = t[from] + JUDGED_S;
+    while (to < last && t[to] < untilS) to++;
+    if (distanceM[to] - distanceM[from] > speed * (t[to] - t[from])) {
+      if (since < 0) since = from;
+    } else if (since >= 0) {
+      add(since, from);
+      since = -1;
+    }
+  }
+  if (since >= 0) add(since, last);
+  return stretches;
+}
