@@ -1,5 +1,5 @@
-import { findBestEfforts } from '@/domain/records/bestEfforts';
 import { byStart } from '@/domain/records/dateOrder';
+import { findRecordEfforts } from '@/domain/records/recordEfforts';
 import { buildStandings } from '@/domain/records/standings';
 import { analyse } from '@/domain/workout/analysis/analyse';
 import { buildDetail } from '@/domain/workout/detail/buildDetail';
@@ -16,11 +16,11 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
   const byId = new Map();
   for await (const recording of recordings) {
     const analysis = analyse(recording);
-    const { summary, track } = analysis;
+    const { summary } = analysis;
     // Each split takes the nearest hour's weather, so one hour serves for them all.
     const hours = wind && [{ hour: new Date(summary.start).toISOString(), ...wind }];
     const splits = buildSplits(buildDetail(analysis), { unitM, hours });
-    byId.set(summary.id, { ...summary, efforts: findBestEfforts(track), splits });
+    byId.set(summary.id, { ...summary, efforts: findRecordEfforts(analysis), splits });
   }
 
   const workouts = [...byId.values()].sort(byStart).reverse();

@@ -40,6 +40,7 @@
  * @property {[startS: number, endS: number][]} pauses Stated pauses; empty if the source states none
  * @property {number[]} breaks When each track segment after the first begins
  * @property {Lap[]} laps
+ * @property {[startS: number, endS: number][]} [untimed] Where faulty times were replaced by a guess
  *
  * @typedef {object} Remarks What only some sources say.
  * @property {string} [title]
@@ -86,6 +87,8 @@
  * @property {Relief | null} relief
  * @property {[fromM: number, toM: number][]} vehicles Stretches of the track that were driven
  * @property {[atM: number, seconds: number][]} rests Active time at the wall of a pool
+ * @property {[fromM: number, toM: number][]} untimed Stretches of the track whose times are guessed
+ * @property {boolean} isAssisted
  * @property {Lap[]} laps
  *
  * @typedef {[fromM: number | null, toM: number | null, distanceM: number, seconds: number, pausedS: number,

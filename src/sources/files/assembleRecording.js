@@ -1,4 +1,6 @@
-import { DAY_MS } from '@/domain/measures';
+import { DAY_MS, HOUR_MS } from '@/domain/measures';
+import { mendTimes } from '@/domain/workout/analysis/1-times/mendTimes';
+import { pullInStrayEnds } from '@/domain/workout/analysis/1-times/strayEnds';
 import { withSport } from './fileSports';
 
 /** Route planners, and devices whose clock is not set, write the year 1, 1970 or 9999. */
@@ -8,6 +10,7 @@ const REACH_MS = 30 * DAY_MS;
 /** In these columns, 0 means that the sensor gave nothing. */
 const NEVER_ZERO = ['hr', 'stride', 'gct', 'vertOsc'];
 
+const PLACE_COLUMNS = ['lat', 'lon', 'altitude', 'distance'];
 const REMARKS = ['title', 'endsEarly', 'isAssisted', 'isUndated', 'poolLengthM'];
 
 const isInstant = (time) => time >= EARLIEST && time <= LATEST;
@@ -40,6 +43,17 @@ function keepRowsWithin(points, from, to) {
   const keep = (column) => column.filter((_, i) => time[i] >= from && time[i] <= to);
   const columns = Object.entries(points).map(([name, column]) => [name, keep(column)]);
   return { points: Object.fromEntries(columns), first, last };
+}
+
+/** Gives faulty times their right values. A row that echoes a fix at another time keeps only its sensors' readings. */
+function mendTable(table) {
+  const { points } = table;
+  const { t = points.time, untimed = [], echoes = [] } = mendTimes({ ...points, t: points.time }, 1000) ?? {};
+  for (const name of PLACE_COLUMNS.filter((each) => points[each]))
+    for (const row of echoes) points[name][row] = NaN;
+  const time = pullInStrayEnds(t, 1000);
+  if (time === points.time) return { ...table, untimed };
+  return { ...keepRowsWithin({ ...points, time }, -Infinity, Infinity), untimed, isMended: true };
 }
 
 /** Sets "no reading" values to NaN in place. Returns whether any non-zero value is left. */
@@ -86,8 +100,15 @@ function assembleLaps(laps, start, end) {
 export function assembleRecording(activity) {
   const middle = findMiddleInstant(activity);
   const [from, to] = [middle - REACH_MS, middle + REACH_MS];
-  const tables = activity.points.map((points) => keepRowsWithin(points, from, to));
-  const stated = [activity.start, activity.end].filter((time) => time >= from && time <= to);
+  const tables = activity.points.map((points) => mendTable(keepRowsWithin(points, from, to)));
+  // A stated start or end that was taken from a faulty point is as faulty.
+  const isFaulty = (time) =>
+    tables.some(
+      ({ isMended, first, last }) => isMended && (time < first - HOUR_MS / 2 || time > last + HOUR_MS / 2),
+    );
+  const stated = [activity.start, activity.end].filter(
+    (time) => time >= from && time <= to && !isFaulty(time),
+  );
   const start = Math.min(...stated, ...tables.map(({ first }) => first));
   const end = Math.max(...stated, ...tables.map(({ last }) => last));
   if (!(end > start)) return null;
@@ -102,17 +123,19 @@ export function assembleRecording(activity) {
     for (const [name, v] of Object.entries(columns)) if (blankInvalidValues(name, v)) series[name] = { t, v };
   }
 
+  const untimed = tables.flatMap((table) => table.untimed).map((span) => span.map(toElapsedSeconds));
+  const distanceM = positiveOrNull(activity.distanceM);
   const { sport, indoor, sourceName, fromWatch, utcOffsetMin, pauses = [], breaks = [] } = activity;
   const recording = {
     sport: null,
-    indoor,
+    indoor: indoor || (!route && Boolean(distanceM || series.distance)),
     sourceName,
     fromWatch,
     start,
     end,
     utcOffsetMin,
     activeSeconds: positiveOrNull(activity.activeSeconds),
-    distanceM: positiveOrNull(activity.distanceM),
+    distanceM,
     avgHr: positiveOrNull(activity.avgHr),
     series,
     route,
@@ -124,6 +147,7 @@ export function assembleRecording(activity) {
       .filter(([pause, resume]) => resume > pause),
     breaks: breaks.filter((time) => time > start && time <= end).map(toElapsedSeconds),
     laps: assembleLaps(activity.laps, start, end),
+    ...(untimed.length > 0 && { untimed }),
     ...Object.fromEntries(REMARKS.filter((name) => activity[name]).map((name) => [name, activity[name]])),
   };
   return withSport(recording, sport);

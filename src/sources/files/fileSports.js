@@ -1,3 +1,6 @@
+import { getSportTraits } from '@/domain/sports';
+import { convertToSteps } from '@/domain/workout/analysis/5-sensors/cadence';
+
 /** Tried in order, on the words that apps write in their five languages. */
 const SPORT_WORDS = [
   ['other', /motor|wheelchair|ski(?!p)|langlauf|eislauf|skat|snow/],
@@ -24,21 +27,13 @@ export function parseSport(word) {
   return STRAVA_TYPES.get(name) ?? SPORT_WORDS.find(([, words]) => words.test(name))?.[0] ?? null;
 }
 
+/** The short ones are also parts of other words: Liverpool, Spinningfields, Aspinall. */
+const INDOOR_WORDS =
+  /indoor|treadmill|virtual|lap.?swim|elliptical|zwift|trainer.?road|rouvy|whoosh|peloton|\b(spin(ning)?|pool(swim(ming)?)?)\b/;
+
 /** Takes a sport's or an app's name. A virtual ride has a route, but not one where the rider was. */
-export const isIndoorName = (words) =>
-  /indoor|treadmill|virtual|spin|lap.?swim|pool|elliptical|zwift|trainer.?road|rouvy|whoosh|peloton/i.test(
-    words,
-  );
-
-/** No one takes more strides a minute than this, so a higher typical value already counts single steps. */
-const MOST_STRIDES = { run: 125, walk: 80 };
-
-function convertToSteps(cadence, sport) {
-  let balance = 0;
-  const { t, v } = cadence;
-  for (let i = 0; i < v.length; i++) if (v[i] > 0) balance += v[i] > MOST_STRIDES[sport] ? 1 : -1;
-  return balance > 0 ? cadence : { t, v: v.map((strides) => strides * 2) };
-}
+export const isIndoorName = (name) =>
+  INDOOR_WORDS.test(name.replace(/([a-z])([A-Z])|_/g, '$1 $2').toLowerCase());
 
 /**
  * Gives a recording without a sport its sport, which decides what its cadence and power mean.
@@ -48,7 +43,7 @@ function convertToSteps(cadence, sport) {
 export function withSport(recording, sport) {
   if (recording.sport || !sport) return recording;
   const { cadence, cyclePower: power, ...series } = recording.series;
-  const onFoot = sport in MOST_STRIDES;
+  const { onFoot } = getSportTraits(sport);
   if (cadence)
     series[sport === 'cycle' ? 'cycleCadence' : 'cadence'] = onFoot
       ? convertToSteps(cadence, sport)

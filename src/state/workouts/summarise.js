@@ -1,5 +1,4 @@
-import { findBestEfforts } from '@/domain/records/bestEfforts';
-import { RECORD_SPORTS } from '@/domain/sports';
+import { findRecordEfforts } from '@/domain/records/recordEfforts';
 import { analyse } from '@/domain/workout/analysis/analyse';
 import { ANALYSIS_VERSION } from '@/domain/workout/detail/buildDetail';
 import { roundForStorage } from '@/storage/workoutTable';
@@ -31,10 +30,8 @@ export const summariseUnread = (header) => ({
 /** @returns {{workout: StoredWorkout, analysis: import('@/domain/workout/shapes').Analysis}} */
 export function summarise(recording, kept) {
   const analysis = analyse(recording);
-  const { summary, track } = analysis;
+  const { summary } = analysis;
   const listed = summariseUnread(parseHeader(recording));
-  const efforts = RECORD_SPORTS.includes(summary.sport) ? findBestEfforts(track) : [];
-  const areValid = efforts.every(([seconds]) => seconds > 0 && seconds < Infinity);
   const workout = {
     ...listed,
     end: roundForStorage(summary.end) ?? listed.end,
@@ -45,9 +42,10 @@ export function summarise(recording, kept) {
     hasRoute: summary.hasRoute,
     endsEarly: recording.endsEarly === true,
     title: recording.title || null,
-    efforts: areValid
-      ? efforts.map(([seconds, offsetM]) => [roundForStorage(seconds), Math.round(offsetM)])
-      : [],
+    efforts: findRecordEfforts(analysis).map(([seconds, offsetM]) => [
+      roundForStorage(seconds),
+      Math.round(offsetM),
+    ]),
     kept,
     unread: false,
     partial: recording.partial === true,

@@ -1,6 +1,6 @@
 import { METRIC_TRAITS } from '@/domain/metrics';
 import { getSportTraits, SPORTS } from '@/domain/sports';
-import { lastItem } from '../columns';
+import { interpolateAt, lastItem } from '../columns';
 import { buildPath } from './2-distance/path';
 import { buildProgress } from './2-distance/progress';
 import { createActiveClock } from './3-pauses/clock';
@@ -8,15 +8,10 @@ import { findPauses } from './3-pauses/pauses';
 import { findRests } from './4-track/rests';
 import { buildTrack } from './4-track/track';
 import { findVehicles } from './4-track/vehicles';
-import { hasAltitude, buildRelief } from './5-sensors/elevation';
+import { pickAltitude } from './5-sensors/altitude';
+import { buildRelief } from './5-sensors/elevation';
 import { averageBetween, buildTimedSeries } from './timedSeries';
 import { sortByTime, measureSpan } from './timeOrder';
-
-function pickAltitude(series, route, { sport, indoor }) {
-  const { altitude } = getSportTraits(sport);
-  if (altitude === 'never' || (indoor && altitude === 'outdoors')) return undefined;
-  return [series.altitude, route?.alt && { t: route.t, v: route.alt }].find(hasAltitude);
-}
 
 function pickAverageHeartRate(statedHr, series, activeSeconds) {
   if (statedHr >= METRIC_TRAITS.hr.low && statedHr <= METRIC_TRAITS.hr.high) return statedHr;
@@ -36,7 +31,7 @@ export function analyse(recording) {
   const limits = traits.speedLimits;
   const statedM = recording.distanceM > 0 && recording.distanceM < Infinity ? recording.distanceM : null;
 
-  const { series, route } = sortByTime(recording);
+  const { series, route, untimed } = sortByTime(recording);
   const moving = [series.distance, route].filter(Boolean);
   const spanS = measureSpan(recording, moving) || measureSpan(recording, Object.values(series));
   const path = buildPath(route, traits, spanS);
@@ -82,6 +77,10 @@ export function analyse(recording) {
     relief,
     vehicles: track && traits.onFoot && !indoor ? findVehicles(track, limits) : [],
     rests: track && traits.inPool && !path ? findRests(track) : [],
+    untimed: track
+      ? untimed.map((span) => [...interpolateAt(track.activeS, track.distanceM, clock.activeTimes(span))])
+      : [],
+    isAssisted: recording.isAssisted === true,
     laps: recording.laps ?? [],
   };
 }

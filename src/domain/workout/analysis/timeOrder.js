@@ -1,4 +1,5 @@
 import { lastItem, memoiseByRef } from '../columns';
+import { mendTimes } from './1-times/mendTimes';
 
 /** A sample that comes this long after the stated end, and after the sample before it, has a broken clock. */
 const STRAY_S = 3600;
@@ -16,7 +17,19 @@ function sortRows(t) {
 
 const pick = (column, rows) => Float64Array.from(rows, (row) => column[row] ?? NaN);
 
-/** A recording's series and route with their rows in time order, and without those that are empty. */
+/** Sorting a route by faulty times would make a zigzag of it. */
+function mendRoute(route) {
+  const mended = route?.t && route.lat && mendTimes(route, 1);
+  if (!mended) return { route, untimed: [] };
+  const t = Float64Array.from(mended.t);
+  for (const row of mended.echoes) t[row] = NaN;
+  return { route: { ...route, t }, untimed: mended.untimed };
+}
+
+/**
+ * A recording's series and route with their rows in time order, and without those that are empty, and the
+ * stretches whose times are guessed.
+ */
 export function sortByTime(recording) {
   const getOrder = memoiseByRef((t) => {
     const rows = sortRows(t);
@@ -30,9 +43,11 @@ export function sortByTime(recording) {
     return t.length ? { t, ...Object.fromEntries(columns.map(([name, v]) => [name, pick(v, rows)])) } : null;
   };
   const series = Object.entries(recording.series ?? {}).map(([name, table]) => [name, sortTable(table)]);
+  const { route, untimed } = mendRoute(recording.route);
   return {
     series: Object.fromEntries(series.filter(([, table]) => table)),
-    route: sortTable(recording.route),
+    route: sortTable(route),
+    untimed: [...(recording.untimed ?? []), ...untimed],
   };
 }
 

@@ -48,4 +48,4 @@ function measureCount({ t: times, v }, { anyStepM, getMetres }, spanS) {
  * @returns {import('../../shapes').Progress}
  */
 export const buildCountedProgress = (series, traits, spanS) =>
-  measureWithinReach((reach) => measureCount(series, reach, spanS), traits, 1).progress;
+  measureWithinReach((reach) => measureCount(series, reach, spanS), traits).progress;

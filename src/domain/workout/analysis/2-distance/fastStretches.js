@@ -6,11 +6,12 @@ const LONGEST_HALT_S = 180;
 
 /**
  * The stretches of 30 s or more above a speed, joined where up to 3 minutes lie between them.
+ * @param {(fromRow: number, toRow: number) => number} getMetres
  * @returns {[firstRow: number, lastRow: number][]}
  */
-export function findFastStretches(t, distanceM, speed, fewestSteps = 1) {
+export function findFastStretches(t, getMetres, speed, fewestSteps = 1) {
   const last = t.length - 1;
-  const isFast = (from, to) => distanceM[to] - distanceM[from] > speed * (t[to] - t[from]);
+  const isFast = (from, to) => getMetres(from, to) > speed * (t[to] - t[from]);
   const stretches = [];
 
   function add(from, to) {
@@ -28,7 +29,7 @@ export function findFastStretches(t, distanceM, speed, fewestSteps = 1) {
   for (let from = 0, to = 0; from < last; from = to) {
     const untilS = t[from] + JUDGED_S;
     while (to < last && t[to] < untilS) to++;
-    if (distanceM[to] - distanceM[from] > speed * (t[to] - t[from])) {
+    if (isFast(from, to)) {
       if (since < 0) since = from;
     } else if (since >= 0) {
       add(since, from);

@@ -8,8 +8,8 @@ const FEWEST_FIXES = 10;
 const SHIFT_M = 500;
 /** How many earlier groups of fixes the route may rejoin after a fault. */
 const LOOK_BACK = 8;
-/** A wild fix makes two fast steps, there and back. A vehicle makes more. */
-const FEWEST_DRIVEN_STEPS = 3;
+/** A leap undoes at most one fix for this many of its metres, so that a slight one costs no real route. */
+const LEAP_PER_FIX_M = 2;
 
 /** Sums the distance along the fixes. An impossibly fast step adds none, and its index is listed in `jumps`. */
 function measurePath(route, { anyStepM, getMetres }, spanS) {
@@ -64,8 +64,14 @@ function findValidSegments({ t, lat, lon }, jumps, reach) {
     const to = jumps[k] ?? t.length;
     // Rejoin an earlier group if that drops fewer fixes than the group holds.
     const earliest = Math.max(0, groups.length - LOOK_BACK);
+    const leapM = from && measureLine(getPlace(from - 1), getPlace(from)).lengthM;
+    const mostDropped = Math.max(FEWEST_FIXES, leapM / LEAP_PER_FIX_M);
     let best = -1;
-    for (let g = groups.length - 1, between = 0; g >= earliest; between += groups[g--].fixes) {
+    for (
+      let g = groups.length - 1, between = 0;
+      g >= earliest && between <= mostDropped;
+      between += groups[g--].fixes
+    ) {
       const isBetter = between <= groups[g].fixes && (best < 0 || groups[g].fixes > groups[best].fixes);
       if (isBetter && canReach(groups[g].last, from)) best = g;
     }
@@ -91,7 +97,7 @@ function findValidSegments({ t, lat, lon }, jumps, reach) {
 export function buildPath(route, traits, spanS) {
   if (!route?.lat || !route.lon) return null;
   const measure = (reach) => measurePath(route, reach, spanS);
-  const { progress, jumps, reach } = measureWithinReach(measure, traits, FEWEST_DRIVEN_STEPS);
+  const { progress, jumps, reach } = measureWithinReach(measure, traits);
   let path = progress;
   if (jumps.length) {
     const lat = new Float64Array(path.t.length).fill(NaN);

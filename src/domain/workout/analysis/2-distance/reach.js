@@ -1,9 +1,12 @@
+import { measureLine } from '../../geo';
 import { findFastStretches } from './fastStretches';
 
 const BURST_S = 20;
 const VEHICLE_LIMITS = { burst: 70, lasting: 70 };
 /** A vehicle gathers speed for this long before it is plainly one. */
 const PULLING_AWAY_S = 10;
+/** A wild fix makes two fast steps, there and back. A vehicle makes more. */
+const FEWEST_DRIVEN_FIXES = 3;
 
 /**
  * @typedef {object} Reach What tells movement from a fault.
@@ -25,21 +28,30 @@ function createReach(limits, drives = []) {
   };
 }
 
+/** When a vehicle carried the device. Fixes that leap to and fro make a long path, but get nowhere. */
+function findDrives({ t, distanceM, lat, lon }, speed) {
+  const getPlace = (row) => ({ lat: lat[row], lon: lon[row] });
+  const getMetres = (from, to) =>
+    Math.min(
+      distanceM[to] - distanceM[from],
+      lat ? measureLine(getPlace(from), getPlace(to)).lengthM : Infinity,
+    );
+  const stretches = findFastStretches(t, getMetres, speed, lat ? FEWEST_DRIVEN_FIXES : 1);
+  return stretches.map((rows) => rows.map((row) => t[row]));
+}
+
 /**
  * Measures within the sport's limits, and within a vehicle's where someone on foot kept up its speed. Taken for a
  * fault, a drive's distance would be missing from the points, and the stated total would stretch the run.
  * @template {{progress: import('../../shapes').Progress, jumps: number[]}} Measured
  * @param {(reach: Reach) => Measured} measure
  * @param {import('@/domain/sports').SportTraits} traits
- * @param {number} fewestSteps Fewer fast steps in a row are a fault, however long they take
  * @returns {Measured & {reach: Reach}}
  */
-export function measureWithinReach(measure, { speedLimits, onFoot }, fewestSteps) {
+export function measureWithinReach(measure, { speedLimits, onFoot }) {
   const measureWith = (reach) => ({ ...measure(reach), reach });
   const unaided = measureWith(createReach(speedLimits));
   if (!onFoot || unaided.jumps.length === 0) return unaided;
-  const { t, distanceM } = measure(createReach(VEHICLE_LIMITS)).progress;
-  const stretches = findFastStretches(t, distanceM, speedLimits.lasting, fewestSteps);
-  const drives = stretches.map((rows) => rows.map((row) => t[row]));
+  const drives = findDrives(measure(createReach(VEHICLE_LIMITS)).progress, speedLimits.lasting);
   return drives.length > 0 ? measureWith(createReach(speedLimits, drives)) : unaided;
 }

@@ -22,7 +22,7 @@ function findUnaidedSpeed({ activeS, distanceM }, stretches) {
  */
 export function findVehicles(track, { lasting }) {
   const { activeS, distanceM } = track;
-  const stretches = findFastStretches(activeS, distanceM, lasting);
+  const stretches = findFastStretches(activeS, (from, to) => distanceM[to] - distanceM[from], lasting);
   if (stretches.length === 0) return [];
   const rampMs = findUnaidedSpeed(track, stretches) * RAMP_OVER_USUAL;
 

@@ -5,15 +5,6 @@ const ACCEPTED_STEP_M = 1;
 /** An altimeter that moves by more than this, plus the same for each second, has been set anew. */
 const RESET_M = 10;
 
-/** Whether a series holds any altitude. Devices without an altimeter write zeros. */
-export function hasAltitude(series) {
-  const { low, high } = METRIC_TRAITS.altitude;
-  const v = series?.v ?? [];
-  for (let i = 0; i < v.length; i++)
-    if (v[i] >= low && v[i] <= high && v[i] !== 0 && v[i] !== null) return true;
-  return false;
-}
-
 /** The heights as they were climbed: what changed during a pause or in one leap is taken out. */
 function levelHeights({ t, v, activeS: times }, pauses) {
   const { low, high } = METRIC_TRAITS.altitude;
