@@ -3,6 +3,7 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const { AxeBuilder } = require('@axe-core/playwright');
+const { toAmericanSpelling } = require('../src/locale/americanSpelling');
 const { findPageFaults } = require('./support/pageFaults');
 const { expect, test } = require('./support/test');
 const { waitUntilStill } = require('./support/waits');
@@ -12,9 +13,10 @@ const TOURS = readdirSync(path.join(__dirname, 'tours')).map((file) => path.base
 
 const wordsOf = (language) => (key) => {
   const [namespace, name] = key.split(':');
-  return name
+  const words = name
     .split('.')
     .reduce((node, part) => node[part], require(`../src/locale/catalogues/${language}/${namespace}.json`));
+  return language === 'en' ? toAmericanSpelling(words) : words;
 };
 
 async function seriousViolations(page) {

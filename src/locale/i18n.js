@@ -1,6 +1,8 @@
 import { createInstance } from 'i18next';
 import { createStore } from 'zustand/vanilla';
+import { toAmericanSpelling } from './americanSpelling';
 import { createFormat } from './format';
+import { toInlineText } from './inlineText';
 import { CATALOGUES } from './languages';
 
 export const i18n = createInstance();
@@ -16,8 +18,9 @@ export const currentFormat = () => localeStore.getState().format;
 /** @param {import('./conventions').Conventions} conventions */
 export async function applyConventions(conventions) {
   if (JSON.stringify(conventions) === JSON.stringify(currentFormat()?.conventions)) return;
-  const { language } = conventions;
-  const catalogue = await CATALOGUES[language]();
+  const { language, tag } = conventions;
+  const { default: written } = await CATALOGUES[language]();
+  const catalogue = tag === 'en-US' ? toAmericanSpelling(written) : written;
 
   if (!i18n.isInitialized) {
     // Hermes has no plural rules, and i18next's own fallback gets French wrong.
@@ -27,10 +30,10 @@ export async function applyConventions(conventions) {
       fallbackLng: false,
       resources: {},
       defaultNS: 'common',
-      interpolation: { escapeValue: false },
+      interpolation: { escape: (value) => toInlineText(String(value)) },
     });
   }
-  for (const [namespace, words] of Object.entries(catalogue.default)) {
+  for (const [namespace, words] of Object.entries(catalogue)) {
     i18n.addResourceBundle(language, namespace, words);
   }
   await i18n.changeLanguage(language);

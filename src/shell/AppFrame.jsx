@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ExportFilesSheet } from '@/features/data/components/ExportFilesSheet';
 import { ImportFilesSheet } from '@/features/data/components/ImportFilesSheet';
+import { TapShield } from '@/shared/doubleTap/TapShield';
+import { noteTap } from '@/shared/doubleTap/tapShieldStore';
 import { ground, COLUMN_WIDTH } from '@/shared/theme';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
@@ -10,6 +12,9 @@ import { AppProviders } from './AppProviders';
 import { afterFirstPage, onForeground } from './lifecycle';
 import { NoticeBar } from './NoticeBar';
 import { RootNavigator } from './navigation/RootNavigator';
+
+/** Phones send no pointer events, and a mouse sends no touches. */
+const TAP_LISTENER = Platform.OS === 'web' ? { onPointerDown: noteTap } : { onTouchStart: noteTap };
 
 /** The whole app on the given services, as a phone-width column. */
 export function AppFrame({ services }) {
@@ -24,19 +29,20 @@ export function AppFrame({ services }) {
   return (
     <AppProviders services={services}>
       <StatusBar style="dark" />
-      <View style={styles.window}>
+      <View style={styles.window} {...TAP_LISTENER}>
         <View role="main" style={styles.column}>
           <RootNavigator />
           <NoticeBar />
           <ImportFilesSheet />
           <ExportFilesSheet />
         </View>
+        <TapShield />
       </View>
     </AppProviders>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: 'center', backgroundColor: ground.paper },
+  window: { flex: 1, alignItems: 'center', overflow: 'hidden', backgroundColor: ground.paper },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
 });

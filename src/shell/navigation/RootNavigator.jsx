@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { YourDataScreen } from '@/features/data/screens/YourDataScreen';
 import { WelcomeScreen } from '@/features/onboarding/screens/WelcomeScreen';
+import { useTapShield } from '@/shared/doubleTap/useTapShield';
 import { useStackOptions } from '@/shared/hooks/useStackOptions';
 import { useLogbook } from '@/state/workouts/logbook';
 import { useSettingsSlice } from '@/state/settings/settings';
@@ -13,7 +14,9 @@ const Stack = createNativeStackNavigator();
 function HomeScreen() {
   const healthAsked = useSettingsSlice((settings) => settings.healthAsked);
   const canAsk = useLogbook((logbook) => logbook.access !== 'unavailable');
-  return !healthAsked && canAsk ? <WelcomeScreen /> : <TabNavigator />;
+  const showsWelcome = !healthAsked && canAsk;
+  useTapShield(showsWelcome);
+  return showsWelcome ? <WelcomeScreen /> : <TabNavigator />;
 }
 
 /** "Your data" opens over the welcome and over every tab. */

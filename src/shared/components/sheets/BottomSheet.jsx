@@ -2,6 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapShield } from '@/shared/doubleTap/TapShield';
+import { useTapShield } from '@/shared/doubleTap/useTapShield';
 import { useDragToDismiss } from '@/shared/hooks/useDragToDismiss';
 import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { COLUMN_WIDTH, corner, ground, space } from '@/shared/theme';
@@ -48,10 +50,12 @@ const Panel = memo(
 /**
  * A sheet at the foot of the screen, which scrolls, stays above the keyboard, and closes when its header is dragged down.
  * Its `footer` stays in sight. `onDismiss` is called on iOS once the sheet has gone.
+ * A sheet that asks one thing after another names the current one in `step`.
  * Hide it with `visible`, never by unmounting it, which iOS cannot wait for.
  */
-export function BottomSheet({ visible, onDismiss, ...panel }) {
+export function BottomSheet({ visible, step, onDismiss, ...panel }) {
   const drag = useDragToDismiss(visible, panel.onClose);
+  useTapShield(visible && (step ?? true));
   return (
     <QueuedModal
       transparent
@@ -66,6 +70,7 @@ export function BottomSheet({ visible, onDismiss, ...panel }) {
       <View inert={!visible} style={[styles.fill, !visible && styles.leaving]}>
         <Panel visible={visible} drag={drag} {...panel} />
       </View>
+      <TapShield />
     </QueuedModal>
   );
 }
