@@ -4,10 +4,10 @@ const path = require('node:path');
 const handler = require('serve-handler');
 const { ROOT } = require('./run');
 
-/** Serves dist/ on loopback only. Port 0 takes a free one. */
-async function serveBuild(port = 0) {
+/** Serves a web build on loopback only. Port 0 takes a free one. */
+async function serveBuild(port = 0, folder = path.join(ROOT, 'dist')) {
   const server = http.createServer((request, response) =>
-    handler(request, response, { public: path.join(ROOT, 'dist'), directoryListing: false, etag: true }),
+    handler(request, response, { public: folder, directoryListing: false, etag: true }),
   );
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {

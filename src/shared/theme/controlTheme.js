@@ -1,4 +1,6 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+// Paper's Babel plugin has no path for this one, and would bundle the whole library.
+import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme';
 import { amber, ground, ink, typeface } from './tokens';
 
 /** Paper's controls in our colours and type. */
