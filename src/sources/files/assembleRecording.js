@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@/domain/measures';
+import { DAY_MS, MINUTE_MS } from '@/domain/measures';
 import { mendTimes } from '@/domain/workout/analysis/1-times/mendTimes';
 import { pullInStrayEnds } from '@/domain/workout/analysis/1-times/strayEnds';
 import { withSport } from './fileSports';
@@ -52,8 +52,9 @@ function mendTable(table) {
   for (const name of PLACE_COLUMNS.filter((each) => points[each]))
     for (const row of echoes) points[name][row] = NaN;
   const time = pullInStrayEnds(t, 1000);
-  if (time === points.time) return { ...table, untimed };
-  return { ...keepRowsWithin({ ...points, time }, -Infinity, Infinity), untimed, isMended: true };
+  if (time === points.time) return { ...table, untimed, faulty: [] };
+  const faulty = points.time.filter((instant, row) => Math.abs(instant - time[row]) > 2 * MINUTE_MS);
+  return { ...keepRowsWithin({ ...points, time }, -Infinity, Infinity), untimed, faulty };
 }
 
 /** Sets "no reading" values to NaN in place. Returns whether any non-zero value is left. */
@@ -101,12 +102,10 @@ export function assembleRecording(activity) {
   const middle = findMiddleInstant(activity);
   const [from, to] = [middle - REACH_MS, middle + REACH_MS];
   const tables = activity.points.map((points) => mendTable(keepRowsWithin(points, from, to)));
-  // A stated start or end that was taken from a faulty point is as faulty.
   const isFaulty = (time) =>
-    tables.some(
-      ({ isMended, first, last }) => isMended && (time < first - HOUR_MS / 2 || time > last + HOUR_MS / 2),
-    );
-  const stated = [activity.start, activity.end].filter(
+    tables.some(({ faulty }) => faulty.some((each) => Math.abs(each - time) <= MINUTE_MS));
+  // A stated time that was taken from a faulty point is as faulty, and an end is counted from its start.
+  const stated = (isFaulty(activity.start) ? [] : [activity.start, activity.end]).filter(
     (time) => time >= from && time <= to && !isFaulty(time),
   );
   const start = Math.min(...stated, ...tables.map(({ first }) => first));

@@ -4,6 +4,13 @@ import { mendTimes } from './1-times/mendTimes';
 /** A sample that comes this long after the stated end, and after the sample before it, has a broken clock. */
 const STRAY_S = 3600;
 
+function isRising(t) {
+  const count = t.length;
+  let i = 1;
+  for (let before = t[0]; i < count && t[i] > before; i++) before = t[i];
+  return i === count && t[0] >= 0 && lastItem(t) < Infinity;
+}
+
 /** The rows that have a time since the start, earliest first; null if the column is like that already. */
 function sortRows(t) {
   const count = t.length;
@@ -19,7 +26,7 @@ const pick = (column, rows) => Float64Array.from(rows, (row) => column[row] ?? N
 
 /** Sorting a route by faulty times would make a zigzag of it. */
 function mendRoute(route) {
-  const mended = route?.t && route.lat && mendTimes(route, 1);
+  const mended = mendTimes(route, 1);
   if (!mended) return { route, untimed: [] };
   const t = Float64Array.from(mended.t);
   for (const row of mended.echoes) t[row] = NaN;
@@ -31,8 +38,9 @@ function mendRoute(route) {
  * stretches whose times are guessed.
  */
 export function sortByTime(recording) {
+  const isSound = memoiseByRef(isRising);
   const getOrder = memoiseByRef((t) => {
-    const rows = sortRows(t);
+    const rows = isSound(t) ? null : sortRows(t);
     return { rows, t: rows ? pick(t, rows) : t };
   });
   const sortTable = (table) => {
@@ -43,7 +51,10 @@ export function sortByTime(recording) {
     return t.length ? { t, ...Object.fromEntries(columns.map(([name, v]) => [name, pick(v, rows)])) } : null;
   };
   const series = Object.entries(recording.series ?? {}).map(([name, table]) => [name, sortTable(table)]);
-  const { route, untimed } = mendRoute(recording.route);
+  const needsMending = recording.route?.t && !isSound(recording.route.t);
+  const { route, untimed } = needsMending
+    ? mendRoute(recording.route)
+    : { route: recording.route, untimed: [] };
   return {
     series: Object.fromEntries(series.filter(([, table]) => table)),
     route: sortTable(route),

@@ -15,6 +15,8 @@ export function findFastStretches(t, getMetres, speed, fewestSteps = 1) {
   const stretches = [];
 
   function add(from, to) {
+    // Single steps only settle where a stretch ends, since fixes that leap to and fro make fast ones too.
+    if (t[to] - t[from] < SHORTEST_DRIVE_S / 2) return;
     while (from < to && !isFast(from, from + 1)) from++;
     while (from > 0 && isFast(from - 1, from)) from--;
     while (to > from && !isFast(to - 1, to)) to--;

@@ -2,52 +2,58 @@ import { findMedian } from '../../columns';
 
 /** No one takes more strides a minute than this, so a higher value counts single steps. */
 const MOST_STRIDES = { run: 125, walk: 80 };
+/** Fewer samples in a row are a sensor's fault, not another unit. */
 const FEWEST_SAMPLES = 20;
 /** Strides, doubled, come this near to the same runner's steps. A walk among the running does not. */
 const SAME_SHARE = 0.13;
 
-/** The stretches of samples that are low enough to be strides, each as `[first, after last]`, and the other values. */
-function separate(v, most) {
-  const [low, high] = [[], []];
-  let from = 0;
-  for (let i = 0; i <= v.length; i++) {
-    if (i < v.length && !(v[i] > most)) continue;
-    if (i > from) low.push([from, i]);
-    if (i < v.length) high.push(v[i]);
+const listReadings = (v, [from, to]) => v.slice(from, to).filter((value) => value > 0);
+const countRows = ([from, to]) => to - from;
+
+/** The stretches that plainly count steps, each as `[first, after last]`. */
+function findStepStretches(v, most) {
+  const stretches = [];
+  for (let i = 0, from = 0, count = v.length; i <= count; i++) {
+    if (v[i] > most) continue;
+    if (i - from >= FEWEST_SAMPLES) stretches.push([from, i]);
     from = i + 1;
   }
-  return { low, high };
+  return stretches;
 }
 
 /**
  * Some devices change between strides and steps during a workout, which shows as stretches at half of the rest.
  * @param {import('../../shapes').Series} cadence
  * @param {'run' | 'walk'} sport
- * @returns {import('../../shapes').Series | null} In steps throughout; null if it is not mixed
+ * @returns {import('../../shapes').Series | null} In steps throughout; null if no stretch plainly counts steps
  */
-export function mendMixedCadence({ t, v }, sport) {
-  const { low, high } = separate(v, MOST_STRIDES[sport]);
-  if (high.length < FEWEST_SAMPLES) return null;
-  const steps = findMedian(high);
-  const halved = low.filter(([from, to]) => {
-    const strides = findMedian(v.slice(from, to).filter((value) => value > 0));
-    return Math.abs((strides * 2) / steps - 1) <= SAME_SHARE;
-  });
-  if (!halved.some(([from, to]) => to - from >= FEWEST_SAMPLES)) return null;
+export function mendMixedCadence(cadence, sport) {
+  const { t, v } = cadence;
+  const most = MOST_STRIDES[sport];
+  const inSteps = findStepStretches(v, most);
+  if (inSteps.length === 0) return null;
+  const steps = findMedian(inSteps.flatMap((stretch) => [...listReadings(v, stretch)]));
+  const countsStrides = (stretch) => {
+    const readings = listReadings(v, stretch);
+    const halves = readings.filter((value) => Math.abs((value * 2) / steps - 1) <= SAME_SHARE);
+    const isMostOfIt = countRows(stretch) > v.length / 2 && findMedian(readings) < most * 0.8;
+    return (halves.length >= FEWEST_SAMPLES && halves.length >= readings.length / 3) || isMostOfIt;
+  };
+  const between = [...inSteps, [v.length]].map(([to], k) => [inSteps[k - 1]?.[1] ?? 0, to]);
+  const inStrides = between.filter(countsStrides);
+  if (inStrides.length === 0) return cadence;
   const mended = Float64Array.from(v);
-  for (const [from, to] of halved) for (let i = from; i < to; i++) mended[i] *= 2;
+  for (const [from, to] of inStrides) for (let i = from; i < to; i++) if (v[i] <= most) mended[i] *= 2;
   return { t, v: mended };
 }
 
 /** A file's cadence on foot, which may count strides, steps or each in turn, in steps a minute. */
 export function convertToSteps(cadence, sport) {
+  const mended = mendMixedCadence(cadence, sport);
+  if (mended) return mended;
   const { t, v } = cadence;
   const most = MOST_STRIDES[sport];
-  let [high, low] = [0, 0];
-  for (let i = 0; i < v.length; i++) {
-    if (v[i] > most) high++;
-    else if (v[i] > 0) low++;
-  }
-  const mended = Math.min(high, low) >= FEWEST_SAMPLES && mendMixedCadence(cadence, sport);
-  return mended || (high > low ? cadence : { t, v: v.map((strides) => strides * 2) });
+  let balance = 0;
+  for (let i = 0; i < v.length; i++) if (v[i] > 0) balance += v[i] > most ? 1 : -1;
+  return balance > 0 ? cadence : { t, v: v.map((strides) => strides * 2) };
 }
