@@ -1,13 +1,15 @@
 const SLICE_MS = 8;
+/** For work that the user waits for. Each yield costs up to a frame, so shorter slices would double the wait. */
+export const FILE_SLICE_MS = 24;
 
 /** Lets the screen draw and take touches. */
 export const yieldToUi = () => new Promise((resolve) => setTimeout(resolve));
 
-/** Gives a function to await between the steps of a long job. It yields to the UI after 8 ms of work. */
-export function createTimeSlicer() {
+/** Gives a function to await between the steps of a long job. It yields to the UI after each slice of work. */
+export function createTimeSlicer(sliceMs = SLICE_MS) {
   let sliceStart = performance.now();
   return async () => {
-    if (performance.now() - sliceStart < SLICE_MS) return;
+    if (performance.now() - sliceStart < sliceMs) return;
     await yieldToUi();
     sliceStart = performance.now();
   };

@@ -20,6 +20,11 @@
  * @property {number} [activeSeconds]
  * @property {number} [distanceM]
  * @property {number} [avgHr]
+ * @property {string} [title] This and the four below are a recording's Remarks
+ * @property {boolean} [endsEarly]
+ * @property {boolean} [isAssisted]
+ * @property {boolean} [isUndated]
+ * @property {number} [poolLengthM]
  */
 
 export const createEmptyColumn = (length) => new Float64Array(length).fill(NaN);

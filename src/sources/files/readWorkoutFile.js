@@ -1,4 +1,5 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { createTimeSlicer, FILE_SLICE_MS } from '@/lib/scheduling';
 import { assembleRecording } from './assembleRecording';
 import { FileError, refuseIfTooLarge } from './FileError';
 
@@ -10,10 +11,10 @@ const isWatchRun = (bytes) =>
   String.fromCharCode(...bytes.subarray(0, WATCH_RUN_OPENING.length)) === WATCH_RUN_OPENING;
 
 /** The content decides the format, since names are often wrong. Each parser loads on first use. */
-async function readActivities(bytes) {
-  if (isFit(bytes)) return (await import('./fit/readFit')).readFit(bytes);
+async function readActivities(bytes, pause) {
+  if (isFit(bytes)) return (await import('./fit/readFit')).readFit(bytes, pause);
   if (isWatchRun(bytes)) return (await import('./watchRun/readWatchRun')).readWatchRun(bytes);
-  return (await import('./xml/readXml')).readXml(bytes);
+  return (await import('./xml/readXml')).readXml(bytes, pause);
 }
 
 /** The same for the same bytes, under any name and on any device. */
@@ -23,7 +24,7 @@ async function createSourceId(bytes) {
 }
 
 /**
- * Reads a TCX, GPX or FIT file, or a run from our watch app. Rejects with a FileError.
+ * Reads a TCX, GPX or FIT file, or a run from our watch app. It gives way to the screen, and rejects with a FileError.
  * @param {{name: string, bytes: Uint8Array}} file
  * @returns {Promise<import('@/domain/workout/shapes').Recording[]>} At least one, in the file's order.
  *   If its sport is null, set the user's choice with `withSport`
@@ -32,12 +33,19 @@ export async function readWorkoutFile({ name, bytes }) {
   if (bytes.length === 0) throw new FileError('empty');
   refuseIfTooLarge(bytes.length);
 
-  const activities = await readActivities(bytes);
+  const pause = createTimeSlicer(FILE_SLICE_MS);
+  const activities = await readActivities(bytes, pause);
   if (activities.length === 0) throw new FileError('notWorkout');
-  const recordings = activities.map(assembleRecording).filter(Boolean);
+  const recordings = [];
+  for (const activity of activities) {
+    await pause();
+    const recording = assembleRecording(activity);
+    if (recording) recordings.push(recording);
+  }
   if (recordings.length === 0) throw new FileError('noTimes');
 
   const sourceId = await createSourceId(bytes);
+  await pause();
   return recordings.map((recording, index) => ({
     ...recording,
     id: `${sourceId}-${index}`,

@@ -1,4 +1,5 @@
 const TICKS_A_SECOND = 1024;
+const [NO_BPM, NO_FRACTION, NO_TICKS] = [0xff, 0xffff, 0xffffffff];
 
 /** The low 12 bits of each beat's tick count lie two to every three bytes. */
 function unpackTicks(bytes, index) {
@@ -9,23 +10,23 @@ function unpackTicks(bytes, index) {
 /**
  * A chest strap stores its beats under water, and the watch appends them afterwards as `hr` messages.
  * They run on the strap's own clock, which a message with a timestamp ties to the watch's.
- * @returns {{time: number, bpm: number}[]}
+ * @returns {import('../activity').Points}
  */
 export function readHeartbeats(messages) {
-  const beats = [];
+  const [times, rates] = [[], []];
   let [ticks, clockStart] = [0, NaN];
-  for (const message of messages) {
-    const whole = [message.event_timestamp ?? []].flat();
-    const packed = message.event_timestamp12;
-    if (message.timestamp && whole.length > 0) {
-      clockStart = +message.timestamp + ((message.fractional_timestamp ?? 0) - whole[0]) * 1000;
+  for (const { time, fraction, bpm = [], ticks: whole = [], packedTicks } of messages) {
+    if (time && whole[0] < NO_TICKS) {
+      const fractionS = fraction?.[0] < NO_FRACTION ? fraction[0] / 32_768 : 0;
+      clockStart = time + (fractionS - whole[0] / TICKS_A_SECOND) * 1000;
     }
-    [message.filtered_bpm ?? []].flat().forEach((bpm, index) => {
-      if (!(bpm > 0 && bpm < 0xff)) return;
-      if (index < whole.length) ticks = Math.round(whole[index] * TICKS_A_SECOND);
-      else if (packed) ticks += (unpackTicks(packed, index) - ticks) & 0xfff;
-      beats.push({ time: Math.round(clockStart + (ticks / TICKS_A_SECOND) * 1000), bpm });
-    });
+    for (let i = 0; i < bpm.length; i++) {
+      if (!(bpm[i] > 0 && bpm[i] < NO_BPM)) continue;
+      if (whole[i] < NO_TICKS) ticks = whole[i];
+      else if (packedTicks) ticks += (unpackTicks(packedTicks, i) - ticks) & 0xfff;
+      times.push(Math.round(clockStart + (ticks / TICKS_A_SECOND) * 1000));
+      rates.push(bpm[i]);
+    }
   }
-  return beats;
+  return { time: new Float64Array(times), hr: new Float64Array(rates) };
 }

@@ -1,46 +1,40 @@
-import FitParser, { getFitGarminProductDisplayName } from 'fit-file-parser';
+import { getFitGarminProductDisplayName } from 'fit-file-parser/profile';
 import { MINUTE_MS } from '@/domain/measures';
 import { parseZone } from '../activity';
+import { isEBikeName } from '../eBikes';
 import { FileError } from '../FileError';
 import { isIndoorName, parseSport } from '../fileSports';
+import { parseTitle } from '../titles';
 import { isWatchName } from '../watches';
-import { countMessages } from './countMessages';
+import { decodeFit } from './decodeFit';
 import { readHeartbeats } from './heartbeats';
-import { readLengthPoints, readRecordPoints, buildTable } from './tables';
+import { ACTIVITY_FILE, EARLIEST_DATE, PLANNED_FILES, RESTING_INTENSITIES, TIMER } from './profile';
+import { listSessions, readEnd } from './sessions';
+import { pickLegPoints, pickRows, readLengthPoints, readRecordPoints } from './tables';
 
-const PLANNED_TYPES = ['course', 'workout', 'segment', 'schedules'];
-/** The parser holds every message as an object, so 50 MB of them would exhaust a phone. */
-const MAX_MESSAGES = 1_000_000;
-const CUT_OFF = /exceeds input length|CRC missing|to small/;
+/** A triathlon has five; each costs a pass over all records. */
+const MAX_SESSIONS = 1000;
 
-/** The messages of each file in the chain, by name. */
-async function decode(bytes) {
-  try {
-    // Without `force`, the parser checks each file's CRC.
-    const files = await new FitParser({ force: false }).parseFilesAsync(bytes);
-    return files.map((file) => file.messages ?? {});
-  } catch (cause) {
-    throw new FileError(CUT_OFF.test(cause.message) ? 'cutOff' : 'damaged', { cause });
-  }
-}
+const getFileType = ({ messages }) => messages.fileId?.[0].type ?? ACTIVITY_FILE;
 
 /** Each activity in a chain. A chest strap's beats follow it as files without an id. */
 function groupActivityFiles(chain) {
   const files = [];
-  for (const messages of chain) {
-    const previous = files.at(-1);
-    if (messages.session || messages.record) files.push(messages);
-    else if (previous && messages.hr) previous.hr = (previous.hr ?? []).concat(messages.hr);
+  for (const file of chain) {
+    const { session, hr } = file.messages;
+    const previous = files.at(-1)?.messages;
+    if (session || file.records.time.length > (file.isClosed ? 0 : 1)) files.push(file);
+    else if (previous && hr) previous.hr = (previous.hr ?? []).concat(hr);
   }
-  return files.filter((file) => (file.file_id?.[0].type ?? 'activity') === 'activity');
+  return files.filter((file) => getFileType(file) === ACTIVITY_FILE);
 }
 
-function readDevice({ file_id: [id] = [{}] }) {
-  const maker = typeof id.manufacturer === 'string' ? id.manufacturer.replace(/_/g, ' ') : '';
+function readDevice({ fileId: [id] = [{}] }) {
+  const maker = id.maker?.replace(/_/g, ' ') ?? '';
   const model = maker === 'garmin' ? getFitGarminProductDisplayName(id.product) : null;
   const madeBy = maker.replace(/\b\w/g, (letter) => letter.toUpperCase());
-  const sourceName = String(id.product_name || `${madeBy} ${model ?? ''}`).trim();
-  // A Garmin newer than the parser's list is most likely a watch.
+  const sourceName = String(id.productName || `${madeBy} ${model ?? ''}`).trim();
+  // A Garmin newer than the library's list is most likely a watch.
   return {
     maker,
     sourceName,
@@ -49,95 +43,106 @@ function readDevice({ file_id: [id] = [{}] }) {
 }
 
 function readUtcOffset({ activity: [activity] = [{}] }, maker) {
-  const minutes = Math.round((activity.local_timestamp - activity.timestamp) / MINUTE_MS / 15) * 15;
+  const minutes = Math.round((activity.localTime - activity.time) / MINUTE_MS / 15) * 15;
   // Other makers fill in UTC where they do not know the zone.
   if (minutes === 0) return maker === 'garmin' ? 0 : null;
   return parseZone(minutes);
 }
 
-function readFitSport({ sport, sub_sport: detail }) {
+/** Without a plan to follow, a Wahoo writes its own word for the sport as the workout's name. */
+const readTitle = ({ workout: [{ name, steps }] = [{}] }, maker) =>
+  maker.startsWith('wahoo') && !steps ? undefined : parseTitle(String(name ?? ''));
+
+function readFitSport({ sport, subSport }) {
   if (sport === undefined) return null;
   const isBroad = ['generic', 'fitness_equipment', 'training'].includes(sport);
-  return parseSport(String(isBroad ? detail : sport)) ?? 'other';
+  return parseSport(String(isBroad ? subSport : sport)) ?? 'other';
 }
 
 /** The timer's stops, each up to the next start. The last may never end. */
 function readTimerPauses(events) {
   const pauses = [];
   let stoppedAt = null;
-  for (const { event, event_type: type, timestamp } of events) {
-    if (event !== 'timer' || !timestamp) continue;
-    if (String(type).startsWith('stop')) stoppedAt ??= +timestamp;
-    else if (type === 'start' && stoppedAt !== null) {
-      pauses.push([stoppedAt, +timestamp]);
+  for (const { event, type, time } of events) {
+    if (event !== TIMER.event || !time) continue;
+    if (TIMER.stops.includes(type)) stoppedAt ??= time;
+    else if (type === TIMER.start && stoppedAt !== null) {
+      pauses.push([stoppedAt, time]);
       stoppedAt = null;
     }
   }
   return { pauses, stoppedAt };
 }
 
-const readEnd = (message) => +message.start_time + Math.round(message.total_elapsed_time * 1000);
-
 const readFitLap = (lap) => ({
-  start: +lap.start_time,
+  start: lap.start,
   end: readEnd(lap),
-  activeSeconds: lap.total_timer_time,
-  distanceM: lap.total_distance,
-  rest: lap.intensity === 'rest' || lap.intensity === 'recovery',
+  activeSeconds: lap.timerS,
+  distanceM: lap.distanceM,
+  rest: RESTING_INTENSITIES.includes(lap.intensity),
 });
 
-/** A file whose device never wrote its summary still has its points, and may name its sport elsewhere. */
-function listSessions(file) {
-  if (file.session) return [...file.session].sort((a, b) => a.start_time - b.start_time);
-  const named = file.sport?.[0] ?? file.lap?.[0];
-  return [{ sport: named?.sport ?? file.record[0].activity_type, sub_sport: named?.sub_sport }];
-}
-
 function readSessions(file) {
-  const { record: records = [], lap: laps = [], length: lengths = [], event: events = [], hr = [] } = file;
-  const { maker, ...device } = readDevice(file);
+  const { messages } = file;
+  const { lap: laps = [], length: lengths = [], event: events = [], hr = [] } = messages;
+  const { maker, ...device } = readDevice(messages);
   const { pauses, stoppedAt } = readTimerPauses(events);
-  const beats = readHeartbeats(hr);
+  const [records, beats] = [readRecordPoints(file.records), readHeartbeats(hr)];
   const sessions = listSessions(file);
+  if (sessions.length > MAX_SESSIONS) throw new FileError('damaged');
 
   return sessions.flatMap((session, index) => {
-    if (`${session.sport} ${session.sub_sport}`.includes('transition')) return [];
-    const [start, end] = [+session.start_time, readEnd(session)];
+    const { start, poolLengthM, endsEarly = false } = session;
+    const kind = `${session.sport} ${session.subSport}`;
+    if (kind.includes('transition')) return [];
+    const end = readEnd(session);
     const from = index === 0 ? -Infinity : start;
-    const to = +(sessions[index + 1]?.start_time ?? Infinity);
-    const startsInside = (message) => message.start_time >= from && message.start_time < to;
+    const to = sessions[index + 1]?.start ?? Infinity;
+    const startsInside = (message) => message.start >= from && message.start < to;
 
-    const points = [readRecordPoints(records, from, to)];
-    const ownBeats = beats.filter(({ time }) => time >= start && time <= end);
-    if (ownBeats.length > 0) points.push(buildTable(ownBeats, { time: 'time', hr: 'bpm' }));
-    if (session.pool_length > 0)
-      points.push(readLengthPoints(lengths.filter(startsInside), session.pool_length));
+    const points = [pickLegPoints(records, from, to)];
+    const { time } = points[0];
+    const ownBeats = pickRows(beats, start, end);
+    if (ownBeats.time.length > 0) points.push(ownBeats);
+    if (poolLengthM > 0) points.push(readLengthPoints(lengths.filter(startsInside), poolLengthM));
 
+    const isUndated = (time[time.length >> 1] || start) < EARLIEST_DATE;
+    const isRecorded = (lap) => !(endsEarly && readEnd(lap) > time.at(-1) + MINUTE_MS);
     // A last stop counts only if the timer's total agrees that nothing was recorded after it.
-    const endsStopped = stoppedAt !== null && !(session.total_timer_time > (stoppedAt - start) / 1000);
+    const endsStopped = stoppedAt !== null && !(session.timerS > (stoppedAt - start) / 1000);
     return {
       ...device,
       sport: readFitSport(session),
-      indoor: isIndoorName(`${session.sub_sport} ${maker}`) || session.sport === 'fitness_equipment',
-      utcOffsetMin: readUtcOffset(file, maker),
+      indoor: isIndoorName(`${session.subSport} ${maker}`) || session.sport === 'fitness_equipment',
+      utcOffsetMin: isUndated ? null : readUtcOffset(messages, maker),
       start,
       end,
-      activeSeconds: session.total_timer_time,
-      distanceM: session.total_distance,
-      avgHr: session.avg_heart_rate,
+      activeSeconds: session.timerS,
+      distanceM: session.distanceM,
+      avgHr: session.avgHr,
       points,
       pauses: endsStopped ? [...pauses, [stoppedAt, Infinity]] : pauses,
-      laps: laps.filter(startsInside).map(readFitLap),
+      laps: laps.filter(startsInside).filter(isRecorded).map(readFitLap),
+      title: readTitle(messages, maker),
+      endsEarly,
+      isAssisted: isEBikeName(kind),
+      isUndated,
+      poolLengthM: poolLengthM || undefined,
     };
   });
 }
 
-/** @returns {Promise<import('../activity').Activity[]>} */
-export async function readFit(bytes) {
-  if (countMessages(bytes, MAX_MESSAGES) > MAX_MESSAGES) throw new FileError('tooLong');
-  const chain = await decode(bytes);
+/**
+ * @param {() => Promise<void>} pause
+ * @returns {Promise<import('../activity').Activity[]>} None for a watch's settings, daily monitoring and the like
+ */
+export async function readFit(bytes, pause) {
+  const chain = await decodeFit(bytes, pause);
   const files = groupActivityFiles(chain);
-  if (files.length === 0 && PLANNED_TYPES.includes(chain[0].file_id?.[0].type))
-    throw new FileError('planned');
+  if (files.length === 0) {
+    const type = getFileType(chain[0]);
+    if (PLANNED_FILES.includes(type)) throw new FileError('planned');
+    if (type === ACTIVITY_FILE && chain[0].isCut) throw new FileError('cutOff');
+  }
   return files.flatMap(readSessions);
 }

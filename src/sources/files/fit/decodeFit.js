@@ -1,0 +1,90 @@
+import { createEmptyColumn } from '../activity';
+import { FileError } from '../FileError';
+import { addToChecksum } from './checksum';
+import { fillColumn } from './fieldValues';
+import { toInstant } from './profile';
+import { startWalk, walkMessages } from './walkMessages';
+
+/**
+ * @typedef {object} FitFile One file of a chain.
+ * @property {Record<string, object[]>} messages By their names in the profile
+ * @property {import('../activity').Points} records Their columns, as the profile names them
+ * @property {boolean} isClosed The device finished it with a checksum
+ * @property {boolean} isCut It lacks bytes that it should have
+ */
+
+/** Several days of recording. */
+const MAX_MESSAGES = 1_000_000;
+const STEP_BYTES = 16_384;
+const SHORTEST_HEADER = 12;
+
+const hasHeaderAt = (bytes, at) =>
+  (bytes[at] === 12 || bytes[at] === 14) &&
+  String.fromCharCode(...bytes.subarray(at + 8, at + 12)) === '.FIT';
+
+/** Where a file's messages begin and end. A device writes their size last of all, so it may still be 0. */
+function readHeader(bytes, view, start) {
+  const from = start + bytes[start];
+  if (from > bytes.length) throw new FileError('cutOff');
+  const size = view.getUint32(start + 4, true);
+  const hasChecksum = size > 0 && bytes[start] > SHORTEST_HEADER && view.getUint16(from - 2) !== 0;
+  if (hasChecksum && addToChecksum(0, bytes.subarray(start, from)) !== 0) throw new FileError('damaged');
+  const isEmpty = hasHeaderAt(bytes, from + 2);
+  return { from, statedEnd: size > 0 || isEmpty ? from + size : null };
+}
+
+/** A flipped bit can also make the last message seem cut, but hardly ever one that is laid out like earlier records. */
+function stopsWhileRecording({ ending, cutLayout, messages, recordSeconds }) {
+  const [before, last] = recordSeconds.slice(-2);
+  const isSteady = last >= before && last - before < 86_400;
+  return (
+    ending === 'cut' &&
+    isSteady &&
+    !messages.session &&
+    Boolean(cutLayout?.isRecord || (cutLayout && !cutLayout.kind))
+  );
+}
+
+async function readRecords({ recordSeconds, recordLayouts }, view, pause) {
+  const records = { time: new Float64Array(recordSeconds).map(toInstant) };
+  for (const layout of recordLayouts.filter(({ rows }) => rows.length > 0)) {
+    for (const field of layout.fields)
+      fillColumn((records[field.column] ??= createEmptyColumn(recordSeconds.length)), view, field, layout);
+    await pause();
+  }
+  return records;
+}
+
+/**
+ * Reads each file of a chain in one walk. One that was never closed is read up to its last whole message.
+ * @param {() => Promise<void>} pause
+ * @returns {Promise<FitFile[]>}
+ */
+export async function decodeFit(bytes, pause) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  if (!hasHeaderAt(bytes, 0)) throw new FileError('damaged');
+  const files = [];
+  let [start, count] = [0, 0];
+  while (hasHeaderAt(bytes, start)) {
+    const { from, statedEnd } = readHeader(bytes, view, start);
+    const end = Math.min(statedEnd ?? Infinity, bytes.length);
+    const walk = startWalk(from);
+    let checksum = 0;
+    while (!walk.ending) {
+      walkMessages(walk, bytes, view, end, STEP_BYTES);
+      if (count + walk.count > MAX_MESSAGES) throw new FileError('tooLong');
+      const summedTo = walk.ending ? end + 2 : walk.at;
+      checksum = addToChecksum(checksum, bytes.subarray(start, summedTo));
+      start = summedTo;
+      await pause();
+    }
+
+    const hasChecksum = start <= bytes.length && (checksum === 0 || view.getUint16(end) !== 0);
+    const isClosed = hasChecksum && !(start === bytes.length && stopsWhileRecording(walk));
+    if (isClosed && (checksum !== 0 || walk.ending === 'nonsense')) throw new FileError('damaged');
+    const isCut = walk.ending !== 'whole' || statedEnd > bytes.length;
+    files.push({ messages: walk.messages, records: await readRecords(walk, view, pause), isClosed, isCut });
+    count += walk.count + 1;
+  }
+  return files;
+}
