@@ -50,7 +50,11 @@ function holdValues(t, v, times, { aheadS, heldS }) {
 
 function sampleMetric(metric, { t, v }, times) {
   const { low, high } = METRIC_TRAITS[metric];
-  const values = holdValues(t, v, times, { aheadS: SHARED_S, heldS: HELD_S });
+  // Climb is averaged over samples, so a repeated altitude would change it.
+  const values = holdValues(t, v, times, {
+    aheadS: SHARED_S,
+    heldS: metric === 'altitude' ? SHARED_S : HELD_S,
+  });
   return values.map((value) => (value >= low && value <= high ? value : NaN));
 }
 
@@ -58,21 +62,20 @@ function sampleMetric(metric, { t, v }, times) {
  * A workout as one table, without what was sampled during pauses and without GPS faults.
  * @param {import('../workout/shapes').Analysis} analysis
  * @param {ArrayLike<number>} distanceTimes When the device counted its distance, rising
- * @returns {Record<string, ArrayLike<number>>} Columns `t` and `activeS`, and those that the workout has
+ * @yields {[name: string, column: ArrayLike<number>]} `t` and `activeS`, and those that the workout has
  *   of `lat`, `lon`, `distance` and the metrics
  */
-export function buildTrackpoints(analysis, distanceTimes) {
+export function* listTrackpointColumns(analysis, distanceTimes) {
   const { track, clock, path, series } = analysis;
   const t = collectTimes(analysis, track ? distanceTimes : []);
+  yield ['t', t];
   const activeS = clock.activeTimes(t);
-  const sampleFixes = (column) => holdValues(path.t, column, t, { aheadS: 0, heldS: 0 });
-  return {
-    t,
-    activeS,
-    ...(path && { lat: sampleFixes(path.lat), lon: sampleFixes(path.lon).map(wrapDegrees) }),
-    ...(track && { distance: interpolateAt(track.activeS, track.distanceM, activeS) }),
-    ...Object.fromEntries(
-      Object.entries(series).map(([name, table]) => [name, sampleMetric(name, table, t)]),
-    ),
-  };
+  yield ['activeS', activeS];
+  if (path) {
+    const sampleFixes = (column) => holdValues(path.t, column, t, { aheadS: 0, heldS: 0 });
+    yield ['lat', sampleFixes(path.lat)];
+    yield ['lon', sampleFixes(path.lon).map(wrapDegrees)];
+  }
+  if (track) yield ['distance', interpolateAt(track.activeS, track.distanceM, activeS)];
+  for (const [name, table] of Object.entries(series)) yield [name, sampleMetric(name, table, t)];
 }

@@ -3,25 +3,18 @@ import { METRIC_TRAITS, METRICS } from '../metrics';
 import { getSportTraits } from '../sports';
 import { analyse } from '../workout/analysis/analyse';
 import { sortByTime } from '../workout/analysis/timeOrder';
+import { writeElement, writeNumber, writeText } from './elements';
 import { buildExportLaps } from './exportLaps';
-import { buildTrackpoints } from './trackpoints';
+import { OWN_NAMESPACE, writeOwnExtension } from './ownExtension';
+import { listTrackpointColumns } from './trackpoints';
 
 const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 <TrainingCenterDatabase xmlns="http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2" \
-xmlns:ns3="http://www.garmin.com/xmlschemas/ActivityExtension/v2" xmlns:log="urn:running-log-watch:tcx:1">`;
+xmlns:ns3="http://www.garmin.com/xmlschemas/ActivityExtension/v2" xmlns:log="${OWN_NAMESPACE}">
+`;
 
-const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
-/** XML cannot hold control characters or half a surrogate pair, even escaped. */
-const NOT_XML = /[^\t\n\r\x20-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
-
-const escapeXml = (text) => text.replace(NOT_XML, '').replace(/[&<>]/g, (sign) => ESCAPES[sign]);
-
-/** An element, or nothing if it would be empty. */
-const writeElement = (name, content) => (content === '' ? '' : `<${name}>${content}</${name}>`);
-
-/** A number to the nearest `1 / per`, or nothing if it is unknown. */
-const writeNumber = (name, value, per = 1) =>
-  Number.isFinite(value) ? `<${name}>${Math.round(value * per) / per}</${name}>` : '';
+/** Trackpoints between two chances to give way to the screen. */
+const POINTS_A_PIECE = 100;
 
 function writePosition(lat, lon) {
   if (!Number.isFinite(lat)) return '';
@@ -59,7 +52,7 @@ function createTrackpointWriter(points, sport, timeAt) {
       '<Trackpoint>',
       writeElement('Time', timeAt(t[i])),
       writePosition(lat?.[i], lon?.[i]),
-      writeNumber('AltitudeMeters', altitude?.[i], 100),
+      writeNumber('AltitudeMeters', altitude?.[i], 1000),
       writeNumber('DistanceMeters', distance?.[i], 100),
       writeElement('HeartRateBpm', writeNumber('Value', hr?.[i])),
       writeNumber('Cadence', Math.min(turns?.[i], 254)),
@@ -78,49 +71,52 @@ const writeLapHead = (lap, timeAt) =>
   writeElement('Intensity', lap.rest ? 'Resting' : 'Active') +
   writeElement('TriggerMethod', lap.trigger);
 
-/** What TCX has no place for. Other services pass over it, and this app reads it back. */
-const writeOwnExtension = ({ sport, indoor, utcOffsetMin, avgHr, sourceName }) =>
-  writeElement(
-    'log:Workout',
-    writeElement('log:Sport', sport) +
-      writeElement('log:Indoor', Boolean(indoor)) +
-      writeNumber('log:UtcOffsetMinutes', utcOffsetMin) +
-      writeNumber('log:AverageBpm', avgHr, 100) +
-      writeElement('log:Source', escapeXml(sourceName ?? '')),
-  );
-
-/**
- * A workout as a TCX document, with the totals, pauses and route that its page shows.
- * @param {import('../workout/shapes').Recording} recording
- * @param {{unitM?: number}} [options] The length of a lap, for a workout that has none of its own
- */
-export function writeTcx(recording, { unitM = METRES_IN.km } = {}) {
-  const analysis = analyse(recording);
-  const { summary, clock } = analysis;
-  const timeAt = (seconds) => new Date(summary.start + Math.round(seconds * 1000)).toISOString();
-  const points = buildTrackpoints(analysis, sortByTime(recording).series.distance?.t ?? []);
+function* writeLaps(laps, points, { summary, clock }, timeAt) {
   const trackpoint = createTrackpointWriter(points, summary.sport, timeAt);
-  const laps = buildExportLaps(analysis, points, unitM);
-
-  const lines = [HEAD, `<Activities><Activity Sport="${getSportTraits(summary.sport).tcxName}">`];
-  lines.push(writeElement('Id', timeAt(0)));
   let [row, pause] = [0, 0];
-  laps.forEach((lap, index) => {
-    lines.push(writeLapHead(lap, timeAt));
+  for (const [index, lap] of laps.entries()) {
     const firstRow = row;
+    let text = writeLapHead(lap, timeAt);
     for (; points.t[row] < (laps[index + 1]?.startS ?? Infinity); row++) {
       const pausesBefore = pause;
       while (points.t[row] > clock.pauses[pause]?.[0]) pause++;
-      if (row === firstRow) lines.push('<Track>');
-      else if (pause > pausesBefore) lines.push('</Track><Track>');
-      lines.push(trackpoint(row));
+      if (row === firstRow) text += '\n<Track>';
+      else if (pause > pausesBefore) text += '\n</Track><Track>';
+      text += `\n${trackpoint(row)}`;
+      if (row % POINTS_A_PIECE > 0) continue;
+      yield text;
+      text = '';
     }
-    lines.push(row > firstRow ? '</Track></Lap>' : '</Lap>');
-  });
-  lines.push(
-    writeElement('Extensions', writeOwnExtension(summary)),
-    '</Activity></Activities></TrainingCenterDatabase>',
-    '',
-  );
-  return lines.join('\n');
+    yield `${text}\n${row > firstRow ? '</Track>' : ''}</Lap>\n`;
+  }
 }
+
+/**
+ * A workout as a TCX document, with the title, totals, pauses and route that its page shows. It comes in pieces,
+ * some of them empty, so that the caller can give way to the screen between them.
+ * @param {import('../workout/shapes').Recording} recording
+ * @param {{unitM?: number}} [options] The length of a lap, for a workout that has none of its own
+ */
+export function* writeTcxPieces(recording, { unitM = METRES_IN.km } = {}) {
+  yield HEAD;
+  const analysis = analyse(recording);
+  const { sport, start } = analysis.summary;
+  const timeAt = (seconds) => new Date(start + Math.round(seconds * 1000)).toISOString();
+  yield `<Activities><Activity Sport="${getSportTraits(sport).tcxName}">\n${writeElement('Id', timeAt(0))}\n`;
+
+  const points = {};
+  for (const [name, column] of listTrackpointColumns(
+    analysis,
+    sortByTime(recording).series.distance?.t ?? [],
+  )) {
+    points[name] = column;
+    yield '';
+  }
+  yield* writeLaps(buildExportLaps(analysis, points, unitM), points, analysis, timeAt);
+  yield (
+    writeText('Notes', recording.title) + writeElement('Extensions', writeOwnExtension(recording, analysis))
+  );
+  yield '\n</Activity></Activities></TrainingCenterDatabase>\n';
+}
+
+export const writeTcx = (recording, options) => [...writeTcxPieces(recording, options)].join('');

@@ -26,11 +26,20 @@ test.each(
     ['a picture', Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10, 0, 0, 0, 13), 'notWorkout'],
     ['only waypoints', '<gpx><wpt lat="52" lon="5"/></gpx>', 'notWorkout'],
     ['no activities', tcxWith('<Activities/>'), 'notWorkout'],
-    ['a FIT file of settings', fitBytes([['fileId', { type: 2 }]]), 'notWorkout'],
+    ['a FIT file of settings', fitBytes([['fileId', { type: 2 }]]), 'deviceData'],
+    [
+      'a day of monitoring',
+      fitBytes([
+        ['fileId', { type: 32 }],
+        ['record', { time: RUN.start }],
+      ]),
+      'deviceData',
+    ],
+    ['a FIT plan', fitBytes([['fileId', { type: 5 }]]), 'planned'],
     ['a FIT activity with nothing in it', fitBytes([WATCH_ID]), 'notWorkout'],
     ['a great many elements', `<gpx>${'<a/>'.repeat(400_000)}</gpx>`, 'notWorkout'],
-    ['a GPX route', '<gpx><rte><rtept lat="52" lon="5"/></rte></gpx>', 'planned'],
-    ['a TCX course', TCX.replace(/(<\/?)Activities/g, '$1Courses'), 'planned'],
+    ['a GPX route', '<gpx><rte><rtept lat="52" lon="5"/></rte></gpx>', 'route'],
+    ['a TCX course', TCX.replace(/(<\/?)Activities/g, '$1Courses'), 'route'],
     ['a TCX plan', tcxWith('<Workouts><Workout Sport="Running"/></Workouts>'), 'planned'],
     [
       'a FIT course',
@@ -38,7 +47,7 @@ test.each(
         ['fileId', { type: 6 }],
         ['record', { time: RUN.start }],
       ]),
-      'planned',
+      'route',
     ],
     ['a track without times', GPX.replace(/<time>.*<\/time>/g, ''), 'noTimes'],
     ['a track with one time throughout', GPX.replace(/:0\d\.000Z/g, ':00Z'), 'noTimes'],
@@ -56,7 +65,7 @@ test.each(
       GPX.replace('<ele>', `${'<a>'.repeat(61)}${'</a>'.repeat(61)}<ele>`),
       'tooDeep',
     ],
-    ['one byte over 50 MB', new Uint8Array(MAX_FILE_BYTES + 1), 'tooLarge'],
+    ['one byte over the limit', new Uint8Array(MAX_FILE_BYTES + 1), 'tooLarge'],
   ].map(([what, content, outcome]) => ({ what, content, outcome })),
 )('$what: $outcome', async ({ content, outcome }) => {
   expect(await outcomeOf(content)).toBe(outcome);

@@ -76,8 +76,10 @@ export function fillColumn(column, view, field, { rows, starts, isLittleEndian }
   const readThreeBytes = (from) => view.getUint16(from, true) | (view.getUint8(from + 2) << 16);
   const read = isPacked ? readThreeBytes : view[field.type.getter].bind(view);
   const invalid = isPacked ? 0xffffff : field.type.invalid;
+  // Dividing last gives the same number as its decimals do in an export.
+  const shift = offset * scale;
   for (let i = 0, count = rows.length; i < count; i++) {
     const value = read(starts[i] + at, isLittleEndian);
-    if (value !== invalid && value === value) column[rows[i]] = value / scale - offset;
+    if (value !== invalid && value === value) column[rows[i]] = (value - shift) / scale;
   }
 }

@@ -69,8 +69,8 @@ export const MESSAGES = {
 };
 
 export const ACTIVITY_FILE = 4;
-/** A workout, a course, a schedule and a segment. */
-export const PLANNED_FILES = [5, 6, 7, 34];
+/** A workout and a schedule; a course, a segment and a list of segments. All other types are a device's own data. */
+export const REFUSAL_BY_FILE_TYPE = { 5: 'planned', 7: 'planned', 6: 'route', 34: 'route', 35: 'route' };
 export const TIMER = { event: 0, start: 0, stops: [1, 4, 8, 9] };
 /** Rest and recovery. */
 export const RESTING_INTENSITIES = [1, 4];

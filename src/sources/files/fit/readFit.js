@@ -8,7 +8,7 @@ import { parseTitle } from '../titles';
 import { isWatchName } from '../watches';
 import { decodeFit } from './decodeFit';
 import { readHeartbeats } from './heartbeats';
-import { ACTIVITY_FILE, EARLIEST_DATE, PLANNED_FILES, RESTING_INTENSITIES, TIMER } from './profile';
+import { ACTIVITY_FILE, EARLIEST_DATE, REFUSAL_BY_FILE_TYPE, RESTING_INTENSITIES, TIMER } from './profile';
 import { listSessions, readEnd } from './sessions';
 import { pickLegPoints, pickRows, readLengthPoints, readRecordPoints } from './tables';
 
@@ -134,15 +134,15 @@ function readSessions(file) {
 
 /**
  * @param {() => Promise<void>} pause
- * @returns {Promise<import('../activity').Activity[]>} None for a watch's settings, daily monitoring and the like
+ * @returns {Promise<import('../activity').Activity[]>}
  */
 export async function readFit(bytes, pause) {
   const chain = await decodeFit(bytes, pause);
   const files = groupActivityFiles(chain);
   if (files.length === 0) {
     const type = getFileType(chain[0]);
-    if (PLANNED_FILES.includes(type)) throw new FileError('planned');
-    if (type === ACTIVITY_FILE && chain[0].isCut) throw new FileError('cutOff');
+    if (type !== ACTIVITY_FILE) throw new FileError(REFUSAL_BY_FILE_TYPE[type] ?? 'deviceData');
+    if (chain[0].isCut) throw new FileError('cutOff');
   }
   return files.flatMap(readSessions);
 }

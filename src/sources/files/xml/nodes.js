@@ -3,11 +3,14 @@ import { FileError } from '../FileError';
 
 /** @typedef {{tagName: string, attributes: Record<string, string | null>, children: (XmlNode | string)[]}} XmlNode */
 
+/** txml reads these two as HTML does, and loops for ever if their end tag is not spelled exactly so. */
+const renameHtmlTags = (text) => text.replace(/<(\/?)(script|style)/g, '<$1html-$2');
+
 /** @returns {(XmlNode | string)[]} */
 export function parseNodes(text) {
   try {
     // By default txml takes <link>, which GPX uses, for HTML's element without an end.
-    return parse(text, { selfClosingTags: [], decodeEntities: text.includes('&') });
+    return parse(renameHtmlTags(text), { selfClosingTags: [], decodeEntities: text.includes('&') });
   } catch (cause) {
     throw new FileError('damaged', { cause });
   }

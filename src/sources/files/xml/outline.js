@@ -2,8 +2,8 @@ import { FileError, MAX_XML_DEPTH } from '../FileError';
 import { getLocalName } from './nodes';
 
 const POINT_NAMES = new Set(['trackpoint', 'trkpt', 'rtept', 'wpt']);
-/** Points are parsed about this many characters at a time, so memory holds their numbers and no tree. */
-const RUN_LENGTH = 32_000;
+/** Characters between two chances to give way to the screen. */
+const STEP_LENGTH = 32_000;
 /** Elements in one tree. Real files have a few thousand outside their points. */
 const MAX_ELEMENTS = 300_000;
 
@@ -45,68 +45,71 @@ export function findRoot(text) {
 
 /**
  * One quick scan of the tags, for what txml does not do: it refuses a file that is cut off or nested too
- * deeply before any tree is built, and lifts the points out.
+ * deeply before any tree is built, and lifts the points out into a table, so that memory holds no tree of them.
+ * @param {ReturnType<import('./pointTable').createPointTable>} table
  * @returns The document with each run of points as one empty element, `<trkpt run="3"/>`, and those runs
  */
-export function scanOutline(text, root) {
+export async function scanOutline(text, root, table, pause) {
   const runs = [];
-  let outline = '';
-  let copiedTo = root.at;
+  const outline = [];
+  let [at, copiedTo, depth, elements] = [root.at, root.at, 0, 0];
   let run = null;
-  let depth = 0;
-  let pointDepth = -1;
-  let elements = 0;
-  let elementsBeforePoint = 0;
-  let emptyEnd = text.indexOf('/>');
+  /** Where the scan stood before the point that it is in. */
+  let beforePoint = null;
 
-  function enterElement(at) {
+  /** Starts or continues a run, if the element here is a point. */
+  function joinRun() {
     const name = readNameAt(text, at);
-    if (name !== run?.name) {
-      run = null;
-      if (!POINT_NAMES.has(getLocalName(name))) return;
-    }
-    if (!run || at - run.from > RUN_LENGTH) {
-      outline += `${text.slice(copiedTo, at)}<${name} run="${runs.length}"/>`;
-      run = { name, from: at, to: at, count: 0 };
-      runs.push(run);
-      elements++;
-    }
-    run.count++;
-    pointDepth = depth;
-    elementsBeforePoint = elements;
+    if (name === run?.name) return true;
+    run = POINT_NAMES.has(getLocalName(name)) ? table.startRun(name) : null;
+    if (!run) return false;
+    outline.push(text.slice(copiedTo, at), `<${name} run="${runs.push(run) - 1}"/>`);
+    if (++elements > MAX_ELEMENTS) throw new FileError('notWorkout');
+    return true;
   }
 
-  let at = root.at;
-  do {
-    if (at < 0) throw new FileError(text.trimEnd().endsWith(`</${root.name}>`) ? 'damaged' : 'cutOff');
+  /** Passes a tag, or a whole point of a kind that the table knows. Gives a place before the next tag. */
+  function passTag() {
     const sign = text.charCodeAt(at + 1);
-    if (sign === BANG || sign === QUESTION) {
-      at = text.indexOf('<', skipNonElement(text, at));
-      continue;
-    }
-    const next = text.indexOf('<', at + 1);
+    if (sign === BANG || sign === QUESTION) return skipNonElement(text, at);
     if (sign === SLASH) {
       depth--;
-      if (pointDepth < 0) run = null;
+      if (!beforePoint) run = null;
     } else {
       if (depth === MAX_XML_DEPTH) throw new FileError('tooDeep');
-      if (pointDepth < 0) enterElement(at);
+      if (!beforePoint && joinRun()) {
+        const end = table.addIfKnown(run, text, at);
+        if (end) return (copiedTo = end);
+        beforePoint = { at, depth, elements };
+      }
       if (++elements > MAX_ELEMENTS) throw new FileError('notWorkout');
-      if (emptyEnd >= 0 && emptyEnd < at) emptyEnd = text.indexOf('/>', at);
-      if (emptyEnd < 0 || (next >= 0 && next < emptyEnd) || !isEmptyElement(text, at)) depth++;
+      if (!isEmptyElement(text, at)) depth++;
     }
-    if (depth === pointDepth) {
-      copiedTo = run.to = next;
-      pointDepth = -1;
-      elements = elementsBeforePoint;
+    if (depth === beforePoint?.depth) {
+      copiedTo = sign === SLASH ? skipPast(text, '>', at) : EMPTY_ELEMENT.lastIndex;
+      table.add(run, text.slice(beforePoint.at, copiedTo));
+      ({ elements } = beforePoint);
+      beforePoint = null;
     }
-    if (depth === 0) outline += text.slice(copiedTo, skipPast(text, '>', at));
-    at = next;
+    if (depth === 0) outline.push(text.slice(copiedTo, skipPast(text, '>', at)));
+    return at + 1;
+  }
+
+  function scanUpTo(stop) {
+    do {
+      if (at < 0) throw new FileError(text.trimEnd().endsWith(`</${root.name}>`) ? 'damaged' : 'cutOff');
+      at = text.indexOf('<', passTag());
+    } while (depth > 0 && at < stop);
+  }
+
+  do {
+    scanUpTo(at + STEP_LENGTH);
+    await pause();
   } while (depth > 0);
 
   while (at >= 0) {
     if (text[at + 1] !== '!' && text[at + 1] !== '?') throw new FileError('damaged');
     at = text.indexOf('<', skipNonElement(text, at));
   }
-  return { outline, runs };
+  return { outline: outline.join(''), runs };
 }

@@ -1,10 +1,11 @@
 import { HOUR_MS } from '@/domain/measures';
 import { createEmptyColumn } from '../activity';
+import { isEBikeName } from '../eBikes';
 import { FileError } from '../FileError';
 import { isIndoorName, parseSport } from '../fileSports';
+import { parseTitle } from '../titles';
 import { isWatchName } from '../watches';
 import { readAttribute, findChild, findChildren, findDescendants, readText } from './nodes';
-import { readPoints } from './readPoints';
 import { parseInstant, parseXmlNumber } from './values';
 
 /** Some apps start a new track at each pause; others keep a month of workouts in one file. */
@@ -43,12 +44,19 @@ function readTrackKind(track, creator) {
   );
 }
 
-function readTrack(track, kind, runsIn) {
-  const segments = findChildren(track, 'trkseg').map((segment) => runsIn(segment, 'trkpt'));
-  const { points, starts, utcOffsetMin } = readPoints(segments);
+function readTrack(track, kind, readPoints) {
+  const { points, starts, utcOffsetMin } = readPoints(findChildren(track, 'trkseg'), 'trkpt');
   const timedStarts = starts.filter((start) => start > 0);
   const end = points.time.reduce((latest, time) => (time > latest ? time : latest), 0);
-  return { points, starts: timedStarts, end, utcOffsetMin, kind, sport: parseSport(kind) };
+  return {
+    points,
+    starts: timedStarts,
+    end,
+    utcOffsetMin,
+    kind,
+    sport: parseSport(kind),
+    name: readText(track, 'name'),
+  };
 }
 
 function groupIntoWorkouts(tracks) {
@@ -71,17 +79,19 @@ const readGpxLap = (lap) => ({
 });
 
 /** @returns {import('../activity').Activity[]} */
-export function readGpx(gpx, runsIn) {
+export function readGpx(gpx, readPoints) {
   const sourceName = readAttribute(gpx, 'creator').trim();
   const fileKind = readActivityName(findChild(gpx, 'metadata'));
   const tracks = findChildren(gpx, 'trk')
-    .map((track) => readTrack(track, readTrackKind(track, sourceName) || fileKind, runsIn))
+    .map((track) => readTrack(track, readTrackKind(track, sourceName) || fileKind, readPoints))
     .filter(({ points }) => points.time.length > 0);
-  if (tracks.length === 0 && findChild(gpx, 'rte')) throw new FileError('planned');
+  if (tracks.length === 0 && findChild(gpx, 'rte')) throw new FileError('route');
 
   const laps = findChildren(findChild(gpx, 'extensions'), 'lap').map(readGpxLap);
-  return groupIntoWorkouts(tracks).map((group) => {
-    const [{ sport, kind, utcOffsetMin }] = group;
+  const groups = groupIntoWorkouts(tracks);
+  const fileName = groups.length === 1 ? readText(gpx, 'metadata', 'name') || readText(gpx, 'name') : '';
+  return groups.map((group) => {
+    const [{ sport, kind, utcOffsetMin, name }] = group;
     const { distance, ...points } = joinPoints(group.map((track) => track.points));
     return {
       sport,
@@ -92,6 +102,8 @@ export function readGpx(gpx, runsIn) {
       points: [distance && isCumulative(distance) ? { ...points, distance } : points],
       breaks: group.flatMap((track) => track.starts).slice(1),
       laps,
+      title: parseTitle(name) ?? parseTitle(fileName),
+      isAssisted: isEBikeName(kind),
     };
   });
 }

@@ -1,10 +1,13 @@
-import { parseZone } from '../activity';
+import { isEBikeName } from '../eBikes';
 import { FileError } from '../FileError';
 import { isIndoorName, parseSport } from '../fileSports';
+import { parseTitle } from '../titles';
 import { isWatchName } from '../watches';
 import { readAttribute, findChild, findChildren, findDescendants, readText } from './nodes';
-import { readPoints } from './readPoints';
+import { withOwnExtension } from './readOwnExtension';
 import { parseInstant, parseXmlNumber, parseUtcOffset } from './values';
+
+const LONGEST_NAME = 100;
 
 const total = (laps, valueOf) => laps.reduce((sum, lap) => sum + valueOf(lap), 0);
 
@@ -29,46 +32,51 @@ function sumLaps(laps) {
   };
 }
 
-function readActivity(activity, author, runsIn) {
+/** Notes hold a name in some apps, and a description in others. */
+function readTitle(activity) {
+  const notes = readText(activity, 'notes');
+  const isName = notes.length <= LONGEST_NAME && !notes.includes('\n');
+  return parseTitle(isName ? notes : '') ?? parseTitle(readText(activity, 'training', 'plan', 'name'));
+}
+
+function readActivity(activity, author, readPoints) {
   const lapNodes = findChildren(activity, 'lap');
   const laps = lapNodes.map(readTcxLap);
   // Every lap opens a Track of its own, so only a further one in the same lap is a break.
   const tracks = [...lapNodes, activity].flatMap((parent) =>
     findChildren(parent, 'track').map((track, index) => ({ track, isBreak: index > 0 })),
   );
-  const { points, starts, utcOffsetMin } = readPoints(tracks.map(({ track }) => runsIn(track, 'trackpoint')));
+  const { points, starts, utcOffsetMin } = readPoints(
+    tracks.map(({ track }) => track),
+    'trackpoint',
+  );
 
-  // This app's own export adds what TCX has no place for.
-  const readOwnExtension = (name) => readText(activity, 'extensions', 'workout', name);
-  const kind = readOwnExtension('sport') || readAttribute(activity, 'sport');
+  const kind = readAttribute(activity, 'sport');
   const device = readText(activity, 'creator', 'name') || author;
-  const exportedOffset = parseXmlNumber(readOwnExtension('utcoffsetminutes'));
-  const totals = sumLaps(laps);
   return {
     sport: parseSport(kind),
-    indoor: readOwnExtension('indoor') === 'true' || isIndoorName(`${kind} ${device}`),
-    sourceName: device || readOwnExtension('source'),
+    indoor: isIndoorName(`${kind} ${device}`),
+    sourceName: device,
     fromWatch: isWatchName(device),
-    utcOffsetMin:
-      parseZone(exportedOffset) ?? utcOffsetMin ?? parseUtcOffset(readAttribute(lapNodes[0], 'starttime')),
+    utcOffsetMin: utcOffsetMin ?? parseUtcOffset(readAttribute(lapNodes[0], 'starttime')),
     start: laps[0]?.start,
-    ...totals,
-    avgHr: parseXmlNumber(readOwnExtension('averagebpm')) || totals.avgHr,
+    ...sumLaps(laps),
     points: [points],
     breaks: starts.filter((_, index) => tracks[index].isBreak),
     laps,
+    title: readTitle(activity),
+    isAssisted: isEBikeName(kind),
   };
 }
 
 /** @returns {import('../activity').Activity[]} */
-export function readTcx(database, runsIn) {
+export function readTcx(database, readPoints) {
   // A multisport session holds its activities deeper down, and its transitions outside them.
   const activities = findChildren(database, 'activities').flatMap((list) =>
     findDescendants(list, 'activity'),
   );
-  if (activities.length === 0 && (findChild(database, 'courses') || findChild(database, 'workouts'))) {
-    throw new FileError('planned');
-  }
+  if (activities.length === 0 && findChild(database, 'courses')) throw new FileError('route');
+  if (activities.length === 0 && findChild(database, 'workouts')) throw new FileError('planned');
   const author = readText(database, 'author', 'name');
-  return activities.map((activity) => readActivity(activity, author, runsIn));
+  return activities.map((activity) => withOwnExtension(readActivity(activity, author, readPoints), activity));
 }

@@ -1,6 +1,8 @@
 import { FileError } from '../FileError';
+import { decodeText } from './decodeText';
 import { findChildren, getLocalName, parseNodes } from './nodes';
 import { findRoot, scanOutline } from './outline';
+import { createPointTable } from './pointTable';
 import { readGpx } from './readGpx';
 import { readTcx } from './readTcx';
 
@@ -9,34 +11,27 @@ const READERS = new Map([
   ['trainingcenterdatabase', readTcx],
 ]);
 
-/** These tags only wrap a GPX point's values, and take txml a sixth of its time. */
-const WRAPPERS = /<\/?(?:extensions|\w+:TrackPointExtension)\b[^<>]*>/g;
-
 const isUtf16 = ([first, second]) => first + second === 0xfe + 0xff;
 
-/** txml reads these two as HTML does, and loops for ever if their end tag is not spelled exactly so. */
-const renameHtmlTags = (text) =>
-  text.includes('<script') || text.includes('<style')
-    ? text.replace(/<(\/?)(script|style)/g, '<$1html-$2')
-    : text;
-
-/** @returns {import('../activity').Activity[]} */
-export function readXml(bytes) {
+/**
+ * @param {() => Promise<void>} pause
+ * @returns {Promise<import('../activity').Activity[]>}
+ */
+export async function readXml(bytes, pause) {
   if (isUtf16(bytes)) throw new FileError('utf16');
-  const text = renameHtmlTags(new TextDecoder().decode(bytes));
+  const text = await decodeText(bytes, pause);
+  await pause();
   const root = findRoot(text);
   const read = root && READERS.get(getLocalName(root.name));
   if (!read) return [];
 
-  const { outline, runs } = scanOutline(text, root);
-  const runsIn = (segment, pointName) =>
-    findChildren(segment, pointName).map(({ attributes }) => {
-      const run = runs[attributes.run];
-      if (!run) throw new FileError('damaged');
-      return {
-        count: run.count,
-        parse: () => parseNodes(text.slice(run.from, run.to).replace(WRAPPERS, '')),
-      };
-    });
-  return read(parseNodes(outline)[0], runsIn);
+  const table = createPointTable();
+  const { outline, runs } = await scanOutline(text, root, table, pause);
+  function findRun({ attributes }) {
+    if (!runs[attributes.run]) throw new FileError('damaged');
+    return runs[attributes.run];
+  }
+  const readPoints = (segments, pointName) =>
+    table.pick(segments.map((segment) => findChildren(segment, pointName).map(findRun)));
+  return read(parseNodes(outline)[0], readPoints);
 }
