@@ -30,10 +30,11 @@ function cutAtOwnLaps({ summary, track, clock, laps }) {
   const getStatedEdges = (name) =>
     scaleStatedEdges(
       own.map((lap) => lap[name]),
-      summary[name] ?? 0,
+      summary[name],
     );
-  const edgesM =
-    getStatedEdges('distanceM') ?? (track && interpolateAt(track.activeS, track.distanceM, timedS));
+  const edgesM = summary.distanceM
+    ? (getStatedEdges('distanceM') ?? (track && interpolateAt(track.activeS, track.distanceM, timedS)))
+    : timedS.map(() => 0);
   const rests = own.map((lap) => Boolean(lap.rest));
   return (
     edgesM && { startsS, edgesS: getStatedEdges('activeSeconds') ?? timedS, edgesM, rests, trigger: 'Manual' }

@@ -10,12 +10,38 @@ const writePause = ([fromS, toS]) =>
     writeNumber('log:FromSeconds', fromS, 1000) + writeNumber('log:ToSeconds', toS, 1000),
   );
 
+/** Samples between two chances to give way to the screen. */
+const SAMPLES_A_PIECE = 1000;
+
+const countKnown = (values) => values.reduce((count, value) => count + Number.isFinite(value), 0);
+
+/**
+ * Climb is worked out from every sample, but those inside a pause or of one instant have no trackpoints of their own.
+ * Then the whole series goes along, as seconds and metres in turn.
+ */
+function* writeAltitudes(altitude, written) {
+  if (!altitude || countKnown(altitude.v) === countKnown(written)) return;
+  let text = '<log:Altitudes>';
+  for (let i = 0; i < altitude.t.length; i++) {
+    if (Number.isFinite(altitude.v[i])) text += `${altitude.t[i]} ${altitude.v[i]} `;
+    if (i % SAMPLES_A_PIECE > 0) continue;
+    yield text;
+    text = '';
+  }
+  yield `${text}</log:Altitudes>`;
+}
+
 /**
  * What TCX has no place for. Other services pass over it, and this app reads it back.
  * @param {import('../workout/shapes').Recording} recording
  * @param {import('../workout/shapes').Analysis} analysis
+ * @param {Record<string, ArrayLike<number>>} points The trackpoints' columns
  */
-export function writeOwnExtension({ isAssisted, endsEarly, poolLengthM }, { summary, clock, laps }) {
+export function* writeOwnExtension(
+  { isAssisted, endsEarly, poolLengthM },
+  { summary, clock, laps, series },
+  points,
+) {
   const elements = [
     writeElement('log:Sport', summary.sport),
     writeFlag('log:Indoor', summary.indoor),
@@ -30,5 +56,7 @@ export function writeOwnExtension({ isAssisted, endsEarly, poolLengthM }, { summ
     writeNumber('log:ElapsedSeconds', (summary.end - summary.start) / 1000, 1000),
     ...clock.pauses.map(writePause),
   ];
-  return writeElement('log:Workout', elements.join(''));
+  yield `<Extensions><log:Workout>${elements.join('')}`;
+  yield* writeAltitudes(series.altitude, points.altitude);
+  yield '</log:Workout></Extensions>';
 }

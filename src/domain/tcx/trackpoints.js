@@ -20,15 +20,21 @@ function mergeTimes(times, others, apartS) {
   return merged;
 }
 
+/** The elapsed time of each row of the track, whatever it was made from. */
+function findTrackTimes(track, clock, edgesS) {
+  return track ? interpolateAt(clock.activeTimes(edgesS), edgesS, track.activeS) : [];
+}
+
 /** One time for each fix, then for what else was sampled between them, and for each stop and restart. */
-function collectTimes({ summary, clock, path, series }, distanceTimes) {
+function collectTimes({ summary, track, clock, path, series }) {
   const spanS = (summary.end - summary.start) / 1000;
-  const columns = new Set([distanceTimes, ...Object.values(series).map(({ t }) => t)]);
+  const edgesS = [0, ...clock.pauses.flat(), spanS];
+  const columns = new Set([findTrackTimes(track, clock, edgesS), ...Object.values(series).map(({ t }) => t)]);
   let times = path ? mergeTimes([], path.t, 0) : [];
   for (const column of columns) times = mergeTimes(times, column, SHARED_S);
   if (times.length === 0) return [];
 
-  times = mergeTimes(times, [0, ...clock.pauses.flat(), spanS], 0.001);
+  times = mergeTimes(times, edgesS, 0.001);
   let pause = 0;
   return times.filter((time) => {
     while (time > clock.pauses[pause]?.[1]) pause++;
@@ -61,13 +67,12 @@ function sampleMetric(metric, { t, v }, times) {
 /**
  * A workout as one table, without what was sampled during pauses and without GPS faults.
  * @param {import('../workout/shapes').Analysis} analysis
- * @param {ArrayLike<number>} distanceTimes When the device counted its distance, rising
  * @yields {[name: string, column: ArrayLike<number>]} `t` and `activeS`, and those that the workout has
  *   of `lat`, `lon`, `distance` and the metrics
  */
-export function* listTrackpointColumns(analysis, distanceTimes) {
+export function* listTrackpointColumns(analysis) {
   const { track, clock, path, series } = analysis;
-  const t = collectTimes(analysis, track ? distanceTimes : []);
+  const t = collectTimes(analysis);
   yield ['t', t];
   const activeS = clock.activeTimes(t);
   yield ['activeS', activeS];

@@ -2,7 +2,6 @@ import { METRES_IN } from '../measures';
 import { METRIC_TRAITS, METRICS } from '../metrics';
 import { getSportTraits } from '../sports';
 import { analyse } from '../workout/analysis/analyse';
-import { sortByTime } from '../workout/analysis/timeOrder';
 import { writeElement, writeNumber, writeText } from './elements';
 import { buildExportLaps } from './exportLaps';
 import { OWN_NAMESPACE, writeOwnExtension } from './ownExtension';
@@ -52,7 +51,8 @@ function createTrackpointWriter(points, sport, timeAt) {
       '<Trackpoint>',
       writeElement('Time', timeAt(t[i])),
       writePosition(lat?.[i], lon?.[i]),
-      writeNumber('AltitudeMeters', altitude?.[i], 1000),
+      // Unrounded, since a hair decides whether a step of one metre counts as climb.
+      writeElement('AltitudeMeters', Number.isFinite(altitude?.[i]) ? altitude[i] : ''),
       writeNumber('DistanceMeters', distance?.[i], 100),
       writeElement('HeartRateBpm', writeNumber('Value', hr?.[i])),
       writeNumber('Cadence', Math.min(turns?.[i], 254)),
@@ -105,17 +105,13 @@ export function* writeTcxPieces(recording, { unitM = METRES_IN.km } = {}) {
   yield `<Activities><Activity Sport="${getSportTraits(sport).tcxName}">\n${writeElement('Id', timeAt(0))}\n`;
 
   const points = {};
-  for (const [name, column] of listTrackpointColumns(
-    analysis,
-    sortByTime(recording).series.distance?.t ?? [],
-  )) {
+  for (const [name, column] of listTrackpointColumns(analysis)) {
     points[name] = column;
     yield '';
   }
   yield* writeLaps(buildExportLaps(analysis, points, unitM), points, analysis, timeAt);
-  yield (
-    writeText('Notes', recording.title) + writeElement('Extensions', writeOwnExtension(recording, analysis))
-  );
+  yield writeText('Notes', recording.title);
+  yield* writeOwnExtension(recording, analysis, points);
   yield '\n</Activity></Activities></TrainingCenterDatabase>\n';
 }
 

@@ -9,22 +9,33 @@ import { TEST_NOW } from '@test/services';
 import { schemaErrors } from '@test/tcxSchema';
 import { fileOf } from '@test/xmlFiles';
 import { analyse } from '../workout/analysis/analyse';
+import { buildDetail } from '../workout/detail/buildDetail';
+import { buildSplits } from '../workout/splits/splits';
 import { writeTcx } from './writeTcx';
 
 const valuesOf = (tcx, name) =>
   [...tcx.matchAll(new RegExp(`<${name}>([^<]*)`, 'g'))].map(([, text]) => text);
 const reopened = async (tcx) => (await readWorkoutFile(fileOf(tcx)))[0];
-const lapsIn = async (tcx) => (await reopened(tcx)).laps.map((lap) => [lap.distanceM, lap.activeSeconds]);
+const asOthersSee = (tcx) => tcx.replace(/<log:Workout>.*<\/log:Workout>/s, '');
+const lapsIn = async (tcx) =>
+  (await reopened(asOthersSee(tcx))).laps.map((lap) => [lap.distanceM, lap.activeSeconds]);
+const splitSecondsOf = (analysis) =>
+  buildSplits(buildDetail(analysis), { unitM: 1000 }).map((split) => split.seconds);
 
 async function expectToOpenTheSame(recording, tcx = writeTcx(recording)) {
-  const before = analyse(recording).summary;
-  const after = analyse(await reopened(tcx)).summary;
-  const { sport, start, indoor, utcOffsetMin, hasRoute } = before;
-  expect(after).toMatchObject({ sport, start, indoor, utcOffsetMin, hasRoute });
+  const copy = await reopened(tcx);
+  const analyses = [analyse(recording), analyse(copy)];
+  const [before, after] = analyses.map(({ summary }) => summary);
+  const { sport, start, end, indoor, fromWatch, utcOffsetMin, hasRoute } = before;
+  expect(after).toMatchObject({ sport, start, end, indoor, fromWatch, utcOffsetMin, hasRoute });
+  expect([copy.title, copy.laps.length]).toEqual([recording.title, recording.laps.length]);
+  const [splitsBefore, splitsAfter] = analyses.map(splitSecondsOf);
+  expect(splitsAfter).toHaveLength(splitsBefore.length);
+  expect(splitsAfter.filter((seconds, index) => !(Math.abs(seconds - splitsBefore[index]) <= 1))).toEqual([]);
   expect(after.activeSeconds).toBeCloseTo(before.activeSeconds, 2);
   expect(after.distanceM ?? 0).toBeCloseTo(before.distanceM ?? 0, 2);
   expect(Math.abs(after.avgHr - before.avgHr)).toBeLessThan(0.01);
-  expect(Math.abs(after.elevationGainM - before.elevationGainM)).toBeLessThan(4 + before.elevationGainM / 20);
+  expect(Math.abs(after.elevationGainM - before.elevationGainM)).toBeLessThan(0.5);
 }
 
 const NO_SAMPLES = buildRecording({ legs: [{ seconds: 1800 }], series: {}, route: null, distanceM: null });
@@ -34,9 +45,10 @@ const WITH_PAUSE = buildRecording({
 const ODD_NAME = 'Zoë’s <watch> & "co" ]]> 🏃';
 const AWKWARD = [
   NO_SAMPLES,
-  buildRecording({ legs: [{ distanceM: 300 }], sourceName: `${ODD_NAME}\u0000\ud83d` }),
+  buildRecording({ legs: [{ distanceM: 300 }], sourceName: `${ODD_NAME}\u0000\ud83d`, title: ODD_NAME }),
   buildRecording({ legs: [{ distanceM: 300, headingDeg: 90 }], from: { lat: -16, lon: 179.99999999 } }),
   buildRecording({ legs: [{ distanceM: 300, hr: 900, cadence: 700, runPower: -5 }] }),
+  buildRecording({ legs: [{ distanceM: 1500 }], indoor: true, without: ['distance', 'altitude'] }),
   buildRecording({ legs: [{ pauseS: 40 }, { distanceM: 300 }, { pauseS: 40 }] }),
 ];
 
@@ -108,13 +120,36 @@ test('a GPS fault is not exported', () => {
 });
 
 test('text stays text', async () => {
-  expect((await reopened(writeTcx(AWKWARD[1]))).sourceName).toBe(ODD_NAME);
+  expect(await reopened(writeTcx(AWKWARD[1]))).toMatchObject({ sourceName: ODD_NAME, title: ODD_NAME });
 });
 
-test('any workout opens again with the same time and distance', async () => {
+test.each([
+  { title: 'Run' },
+  { fromWatch: true, sourceName: 'Zoë’s' },
+  { fromWatch: false, sourceName: 'Watch this app' },
+  { isAssisted: true },
+  { endsEarly: true },
+  { poolLengthM: 22.86 },
+])('%j comes back', async (remarks) => {
+  expect(await reopened(writeTcx({ ...WITH_PAUSE, ...remarks }))).toMatchObject(remarks);
+});
+
+test('a virtual run with nothing but positions keeps its splits', () => expectToOpenTheSame(AWKWARD[4]));
+
+test('altitudes that were sampled during a pause come back for the climb, but are no trackpoints', async () => {
+  const run = buildRecording({ legs: [{ seconds: 10 }, { pauseS: 10 }, { seconds: 10 }] });
+  const t = Array.from({ length: 31 }, (_, seconds) => seconds);
+  run.series.altitude = { t, v: t.map((seconds) => 100 + seconds / 3) };
+  const tcx = writeTcx(run);
+  expect(valuesOf(tcx, 'AltitudeMeters')).toHaveLength(22);
+  expect([...(await reopened(tcx)).series.altitude.v]).toEqual(run.series.altitude.v);
+});
+
+test('any workout opens again with the same figures', async () => {
   const moving = fc.record({
     seconds: fc.integer({ min: 20, max: 200 }),
     paceS: fc.integer({ min: 200, max: 700 }),
+    gradient: fc.integer({ min: -8, max: 8 }).map((percent) => percent / 100),
     headingDeg: fc.integer({ min: 0, max: 359 }),
   });
   const paused = fc.record({ pauseS: fc.integer({ min: 1, max: 900 }), movedM: fc.nat(30) });
