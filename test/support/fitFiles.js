@@ -88,9 +88,20 @@ export const timerEvent = (instant, isStart) => ['event', { time: instant, event
 export function fitOf({ start, end, sport, route, series, pauses, activeSeconds, distanceM }) {
   const totals = { time: end, start, elapsedS: (end - start) / 1000, timerS: activeSeconds, distanceM };
   const records = Array.from(route.t, (seconds, row) => {
-    const [distance, altitude, hr] = ['distance', 'altitude', 'hr'].map((name) => series[name]?.v[row]);
+    const read = (name, scale = 1) => series[name] && series[name].v[row] * scale;
+    const sensors = {
+      distance: read('distance'),
+      altitude: read('altitude'),
+      speed: read('speed'),
+      hr: read('hr'),
+      cadence: series.cadence && Math.round(read('cadence', 0.5)),
+      power: series.runPower && Math.round(read('runPower')),
+      stepMm: read('stride', 1000),
+      contactMs: read('gct'),
+      oscillationMm: read('vertOsc', 10),
+    };
     const place = { lat: route.lat[row], lon: route.lon[row] };
-    return ['record', { time: start + seconds * 1000, ...place, distance, altitude, hr }];
+    return ['record', { time: start + seconds * 1000, ...place, ...sensors }];
   });
   return fitBytes([
     WATCH_ID,

@@ -1,5 +1,5 @@
 import { writeTcxPieces } from '@/domain/tcx/writeTcx';
-import { createTimeSlicer, FILE_SLICE_MS } from '@/lib/scheduling';
+import { createTimeSlicer, FILE_SLICE_MS, yieldToUi } from '@/lib/scheduling';
 import { refuseIfTooLarge } from './FileError';
 
 /**
@@ -9,6 +9,8 @@ import { refuseIfTooLarge } from './FileError';
  * @param {Parameters<typeof writeTcxPieces>[1]} [options]
  */
 export async function encodeTcx(recording, options) {
+  // Reading the recording has used up this slice.
+  await yieldToUi();
   const pause = createTimeSlicer(FILE_SLICE_MS);
   const encoder = new TextEncoder();
   const pieces = [];
