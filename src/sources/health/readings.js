@@ -77,9 +77,8 @@ export function buildRateSeries(readings, workout) {
  * @returns {import('../contracts').RouteAnswer}
  */
 export function buildRouteAnswer(fixes, workout) {
-  const inside = fixes
-    .filter(({ time }) => time >= workout.start && time <= workout.end)
-    .sort((a, b) => a.time - b.time);
+  // They keep the store's order, which the analysis needs to tell faulty times from right ones.
+  const inside = fixes.filter(({ time }) => time >= workout.start && time <= workout.end);
   if (inside.length === 0) return { status: 'none' };
   const route = {
     t: inside.map(({ time }) => toWorkoutSeconds(workout, time)),

@@ -164,13 +164,17 @@ export function createHealthConnect(library) {
         records.toSampledReadings(await readAlongside(session, recordType), valueOf),
         records.readSpan(session),
       );
-    const sampled = Object.entries(records.SAMPLED_RECORDS[records.readSessionSport(session)]);
+    const sport = records.readSessionSport(session);
+    const sampled = Object.entries(records.SAMPLED_RECORDS[sport]);
     const reads = [
       ['distance', () => (distance === undefined ? readDistance(session) : distance)],
       ...sampled.map(([name, record]) => [name, () => readLevels(record)]),
     ];
+    const read = await readEachSeries(reads, isBusy);
     return {
-      ...(await readEachSeries(reads, isBusy)),
+      ...read,
+      ...records.readSessionRemarks(session),
+      series: records.withCadenceInSteps(read.series, sport),
       pauses: records.readSessionPauses(session),
       breaks: [],
       laps: records.readSessionLaps(session),

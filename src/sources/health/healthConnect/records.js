@@ -1,3 +1,6 @@
+import { min } from 'd3-array';
+import { mendMixedCadence } from '@/domain/workout/analysis/5-sensors/cadence';
+import { isEBikeName } from '../../files/eBikes';
 import { getAppName } from '../appNames';
 import { buildRouteAnswer, toWorkoutSeconds, sumSeconds } from '../readings';
 
@@ -13,6 +16,8 @@ const EXERCISE_TYPES = {
   74: { sport: 'swim', indoor: true },
   79: { sport: 'walk' },
 };
+const POOL_SWIM = 74;
+const LONGEST_POOL_M = 100;
 const PAUSE_SEGMENT = 39;
 /** A watch and a fitness band. */
 const WRIST_DEVICES = [1, 6];
@@ -57,6 +62,27 @@ export const readSessionLaps = (session) =>
     const [startS, endS] = readPartSeconds(lap, session);
     return { startS, endS, activeSeconds: null, distanceM: lap.length.inMeters || null };
   });
+
+/**
+ * The store has no type for an e-bike, so only the ride's title or its app can name one. A pool's laps are its lengths.
+ * @returns {import('@/domain/workout/shapes').Remarks}
+ */
+export function readSessionRemarks(session) {
+  const isAssisted =
+    readSessionSport(session) === 'cycle' && isEBikeName(`${session.title} ${session.metadata.dataOrigin}`);
+  const poolLengthM =
+    session.exerciseType === POOL_SWIM && min(readSessionLaps(session), (lap) => lap.distanceM);
+  return {
+    ...(isAssisted && { isAssisted }),
+    ...(poolLengthM <= LONGEST_POOL_M && poolLengthM && { poolLengthM }),
+  };
+}
+
+/** The store's cadence is meant to be steps, but apps pass on what their device gave. */
+export function withCadenceInSteps(series, sport) {
+  const cadence = series.cadence && mendMixedCadence(series.cadence, sport);
+  return cadence ? { ...series, cadence } : series;
+}
 
 /**
  * @param {import('@/domain/workout/shapes').Series | null} distance A session has no total of its own

@@ -4,7 +4,12 @@ import { readEachSeries } from '../readEachSeries';
 import { buildRouteAnswer } from '../readings';
 import { PAGE_SIZE, createWorkoutFeed } from '../workoutFeed';
 import { QUANTITIES, QUANTITY_TYPES, pickOneSource } from './quantities';
-import { readHealthKitHeader, readHealthKitLaps, readHealthKitPauses } from './workoutFields';
+import {
+  readHealthKitHeader,
+  readHealthKitLaps,
+  readHealthKitPauses,
+  readHealthKitRemarks,
+} from './workoutFields';
 
 /**
  * @typedef {import('./workoutFields').WorkoutFields} WorkoutFields
@@ -103,7 +108,13 @@ export function createHealthKit(store) {
     const quantities = Object.entries(QUANTITIES[readHealthKitHeader(workout).sport]);
     const reads = quantities.map(([name, quantity]) => [name, () => readSeries(workout, quantity)]);
     const read = await readEachSeries(reads, isLocked);
-    return { ...read, pauses: readHealthKitPauses(workout), breaks: [], laps: readHealthKitLaps(workout) };
+    return {
+      ...read,
+      ...readHealthKitRemarks(workout),
+      pauses: readHealthKitPauses(workout),
+      breaks: [],
+      laps: readHealthKitLaps(workout),
+    };
   }
 
   async function getRoute(id) {

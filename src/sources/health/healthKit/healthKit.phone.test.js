@@ -143,7 +143,7 @@ test('a late route is found, without its invalid fixes and altitudes', async () 
     horizontalAccuracy,
     verticalAccuracy,
   });
-  workout.fixes = [fix(3, 5, -1), fix(2, -1, 3), fix(1, 5, 3)];
+  workout.fixes = [fix(1, 5, 3), fix(2, -1, 3), fix(3, 5, -1)];
   expect((await health.getRoute('run')).route).toEqual({
     t: [1, 3],
     lat: [52, 52],

@@ -1,3 +1,4 @@
+import { isEBikeName } from '../../files/eBikes';
 import { toWorkoutSeconds, sumSeconds } from '../readings';
 
 /**
@@ -16,6 +17,7 @@ import { toWorkoutSeconds, sumSeconds } from '../readings';
  * @property {string} [productType] The recording device, as "Watch7,1"
  * @property {boolean} [indoor]
  * @property {number} [utcOffsetS]
+ * @property {number} [lapLengthM]
  *
  * @typedef {WorkoutFields & {events: WorkoutEvent[], steps: WorkoutStep[]}} WorkoutDetails
  * @typedef {{type: 'pause' | 'resume' | 'motionPaused' | 'motionResumed' | 'lap', start: number, end: number}} WorkoutEvent
@@ -43,6 +45,15 @@ export const readHealthKitHeader = (fields) => ({
   activeSeconds: fields.duration || null,
   distanceM: fields.distanceM || null,
   avgHr: fields.avgHr || null,
+});
+
+/**
+ * HealthKit has no type for an e-bike, so only the ride's app can name one.
+ * @returns {import('@/domain/workout/shapes').Remarks}
+ */
+export const readHealthKitRemarks = ({ activity, sourceId, sourceName, lapLengthM }) => ({
+  ...(activity === 'cycling' && isEBikeName(`${sourceName} ${sourceId}`) && { isAssisted: true }),
+  ...(activity === 'swimming' && lapLengthM > 0 && { poolLengthM: lapLengthM }),
 });
 
 const sortEvents = (details) => [...details.events].sort((a, b) => a.start - b.start);

@@ -28,10 +28,13 @@ export function findFastStretches(t, getMetres, speed, fewestSteps = 1) {
   }
 
   let since = -1;
-  for (let from = 0, to = 0; from < last; from = to) {
+  for (let from = 0, to = 0, leap = 0; from < last; from = to) {
     const untilS = t[from] + JUDGED_S;
+    // Samples tend to be evenly spaced, so nearly the last advance is a good first guess.
+    if (t[from + leap] < untilS) to += leap;
     while (to < last && t[to] < untilS) to++;
-    if (isFast(from, to)) {
+    leap = to - from - 1;
+    if (getMetres(from, to) > speed * (t[to] - t[from])) {
       if (since < 0) since = from;
     } else if (since >= 0) {
       add(since, from);

@@ -1,7 +1,8 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 import { METRIC_TRAITS } from '@/domain/metrics';
-import { measureClimb } from './climb';
+import { measureNoise, sumWholeRises } from './noise';
 
+const ACCEPTED_STEP_M = 1;
 /** An altimeter that moves by more than this, plus the same for each second, has been set anew. */
 const RESET_M = 10;
 
@@ -44,9 +45,17 @@ export function buildRelief(altitude, pauses) {
   const last = count - 1;
   // Past either end, the window repeats the end.
   let window = 4 * raw[0] + raw[Math.min(1, last)];
+  let [gainM, accepted] = [0, 0];
   for (let i = 0; i < count; i++) {
     window += raw[i + 2 < last ? i + 2 : last] - raw[i > 3 ? i - 3 : 0];
-    heightM[i] = window / 5;
+    const height = (heightM[i] = window / 5);
+    const step = height - accepted;
+    if (i === 0 || step <= -ACCEPTED_STEP_M) accepted = height;
+    else if (step >= ACCEPTED_STEP_M) {
+      gainM += step;
+      accepted = height;
+    }
   }
-  return { activeS, heightM, gainM: measureClimb(activeS, raw, heightM) };
+  const noiseM = measureNoise(activeS, raw);
+  return { activeS, heightM, gainM: noiseM ? sumWholeRises(heightM, noiseM) : gainM };
 }
