@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { sum } from 'd3-array';
 import { describeWithOutsideFiles, hasOutsideFiles, outsidePath } from '@test/outsideFiles';
 import { analyse } from '@/domain/workout/analysis/analyse';
 import { findMedian } from '@/domain/workout/columns';
@@ -49,6 +50,17 @@ describeWithOutsideFiles('real recordings', () => {
     const errorOf = async ({ file, ascentM }) =>
       Math.abs((await analysisOf(file)).summary.elevationGainM / ascentM - 1);
     expect(findMedian(await Promise.all(hilly.map(errorOf)))).toBeLessThanOrEqual(0.1);
+  });
+
+  test('GPS altitude on a running track climbs at most 35 m', async () => {
+    expect((await analysisOf('apple-watch-se-track-run.tcx')).summary.elevationGainM).toBeLessThanOrEqual(35);
+  });
+
+  test('no run is taken for a drive, and a pool’s rests are the time outside its lengths', async () => {
+    for (const { file } of EXPECTED) expect((await analysisOf(file)).vehicles).toEqual([]);
+    const { rests, laps, summary } = await analysisOf('garmin-fr735xt-pool-swim.fit');
+    const swumS = sum(laps, (lap) => (lap.distanceM > 0 ? lap.activeSeconds : 0));
+    expectWithin(summary.activeSeconds - sum(rests, ([, seconds]) => seconds), swumS, swumS / 50);
   });
 
   test('an interval run has its twelve laps, and a marathon’s mile laps add nothing', async () => {

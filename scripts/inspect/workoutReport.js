@@ -1,11 +1,20 @@
 import { byStart } from '@/domain/records/dateOrder';
+import { DISTANCE_KEYS } from '@/domain/records/distances';
 import { findRecordEfforts } from '@/domain/records/recordEfforts';
 import { buildStandings } from '@/domain/records/standings';
 import { analyse } from '@/domain/workout/analysis/analyse';
 import { buildDetail } from '@/domain/workout/detail/buildDetail';
 import { buildSplits } from '@/domain/workout/splits/splits';
 
-const TOTALS = ['activeSeconds', 'distanceM', 'avgHr', 'elevationGainM'];
+const FIGURES = [
+  'activeSeconds',
+  'distanceM',
+  'avgHr',
+  'avgCadence',
+  'elevationGainM',
+  'hasRoute',
+  'endsEarly',
+];
 const SPLIT_FIELDS = ['distanceM', 'seconds', 'hrAvg', 'bearingDeg', 'windComponentMs'];
 const RECORD_FIELDS = ['sport', 'distanceKey', 'rank', 'seconds', 'workoutId', 'startOffsetM'];
 
@@ -19,8 +28,14 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
     const { summary } = analysis;
     // Each split takes the nearest hour's weather, so one hour serves for them all.
     const hours = wind && [{ hour: new Date(summary.start).toISOString(), ...wind }];
-    const splits = buildSplits(buildDetail(analysis), { unitM, hours });
-    byId.set(summary.id, { ...summary, efforts: findRecordEfforts(analysis), splits });
+    const detail = buildDetail(analysis);
+    byId.set(summary.id, {
+      ...summary,
+      avgCadence: detail.overviews.cadence?.average,
+      endsEarly: recording.endsEarly === true,
+      efforts: findRecordEfforts(analysis),
+      splits: buildSplits(detail, { unitM, hours }),
+    });
   }
 
   const workouts = [...byId.values()].sort(byStart).reverse();
@@ -30,7 +45,8 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
       id: workout.id,
       sport: workout.sport,
       start: new Date(workout.start).toISOString(),
-      ...pick(workout, TOTALS),
+      ...pick(workout, FIGURES),
+      bestSeconds: Object.fromEntries(workout.efforts.map(([seconds], k) => [DISTANCE_KEYS[k], seconds])),
       isDuplicate: originalOf.has(workout.id),
       hasMedal: medals.has(workout.id),
       splits: workout.splits.map((split) => pick(split, SPLIT_FIELDS)),

@@ -2,6 +2,9 @@ import { dyingAt } from '@test/faults';
 import { speak } from '@test/locales';
 import { gpxFile, newPhone, openApp, startApp } from '@test/logbook';
 import { runOn } from '@test/scriptedHealth';
+import { buildRecording } from '@test/recordings';
+import { gpxOf, fileOf } from '@test/xmlFiles';
+import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 import { SourceBusy } from '@/sources/contracts';
 import { packWorkouts, unpackWorkouts } from '@/storage/workoutTable';
 

@@ -1,4 +1,5 @@
 import { bisectRight, sum } from 'd3-array';
+import { findTypicalStep } from '../../columns';
 import { measureLine } from '../../geo';
 
 /**
@@ -9,12 +10,13 @@ import { measureLine } from '../../geo';
  * @property {ArrayLike<number>} [distance]
  */
 
-/** A whole-second clock gives two fixes one time. More than that, and it stood still. */
-const FEWEST_FROZEN = 3;
-
-function looksSound(t) {
-  for (let i = 1, count = t.length; i < count; i++)
-    if (!(t[i] > t[i - 1] || (t[i] === t[i - 1] && t[i] !== t[i - 2]))) return false;
+/** A whole-second clock gives two fixes one time now and then. More than that, or beside a gap, and it stood still. */
+function looksSound(t, second) {
+  for (let i = 1, count = t.length; i < count; i++) {
+    if (t[i] > t[i - 1]) continue;
+    const isBesideGap = t[i + 1] - t[i] > 2 * second || t[i] - t[i - 2] > 2 * second;
+    if (t[i] !== t[i - 1] || t[i] === t[i - 2] || isBesideGap) return false;
+  }
   return true;
 }
 
@@ -38,9 +40,9 @@ function readPlaces({ t, lat, lon, distance }) {
  * @param {Places} places
  * @returns {{rows: number[], lengthsM: number[], echoes: number[]} | null} Null if the times look sound
  */
-export function orderFixes(places) {
+export function orderFixes(places, second) {
   const { t } = places;
-  if (looksSound(t)) return null;
+  if (looksSound(t, second)) return null;
   const { placed, measure } = readPlaces(places);
   const listed = placed.filter((row, k) => k === 0 || measure(placed[k - 1], row) > 0);
   const measureSteps = (rows) => rows.map((row, k) => (k === 0 ? 0 : measure(rows[k - 1], row)));
@@ -60,12 +62,14 @@ export function orderFixes(places) {
 
 /** Of fixes that share a time, it belongs to the one beside the longer silence. */
 function skipFrozen(times) {
+  const step = findTypicalStep(times);
   const kept = [];
   for (let from = 0, to = 1; from < times.length; from = to++) {
     while (times[to] === times[from]) to++;
+    // Beyond either end, the silence counts as the longer one unless the other has room for the fixes.
+    const outside = (step * (to - from + 1)) / 2;
     const [before, after] = [times[from] - times[from - 1], times[to] - times[from]];
-    if (to - from < FEWEST_FROZEN) for (let k = from; k < to; k++) kept.push(k);
-    else kept.push(from === 0 || before > after ? to - 1 : from);
+    kept.push((before || outside) > (after || outside) ? to - 1 : from);
   }
   return kept;
 }

@@ -74,7 +74,7 @@ function moveRows(t, rows, mended, second) {
  *   is a row that repeats a fix at a time when the runner was elsewhere
  */
 export function mendTimes(places, second) {
-  const order = orderFixes(places);
+  const order = orderFixes(places, second);
   if (!order) return null;
   const { rows, lengthsM, echoes } = order;
   const { t } = places;

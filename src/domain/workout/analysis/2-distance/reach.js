@@ -5,7 +5,7 @@ const BURST_S = 20;
 const VEHICLE_LIMITS = { burst: 70, lasting: 70 };
 /** A vehicle gathers speed for this long before it is plainly one. */
 const PULLING_AWAY_S = 10;
-/** A wild fix makes two fast steps, there and back. A vehicle makes more. */
+/** A first fix that is far off makes one fast step, however long it takes. A vehicle makes more. */
 const FEWEST_DRIVEN_FIXES = 3;
 
 /**
@@ -28,15 +28,20 @@ function createReach(limits, drives = []) {
   };
 }
 
-/** When a vehicle carried the device. Fixes that leap to and fro make a long path, but get nowhere. */
-function findDrives({ t, distanceM, lat, lon }, speed) {
-  const getPlace = (row) => ({ lat: lat[row], lon: lon[row] });
-  const getMetres = (from, to) =>
-    Math.min(
-      distanceM[to] - distanceM[from],
-      lat ? measureLine(getPlace(from), getPlace(to)).lengthM : Infinity,
-    );
-  const stretches = findFastStretches(t, getMetres, speed, lat ? FEWEST_DRIVEN_FIXES : 1);
+/** The metres between two fixes, or 0 where those around them leap to and fro and get nowhere. */
+function measureHeadway({ distanceM, lat, lon }, from, to) {
+  const measure = (a, b) => measureLine({ lat: lat[a], lon: lon[a] }, { lat: lat[b], lon: lon[b] }).lengthM;
+  const [before, after] = [Math.max(0, from - 1), Math.min(lat.length - 1, to + 1)];
+  const isOnward = measure(before, after) >= (distanceM[after] - distanceM[before]) / 2;
+  return isOnward ? Math.min(distanceM[to] - distanceM[from], measure(from, to)) : 0;
+}
+
+/** When a vehicle carried the device. */
+function findDrives(progress, speed) {
+  const { t, distanceM, isCounted } = progress;
+  const stretches = isCounted
+    ? findFastStretches(t, (from, to) => distanceM[to] - distanceM[from], speed)
+    : findFastStretches(t, (from, to) => measureHeadway(progress, from, to), speed, FEWEST_DRIVEN_FIXES);
   return stretches.map((rows) => rows.map((row) => t[row]));
 }
 
