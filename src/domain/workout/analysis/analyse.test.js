@@ -110,6 +110,15 @@ describe('the distance series', () => {
 });
 
 describe('GPS faults', () => {
+  test('two slight leaps cost none of the route between them', () => {
+    const recording = buildRecording({
+      legs: [{ distanceM: 5000, headingDeg: 90 }],
+      without: ['distance', 'totals'],
+    });
+    recording.route.lat.fill(52.00015, 800, 1200);
+    expect(analyse(recording).path.t).toHaveLength(1501);
+  });
+
   test.each([
     ['one wild fix', 700, 701, 0.01],
     ['a burst of them', 700, 725, 0.01],
@@ -146,6 +155,47 @@ describe('GPS faults', () => {
   test('a route of one point is no route', () => {
     expect(summaryOf({ route: { t: [0], lat: [52], lon: [5] } }).hasRoute).toBe(false);
   });
+});
+
+describe('vehicles', () => {
+  const run = { distanceM: 1000, speedMs: 4 };
+  const drive = (seconds) => ({ seconds, speedMs: 10 });
+  const halt = (seconds) => ({ seconds, speedMs: 0 });
+
+  test.each([
+    ['29 s above the limit are none', [drive(29)], []],
+    ['30 s are one', [drive(30)], [[1000, 1300]]],
+    ['3 minutes between two belong to it', [drive(30), halt(180), drive(30)], [[1000, 1600]]],
+    [
+      'more does not',
+      [drive(30), { seconds: 181, speedMs: 1 }, drive(30)],
+      [
+        [1000, 1300],
+        [1481, 1781],
+      ],
+    ],
+    ['pulling away belongs to it', [{ seconds: 10, speedMs: 6 }, drive(30)], [[1000, 1360]]],
+  ])('%s', (_, legs, vehicles) => {
+    expect(analyse(buildRecording({ legs: [run, ...legs, run] })).vehicles).toEqual(vehicles);
+  });
+
+  test('a ride has none', () => {
+    expect(analyse(buildRecording({ sport: 'cycle', legs: [drive(600)] })).vehicles).toEqual([]);
+  });
+});
+
+test('a runner who stands on one fix has not paused, and has not moved', () => {
+  const legs = [{ seconds: 300 }, { seconds: 90, speedMs: 0 }, { seconds: 300 }];
+  const { summary, track } = analyse(buildRecording({ legs, without: ['distance', 'totals'] }));
+  expect([summary.activeSeconds, track.distanceM[390] - track.distanceM[302]]).toEqual([690, 0]);
+});
+
+test('where a pool’s count is raised at the wall, a lap without distance is the rest', () => {
+  const length = { distanceM: 25, speedMs: 1 };
+  const legs = [length, length, { seconds: 40, speedMs: 0 }, length];
+  const swim = buildRecording({ sport: 'swim', legs, lapPerLeg: true, without: ['route'] });
+  swim.series.distance.v = swim.series.distance.v.map((metres) => 25 * Math.floor(metres / 25));
+  expect(analyse(swim).rests).toEqual([[50, 40]]);
 });
 
 describe('heart rate', () => {

@@ -3,6 +3,9 @@ import { readToEnd, shortRun } from '@test/healthReads';
 import { TEST_NOW } from '@test/services';
 import { openURL } from 'expo-linking';
 import { DAY_MS } from '@/domain/measures';
+import { buildRecording } from '@test/recordings';
+import { findRecordEfforts } from '@/domain/records/recordEfforts';
+import { analyse } from '@/domain/workout/analysis/analyse';
 import { createHealthConnect } from './healthConnect';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -126,4 +129,47 @@ test('a changes token from another phone counts as expired', async () => {
   const { cursor } = await readToEnd(source);
   jest.spyOn(library, 'getChanges').mockRejectedValueOnce(new Error('Invalid token'));
   expect((await readToEnd(source, cursor)).ids).toEqual(['run']);
+});
+
+describe('what other apps write', () => {
+  const start = TEST_NOW - DAY_MS;
+
+  async function readBack(recording, sessionFields) {
+    const [session, ...alongside] = inHealthConnect(recording);
+    const { health } = await holding([[{ ...session, ...sessionFields }, ...alongside]]);
+    const [header] = (await readToEnd(health)).workouts;
+    return { ...(await health.getSamples(header.id)), ...header, route: null };
+  }
+
+  test('one total and speed samples give records', async () => {
+    const legs = [
+      { distanceM: 1000, paceS: 250, speed: 4 },
+      { distanceM: 1000, paceS: 500, speed: 2 },
+    ];
+    const recording = buildRecording({ start, legs, without: ['route'] });
+    recording.series.distance = { t: [0, 750], v: [0, 2000] };
+    const efforts = findRecordEfforts(analyse(await readBack(recording)));
+    expect(efforts.map(([seconds]) => Math.round(seconds))).toEqual([250, 750]);
+  });
+
+  test.each([
+    ['E-bike ride', 0],
+    ['Morning ride', 3],
+    [null, 3],
+  ])('a ride titled %s sets %d records', async (title, count) => {
+    const ride = await readBack(buildRecording({ start, sport: 'cycle', stepS: 30 }), { title });
+    expect(findRecordEfforts(analyse(ride))).toHaveLength(count);
+  });
+
+  test('a pool’s laps give its length', async () => {
+    const legs = [50, 50, 100].map((distanceM) => ({ distanceM, speedMs: 0.6 }));
+    const swim = buildRecording({ start, sport: 'swim', indoor: true, legs, lapPerLeg: true });
+    expect(await readBack(swim)).toMatchObject({ poolLengthM: expect.closeTo(50) });
+  });
+
+  test('cadence that begins in strides is steps, and a walk among the running stays as it is', async () => {
+    const legs = [88, 176, 110, 176].map((cadence) => ({ seconds: 100, cadence }));
+    const { series } = await readBack(buildRecording({ start, legs }));
+    expect([50, 150, 250].map((row) => series.cadence.v[row])).toEqual([176, 176, 110]);
+  });
 });

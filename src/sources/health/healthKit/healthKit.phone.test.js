@@ -151,3 +151,12 @@ test('a late route is found, without its invalid fixes and altitudes', async () 
     alt: [12, NaN],
   });
 });
+
+test('a pool’s length is passed on, and a ride from an e-bike’s app is assisted', async () => {
+  expect(await samplesOf({ fields: { activity: 'swimming', lapLengthM: 50 } })).toMatchObject({
+    poolLengthM: 50,
+  });
+  const rideBy = (sourceName) => samplesOf({ fields: { activity: 'cycling', sourceName } });
+  expect(await rideBy('eBike Flow')).toMatchObject({ isAssisted: true });
+  expect(await rideBy('The Bike App')).not.toHaveProperty('isAssisted');
+});

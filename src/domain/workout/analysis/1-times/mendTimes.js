@@ -20,11 +20,13 @@ function estimateSteps(times, lengthsM, trusted) {
   if (!(usualSpeed > 0)) return null;
   const typical =
     Math.min(findTypicalStep(times), findMedian(lengthsM) / usualSpeed) || findTypicalStep(times);
+  const isTrusted = new Set(trusted);
   return lengthsM.map((lengthM, k) => {
     const own = times[k] - times[k - 1];
     // A wild fix must not be given the time to get there.
     const guess = Math.min(lengthM / usualSpeed, typical * 10);
-    const fits = own > 0 && own >= guess / 3 && own <= Math.max(guess * 3, typical * 1.5);
+    const isOneClock = isTrusted.has(k) === isTrusted.has(k - 1);
+    const fits = isOneClock && own > 0 && own >= guess / 3 && own <= Math.max(guess * 3, typical * 1.5);
     return { own, took: fits ? own : guess, isGuessed: !fits };
   });
 }
