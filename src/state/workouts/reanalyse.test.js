@@ -7,6 +7,7 @@ import { gpxOf, fileOf } from '@test/xmlFiles';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 import { SourceBusy } from '@/sources/contracts';
 import { packWorkouts, unpackWorkouts } from '@/storage/workoutTable';
+import { getWorkoutWriter } from './workoutWriter';
 
 const WRONG = { analysisVersion: 0, distanceM: 99, efforts: [[57, 0]] };
 
@@ -107,8 +108,10 @@ test('what 1.0.0 stored with wrong figures is right in List and Records after th
     logbook().records.map(
       ({ distanceKey, rank, seconds }) => `${distanceKey} ${rank} ${Math.round(seconds)}`,
     );
-  const updated = await startApp(phone);
-  expect(listRecords(updated)).toContain('1k 1 91');
+  const stored = await getWorkoutWriter((await startApp(phone)).services)
+    .getState()
+    .load();
+  expect([stored.get('driven').efforts[0], stored.get(id).start]).toEqual([[90.91, 3000], dayBefore]);
 
   const app = await openApp(phone);
   expect(listRecords(app)).toEqual(['1k 1 300', '1k 2 330', '2k 1 600', '2k 2 660']);
