@@ -5,11 +5,14 @@ export const FILE_SLICE_MS = 24;
 /** Lets the screen draw and take touches. */
 export const yieldToUi = () => new Promise((resolve) => setTimeout(resolve));
 
-/** Gives a function to await between the steps of a long job. It yields to the UI after each slice of work. */
+/**
+ * Gives a function to await between the steps of a long job. It yields to the UI after each slice of work.
+ * Before a step that is long in itself, call it with `{ beforeLongStep: true }`, and it yields sooner.
+ */
 export function createTimeSlicer(sliceMs = SLICE_MS) {
   let sliceStart = performance.now();
-  return async () => {
-    if (performance.now() - sliceStart < sliceMs) return;
+  return async ({ beforeLongStep = false } = {}) => {
+    if (performance.now() - sliceStart < (beforeLongStep ? sliceMs / 4 : sliceMs)) return;
     await yieldToUi();
     sliceStart = performance.now();
   };

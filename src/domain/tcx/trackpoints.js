@@ -11,7 +11,7 @@ const HELD_S = 15;
 function mergeTimes(times, others, apartS) {
   const merged = [];
   let i = 0;
-  for (let k = 0; k < others.length; k++) {
+  for (let k = 0, count = others.length; k < count; k++) {
     const time = others[k];
     while (i < times.length && times[i] <= time) merged.push(times[i++]);
     if (!(time - merged[merged.length - 1] <= apartS || times[i] - time <= apartS)) merged.push(time);
@@ -26,15 +26,19 @@ function findTrackTimes(track, clock, edgesS) {
 }
 
 /** One time for each fix, then for what else was sampled between them, and for each stop and restart. */
-function collectTimes({ summary, track, clock, path, series }) {
+function* collectTimes({ summary, track, clock, path, series }) {
   const spanS = (summary.end - summary.start) / 1000;
   const edgesS = [0, ...clock.pauses.flat(), spanS];
   const columns = new Set([findTrackTimes(track, clock, edgesS), ...Object.values(series).map(({ t }) => t)]);
   let times = path ? mergeTimes([], path.t, 0) : [];
-  for (const column of columns) times = mergeTimes(times, column, SHARED_S);
+  for (const column of columns) {
+    yield;
+    times = mergeTimes(times, column, SHARED_S);
+  }
   if (times.length === 0) return [];
 
   times = mergeTimes(times, edgesS, 0.001);
+  yield;
   let pause = 0;
   return times.filter((time) => {
     while (time > clock.pauses[pause]?.[1]) pause++;
@@ -67,20 +71,23 @@ function sampleMetric(metric, { t, v }, times) {
 /**
  * A workout as one table, without what was sampled during pauses and without GPS faults.
  * @param {import('../workout/shapes').Analysis} analysis
- * @yields {[name: string, column: ArrayLike<number>]} `t` and `activeS`, and those that the workout has
- *   of `lat`, `lon`, `distance` and the metrics
+ * @returns {Generator<undefined, Record<string, ArrayLike<number>>>} After steps between which the caller can give
+ *   way: columns `t` and `activeS`, and those that the workout has of `lat`, `lon`, `distance` and the metrics
  */
-export function* listTrackpointColumns(analysis) {
+export function* buildTrackpoints(analysis) {
   const { track, clock, path, series } = analysis;
-  const t = collectTimes(analysis);
-  yield ['t', t];
-  const activeS = clock.activeTimes(t);
-  yield ['activeS', activeS];
+  const t = yield* collectTimes(analysis);
+  const points = { t, activeS: clock.activeTimes(t) };
+  if (track) points.distance = interpolateAt(track.activeS, track.distanceM, points.activeS);
+  yield;
   if (path) {
     const sampleFixes = (column) => holdValues(path.t, column, t, { aheadS: 0, heldS: 0 });
-    yield ['lat', sampleFixes(path.lat)];
-    yield ['lon', sampleFixes(path.lon).map(wrapDegrees)];
+    points.lat = sampleFixes(path.lat);
+    points.lon = sampleFixes(path.lon).map(wrapDegrees);
   }
-  if (track) yield ['distance', interpolateAt(track.activeS, track.distanceM, activeS)];
-  for (const [name, table] of Object.entries(series)) yield [name, sampleMetric(name, table, t)];
+  for (const [name, table] of Object.entries(series)) {
+    yield;
+    points[name] = sampleMetric(name, table, t);
+  }
+  return points;
 }

@@ -5,7 +5,7 @@ import { analyse } from '../workout/analysis/analyse';
 import { writeElement, writeNumber, writeText } from './elements';
 import { buildExportLaps } from './exportLaps';
 import { OWN_NAMESPACE, writeOwnExtension } from './ownExtension';
-import { listTrackpointColumns } from './trackpoints';
+import { buildTrackpoints } from './trackpoints';
 
 const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 <TrainingCenterDatabase xmlns="http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2" \
@@ -93,7 +93,7 @@ function* writeLaps(laps, points, { summary, clock }, timeAt) {
 
 /**
  * A workout as a TCX document, with the title, totals, pauses and route that its page shows. It comes in pieces,
- * some of them empty, so that the caller can give way to the screen between them.
+ * some of them undefined, so that the caller can give way to the screen between them.
  * @param {import('../workout/shapes').Recording} recording
  * @param {{unitM?: number}} [options] The length of a lap, for a workout that has none of its own
  */
@@ -104,11 +104,8 @@ export function* writeTcxPieces(recording, { unitM = METRES_IN.km } = {}) {
   const timeAt = (seconds) => new Date(start + Math.round(seconds * 1000)).toISOString();
   yield `<Activities><Activity Sport="${getSportTraits(sport).tcxName}">\n${writeElement('Id', timeAt(0))}\n`;
 
-  const points = {};
-  for (const [name, column] of listTrackpointColumns(analysis)) {
-    points[name] = column;
-    yield '';
-  }
+  const points = yield* buildTrackpoints(analysis);
+  yield;
   yield* writeLaps(buildExportLaps(analysis, points, unitM), points, analysis, timeAt);
   yield writeText('Notes', recording.title);
   yield* writeOwnExtension(recording, analysis, points);

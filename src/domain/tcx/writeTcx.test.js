@@ -160,7 +160,8 @@ test('any workout opens again with the same figures', async () => {
     stepS: fc.constantFrom(1, 2.5, 10, 90),
     lapPerLeg: fc.boolean(),
   });
-  await fc.assert(fc.asyncProperty(recipe, (given) => expectToOpenTheSame(buildRecording(given))));
+  const build = (given) => buildRecording({ ...given, indoor: given.without.includes('route') });
+  await fc.assert(fc.asyncProperty(recipe, (given) => expectToOpenTheSame(build(given))));
 });
 
 describeWithOutsideFiles('valid by Garmin’s schemas, and the same when opened again', () => {

@@ -16,7 +16,7 @@ export async function encodeTcx(recording, options) {
   const pieces = [];
   let size = 0;
   for (const text of writeTcxPieces(recording, options)) {
-    pieces.push({ at: size, piece: encoder.encode(text) });
+    pieces.push({ at: size, piece: encoder.encode(text ?? '') });
     size += pieces.at(-1).piece.length;
     refuseIfTooLarge(size);
     await pause();

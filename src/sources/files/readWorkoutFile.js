@@ -38,14 +38,15 @@ export async function readWorkoutFile({ name, bytes }) {
   if (activities.length === 0) throw new FileError('notWorkout');
   const recordings = [];
   for (const activity of activities) {
-    await pause();
+    await pause({ beforeLongStep: true });
     const recording = assembleRecording(activity);
     if (recording) recordings.push(recording);
   }
   if (recordings.length === 0) throw new FileError('noTimes');
 
   const sourceId = await createSourceId(bytes);
-  await pause();
+  // The analysis comes next.
+  await pause({ beforeLongStep: true });
   return recordings.map((recording, index) => ({
     ...recording,
     id: `${sourceId}-${index}`,

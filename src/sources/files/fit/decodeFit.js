@@ -16,6 +16,8 @@ import { startWalk, walkMessages } from './walkMessages';
 /** Several days of recording. */
 const MAX_MESSAGES = 1_000_000;
 const STEP_BYTES = 16_384;
+/** One column of this many records takes a phone a millisecond or so. */
+const MANY_ROWS = 2000;
 const SHORTEST_HEADER = 12;
 
 const hasHeaderAt = (bytes, at) =>
@@ -48,8 +50,10 @@ function stopsWhileRecording({ ending, cutLayout, messages, recordSeconds }) {
 async function readRecords({ recordSeconds, recordLayouts }, view, pause) {
   const records = { time: new Float64Array(recordSeconds).map(toInstant) };
   for (const layout of recordLayouts.filter(({ rows }) => rows.length > 0)) {
-    for (const field of layout.fields)
+    for (const field of layout.fields) {
       fillColumn((records[field.column] ??= createEmptyColumn(recordSeconds.length)), view, field, layout);
+      if (layout.rows.length > MANY_ROWS) await pause();
+    }
     await pause();
   }
   return records;

@@ -35,13 +35,16 @@ export function findBaseType(number, size) {
   return type && size > 0 && size % type.size === 0 ? type : null;
 }
 
+const viewBytes = (view, at, size) => new Uint8Array(view.buffer, view.byteOffset + at, size);
+
 function readText(view, at, size) {
-  const bytes = new Uint8Array(view.buffer, view.byteOffset + at, size);
+  const bytes = viewBytes(view, at, size);
   const end = bytes.indexOf(0);
   return new TextDecoder().decode(bytes.subarray(0, end < 0 ? size : end));
 }
 
 function readList(view, at, { size, type }, isLittleEndian) {
+  if (type.size === 1) return viewBytes(view, at, size);
   const list = [];
   for (let i = 0; i < size; i += type.size) list.push(view[type.getter](at + i, isLittleEndian));
   return list;

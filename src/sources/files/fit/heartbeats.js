@@ -14,7 +14,7 @@ function unpackTicks(bytes, index) {
  */
 export function readHeartbeats(messages) {
   const [times, rates] = [[], []];
-  let [ticks, clockStart] = [0, NaN];
+  let [ticks, clockStart, keptSecond] = [0, NaN, NaN];
   for (const { time, fraction, bpm = [], ticks: whole = [], packedTicks } of messages) {
     if (time && whole[0] < NO_TICKS) {
       const fractionS = fraction?.[0] < NO_FRACTION ? fraction[0] / 32_768 : 0;
@@ -24,6 +24,10 @@ export function readHeartbeats(messages) {
       if (!(bpm[i] > 0 && bpm[i] < NO_BPM)) continue;
       if (whole[i] < NO_TICKS) ticks = whole[i];
       else if (packedTicks) ticks += (unpackTicks(packedTicks, i) - ticks) & 0xfff;
+      // Each beat carries a rate that is smoothed already, so one a second says it all.
+      const second = (ticks / TICKS_A_SECOND) | 0;
+      if (second === keptSecond) continue;
+      keptSecond = second;
       times.push(Math.round(clockStart + (ticks / TICKS_A_SECOND) * 1000));
       rates.push(bpm[i]);
     }
