@@ -1,5 +1,6 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 import { METRIC_TRAITS } from '@/domain/metrics';
+import { measureNoise, sumWholeRises } from './noise';
 
 const ACCEPTED_STEP_M = 1;
 /** An altimeter that moves by more than this, plus the same for each second, has been set anew. */
@@ -55,5 +56,6 @@ export function buildRelief(altitude, pauses) {
       accepted = height;
     }
   }
-  return { activeS, heightM, gainM };
+  const noiseM = measureNoise(activeS, raw);
+  return { activeS, heightM, gainM: noiseM ? sumWholeRises(heightM, noiseM) : gainM };
 }
