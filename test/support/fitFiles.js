@@ -3,8 +3,17 @@ import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 const { Enum, Uint8, Uint16, Uint32, Sint32, Byte, String: Text } = FitBaseType;
 const SIZES = { [Enum]: 1, [Uint8]: 1, [Uint16]: 2, [Uint32]: 4, [Sint32]: 4 };
 
-export const FIT_SPORT = { generic: 0, run: 1, cycle: 2, transition: 3, equipment: 4, swim: 5, hike: 17 };
-export const FIT_SUB_SPORT = { treadmill: 1, pool: 17, virtual: 58 };
+export const FIT_SPORT = {
+  generic: 0,
+  run: 1,
+  cycle: 2,
+  transition: 3,
+  equipment: 4,
+  swim: 5,
+  hike: 17,
+  eBike: 21,
+};
+export const FIT_SUB_SPORT = { treadmill: 1, pool: 17, eBike: 28, eMountainBike: 47, virtual: 58 };
 
 const time = (number) => [number, Uint32, (instant) => FitEncoder.toFitTimestamp(new Date(instant))];
 const scaled = (number, type, scale) => [number, type, (value) => Math.round(value * scale)];
@@ -44,6 +53,7 @@ const MESSAGES = {
     },
   ],
   event: [21, { event: [0, Enum], type: [1, Enum] }],
+  workout: [26, { name: text(8) }],
   activity: [34, { localTime: time(5) }],
   length: [101, { start: time(2), timerS: scaled(4, Uint32, 1000), active: [12, Enum] }],
   hr: [132, { bpm: [6, Uint8], ticks: [9, Uint32], packedTicks: [10, Byte] }],

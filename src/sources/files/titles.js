@@ -1,5 +1,6 @@
 const MAX_TITLE = 255;
 
+const ID = /\b[\da-f-]{16,}\b/g;
 const FILE_NAME = /\.(?:gpx|tcx|fit|xml|kml|csv|json|gz|zip)$/i;
 
 /** What devices and apps make up names from, in the app's five languages. */
@@ -30,10 +31,10 @@ export const tidyTitle = (text) =>
     .slice(0, MAX_TITLE)
     .join('') || undefined;
 
-/** A name that a person gave. Undefined for a timestamp, a file's name, a placeholder or a bare sport. */
+/** A name that a person gave. Undefined for a timestamp, an id, a file's name, a placeholder or a bare sport. */
 export function parseTitle(text) {
   const title = tidyTitle(text);
   if (!title || FILE_NAME.test(title)) return undefined;
-  const words = title.toLowerCase().split(BETWEEN_WORDS);
+  const words = title.toLowerCase().replace(ID, '').split(BETWEEN_WORDS);
   return words.every((word) => STOCK_WORD.test(word)) ? undefined : title;
 }

@@ -19,6 +19,8 @@ const STEP_BYTES = 16_384;
 /** One column of this many records takes a phone a millisecond or so. */
 const MANY_ROWS = 2000;
 const SHORTEST_HEADER = 12;
+/** A record may end in this many bytes of fields without a value. */
+const LONGEST_BLANK = 255;
 
 const hasHeaderAt = (bytes, at) =>
   (bytes[at] === 12 || bytes[at] === 14) &&
@@ -39,12 +41,16 @@ function readHeader(bytes, view, start) {
 function stopsWhileRecording({ ending, cutLayout, messages, recordSeconds }) {
   const [before, last] = recordSeconds.slice(-2);
   const isSteady = last >= before && last - before < 86_400;
-  return (
-    ending === 'cut' &&
-    isSteady &&
-    !messages.session &&
-    Boolean(cutLayout?.isRecord || (cutLayout && !cutLayout.kind))
-  );
+  // Without a `kind`, it is a record or one of the unread messages that watches write between records.
+  return ending === 'cut' && isSteady && !messages.session && Boolean(cutLayout) && !cutLayout.kind;
+}
+
+/** Where a file without a size ends: storage that was set aside and never written holds only zeros, or only ones. */
+function findWrittenEnd(bytes) {
+  const filler = bytes[bytes.length - 1];
+  let end = bytes.length;
+  if (filler === 0 || filler === 0xff) while (bytes[end - 1] === filler) end--;
+  return bytes.length - end > LONGEST_BLANK ? end : bytes.length;
 }
 
 async function readRecords({ recordSeconds, recordLayouts }, view, pause) {
@@ -71,7 +77,7 @@ export async function decodeFit(bytes, pause) {
   let [start, count] = [0, 0];
   while (hasHeaderAt(bytes, start)) {
     const { from, statedEnd } = readHeader(bytes, view, start);
-    const end = Math.min(statedEnd ?? Infinity, bytes.length);
+    const end = Math.min(statedEnd ?? findWrittenEnd(bytes), bytes.length);
     const walk = startWalk(from);
     let checksum = 0;
     while (!walk.ending) {
@@ -83,7 +89,8 @@ export async function decodeFit(bytes, pause) {
       await pause();
     }
 
-    const hasChecksum = start <= bytes.length && (checksum === 0 || view.getUint16(end) !== 0);
+    const hasChecksum =
+      statedEnd !== null && start <= bytes.length && (checksum === 0 || view.getUint16(end) !== 0);
     const isClosed = hasChecksum && !(start === bytes.length && stopsWhileRecording(walk));
     if (isClosed && (checksum !== 0 || walk.ending === 'nonsense')) throw new FileError('damaged');
     const isCut = walk.ending !== 'whole' || statedEnd > bytes.length;

@@ -2,7 +2,7 @@ import { buildRecording } from '@test/recordings';
 import { fileOf, gpxOf, tcxOf } from '@test/xmlFiles';
 import { readWorkoutFile } from '../readWorkoutFile';
 
-// Long enough for the points to be parsed in several runs.
+// Long enough to be decoded and scanned in several steps.
 const RUN = buildRecording({ legs: [{ distanceM: 1000, gradient: 0.01, hr: 150, cadence: 174 }] });
 
 const beforePoints = (text, inserted) => text.replace(/<(trkpt|Trackpoint)\b/g, `${inserted}$&`);
@@ -27,6 +27,12 @@ const VARIANTS = {
     text.replace('?>', '?><!DOCTYPE x [<!ENTITY a "<b>">]><?xml-stylesheet href="a.xsl"?>'),
   'elements that HTML also has': (text) =>
     beforeEnd(text, '<link><br>a</br></link><script>b</script ><style/>'),
+  'a new way of writing in every point': (text) => {
+    let count = 0;
+    return text.replace(/<\/(trkpt|Trackpoint)>/g, (end) => `<x${count++}>1</x${count - 1}>${end}`);
+  },
+  'a reference in only some points': (text) => text.replace(/0\.000Z/g, '0&#46;000Z'),
+  'signs of patterns in a point': (text) => text.replace(/<\/(trkpt|Trackpoint)>/g, '<a.b c="(>[">*</a.b>$&'),
   'padding after the end': (text) => `${text}<!-- end -->\0\0\0`,
 };
 
@@ -34,6 +40,14 @@ async function figuresIn(text, name) {
   const [{ id, sourceId, ...figures }] = await readWorkoutFile(fileOf(text, name));
   return figures;
 }
+
+test('a character that lies across two decoding steps stays whole', async () => {
+  for (let shift = 0; shift < 4; shift++) {
+    const [before, after] = gpxOf(RUN).split('<name>Out and about');
+    const padding = ' '.repeat(65_530 - before.length - shift);
+    expect((await figuresIn(`${before}${padding}<name>🏃🏃${after}`)).title).toBe('🏃🏃');
+  }
+});
 
 describe.each([
   ['GPX', gpxOf(RUN)],
