@@ -35,7 +35,8 @@ export function analyse(recording) {
   const moving = [series.distance, route].filter(Boolean);
   const spanS = measureSpan(recording, moving) || measureSpan(recording, Object.values(series));
   const path = buildPath(route, traits, spanS);
-  const progress = buildProgress(recording, series, { traits, path, statedM, spanS });
+  const isInPool = traits.inPool && (indoor || !path);
+  const progress = buildProgress(recording, series, { traits, path, isInPool, statedM, spanS });
 
   const unplacedM = progress && statedM ? Math.max(0, statedM - lastItem(progress.distanceM)) : 0;
   const timing = findPauses(recording, progress ?? pickFullest(Object.values(series)), { spanS, unplacedM });
@@ -76,7 +77,7 @@ export function analyse(recording) {
     series: timed,
     relief,
     vehicles: track && traits.onFoot && !indoor ? findVehicles(track, limits) : [],
-    rests: track && traits.inPool && !path ? findRests(track) : [],
+    rests: track && isInPool ? findRests(track) : [],
     untimed: track
       ? untimed.map((span) => [...interpolateAt(track.activeS, track.distanceM, clock.activeTimes(span))])
       : [],

@@ -1,5 +1,9 @@
+import { findTypicalStep } from '../../columns';
+
 /** Speed is judged over this long, since each fix is metres off. */
 const JUDGED_S = 5;
+/** Rows that cover less than a fast stretch does in this long hold no more than its edge, and are passed over. */
+const SKIPPED_S = 10;
 const SHORTEST_DRIVE_S = 30;
 /** Traffic lights and queues. */
 const LONGEST_HALT_S = 180;
@@ -27,14 +31,13 @@ export function findFastStretches(t, getMetres, speed, fewestSteps = 1) {
     else stretches.push([from, to]);
   }
 
+  const skippedRows = Math.ceil((SKIPPED_S * 1.5) / findTypicalStep(t)) || 1;
   let since = -1;
-  for (let from = 0, to = 0, leap = 0; from < last; from = to) {
-    const untilS = t[from] + JUDGED_S;
-    // Samples tend to be evenly spaced, so nearly the last advance is a good first guess.
-    if (t[from + leap] < untilS) to += leap;
-    while (to < last && t[to] < untilS) to++;
-    leap = to - from - 1;
-    if (getMetres(from, to) > speed * (t[to] - t[from])) {
+  for (let from = 0, to = 0; from < last; from = to) {
+    to = since < 0 ? from + skippedRows : last;
+    if (to < last && getMetres(from, to) < speed * SKIPPED_S) continue;
+    for (to = from + 1; to < last && t[to] < t[from] + JUDGED_S;) to++;
+    if (isFast(from, to)) {
       if (since < 0) since = from;
     } else if (since >= 0) {
       add(since, from);

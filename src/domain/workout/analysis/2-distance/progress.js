@@ -11,8 +11,8 @@ const getTotalM = (progress) => (progress && lastItem(progress.distanceM)) || 0;
 const keepIfDense = (progress) =>
   getTotalM(progress) > 0 && findTypicalStep(progress.t) <= LONGEST_TYPICAL_STEP_S ? progress : null;
 
-function readCount(recording, distance, { traits, path, spanS }) {
-  const lengths = traits.inPool && !path && traceLengths(distance, recording);
+function readCount(recording, distance, { traits, isInPool, spanS }) {
+  const lengths = isInPool && traceLengths(distance, recording);
   const counted = buildCountedProgress(lengths || distance, traits, spanS);
   return lengths ? counted : keepIfDense(counted);
 }
