@@ -21,3 +21,7 @@ export function measureLine(from, to) {
     bearingDeg: compassDegrees(angleDegrees(east, north)),
   };
 }
+
+/** Devices write 0, 0 while they have no fix. */
+export const isFix = (lat, lon) =>
+  lat >= -90 && lat <= 90 && lon >= -360 && lon <= 360 && lat !== null && (lat !== 0 || lon !== 0);

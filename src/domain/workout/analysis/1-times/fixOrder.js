@@ -1,6 +1,6 @@
 import { bisectRight, sum } from 'd3-array';
 import { findTypicalStep } from '../../columns';
-import { measureLine } from '../../geo';
+import { isFix, measureLine } from '../../geo';
 
 /**
  * @typedef {object} Places Columns in the source's own order. Without positions, the distance says where a point is.
@@ -21,10 +21,8 @@ function looksSound(t, second) {
 }
 
 function readPlaces({ t, lat, lon, distance }) {
-  const hasFix = (row) =>
-    Math.abs(lat[row]) <= 90 && Math.abs(lon[row]) <= 360 && Boolean(lat[row] || lon[row]);
   const timed = Array.from(t, (_, row) => row).filter((row) => Number.isFinite(t[row]));
-  const fixes = lat && lon ? timed.filter(hasFix) : [];
+  const fixes = lat && lon ? timed.filter((row) => isFix(lat[row], lon[row])) : [];
   if (fixes.length > 0) {
     const getPlace = (row) => ({ lat: lat[row], lon: lon[row] });
     return { placed: fixes, measure: (a, b) => measureLine(getPlace(a), getPlace(b)).lengthM };

@@ -1,4 +1,4 @@
-import { cosDegrees, measureLine, METRES_PER_DEGREE, wrapDegrees } from '../../geo';
+import { cosDegrees, isFix, measureLine, METRES_PER_DEGREE, wrapDegrees } from '../../geo';
 import { spreadHeldFixes } from './heldFixes';
 import { measureWithinReach } from './reach';
 
@@ -18,28 +18,34 @@ function measurePath(route, { anyStepM, getMetres }, spanS) {
   const [t, lat, lon, distanceM] = [0, 0, 0, 0].map(() => new Float64Array(rows));
   const [jumps, holds] = [[], []];
   const { sqrt } = Math;
-  let [count, total, movedAt, lastLat, lastLon, scaledAt, eastScale] = [0, 0, 0, 0, 0, Infinity, 1];
+  let [count, total, heldAt, lastLat, lastLon] = [0, 0, -1, NaN, NaN];
+  let [eastScale, southLat, northLat] = [1, NaN, NaN];
   for (let i = 0; i < rows; i++) {
     const time = times[i];
+    if (time > spanS) break;
     const y = lats[i];
     let x = lons[i];
-    // Devices write 0, 0 while they have no fix.
-    if (!(y >= -90 && y <= 90 && x >= -360 && x <= 360) || (y === 0 && x === 0) || y === null) continue;
-    if (time > spanS) break;
-    if (count > 0) {
-      const drift = y - scaledAt;
-      if (drift > 0.01 || drift < -0.01) eastScale = cosDegrees((scaledAt = y));
-      let east = x - lastLon;
+    const north = y - lastLat;
+    let east = (x - lastLon) * eastScale;
+    let step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
+    // Nearly every fix is a short step from the last, and needs no other check.
+    if (step > 0 && step <= anyStepM && heldAt < 0 && y > southLat && y < northLat) total += step;
+    else {
+      if (!isFix(y, x)) continue;
+      if (!(y > southLat && y < northLat))
+        [eastScale, southLat, northLat] = [cosDegrees(y), y - 0.01, y + 0.01];
+      east = x - lastLon;
       if (east > 180 || east < -180) x = lastLon + (east = wrapDegrees(east));
       east *= eastScale;
-      const north = y - lastLat;
-      const step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
-      if (step > 0) {
-        // A repeated fix is one fix, so speed counts from when the position last changed.
+      step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
+      // A repeated fix is one fix, so speed counts from when the position last changed.
+      const movedAt = heldAt < 0 ? count - 1 : heldAt;
+      if (step === 0) heldAt = movedAt;
+      else if (count > 0) {
         if (step <= anyStepM || step <= getMetres(t[movedAt], time)) total += step;
         else jumps.push(count);
-        if (count - movedAt > 1) holds.push([movedAt, count]);
-        movedAt = count;
+        if (heldAt >= 0) holds.push([heldAt, count]);
+        heldAt = -1;
       }
     }
     t[count] = time;
