@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
+import { adviseOuting } from '@/domain/score/outing';
 import { buildOutlook } from '@/domain/score/outlook';
 import { ACTIVITIES } from '@/domain/score/shapes';
 import { RefusedFile } from './readRecordings';
@@ -20,20 +21,25 @@ function readHours(path, { bytes, problem }) {
   }
 }
 
-/** What Today makes of the forecast in a file at `now`, in the process's zone. */
-export function buildForecastReport(path, now, readInput) {
+const reportWindow = ({ start, end, score, tomorrow }) => ({
+  start: iso(start),
+  end: iso(end),
+  score,
+  tomorrow,
+});
+
+/** What Today makes of the forecast in a file at `now`, in the process's zone. With `minutes`, also when to go. */
+export function buildForecastReport(path, now, readInput, minutes) {
   const hours = readHours(path, readInput(path));
   function reportFor(activity) {
-    const { today, best } = buildOutlook(hours, activity, now);
-    return {
-      hours: today.hours.map(({ start, score, reason }) => ({ hour: iso(start), score, reason })),
-      best: best && {
-        start: iso(best.start),
-        end: iso(best.end),
-        score: best.score,
-        tomorrow: best.tomorrow,
-      },
+    const outlook = buildOutlook(hours, activity, now);
+    const report = {
+      hours: outlook.today.hours.map(({ start, score, reason }) => ({ hour: iso(start), score, reason })),
+      best: outlook.best && reportWindow(outlook.best),
     };
+    if (!minutes) return report;
+    const { outing } = adviseOuting(outlook, { activity, minutes, now });
+    return { ...report, go: outing && { ...reportWindow(outing), headingDeg: outing.headingDeg } };
   }
   return Object.fromEntries(ACTIVITIES.map((activity) => [activity, reportFor(activity)]));
 }

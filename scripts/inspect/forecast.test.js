@@ -9,11 +9,11 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 const HOURS = JSON.stringify(forecastFrom('2027-07-06T00:00-04:00', (hour) => hour < 24 && { feelsC: 31 }));
 
-function inspect(text, now) {
+function inspect(text, now, ...more) {
   const file = path.join(folder, 'forecast.json');
   writeFileSync(file, text);
   const args = ['scripts/run-bundled.js', 'scripts/inspect/main.js', '--forecast', file, '--now', now];
-  return spawnSync(process.execPath, args, {
+  return spawnSync(process.execPath, [...args, ...more], {
     encoding: 'utf8',
     env: { ...process.env, TZ: 'America/New_York' },
   });
@@ -33,6 +33,19 @@ test('a time without an offset is local', () => {
     score: 10,
     tomorrow: true,
   });
+});
+
+test('--minutes adds when to go and which way, or null', () => {
+  const report = JSON.parse(inspect(HOURS, '2027-07-06T09:50', '--minutes', '90').stdout);
+  expect(report.run.go).toEqual({
+    start: '2027-07-06T14:00:00.000Z',
+    end: '2027-07-06T15:30:00.000Z',
+    score: 7,
+    tomorrow: false,
+    headingDeg: 225,
+  });
+  expect(report.outdoor.go.headingDeg).toBeNull();
+  expect(JSON.parse(inspect(HOURS, '2027-08-06T09:50', '--minutes', '90').stdout).run.go).toBeNull();
 });
 
 test.each([

@@ -86,6 +86,7 @@ export function judgeHour(hour, activity) {
     reason: !isWhole ? null : lost === 0 ? 'none' : rankPenalties(penalties)[0],
     penalties,
     cautions: CAUTIONS.filter((name) => applies[name]),
-    weather,
+    // 0.4 °C counts as frost, so it must not read as 33 °F.
+    weather: applies.frost ? { ...weather, feelsC: Math.min(0, weather.feelsC) } : weather,
   };
 }

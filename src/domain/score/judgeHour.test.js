@@ -64,6 +64,11 @@ test('the score is held at 1', () => {
   expect([score, pointsLost(penalties)]).toEqual([1, 14]);
 });
 
+test('an hour with frost never feels above freezing, which would read as 33 °F', () => {
+  expect(judge({ feelsC: 0.4 })).toMatchObject({ cautions: ['frost'], weather: { feelsC: 0 } });
+  expect(judge({ feelsC: 0.5 })).toMatchObject({ cautions: [], weather: { feelsC: 0.5 } });
+});
+
 test('frost, thunder and darkness are cautions, and leave the score alone', () => {
   expect(judge({ feelsC: 0, thunder: true, daylight: false })).toMatchObject({
     score: 10,

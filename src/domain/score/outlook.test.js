@@ -11,8 +11,6 @@ const clockOf = (instant, zone) => wallClock(instant, zone?.(instant)).toISOStri
 const read = (window, zone) =>
   window &&
   `${window.tomorrow ? 'tomorrow ' : ''}${clockOf(window.start, zone)}–${clockOf(window.end, zone)} ${window.score}`;
-const alternatives = (outlook, zone) =>
-  outlook.alternatives.map(({ kind, window }) => `${kind} ${read(window, zone)}`);
 
 /** Two days whose hours, 0 to 47, score 6 unless `scores` says otherwise. It is light from 6 to 21. */
 const days = (scores = {}, changes = {}) =>
@@ -52,37 +50,32 @@ describe('the day line', () => {
 
   test('it carries the cautions of any of its hours', () => {
     const { best } = outlookAt('12:00', { 20: 10, 21: 10 }, { 20: { feelsC: -1 } });
-    expect(best).toMatchObject({ cautions: ['frost', 'dark'], light: 'mixed' });
+    expect(best).toMatchObject({ cautions: ['frost', 'dark'], partialCautions: ['frost', 'dark'] });
+    expect(outlookAt('12:00', { 22: 10 }).best).toMatchObject({ cautions: ['dark'], partialCautions: [] });
+  });
+
+  test('it is the whole day only with every hour of that day', () => {
+    expect(outlookAt('23:35').best.isWholeDay).toBe(true);
+    expect(outlookAt('00:10').best.isWholeDay).toBe(true);
+    expect(outlookAt('00:40').best.isWholeDay).toBe(false);
+    const { best } = outlookAt('23:35', { 47: 1 });
+    expect([read(best), best.isWholeDay]).toEqual(['tomorrow 00:00–23:00 6', false]);
+  });
+
+  test('an hour that no longer counts can still be the best left', () => {
+    expect(outlookAt('12:31', { 12: 10 }).nowIsBest).toBe(true);
+    expect(outlookAt('12:29', { 12: 10 }).nowIsBest).toBe(false);
+    expect(outlookAt('12:31', { 12: 10, 18: 10 }).nowIsBest).toBe(false);
+    expect(outlookAt('23:31', { 23: 10 }).nowIsBest).toBe(false);
   });
 });
 
-describe('the further lines', () => {
-  test('a window in daylight needs none', () => {
-    expect(outlookAt('09:00', { 17: 9 })).toMatchObject({ best: { light: 'day' }, alternatives: [] });
-  });
-
-  test('a window with dark hours brings the best in daylight', () => {
-    expect(alternatives(outlookAt('09:00', { 19: 8, 21: 9 }))).toEqual(['daylight 19:00–20:00 8']);
-    expect(alternatives(outlookAt('23:40', { 26: 9, 30: 8 }))).toEqual(['daylight tomorrow 06:00–07:00 8']);
-  });
-
-  test('after dusk the daylight is tomorrow’s, and is named once', () => {
-    expect(alternatives(outlookAt('21:10', { 32: 7 }))).toEqual(['daylight tomorrow 08:00–09:00 7']);
-    expect(alternatives(outlookAt('21:10', { 32: 8 }))).toEqual(['tomorrowIsBetter tomorrow 08:00–09:00 8']);
-  });
-
-  test('tomorrow is better by 2 or more, and only in daylight', () => {
-    expect(alternatives(outlookAt('09:00', { 17: 7, 32: 8, 27: 10 }))).toEqual([]);
-    expect(alternatives(outlookAt('09:00', { 17: 7, 32: 9 }))).toEqual([
-      'tomorrowIsBetter tomorrow 08:00–09:00 9',
-    ]);
-  });
-
-  test('a window with thunder brings the best without it', () => {
-    const outlook = outlookAt('09:00', { 12: 8, 17: 10 }, { 17: { thunder: true } });
-    expect(outlook.best).toMatchObject({ score: 10, cautions: ['thunder'] });
-    expect(alternatives(outlook)).toEqual(['withoutThunder 12:00–13:00 8']);
-  });
+test('each run of hours with thunder is one storm', () => {
+  const thunder = { thunder: true };
+  expect(outlookAt('09:00', {}, { 12: thunder, 13: thunder, 17: thunder }).today.storms).toEqual([
+    { start: at('12:00'), end: at('14:00') },
+    { start: at('17:00'), end: at('18:00') },
+  ]);
 });
 
 describe('a forecast with holes', () => {
@@ -110,7 +103,7 @@ describe('zones', () => {
     const forecast = forecastFrom(new Date(start - HOUR_MS).toISOString());
     const onTheDay = buildOutlook(forecast, 'run', start);
     expect([onTheDay.today.hours.length, onTheDay.tomorrow.hours.length]).toEqual([length, 24]);
-    expect(onTheDay.best.end - start).toBe(length * HOUR_MS);
+    expect(onTheDay.best).toMatchObject({ end: start + length * HOUR_MS, isWholeDay: true });
     expect(buildOutlook(forecast, 'run', start - MINUTE_MS).tomorrow.hours).toHaveLength(length);
   });
 
@@ -147,12 +140,12 @@ test('no hour left beats the best window, and all of its hours have its score', 
 describeWithOutsideFiles('a recorded July forecast for New York', () => {
   const newYork = () => -240;
   test.each([
-    ['06:00', '06:00–08:00 10', []],
-    ['14:00', '23:00–00:00 8', ['daylight 18:00–21:00 6']],
-    ['23:30', 'tomorrow 00:00–08:00 8', ['daylight tomorrow 06:00–08:00 8']],
-  ])('at %s says %s', (time, best, further) => {
+    ['06:00', '06:00–08:00 10'],
+    ['14:00', '23:00–00:00 8'],
+    ['23:30', 'tomorrow 00:00–08:00 8'],
+  ])('at %s says %s', (time, best) => {
     const forecast = JSON.parse(readFileSync(outsidePath('weather/new-york-2022-07.json'), 'utf8'));
     const outlook = buildOutlook(forecast, 'run', Date.parse(`2022-07-05T${time}-04:00`), newYork);
-    expect([read(outlook.best, newYork), alternatives(outlook, newYork)]).toEqual([best, further]);
+    expect(read(outlook.best, newYork)).toBe(best);
   });
 });

@@ -21,6 +21,14 @@ export const PENALTIES = ['heat', 'wind', 'rain', 'sun'];
 /** The gravest first. They stand beside a score and never change it. */
 export const CAUTIONS = ['thunder', 'frost', 'dark'];
 
+export const OUTING_LENGTHS_MIN = [30, 45, 60, 75, 90, 105, 120, 150, 180, 210, 240];
+export const DEFAULT_OUTING_MIN = 60;
+
+export const MINUTES_IN_DAY = 24 * 60;
+export const WAKING_STEP_MIN = 30;
+/** @type {WakingHours} */
+export const DEFAULT_WAKING_HOURS = { fromMin: 6 * 60, toMin: 22 * 60 };
+
 /**
  * @typedef {'run' | 'ride' | 'walk' | 'outdoor'} Activity
  * @typedef {'heat' | 'wind' | 'rain' | 'sun'} Penalty
@@ -40,18 +48,46 @@ export const CAUTIONS = ['thunder', 'frost', 'dark'];
  * @property {number} end
  * @property {number} score
  * @property {boolean} tomorrow
+ * @property {boolean} isWholeDay Whether it holds every hour of its day
  * @property {Caution[]} cautions Those of any of its hours
- * @property {'day' | 'dark' | 'mixed' | null} light Null if the forecast does not say
+ * @property {Caution[]} partialCautions Those that some of its hours are free of
  *
  * @typedef {object} DayOutlook
  * @property {HourScore[]} hours Without gaps: an hour that the forecast lacks has no score
  * @property {TimeWindow | null} best
- * @property {TimeWindow | null} bestInDaylight
- * @property {TimeWindow | null} bestWithoutThunder
+ * @property {{start: number, end: number}[]} storms Each run of hours with thunder
  *
  * @typedef {object} Outlook
  * @property {DayOutlook} today From the current hour to midnight
  * @property {DayOutlook} tomorrow
  * @property {TimeWindow | null} best The day line's window: today's, or tomorrow's if no hour is left today
- * @property {{kind: 'withoutThunder' | 'daylight' | 'tomorrowIsBetter', window: TimeWindow}[]} alternatives
+ * @property {boolean} nowIsBest The current hour beats today's window, but too little of it is left to count
+ *
+ * @typedef {{fromMin: number, toMin: number}} WakingHours On the wall clock, in minutes after midnight
+ *
+ * @typedef {object} Outing A time to be out.
+ * @property {number} start
+ * @property {number} end
+ * @property {boolean} tomorrow
+ * @property {number} score That of its worst hour
+ * @property {number} rank The score, less what darkness and frost cost. It is never shown
+ * @property {Caution[]} cautions Those of any of its hours
+ * @property {number} feelsC Its coldest hour's in cold weather, else its warmest hour's
+ * @property {number} rainChance Its wettest hour's
+ * @property {number | null} headingDeg Which way to set out for a tailwind home; null if it makes no difference
+ *
+ * @typedef {object} DayAdvice
+ * @property {Outing | null} outing
+ * @property {'tooLong' | 'tooLate' | 'thunder' | 'noForecast' | null} obstacle Why there is no outing
+ *
+ * @typedef {object} OutingAdvice
+ * @property {DayAdvice} today
+ * @property {DayAdvice} tomorrow
+ * @property {Outing | null} outing Today's, or tomorrow's if none is left
+ * @property {boolean} tomorrowIsBetter
+ *
+ * @typedef {object} SunEvent
+ * @property {'sunrise' | 'sunset'} name
+ * @property {number} at
+ * @property {'before' | 'during' | 'after'} when Where it falls, seen from the outing
  */

@@ -74,7 +74,9 @@ export const [getForecastStore, useForecast] = defineSlice((services, set, get) 
     if (weather.kind === 'none' || get().refreshing) return;
     set({ refreshing: true });
     const problem = await locateAndFetch(byUser || get().problem !== 'refused');
-    set({ refreshing: false, problem });
+    const { failedRetries } = get();
+    const afterFailure = byUser ? { count: (failedRetries?.count ?? 0) + 1, lastAt: now() } : failedRetries;
+    set({ refreshing: false, problem, failedRetries: problem ? afterFailure : null });
   }
 
   return {
@@ -83,6 +85,8 @@ export const [getForecastStore, useForecast] = defineSlice((services, set, get) 
     refreshing: false,
     /** @type {ForecastProblem | null} What went wrong with the last refresh */
     problem: null,
+    /** @type {{count: number, lastAt: number} | null} The user's own tries since the last success */
+    failedRetries: null,
     load,
     refresh,
 

@@ -1,10 +1,27 @@
 import * as v from 'valibot';
-import { ACTIVITIES } from '@/domain/score/shapes';
+import {
+  ACTIVITIES,
+  DEFAULT_WAKING_HOURS,
+  MINUTES_IN_DAY,
+  OUTING_LENGTHS_MIN,
+  WAKING_STEP_MIN,
+} from '@/domain/score/shapes';
 import { METRICS } from '@/domain/metrics';
 import { SPORTS } from '@/domain/sports';
 import { STORAGE_KEYS } from '@/storage/keys';
 import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
+
+const MinuteOfDay = v.pipe(
+  v.number(),
+  v.minValue(0),
+  v.maxValue(MINUTES_IN_DAY),
+  v.multipleOf(WAKING_STEP_MIN),
+);
+const WakingHours = v.pipe(
+  v.object({ fromMin: MinuteOfDay, toMin: MinuteOfDay }),
+  v.check(({ fromMin, toMin }) => fromMin < toMin),
+);
 
 const SettingsShape = v.object({
   chartOrder: v.optional(v.array(v.picklist(METRICS)), METRICS),
@@ -15,6 +32,8 @@ const SettingsShape = v.object({
   }),
   favouritesOnly: v.optional(v.boolean(), false),
   todayActivity: v.optional(v.picklist(ACTIVITIES), 'run'),
+  outingMinutes: v.optional(v.record(v.picklist(ACTIVITIES), v.picklist(OUTING_LENGTHS_MIN)), {}),
+  wakingHours: v.optional(WakingHours, DEFAULT_WAKING_HOURS),
   healthAsked: v.optional(v.boolean(), false),
 });
 

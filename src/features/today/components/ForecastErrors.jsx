@@ -5,6 +5,7 @@ import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/layout/Card';
 import { EmptyView } from '@/shared/components/feedback/EmptyView';
+import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 
 /** A browser's settings cannot be opened from a page. */
@@ -15,6 +16,18 @@ const needsSettings = (problem) => problem === 'refused' || problem === 'off';
 function describeNextStep(problem, t) {
   if (problem === 'refused' && !CAN_OPEN_SETTINGS) return t('today:allowInBrowser');
   return t(`today:problem.${problem}.next`);
+}
+
+/** Shows that Retry did try, when all else on the screen stays as it was. */
+function RetryOutcome({ failedRetries }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!failedRetries) return null;
+  return (
+    <AppText variant="small" aria-live="polite">
+      {t('today:retryFailed', { count: failedRetries.count, time: format.time(failedRetries.lastAt) })}
+    </AppText>
+  );
 }
 
 function RecoveryButtons({ problem, busy, onRetry, look }) {
@@ -36,7 +49,7 @@ function RecoveryButtons({ problem, busy, onRetry, look }) {
 }
 
 /** Explains why there are no scores. `ranOut` means that a stored forecast has become too old. */
-export function NoForecast({ problem, ranOut, ...buttonProps }) {
+export function NoForecast({ problem, ranOut, failedRetries, ...buttonProps }) {
   const { t } = useTranslation();
   const title = ranOut && problem === 'unreachable' ? t('today:ranOut') : t(`today:problem.${problem}.title`);
   return (
@@ -46,12 +59,13 @@ export function NoForecast({ problem, ranOut, ...buttonProps }) {
       body={describeNextStep(problem, t)}
     >
       <RecoveryButtons problem={problem} look="filled" {...buttonProps} />
+      <RetryOutcome failedRetries={failedRetries} />
     </EmptyView>
   );
 }
 
 /** Warns that the scores may be for another time or place. */
-export function StaleForecastNote({ problem, ...buttonProps }) {
+export function StaleForecastNote({ problem, failedRetries, ...buttonProps }) {
   const { t } = useTranslation();
   const isOffline = problem === 'unreachable';
   return (
@@ -62,6 +76,7 @@ export function StaleForecastNote({ problem, ...buttonProps }) {
         </AppText>
         {!isOffline && <AppText variant="small">{t('today:lastPlace')}</AppText>}
         {needsSettings(problem) && <AppText variant="small">{describeNextStep(problem, t)}</AppText>}
+        <RetryOutcome failedRetries={failedRetries} />
       </View>
       <RecoveryButtons problem={problem} look="plain" {...buttonProps} />
     </Card>

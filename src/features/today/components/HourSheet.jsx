@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listOutlookHours } from '@/domain/score/outlook';
+import { dayNumber, listOutlookHours } from '@/domain/score/outlook';
 import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { WeatherCredit } from '@/shared/components/WeatherCredit';
@@ -10,24 +10,33 @@ import { space } from '@/shared/theme';
 import { useServices } from '@/state/slice';
 import { ScoreCard } from './ScoreCard';
 
-/** Explains the score of the hour that begins at `start`. Closes once that hour has passed. */
-export function HourSheet({ outlook, activity, start, onChange }) {
+/**
+ * Explains an hour's score. An hour that passes while it is open stays as it was opened.
+ * @param {{opened: import('@/domain/score/shapes').HourScore | null}} props
+ */
+export function HourSheet({ outlook, activity, now, opened, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { weather } = useServices();
+  if (!opened) return <BottomSheet visible={false} />;
+
+  const { start } = opened;
   const hours = listOutlookHours(outlook);
-  const index = hours.findIndex((hour) => hour.start === start);
-  if (index < 0) return <BottomSheet visible={false} />;
+  const earlier = hours.filter((hour) => hour.start < start).at(-1);
+  const later = hours.find((hour) => hour.start > start);
+  const stepTo = (hour) => ({ disabled: !hour, onPress: () => onChange(hour) });
 
   const range = format.timeRange(start, addHours(start, 1).getTime());
-  const day = index < outlook.today.hours.length ? 'today' : 'tomorrow';
-  const stepTo = (hour) => ({ disabled: !hour, onPress: () => onChange(hour.start) });
+  const day = ['today', 'tomorrow'][dayNumber(start) - dayNumber(now)];
+  const title = day
+    ? t(`today:hourTitle.${day}`, { range })
+    : t('today:hourTitle.past', { day: format.shortDay(start), range });
 
   return (
-    <BottomSheet visible title={t(`today:hourTitle.${day}`, { range })} onClose={() => onChange(null)}>
+    <BottomSheet visible title={title} onClose={() => onChange(null)}>
       <ScoreCard
         testID="hour-score"
-        hour={hours[index]}
+        hour={hours.find((hour) => hour.start === start) ?? opened}
         activity={activity}
         label={t(`today:activity.${activity}`)}
       />
@@ -36,8 +45,8 @@ export function HourSheet({ outlook, activity, start, onChange }) {
           <WeatherCredit weather={weather} modified />
         </View>
         <View style={styles.steps}>
-          <RoundButton icon="left" label={t('today:earlierHour')} {...stepTo(hours[index - 1])} />
-          <RoundButton icon="right" label={t('today:laterHour')} {...stepTo(hours[index + 1])} />
+          <RoundButton icon="left" label={t('today:earlierHour')} {...stepTo(earlier)} />
+          <RoundButton icon="right" label={t('today:laterHour')} {...stepTo(later)} />
         </View>
       </View>
     </BottomSheet>

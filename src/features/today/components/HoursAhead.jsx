@@ -1,37 +1,45 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { adviseOuting } from '@/domain/score/outing';
+import { dayNumber } from '@/domain/score/outlook';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { SectionHeading } from '@/shared/components/layout/SectionHeading';
 import { space } from '@/shared/theme';
-import { HourBars } from './HourBars';
-import { HourSheet } from './HourSheet';
+import { useOutingSettings } from '../hooks/useOutingSettings';
+import { HourRow } from './HourRow';
+import { WhenToGoCard } from './WhenToGoCard';
 
-/** The hours until midnight, with a toggle for tomorrow's. Once today is over, only tomorrow's show. */
-export function HoursAhead({ outlook, activity }) {
+/** When to go, over the hours until midnight. Both follow the toggle for tomorrow, and once today is over show only that. */
+export const HoursAhead = memo(function HoursAhead({ outlook, activity, now, place, onOpenHour }) {
   const { t } = useTranslation();
-  const [wantsTomorrow, setWantsTomorrow] = useState(false);
-  const [openedStart, setOpenedStart] = useState(null);
-  const todayIsOver = outlook.best?.tomorrow;
-  const showsTomorrow = todayIsOver || wantsTomorrow;
+  const { minutes, wakingHours } = useOutingSettings(activity);
+  // A day, not a flag, so that at midnight tomorrow becomes today.
+  const [chosenDay, setChosenDay] = useState(null);
+  const nextDay = dayNumber(now) + 1;
+  const wantsTomorrow = chosenDay === nextDay;
+  const todayIsOver = Boolean(outlook.best?.tomorrow);
+  const day = todayIsOver || wantsTomorrow ? 'tomorrow' : 'today';
+
+  const advice = adviseOuting(outlook, { activity, minutes, wakingHours, now });
 
   return (
     <>
-      <SectionHeading title={showsTomorrow ? t('today:tomorrow') : t('today:untilMidnight')}>
+      <WhenToGoCard outlook={outlook} advice={advice} day={day} activity={activity} place={place} />
+      <SectionHeading title={day === 'tomorrow' ? t('today:tomorrow') : t('today:untilMidnight')}>
         {!todayIsOver && (
           <ActionButton
             look="plain"
             style={styles.toggle}
             label={wantsTomorrow ? t('today:showToday') : t('today:showTomorrow')}
-            onPress={() => setWantsTomorrow(!wantsTomorrow)}
+            onPress={() => setChosenDay(wantsTomorrow ? null : nextDay)}
           />
         )}
       </SectionHeading>
-      <HourBars day={showsTomorrow ? outlook.tomorrow : outlook.today} onOpen={setOpenedStart} />
-      <HourSheet outlook={outlook} activity={activity} start={openedStart} onChange={setOpenedStart} />
+      <HourRow hours={outlook[day].hours} outing={advice[day].outing} onOpen={onOpenHour} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toggle: { marginVertical: -space.sm },

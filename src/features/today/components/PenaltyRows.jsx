@@ -7,13 +7,15 @@ import { AppText } from '@/shared/components/AppText';
 import { AccessibleGroup } from '@/shared/components/layout/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ink, space } from '@/shared/theme';
-import { describeEvidence } from '../todayText';
+import { describeEvidence } from '../scoreText';
 
-/** All four penalties, the largest first, so that the score can be checked by eye. */
+/** The penalties that cost something, the largest first, so that the score can be checked by eye. Then unknown ones. */
 export function PenaltyRows({ hour }) {
   const { t } = useTranslation();
   const format = useFormat();
   const lost = pointsLost(hour.penalties);
+  const shown = rankPenalties(hour.penalties).filter((penalty) => hour.penalties[penalty] !== 0);
+  if (shown.length === 0) return null;
 
   const getName = (penalty) =>
     penalty === 'sun' && !hour.penalties.sun ? t('today:mildSun') : t(`today:penalty.${penalty}`);
@@ -23,12 +25,12 @@ export function PenaltyRows({ hour }) {
     const values = { name: getName(penalty), evidence: describeEvidence(penalty, hour, 'spoken') };
     return count
       ? t('today:spokenPenalty.costs', { ...values, count })
-      : t('today:spokenPenalty.free', values);
+      : t('today:spokenPenalty.unknown', values);
   }
 
   return (
-    <View>
-      {rankPenalties(hour.penalties).map((penalty) => (
+    <View style={styles.rows}>
+      {shown.map((penalty) => (
         <Fragment key={penalty}>
           <Divider bold />
           <AccessibleGroup label={describeRowAloud(penalty)} style={styles.row}>
@@ -54,6 +56,7 @@ export function PenaltyRows({ hour }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
+  rows: { marginBottom: -space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   words: { flex: 1 },
 });

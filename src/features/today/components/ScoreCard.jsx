@@ -8,7 +8,7 @@ import { AccessibleGroup } from '@/shared/components/layout/AccessibleGroup';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { ink, space } from '@/shared/theme';
-import { describeScore, describeReason } from '../todayText';
+import { describeScore, describeReason } from '../scoreText';
 import { CautionLine } from './CautionLine';
 import { PenaltyRows } from './PenaltyRows';
 
@@ -32,18 +32,15 @@ export function ScoreCard({ hour, activity, label, testID }) {
         label={spoken.filter(Boolean).join('. ')}
         style={[styles.lead, isCompact && styles.stacked]}
       >
-        <Ring size={width < 360 && !isCompact ? 112 : 132} share={score / TOP_SCORE} color={muted}>
+        <Ring size={width < 360 && !isCompact ? 96 : 108} share={score / TOP_SCORE} color={muted}>
           <AppText variant="score" color={muted}>
             {format.number(score)}
-          </AppText>
-          <AppText variant="small" maxFontSizeMultiplier={1.3} style={styles.outOf}>
-            {t('today:outOf')}
           </AppText>
         </Ring>
         <View style={isCompact ? styles.wordsBelow : styles.words}>
           <AppText variant="label">{label}</AppText>
           <AppText variant="statement">{headline}</AppText>
-          <AppText color={ink.soft}>{describeReason(hour, activity, 'text')}</AppText>
+          <AppText variant="small">{describeReason(hour, activity, 'text')}</AppText>
         </View>
       </AccessibleGroup>
       {cautions.map((caution) => (
@@ -55,10 +52,9 @@ export function ScoreCard({ hour, activity, label, testID }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12, paddingBottom: space.sm },
+  card: { gap: 12 },
   lead: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   stacked: { flexDirection: 'column' },
-  outOf: { marginTop: -space.xs },
   words: { flex: 1, gap: 2 },
   wordsBelow: { alignSelf: 'stretch', gap: 2 },
 });

@@ -1,5 +1,4 @@
-import { startOfDay } from 'date-fns/startOfDay';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { hasScores, buildOutlook } from '@/domain/score/outlook';
@@ -15,13 +14,13 @@ import { useFormat } from '@/shared/hooks/useFormat';
 import { amber } from '@/shared/theme';
 import { useSettingsSlice } from '@/state/settings/settings';
 import { useServices } from '@/state/slice';
-import { BestTimeCard } from '../components/BestTimeCard';
 import { NoForecast, StaleForecastNote } from '../components/ForecastErrors';
+import { HourSheet } from '../components/HourSheet';
 import { HoursAhead } from '../components/HoursAhead';
 import { ScoreCard } from '../components/ScoreCard';
 import { UpdatedStamp } from '../components/UpdatedStamp';
 import { useFreshForecast } from '../hooks/useFreshForecast';
-import { useQuarterHour } from '../hooks/useQuarterHour';
+import { useCurrentMinute } from '../hooks/useCurrentMinute';
 
 export function TodayScreen() {
   const { weather } = useServices();
@@ -43,15 +42,19 @@ function ForecastPage() {
   const { weather } = useServices();
   // Re-renders the whole page when a unit changes, since its sentences contain figures.
   useFormat();
-  const now = useQuarterHour();
-  const { forecast, refreshing, problem, refresh } = useFreshForecast(now);
+  const now = useCurrentMinute();
+  const { forecast, refreshing, problem, failedRetries, refresh } = useFreshForecast(now);
   const activity = useSettingsSlice((settings) => settings.todayActivity);
   const changeSettings = useSettingsSlice((settings) => settings.change);
   const [pulled, setPulled] = useState(false);
+  const [openedHour, setOpenedHour] = useState(null);
 
-  const outlook = forecast && buildOutlook(forecast.hours, activity, now);
+  const outlook = useMemo(
+    () => forecast && buildOutlook(forecast.hours, activity, now),
+    [forecast, activity, now],
+  );
   const retry = () => refresh({ byUser: true });
-  const errorProps = { problem, busy: refreshing, onRetry: retry };
+  const errorProps = { problem, failedRetries, busy: refreshing, onRetry: retry };
 
   // Sample weather says so at the top, before anyone takes its advice.
   const isSample = weather.kind === 'sample';
@@ -90,8 +93,13 @@ function ForecastPage() {
             activity={activity}
             label={t('today:now')}
           />
-          {outlook.best && <BestTimeCard outlook={outlook} />}
-          <HoursAhead key={startOfDay(now).getTime()} outlook={outlook} activity={activity} />
+          <HoursAhead
+            outlook={outlook}
+            activity={activity}
+            now={now}
+            place={forecast.place}
+            onOpenHour={setOpenedHour}
+          />
           {!isSample && credit}
         </>
       ) : problem && !refreshing ? (
@@ -99,6 +107,13 @@ function ForecastPage() {
       ) : (
         <Spinner />
       )}
+      <HourSheet
+        outlook={outlook}
+        activity={activity}
+        now={now}
+        opened={openedHour}
+        onChange={setOpenedHour}
+      />
     </ScrollingPage>
   );
 }

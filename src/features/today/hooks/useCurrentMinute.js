@@ -1,20 +1,17 @@
-import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { MINUTE_MS } from '@/domain/measures';
 import { useServices } from '@/state/slice';
 
-// Not date-fns's roundToNearestMinutes: it sets local minutes, which is an hour off when the clocks go back.
-const QUARTER_MS = minutesToMilliseconds(15);
-
-/** The start of the current quarter hour. Every time zone's hours and midnight begin on one. */
-export function useQuarterHour() {
+/** The start of the current minute. Not date-fns's startOfMinute, which is an hour off when the clocks go back. */
+export function useCurrentMinute() {
   const { now } = useServices();
   const subscribe = useCallback(
     (notify) => {
       let timer;
       function tick() {
         clearTimeout(timer);
-        timer = setTimeout(tick, QUARTER_MS - (now() % QUARTER_MS));
+        timer = setTimeout(tick, MINUTE_MS - (now() % MINUTE_MS));
         notify();
       }
       tick();
@@ -27,5 +24,5 @@ export function useQuarterHour() {
     },
     [now],
   );
-  return useSyncExternalStore(subscribe, () => Math.floor(now() / QUARTER_MS) * QUARTER_MS);
+  return useSyncExternalStore(subscribe, () => Math.floor(now() / MINUTE_MS) * MINUTE_MS);
 }

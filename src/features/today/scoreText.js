@@ -1,5 +1,4 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
-import { EASY_WIND_MS, TOLERANCES } from '@/domain/score/judgeHour';
+import { TOLERANCES } from '@/domain/score/judgeHour';
 import { currentFormat, t } from '@/locale/i18n';
 
 /**
@@ -8,8 +7,8 @@ import { currentFormat, t } from '@/locale/i18n';
  */
 
 const NOTABLE_RAIN_MM = 0.2;
-/** The day on which the clocks go forward. */
-const SHORTEST_DAY_HOURS = 23;
+const LOWEST_GOOD_SCORE = 8;
+const LOWEST_FAIR_SCORE = 5;
 
 function formatFigures(weather, voice) {
   const format = currentFormat();
@@ -17,6 +16,8 @@ function formatFigures(weather, voice) {
     feels: format.temperature(weather.feelsC)[voice],
     wind: format.wind(weather.windMs)[voice],
     gust: format.wind(weather.gustMs)[voice],
+    speed: format.windSpeed(weather.windMs)[voice],
+    gustSpeed: format.windSpeed(weather.gustMs)[voice],
     from: weather.windFromDeg === null ? null : format.compass(weather.windFromDeg)[voice],
     chance: format.percent(weather.rainChance)[voice],
     amount: format.rain(weather.precipMm)[voice],
@@ -30,11 +31,14 @@ const isGusty = ({ gustMs, windMs }) => gustMs > windMs;
  * A score's headline. Thunder comes before any reason, and a 10 with a caution names the caution.
  * @param {HourScore} hour
  */
-export function describeScore({ reason, cautions }) {
+export function describeScore({ score, reason, penalties, cautions }) {
   if (cautions.includes('thunder')) return t('today:caution.thunder');
   if (reason === null) return t('today:noScore');
-  if (reason !== 'none') return t(`today:penalty.${reason}`);
-  return cautions.length > 0 ? t(`today:fineBut.${cautions[0]}`) : t('today:fine');
+  if (reason === 'none') return cautions.length > 0 ? t(`today:fineBut.${cautions[0]}`) : t('today:fine');
+  if (score >= LOWEST_GOOD_SCORE) return t(`today:headline.good.${reason}`);
+  // Several small penalties: "hot" would be too strong a word for 23 °C.
+  if (penalties[reason] === 1) return t('today:headline.mixed');
+  return score >= LOWEST_FAIR_SCORE ? t(`today:headline.fair.${reason}`) : t(`today:headline.poor.${reason}`);
 }
 
 /** The sentence that names the figure behind an hour's score. */
@@ -46,12 +50,8 @@ export function describeReason({ reason, weather, cautions }, activity, voice) {
       const limit = format.temperature(TOLERANCES[activity].easyFeelsC)[voice];
       return t(`today:reason.heat.${activity}`, { ...figures, limit });
     }
-    case 'wind': {
-      const limit = format.amount(EASY_WIND_MS, 'mps')[voice];
-      return isGusty(weather)
-        ? t('today:reason.gusts', figures)
-        : t('today:reason.wind', { ...figures, limit });
-    }
+    case 'wind':
+      return isGusty(weather) ? t('today:reason.gusts', figures) : t('today:reason.wind', figures);
     case 'rain':
       return t('today:reason.rain', figures);
     case 'sun':
@@ -72,7 +72,7 @@ export function describeEvidence(penalty, { penalties, weather }, voice) {
   const phrases = {
     heat: () => [t('today:evidence.feels', figures)],
     wind: () => [
-      figures.from ? windFrom() : figures.wind,
+      figures.from ? windFrom() : t('today:evidence.wind', figures),
       isGusty(weather) && t('today:evidence.gusts', figures),
     ],
     rain: () => [t('today:evidence.chance', figures), weather.precipMm >= NOTABLE_RAIN_MM && figures.amount],
@@ -81,23 +81,17 @@ export function describeEvidence(penalty, { penalties, weather }, voice) {
   return phrases[penalty]().filter(Boolean).join(', ');
 }
 
-/** @param {import('@/domain/score/shapes').TimeWindow} window */
-export function describeWindow({ start, end, score, tomorrow }) {
-  const day = tomorrow ? 'tomorrow' : 'today';
-  // "00:00–00:00" would read as no time at all.
-  if (differenceInHours(end, start) >= SHORTEST_DAY_HOURS) return t(`today:window.allDay.${day}`, { score });
-  return t(`today:window.hours.${day}`, { range: currentFormat().timeRange(start, end), score });
-}
-
 /** One hour as a screen reader says it in the row of hours. */
-export function describeHourAloud(hour, isBest) {
-  const time = currentFormat().time(hour.start);
-  const { score, reason, cautions } = hour;
+export function describeHourAloud({ start, score, reason, cautions, weather }, isInOuting) {
+  const format = currentFormat();
+  const time = format.time(start);
   return [
     score === null ? t('today:spokenHour.unknown', { time }) : t('today:spokenHour.scored', { time, score }),
     reason && reason !== 'none' && t(`today:penalty.${reason}`),
     ...cautions.map((caution) => t(`today:caution.${caution}`)),
-    isBest && t('today:bestTime'),
+    weather.feelsC !== null &&
+      t('today:spokenHour.feels', { feels: format.temperature(weather.feelsC).spoken }),
+    isInOuting && t('today:spokenHour.inOuting'),
   ]
     .filter(Boolean)
     .join('. ');
