@@ -6,6 +6,8 @@ import { WorkoutTableShape } from './workoutTable';
 
 const byId = (shape) => v.record(v.string(), shape);
 const place = { distanceKey: v.picklist(DISTANCE_KEYS), rank: v.picklist([1, 2, 3]) };
+const effort = { ...place, seconds: v.number(), startOffsetM: v.number() };
+const Medal = v.object({ ...effort, marginS: v.nullable(v.number()) });
 const isOn = v.optional(v.boolean());
 const text = v.optional(v.string());
 const Choice = v.object({ favourite: isOn, leftOut: isOn, preferred: isOn, title: text, note: text });
@@ -19,7 +21,7 @@ const LaunchSnapshot = v.object({
   hasKept: v.boolean(),
   newest: WorkoutTableShape,
   /** For each of those, what the rest of the log and the user's choices say of it. */
-  marks: v.array(v.object({ medals: v.array(v.object(place)), copies: v.array(v.looseObject({})) })),
+  marks: v.array(v.object({ medals: v.array(Medal), copies: v.array(v.looseObject({})) })),
   firstDetail: v.nullable(StampedDetail),
 });
 
@@ -43,11 +45,9 @@ const Bookmark = v.object({
 
 const Records = v.array(
   v.object({
-    ...place,
+    ...effort,
     sport: v.picklist(RECORD_SPORTS),
-    seconds: v.number(),
     workoutId: v.string(),
-    startOffsetM: v.number(),
     start: v.number(),
     utcOffsetMin: v.nullable(v.number()),
   }),

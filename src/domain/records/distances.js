@@ -14,5 +14,14 @@ export const RECORD_METRES = {
   '50k': 50_000,
 };
 
+/**
+ * The part of its workout that a medal or a record was set on.
+ * @returns {import('../workout/shapes').Selection}
+ */
+export const getRecordStretch = ({ distanceKey, startOffsetM }) => ({
+  fromM: startOffsetM,
+  toM: startOffsetM + RECORD_METRES[distanceKey],
+});
+
 /** From the shortest to the longest. */
 export const DISTANCE_KEYS = Object.keys(RECORD_METRES);

@@ -10,9 +10,15 @@ const TIE_S = 1e-6;
 
 /**
  * @typedef {import('../workout/shapes').Summary & {efforts: import('./bestEfforts').Effort[]}} Contender
- * @typedef {{favourite?: boolean, leftOut?: boolean, preferred?: boolean}} Choice What the user chose for one
- *   workout. A preferred one shows in place of its duplicates.
- * @typedef {{distanceKey: string, rank: number}} Medal The rank that it took on its day.
+ * @typedef {{favourite?: boolean, leftOut?: boolean, preferred?: boolean, title?: string, note?: string}} Choice
+ *   What the user chose for one workout. A preferred one shows in place of its duplicates.
+ *
+ * @typedef {object} Medal
+ * @property {string} distanceKey
+ * @property {number} rank The one that it took on its day
+ * @property {number} seconds
+ * @property {number} startOffsetM
+ * @property {number | null} marginS By how much it beat the time that held this rank; null if none did
  *
  * @typedef {object} PersonalRecord
  * @property {import('../sports').Sport} sport
@@ -95,21 +101,19 @@ function rankEfforts(workout, podiums) {
     if (ahead.length === PLACES) continue;
 
     const { id: workoutId, sport, start, utcOffsetMin } = workout;
-    const medal = { distanceKey: DISTANCE_KEYS[distance], rank: ahead.length + 1 };
-    const record = {
-      sport,
-      ...medal,
+    const effort = {
+      distanceKey: DISTANCE_KEYS[distance],
+      rank: ahead.length + 1,
       seconds,
-      workoutId,
       startOffsetM: efforts[distance][1],
-      start,
-      utcOffsetMin,
     };
+    const record = { sport, ...effort, workoutId, start, utcOffsetMin };
+    const beaten = podium[ahead.length];
     const behind = podium
       .slice(ahead.length, PLACES - 1)
       .map((other) => ({ ...other, rank: other.rank + 1 }));
     podiums[distance] = [...ahead, record, ...behind];
-    (won ??= []).push(medal);
+    (won ??= []).push({ ...effort, marginS: beaten ? beaten.seconds - seconds : null });
   }
   return won;
 }

@@ -7,6 +7,9 @@ import { isSameWorkout } from '@/storage/workoutTable';
  * @typedef {object} Marks What the rest of the log and the user's choices say of a workout.
  * @property {boolean} favourite
  * @property {boolean} leftOut
+ * @property {string | null} title The user's, else the source's
+ * @property {string | null} sourceTitle Its own source's, else a copy's
+ * @property {string | null} note
  * @property {import('@/domain/records/standings').Medal[]} medals
  * @property {{id: string, sourceName: string, kept: boolean}[]} copies Its duplicates, which do not show
  *
@@ -18,19 +21,19 @@ const NONE = [];
 
 export const mayRead = (access) => access === 'granted' || access === 'unknown';
 
+const MARK_NAMES = ['favourite', 'leftOut', 'title', 'sourceTitle', 'note', 'medals', 'copies'];
+
 /** @returns {Marks} */
-export const pickMarks = ({ favourite, leftOut, medals, copies }) => ({ favourite, leftOut, medals, copies });
+export const pickMarks = (entry) => Object.fromEntries(MARK_NAMES.map((name) => [name, entry[name]]));
 
 /** Whether an id is that of the entry, or of one of its copies. */
 export const standsFor = (entry, id) => entry.id === id || entry.copies.some((copy) => copy.id === id);
 
-const isSameList = (a, b) => a === b || sameJson(a, b);
+const hasMarks = (entry, marks) =>
+  MARK_NAMES.every((name) => entry[name] === marks[name] || sameJson(entry[name], marks[name]));
 
-const hasMarks = (entry, { favourite, leftOut, medals, copies }) =>
-  entry.favourite === favourite &&
-  entry.leftOut === leftOut &&
-  isSameList(entry.medals, medals) &&
-  isSameList(entry.copies, copies);
+/** What the shown workout says, else the first of its copies that says anything. */
+const findInCopies = (workout, copies, read) => read(workout) || copies.map(read).find(Boolean) || null;
 
 /** Release 1.0.0 stored an Android app's package as its name. */
 const nameSource = ({ sourceId, sourceName }) =>
@@ -71,14 +74,24 @@ export function createEntryBuilder({ health }) {
       choices,
     );
     const describeCopy = (copy) => ({ id: copy.id, sourceName: nameSource(copy), kept: copy.kept });
-    const entries = shown.map((workout) =>
-      buildEntry(workout, {
+    const [readTitle, readNote] = ['title', 'note'].map(
+      (name) =>
+        ({ id }) =>
+          choices[id]?.[name],
+    );
+    const entries = shown.map((workout) => {
+      const hidden = copies.get(workout.id) ?? NONE;
+      const sourceTitle = findInCopies(workout, hidden, ({ title }) => title);
+      return buildEntry(workout, {
         favourite: favourites.has(workout.id),
         leftOut: leftOut.has(workout.id),
+        title: findInCopies(workout, hidden, readTitle) ?? sourceTitle,
+        sourceTitle,
+        note: findInCopies(workout, hidden, readNote),
         medals: medals.get(workout.id) ?? NONE,
-        copies: copies.get(workout.id)?.map(describeCopy) ?? NONE,
-      }),
-    );
+        copies: hidden === NONE ? NONE : hidden.map(describeCopy),
+      });
+    });
     return { entries, records, hasKept };
   }
 

@@ -33,7 +33,7 @@ export async function saveLaunchSnapshot(services, getLogbook) {
     const snapshot = {
       access,
       hasKept,
-      newest: packWorkouts(newest),
+      newest: packWorkouts(newest.map((entry) => ({ ...entry, title: entry.sourceTitle }))),
       marks: newest.map(pickMarks),
       firstDetail: JSON.stringify(detail).length <= LARGEST_DETAIL_BYTES ? detail : null,
     };

@@ -1,3 +1,4 @@
+import { tidyTitleAndNote } from '@/domain/workout/titleAndNote';
 import { t } from '@/locale/i18n';
 import { sweepExports } from '@/sources/files/device/exportCache';
 import { getDetailStore } from '../detail/detailStore';
@@ -14,6 +15,9 @@ const getIds = (workouts) => workouts.map(({ id }) => id);
 
 /** The one that shows comes last, so that a failure part of the way leaves it as it was. */
 const getKeptIds = (entry) => getIds([...entry.copies, entry].filter(({ kept }) => kept));
+
+/** The source's own title is no choice of the user's. */
+const asChosenTitle = (entry, title) => (title === entry.sourceTitle ? null : title);
 
 /** The new workouts that add no row: all of a row's copies if it had one before, else all but the first. */
 function findNewCopies(entries, newIds) {
@@ -33,12 +37,13 @@ export function createWorkoutActions(services, loadEntries) {
   const choices = getChoiceStore(services).getState();
   const notices = getNoticeStore(services).getState();
 
+  const findEntry = async (id) => (await loadEntries()).find((entry) => standsFor(entry, id));
+
   /** Does nothing for a workout that has gone, and shows what goes wrong. */
   const withEntry =
     (act) =>
     (id, ...values) =>
-      loadEntries()
-        .then((entries) => entries.find((entry) => standsFor(entry, id)))
+      findEntry(id)
         .then((entry) => entry && act(entry, id, ...values))
         .catch(notices.showError);
 
@@ -46,8 +51,9 @@ export function createWorkoutActions(services, loadEntries) {
 
   async function removeKept(entry) {
     const inHealth = [entry, ...entry.copies].filter(({ kept }) => !kept);
-    const { favourite, leftOut } = entry;
-    await choices.change(forEachId(getIds(inHealth), { favourite, leftOut }));
+    const { favourite, leftOut, note } = entry;
+    const title = asChosenTitle(entry, entry.title);
+    await choices.change(forEachId(getIds(inHealth), { favourite, leftOut, title, note }));
     await setKeptSport(services, getKeptIds(entry), null);
     await sweepExports();
     if (inHealth.length > 0) notices.show({ text: t('logbook:stillInHealth') });
@@ -88,6 +94,13 @@ export function createWorkoutActions(services, loadEntries) {
     requestRoute: (id) => requestRoute(services, id).catch(notices.showError),
 
     // The rest reject when they fail, and their callers say why.
+
+    /** An empty title brings back the source's. */
+    async setTitleAndNote(id, typed) {
+      const entry = await findEntry(id);
+      const { title, note } = tidyTitleAndNote(typed);
+      if (entry) await chooseForAll(entry, { title: asChosenTitle(entry, title), note });
+    },
 
     keepFiles: keepAll,
     keepFile: async (file) => (await keepAll([file]))[0],

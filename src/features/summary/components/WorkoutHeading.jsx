@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { wallClock } from '@/domain/measures';
+import { nameWorkout } from '@/locale/nameWorkout';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
@@ -48,7 +49,7 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
       <View style={[styles.row, styles.wrapping]}>
         <View style={[styles.row, styles.name]}>
           <AppText variant="title" role="heading" aria-level={1} style={styles.shrunk}>
-            {t(`common:workout.${entry.sport}`)}
+            {nameWorkout(entry, t)}
           </AppText>
           {entry.favourite && (
             <AccessibleGroup label={t('summary:favourite')}>

@@ -22,7 +22,7 @@ export const WorkoutPage = memo(function WorkoutPage(props) {
   return props.isShown || hasHadTime ? <PageContent {...props} /> : null;
 });
 
-function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
+function PageContent({ entry, position, isOldest, isShown, marked, onTurn, onMenu }) {
   const { t } = useTranslation();
   const isViewed = useIsViewed() && isShown;
   const { status, detail, routeNeedsConsent, retry } = useWorkoutDetail(entry, isViewed);
@@ -67,6 +67,7 @@ function PageContent({ entry, position, isOldest, isShown, onTurn, onMenu }) {
             entry={entry}
             detail={drawnDetail}
             hours={drawnHours}
+            marked={marked}
             routeNeedsConsent={routeNeedsConsent}
             onScrollTo={scrollTo}
           />

@@ -21,7 +21,7 @@ function usePageIndex(entries, id) {
  */
 export function usePager() {
   const navigation = useNavigation();
-  const id = useRoute().params?.id;
+  const { id, marked } = useRoute().params ?? {};
   const [held, setHeld] = useState(null);
   const entries = useLogbook((state) => held ?? state.entries);
   const index = usePageIndex(entries, id);
@@ -43,10 +43,18 @@ export function usePager() {
   const turnTo = useCallback(
     (position) => {
       const entry = drawn.current.entries[position];
-      if (entry && entry.id !== drawn.current.id) navigation.setParams({ id: entry.id });
+      if (entry && entry.id !== drawn.current.id) navigation.setParams({ id: entry.id, marked: undefined });
     },
     [navigation],
   );
 
-  return { entries, index, turnTo, onMoving };
+  /** Marks a stretch of a workout, or with null, none. */
+  const mark = useCallback(
+    (entry, stretch) => navigation.setParams({ id: entry.id, marked: stretch }),
+    [navigation],
+  );
+
+  // A neighbour that took a removed workout's place does not take its mark.
+  const isMarked = Boolean(marked) && index < entries.length && standsFor(entries[index], id);
+  return { entries, index, marked: isMarked ? marked : null, turnTo, mark, onMoving };
 }

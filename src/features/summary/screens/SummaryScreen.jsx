@@ -9,11 +9,13 @@ import { WorkoutPager } from '../components/WorkoutPager';
 import { usePager } from '../hooks/usePager';
 
 export function SummaryScreen({ navigation }) {
-  const { entries, index, turnTo, onMoving } = usePager();
+  const { entries, index, marked, turnTo, mark, onMoving } = usePager();
   const [isMenuOpen, setMenuOpen] = useState(false);
 
   // Someone who left the app on the newest workout comes back to the newest, also if that is a new one.
-  useOnForeground(() => index === 0 && !isMenuOpen && navigation.setParams({ id: undefined }));
+  useOnForeground(
+    () => index === 0 && !isMenuOpen && navigation.setParams({ id: undefined, marked: undefined }),
+  );
 
   const openMenu = useCallback(() => setMenuOpen(true), []);
 
@@ -32,6 +34,8 @@ export function SummaryScreen({ navigation }) {
             position={position}
             isOldest={position === entries.length - 1}
             isShown={position === index}
+            marked={position === index ? marked : null}
+            onMark={mark}
             onTurn={turnTo}
             onMenu={openMenu}
           />

@@ -1,0 +1,8 @@
+/**
+ * What a workout is called wherever it shows: its title, else "Treadmill run", else its sport.
+ * @param {{title: string | null, sport: string, indoor: boolean}} entry
+ */
+export function nameWorkout({ title, sport, indoor }, t) {
+  if (title) return title;
+  return sport === 'run' && indoor ? t('logbook:treadmillRun') : t(`common:workout.${sport}`);
+}
