@@ -49,6 +49,22 @@ test('the screen moves on by itself at the hour', async ({ page }) => {
   await expect(page.getByTestId('score-now')).toContainText('The chance of rain is 100%.');
 });
 
+test('the chosen length survives a reload, and its hours are scrolled into view', async ({ page }) => {
+  const drierAtSeven = (hour) => ({ rainChance: hour === 10 || hour === 11 ? 0 : 0.6 });
+  await openWithForecast(page, Date.parse('2027-07-06T09:50+02:00'), drierAtSeven);
+  await page.getByRole('button', { name: 'for 60 min' }).tap();
+  await page.getByRole('radio', { name: '90 min' }).tap();
+  await reloadOnceSaved(page, '"outingMinutes":{"run":90}');
+  await openTab(page, 'Today');
+  await expect(page.getByTestId('when-to-go')).toContainText('19:00–20:30 scores 10');
+  await expect(page.getByTestId('when-to-go')).toContainText('Head north-west for a tailwind home');
+
+  const chosen = page.getByRole('button', { name: /Time to go$/ });
+  await expect(chosen).toHaveText([/19:00/, /20:00/]);
+  const { x, width } = await chosen.last().boundingBox();
+  expect(x + width).toBeLessThan(page.viewportSize().width);
+});
+
 test('an hour opens, steps and closes by keyboard', async ({ page }) => {
   await openToday(page, 'hot-afternoon');
   await page.getByRole('button', { name: /^14:00/ }).press('Enter');

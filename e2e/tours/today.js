@@ -23,12 +23,18 @@ module.exports = async ({ page, look, word }) => {
   await openTab(page, 'Today');
   await hours.first().waitFor();
   await look('now');
+  await page.getByTestId('outing-length').tap();
+  await look('length-and-waking-hours');
+  await page.getByRole('radio').nth(7).tap();
+  await page.getByTestId('day-line').scrollIntoViewIfNeeded();
+  await look('when-to-go');
   await button('today:showTomorrow').tap();
   await hours.nth(12).scrollIntoViewIfNeeded();
   await look('tomorrow');
 
   await openWithForecast(page, EVENING, wildEvening, { fetchedAt: EVENING - DAY_MS });
   await page.getByText(word('today:lastForecast')).waitFor();
+  await button('common:retry').tap();
   await look('offline-thunder');
   await hours.nth(1).tap();
   await look('incomplete-hour');

@@ -12,8 +12,10 @@ const HIGHEST_DRY_CHANCE = 0.15;
 const SHORTEST_IN_HOURS_MIN = 120;
 
 const joinSentences = (sentences) => sentences.filter(Boolean).join(' ');
-const formatRange = ({ start, end }) => currentFormat().timeRange(start, end);
 const nameDay = (isTomorrow) => (isTomorrow ? 'tomorrow' : 'today');
+
+/** A line may break at the dash, but never inside "3:15 PM". */
+export const formatRange = ({ start, end }) => currentFormat().timeRange(start, end).replace(/ /g, '\u00a0');
 
 export function describeLength(minutes) {
   const format = currentFormat();
@@ -24,6 +26,10 @@ export function describeLength(minutes) {
 /** @param {Outing} outing */
 export const describeOuting = (outing) =>
   t(`today:go.outing.${nameDay(outing.tomorrow)}`, { range: formatRange(outing), score: outing.score });
+
+/** @param {Outing} outing */
+export const describeBetterTomorrow = (outing) =>
+  t('today:go.tomorrowIsBetter', { range: formatRange(outing), score: outing.score });
 
 /**
  * What to dress for. A sunrise or sunset says more about the light than the hours' darkness does.

@@ -16,6 +16,7 @@ const HERE = { status: 'found', lat: 52.36, lon: 4.87 };
 const at = (time, day = '06') => Date.parse(`2027-07-${day}T${time}+02:00`);
 const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const wait = (minutes) => act(() => jest.advanceTimersByTimeAsync(minutes * MINUTE_MS));
+const card = () => screen.getByTestId('when-to-go');
 const offline = () => Promise.reject(new Error('offline'));
 
 /** Opens Today at `now`, on a forecast whose hours count from midnight. */
@@ -59,10 +60,10 @@ afterEach(() => jest.useRealTimers());
 test('acceptance 8: 31 °C felt at 14:00 scores 7 or lower for a run, for heat', async () => {
   await openScenario('hot-afternoon');
   expect(screen.getByRole('tab', { name: 'Run', selected: true })).toBeOnTheScreen();
-  await press('button', '14:00: 6 out of 10. Heat');
+  await press('button', '14:00: 6 out of 10. Heat. Feels like 31 degrees Celsius');
   const sheet = screen.getByTestId('hour-score');
   expect(sheet).toHaveTextContent(/Feels like 31°, above the 22° that suits a run\./);
-  expect(sheet).toHaveTextContent(/3\.0 m\/s from SW, gusts 5\.1 m\/s/);
+  expect(sheet).toHaveTextContent(/Fair, but hot.*Heat feels like 31°−3Strong sun UV 7−1$/);
 });
 
 test('acceptance 9: at 23:30 the day line says tomorrow, over tomorrow’s hours', async () => {
@@ -74,20 +75,37 @@ test('acceptance 9: at 23:30 the day line says tomorrow, over tomorrow’s hours
 describe('the score card', () => {
   test('says what is good about a 10, and credits the service', async () => {
     await openToday();
-    expect(screen.getByTestId('score-now')).toHaveTextContent(/Good to go.*Feels like 14°, with little wind/);
+    expect(screen.getByTestId('score-now')).toHaveTextContent(/Good to go.*Feels like 14°, with a wind of 11 km\/h/);
+    expect(screen.queryByText('Heat')).toBeNull();
     expect(screen.getByText('Worked out from Apple Weather data, which was modified.')).toBeOnTheScreen();
   });
 
   test('speaks its figures in words, in the device’s scale', async () => {
     await openToday({ locale: 'en-US', changeAt: () => ({ feelsC: 31, windMs: 6, gustMs: 16 }) });
     expect(
-      screen.getByLabelText(/^Now: 5 out of 10\. Heat\. Feels like 88 degrees Fahrenheit/),
+      screen.getByLabelText(/^Now: 5 out of 10\. Fair, but hot\. Feels like 88 degrees Fahrenheit/),
     ).toBeOnTheScreen();
     expect(
       screen.getByLabelText(
         'Wind: 6.0 metres per second from the south-west, gusts 16.0 metres per second. Costs 2 points.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ windMs: 5.2, gustMs: 8.8 }, /^9NowGood, a little windy.*Wind 5.2 m.s .19 km.h. from SW, gusts 8.8 m.s−1$/],
+    [{ feelsC: 23, windMs: 6, rainChance: 0.35 }, /^7NowFair, a bit of everything.*−1.*−1.*−1$/],
+    [{ feelsC: 38 }, /^4NowTough in this heat.*−6$/],
+    [{ feelsC: -18 }, /^10NowFine, but freezing.*watch for ice.$/],
+  ])('words %j for a person, with a row only for what costs', async (weather, text) => {
+    await openToday({ changeAt: () => weather });
+    expect(screen.getByTestId('score-now')).toHaveTextContent(text);
+  });
+
+  test('frost stands beside 32 °F, not 33', async () => {
+    await openToday({ locale: 'en-US', changeAt: () => ({ feelsC: 0.4 }) });
+    expect(screen.getByTestId('score-now')).toHaveTextContent(/freezingFeels like 32°, with a wind of 7 mph/);
+    expect(screen.queryAllByText(/33°/)).toEqual([]);
   });
 
   test('says when the score is held at 1', async () => {
@@ -98,17 +116,89 @@ describe('the score card', () => {
   test('a 10 in a thunderstorm is no advice to go', async () => {
     await openToday({ changeAt: (hour) => (hour === 14 ? { thunder: true } : { windMs: 6 }) });
     expect(screen.getByTestId('score-now')).toHaveTextContent(/10.*Thunder.*Stay indoors/);
-    expect(screen.getByTestId('day-line')).toHaveTextContent(
-      /Do not go out.*Best without thunder15:00–00:00 scores 9/,
-    );
-    expect(screen.queryAllByText(/Good to go|Best time/)).toEqual([]);
-    expect(screen.getByRole('button', { name: '14:00: 10 out of 10. Thunder' })).toBeOnTheScreen();
+    expect(card()).toHaveTextContent(/15:00–16:00 scores 9.*Thunder today: 14:00–15:00.*Not safe: thunder/);
+    expect(screen.queryAllByText(/Good to go/)).toEqual([]);
+    expect(screen.getByRole('button', { name: /^14:00: 10 out of 10. Thunder.*Celsius$/ })).toBeOnTheScreen();
   });
 
   test('an incomplete hour has no score', async () => {
     await openToday({ changeAt: (hour) => hour === 14 && { rainChance: null } });
     expect(screen.getByTestId('score-now')).toHaveTextContent(/No score.*Rain not in the forecast/);
-    expect(screen.getByTestId('day-line')).toHaveTextContent(/15:00–00:00 scores 10.*left out/);
+    expect(screen.getByTestId('day-line')).toHaveTextContent(/10 for 15:00–00:00.*left out/);
+  });
+});
+
+describe('when to go', () => {
+  const listChosenHours = () =>
+    screen.getAllByRole('button', { name: /Time to go$/ }).map((hour) => within(hour).getByText(/:00$/).props.children);
+
+  test('on a winter morning it is in daylight, back before sunset, and into the wind first', async () => {
+    const winterDay = (hour) => ({
+      feelsC: hour < 22 ? 4 : -2,
+      daylight: hour % 24 >= 9 && hour % 24 < 17,
+      windMs: hour === 23 ? 2 : 5.2,
+      windFromDeg: 50,
+      rainChance: hour < 15 ? 0.6 : 0,
+    });
+    await openToday({
+      now: Date.parse('2027-01-06T09:50+01:00'),
+      answer: async () => forecastFrom('2027-01-06T00:00+01:00', winterDay, 48),
+    });
+    await press('button', 'for 60 min');
+    await press('radio', '90 min');
+    expect(card()).toHaveTextContent(/15:00–16:30 scores 9Feels like 4°, and dry. You are back before sunset at 16:4\d/);
+    expect(card()).toHaveTextContent(/Head north-east for a tailwind home/);
+    expect(screen.getByTestId('day-line')).toHaveTextContent('Highest score: 10 for 23:00–00:00. With frost. In the dark.');
+    expect(listChosenHours()).toEqual(['15:00', '16:00']);
+  });
+
+  test('each activity remembers its length, and all share the waking hours', async () => {
+    const backend = memoryBackend();
+    await openToday({ backend, now: at('21:40') });
+    await press('button', 'for 60 min');
+    await press('button', 'Start the day later');
+    await press('radio', '2 h');
+
+    screen.unmount();
+    await openToday({ backend, now: at('21:40') });
+    expect(card()).toHaveTextContent(/06:30–08:30 tomorrow.*no longer fits into your waking hours today/);
+    await press('tab', 'Walk');
+    expect(card()).toHaveTextContent(/for 60 min06:30–07:30 tomorrow/);
+  });
+
+  test('it moves on as soon as its start has passed', async () => {
+    await openToday({ now: at('14:15') });
+    expect(card()).toHaveTextContent(/14:15–15:15/);
+    await wait(1);
+    expect(card()).toHaveTextContent(/14:30–15:30/);
+  });
+
+  test('thunder all day is said, and nothing is offered', async () => {
+    await openToday({ changeAt: () => ({ thunder: true }) });
+    expect(card()).toHaveTextContent(/No time to suggestThunder leaves no gap long enough today.*enough tomorrow/);
+    expect(screen.queryAllByRole('button', { name: /Time to go$/ })).toEqual([]);
+  });
+
+  test('at 12:31, with only worse hours to come, it says that now is the best left', async () => {
+    await openToday({ now: at('12:31'), changeAt: (hour) => hour > 12 && { rainChance: 1 } });
+    expect(card()).toHaveTextContent(/Now is the best that is left today: it scores 10 until 13:00/);
+    expect(screen.getByTestId('day-line')).toHaveTextContent('Highest score later today: 5 for 13:00–00:00.');
+  });
+
+  test('a day that lacks one hour is not the whole day', async () => {
+    await openToday({ now: at('23:35'), changeAt: (hour) => hour === 47 && { feelsC: 49 } });
+    expect(screen.getByTestId('day-line')).toHaveTextContent('Highest score tomorrow: 10 for 00:00–23:00.');
+  });
+
+  test.each(['de-DE', 'fr-FR'])('in %s no score runs into a time', async (locale) => {
+    await openToday({ locale });
+    expect(card()).toHaveTextContent(/14:15–15:15 (erreicht|obtient) 10/);
+    expect(card()).not.toHaveTextContent(/:\d\d\s?[:,]\s\d/);
+  });
+
+  test('a range has no place to break inside a time', async () => {
+    await openToday({ locale: 'en-US' });
+    expect(screen.getByText(/PM scores 10$/).props.children).toMatch(/^2:15[\u00a0\u202f]PM–3:15[\u00a0\u202f]PM /);
   });
 });
 
@@ -116,11 +206,11 @@ test('switching activity, day or hour calls no service, and the activity is reme
   const backend = memoryBackend();
   const { forecast } = await openToday({ backend, changeAt: (hour) => hour < 24 && { feelsC: 31 } });
   await press('tab', 'Ride');
-  expect(screen.getByTestId('day-line')).toHaveTextContent(
-    /scores 8.*Tomorrow is better.*All of tomorrow scores 10/,
-  );
+  expect(card()).toHaveTextContent(/14:15–15:15 scores 8.*Tomorrow is better: 06:00–07:00 scores 10.*8 for 14:00–00:00/);
   await press('button', 'See tomorrow');
-  await press('button', '00:00: 10 out of 10. Best time');
+  expect(card()).toHaveTextContent(/06:00–07:00 tomorrow scores 10.*All of tomorrow scores 10/);
+  expect(card()).not.toHaveTextContent(/better|14:15/);
+  await press('button', /^00:00: 10 out of 10/);
   await press('button', 'An hour earlier');
   expect(screen.getByText('Today, 23:00–00:00')).toBeOnTheScreen();
   expect(forecast).toHaveBeenCalledTimes(1);
@@ -140,7 +230,7 @@ describe('freshness', () => {
     await wait(2);
     expect(screen.getByLabelText(/^Now: 9 out of 10/)).toBeOnTheScreen();
     await wait(29);
-    expect(screen.getByTestId('day-line')).toHaveTextContent(/23:00–00:00 scores 9/);
+    expect(screen.getByTestId('day-line')).toHaveTextContent(/9 for 23:00–00:00/);
     await wait(1);
     expect(screen.getByTestId('day-line')).toHaveTextContent(/All of tomorrow scores 10/);
     await wait(30);
@@ -163,6 +253,36 @@ describe('freshness', () => {
     expect(screen.getByText('Updated 14:05')).toBeOnTheScreen();
     expect(screen.getByText('Offline: this is the last forecast.')).toBeOnTheScreen();
     expect(screen.getByTestId('day-line')).toHaveTextContent(/17:00–00:00/);
+  });
+
+  test('offline at 23:35 with no forecast for tomorrow, it says why, and that Retry tried', async () => {
+    const { forecast } = await openToday({
+      now: at('22:35'),
+      answer: async () => forecastFrom('2027-07-06T00:00+02:00', undefined, 24),
+    });
+    forecast.mockImplementation(offline);
+    await wait(60);
+    expect(screen.getByTestId('day-line')).toHaveTextContent(/there is no forecast for tomorrow/);
+    expect(screen.queryByText(/without success/)).toBeNull();
+    await press('button', 'Retry');
+    expect(screen.getByText('Tried again at 23:35, without success.')).toBeOnTheScreen();
+    await press('button', 'Retry');
+    expect(screen.getByText('Tried 2 times without success, last at 23:35.')).toBeOnTheScreen();
+
+    forecast.mockResolvedValue(forecastFrom('2027-07-06T00:00+02:00'));
+    await press('button', 'Retry');
+    expect(screen.queryByText(/without success/)).toBeNull();
+  });
+
+  test.each([
+    ['23:29', /^23:00/, /^Tue,? 6 Jul, 23:00–00:00$/],
+    ['23:59', /^07:00/, 'Today, 07:00–08:00'],
+  ])('a sheet that is opened at %s stays open past midnight', async (time, hour, title) => {
+    await openToday({ now: at(time) });
+    await press('button', hour);
+    await wait(32);
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(screen.getByTestId('hour-score')).toHaveTextContent(/Good to go/);
   });
 
   test('one that has run out says so', async () => {

@@ -1,7 +1,7 @@
 import { memoryBackend } from '@test/memoryBackend';
 import { testServices } from '@test/services';
 import { METRICS } from '@/domain/metrics';
-import { getSettingsStore } from './settings';
+import { getSettingsStore, readStoredSettings, restoreSettings } from './settings';
 
 async function open(backend) {
   const store = getSettingsStore(testServices({ backend }));
@@ -47,4 +47,14 @@ test('a value that is no setting costs none of the others', async () => {
   await settings().change({ sportFilter: 'walk' });
   await settings().change({ distanceFilter: { minKm: NaN, maxKm: null } });
   expect((await open(backend))()).toMatchObject({ sportFilter: 'walk', distanceFilter: { minKm: null } });
+});
+
+test('outing lengths and waking hours go through a backup, unless they make no sense', async () => {
+  const chosen = { outingMinutes: { ride: 180 }, wakingHours: { fromMin: 330, toMin: 1440 } };
+  const [oldPhone, newPhone] = [testServices(), testServices()];
+  await getSettingsStore(oldPhone).getState().change(chosen);
+  await restoreSettings(newPhone, { outingMinutes: { ride: 0 }, wakingHours: { fromMin: 600, toMin: 300 } });
+  expect(await readStoredSettings(newPhone)).toEqual({});
+  await restoreSettings(newPhone, await readStoredSettings(oldPhone));
+  expect(getSettingsStore(newPhone).getState()).toMatchObject(chosen);
 });

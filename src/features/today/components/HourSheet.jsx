@@ -8,6 +8,7 @@ import { WeatherCredit } from '@/shared/components/WeatherCredit';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import { useServices } from '@/state/slice';
+import { formatRange } from '../outingText';
 import { ScoreCard } from './ScoreCard';
 
 /**
@@ -26,7 +27,7 @@ export function HourSheet({ outlook, activity, now, opened, onChange }) {
   const later = hours.find((hour) => hour.start > start);
   const stepTo = (hour) => ({ disabled: !hour, onPress: () => onChange(hour) });
 
-  const range = format.timeRange(start, addHours(start, 1).getTime());
+  const range = formatRange({ start, end: +addHours(start, 1) });
   const day = ['today', 'tomorrow'][dayNumber(start) - dayNumber(now)];
   const title = day
     ? t(`today:hourTitle.${day}`, { range })

@@ -8,6 +8,7 @@ import { Card } from '@/shared/components/layout/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, space } from '@/shared/theme';
 import {
+  describeBetterTomorrow,
   describeConditions,
   describeDayLine,
   describeNowAsBest,
@@ -33,6 +34,7 @@ export function WhenToGoCard({ outlook, advice, day, activity, place }) {
   const daysTried = isToday && !advice.today.outing ? ['today', 'tomorrow'] : [day];
   const obstacles = describeObstacles(advice, daysTried);
   const { storms } = outlook[outing?.tomorrow ? 'tomorrow' : day];
+  const nowAsBest = isToday && describeNowAsBest(outlook);
   const hasHeading = Boolean(outing) && outing.headingDeg !== null;
 
   return (
@@ -62,13 +64,10 @@ export function WhenToGoCard({ outlook, advice, day, activity, place }) {
       )}
       {isToday && advice.tomorrowIsBetter && (
         <Note icon="sun">
-          {t('today:go.tomorrowIsBetter', {
-            range: format.timeRange(advice.tomorrow.outing.start, advice.tomorrow.outing.end),
-            score: advice.tomorrow.outing.score,
-          })}
+{describeBetterTomorrow(advice.tomorrow.outing)}
         </Note>
       )}
-      {isToday && describeNowAsBest(outlook) && <Note icon="clock">{describeNowAsBest(outlook)}</Note>}
+      {nowAsBest && <Note icon="clock">{nowAsBest}</Note>}
       <View testID="day-line" style={styles.note}>
         <AppText variant="small" style={styles.words}>
           {describeDayLine(outlook, day)}
