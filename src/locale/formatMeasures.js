@@ -107,8 +107,9 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   }
 
   const pace = (secondsPerKm) => timePer((secondsPerKm * unitM) / METRES_IN.km, inMiles ? 'perMi' : 'perKm');
-  const speed = (metresPerSecond) =>
-    amount(((metresPerSecond ?? NaN) * 3600) / unitM, inMiles ? 'mph' : 'kmh', 1);
+  const speedTo = (digits) => (metresPerSecond) =>
+    amount(((metresPerSecond ?? NaN) * 3600) / unitM, inMiles ? 'mph' : 'kmh', digits);
+  const speed = speedTo(1);
   const height = (metres) => inUnit(metres, heightUnit);
 
   const poolSplitM = POOL_SPLIT * METRES_IN[poolUnit];
@@ -179,6 +180,8 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     metric,
     temperature,
     wind: (metresPerSecond) => amount(metresPerSecond, 'mps', 1),
+    /** The same wind in whole km/h or mph */
+    windSpeed: speedTo(0),
     rain: (mm) => (inMiles ? amount((mm ?? NaN) / MM_IN_INCH, 'in', 2) : amount(mm, 'mm', 1)),
     /** Takes a share from 0 to 1 */
     percent,

@@ -16,7 +16,9 @@ const capitals = { color: ink.soft, textTransform: 'uppercase' };
 export const TEXT_PRESETS = {
   giant: preset(typeface.serif, 88, 96, { maxScale: 1, letterSpacing: -2 }),
   score: preset(typeface.serif, 56, 60, { maxScale: 1, letterSpacing: -1.5 }),
+  largeFigure: preset(typeface.serif, 38, 44, { maxScale: 1.2, letterSpacing: -0.5 }),
   display: preset(typeface.serif, 32, 38, { maxScale: 1.3 }),
+  pageTitle: preset(typeface.serif, 26, 32, { maxScale: 1.3 }),
   statement: preset(typeface.serif, 21, 27, { maxScale: 1.5 }),
   title: preset(typeface.heavy, 34, 40, { maxScale: 1.1, letterSpacing: -0.8 }),
   name: preset(typeface.heavy, 28, 34, { maxScale: 1.2, letterSpacing: -0.6 }),
@@ -25,6 +27,7 @@ export const TEXT_PRESETS = {
   strong: preset(typeface.semibold, 15, 21),
   small: preset(typeface.regular, 13, 18, { color: ink.soft }),
   smallStrong: preset(typeface.semibold, 13, 18),
+  caption: preset(typeface.regular, 12, 16, { color: ink.soft, maxScale: 1.2 }),
   label: preset(typeface.semibold, 12, 16, { ...capitals, letterSpacing: 1.1, maxScale: 1.6 }),
   tinyLabel: preset(typeface.semibold, 10, 14, { ...capitals, letterSpacing: 0.6, maxScale: 1.6 }),
   tabLabel: preset(typeface.semibold, 10, 14, { maxScale: 1 }),

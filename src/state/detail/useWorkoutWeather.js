@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useServices } from '../slice';
 import { useLoader } from './useLoader';
 import { getWorkoutWeatherStore, whyNoWeather } from './workoutWeather';
@@ -17,8 +18,8 @@ export function useWorkoutWeather(entry, detail, isViewed) {
   const key = isDue ? `${entry.id} ${entry.start} ${entry.end}` : null;
   const { status, value, retry } = useLoader(key, () => fetchFor(entry, detail.place), { isViewed });
 
-  const hours = entry.weather ?? value;
-  if (hours && !entry.indoor) return { status: 'ready', hours, retry };
+  const hours = entry.indoor ? null : (entry.weather ?? value ?? null);
   const isUnavailable = status === 'failed' || (detail && !detail.place);
-  return { status: reason ?? (isUnavailable ? 'unavailable' : 'loading'), hours: null, retry };
+  const shown = hours ? 'ready' : (reason ?? (isUnavailable ? 'unavailable' : 'loading'));
+  return useMemo(() => ({ status: shown, hours, retry }), [shown, hours, retry]);
 }

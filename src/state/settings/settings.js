@@ -8,6 +8,7 @@ import { defineSlice } from '../slice';
 
 const SettingsShape = v.object({
   chartOrder: v.optional(v.array(v.picklist(METRICS)), METRICS),
+  hiddenCharts: v.optional(v.array(v.picklist(METRICS)), []),
   sportFilter: v.optional(v.picklist(['all', ...SPORTS]), 'all'),
   distanceFilter: v.optional(v.object({ minKm: v.nullable(v.number()), maxKm: v.nullable(v.number()) }), {
     minKm: null,

@@ -94,3 +94,15 @@ export function getReadingAt(readings, axis, x) {
     distance: readAxis('distance'),
   };
 }
+
+/** @typedef {{axis: 'distance' | 'time', share: number}} Cursor How far along an axis the user put it, 0 to 1. */
+
+/**
+ * The reading at a cursor, placed on the axis that shows. It is always read on the axis that it was put on, so it
+ * stays the same moment of the workout.
+ */
+export function readCursor(readings, cursor, axis) {
+  const reading = getReadingAt(readings, cursor.axis, cursor.share * readings.lengths[cursor.axis]);
+  const share = axis === cursor.axis ? cursor.share : reading[axis] / readings.lengths[axis];
+  return { ...reading, x: reading[axis], share };
+}

@@ -12,6 +12,7 @@ import { getChartRange } from './axes';
 import { layOutPlot } from './layOutPlot';
 import { metricName } from './metricName';
 import { Plot } from './Plot';
+import { getChartedStops, listStopKinds, StopKey, StopMarks } from './StopMarks';
 import { usePlotSize } from './usePlotSize';
 
 const PLOT_HEIGHT = 112;
@@ -37,10 +38,13 @@ export function ChartCard({ metric, detail, climbM, selection, onOpen }) {
     ? t('charts:card.spokenAltitude', { climb: figure.spoken, low, high })
     : t('charts:card.spoken', { metric: name, average: figure.spoken, low, high });
 
+  const stops = getChartedStops(detail, metric);
+  const spokenStops = listStopKinds(stops).map((kind) => t(`charts:stops.spoken.${kind}`));
+
   return (
     <Tappable
       testID={`chart-${metric}`}
-      aria-label={spoken}
+      aria-label={[spoken, ...spokenStops].join(' ')}
       accessibilityHint={t('charts:card.hint')}
       style={styles.card}
       onPress={() => onOpen(metric)}
@@ -60,7 +64,10 @@ export function ChartCard({ metric, detail, climbM, selection, onOpen }) {
           </AppText>
         </View>
       </View>
-      <Plot plot={plot} band={selection && detail.profile && [selection.fromM, selection.toM]} />
+      <Plot plot={plot} band={selection && detail.profile && [selection.fromM, selection.toM]}>
+        <StopMarks stops={stops} plot={plot} axis="distance" />
+      </Plot>
+      <StopKey stops={stops} />
     </Tappable>
   );
 }

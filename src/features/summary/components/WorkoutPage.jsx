@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { ErrorBoundary } from '@/shared/components/feedback/ErrorBoundary';
@@ -8,13 +8,15 @@ import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';
 import { useWorkoutWeather } from '@/state/detail/useWorkoutWeather';
+import { MarkedStretch } from '../heading/MarkedStretch';
+import { WorkoutFigures } from '../heading/WorkoutFigures';
+import { WorkoutHeading } from '../heading/WorkoutHeading';
+import { WorkoutNote } from '../heading/WorkoutNote';
 import { useIsViewed } from '../hooks/useIsViewed';
+import { RouteCard } from '../route/RouteCard';
 import { CopiesNote } from './CopiesNote';
 import { QuietNote } from './QuietNote';
-import { WeatherCard } from './WeatherCard';
 import { WorkoutSections } from './WorkoutSections';
-import { WorkoutFigures } from './WorkoutFigures';
-import { WorkoutHeading } from './WorkoutHeading';
 
 /** One workout. A neighbour in the pager is drawn when there is time, so that it never holds up a swipe. */
 export const WorkoutPage = memo(function WorkoutPage(props) {
@@ -22,19 +24,23 @@ export const WorkoutPage = memo(function WorkoutPage(props) {
   return props.isShown || hasHadTime ? <PageContent {...props} /> : null;
 });
 
-function PageContent({ entry, position, isOldest, isShown, marked, onTurn, onMenu }) {
+function PageContent({ entry, position, isOldest, isShown, marked, onMark, onTurn, onOpenSheet }) {
   const { t } = useTranslation();
   const isViewed = useIsViewed() && isShown;
   const { status, detail, routeNeedsConsent, retry } = useWorkoutDetail(entry, isViewed);
   const weather = useWorkoutWeather(entry, detail, isViewed);
   // What arrives later is drawn in slices, so that a swipe goes on meanwhile.
   const drawnDetail = useDeferredValue(detail);
-  const drawnHours = useDeferredValue(weather.hours);
+  const drawnWeather = useDeferredValue(weather);
   const isWaiting = !drawnDetail && status !== 'failed';
   const scroller = useRef(null);
   const { unitM } = useFormat();
   const animated = !useReducedMotion();
   const scrollTo = useCallback((y) => scroller.current.scrollTo({ y, animated }), [animated]);
+  // A stretch that is marked from elsewhere is named at the top, wherever the page was left.
+  useEffect(() => {
+    if (marked) scrollTo(0);
+  }, [marked, scrollTo]);
   const hold = () => isShown && onTurn(position);
 
   return (
@@ -48,17 +54,21 @@ function PageContent({ entry, position, isOldest, isShown, marked, onTurn, onMen
         entry={entry}
         onNewer={position > 0 && (() => onTurn(position - 1))}
         onOlder={!isOldest && (() => onTurn(position + 1))}
-        onMenu={onMenu}
+        onMenu={() => onOpenSheet('menu', entry.id)}
+        onMark={(stretch) => onMark(entry, stretch)}
       />
-      <WorkoutFigures entry={entry} />
-      {status === 'failed' ? (
-        <QuietNote icon="warning" text={t('summary:note.unreadable')}>
-          <ActionButton look="plain" label={t('common:retry')} onPress={retry} />
-        </QuietNote>
-      ) : (
-        <WeatherCard {...weather} />
+      <WorkoutFigures entry={entry} detail={detail} />
+      {entry.note && <WorkoutNote note={entry.note} onOpen={() => onOpenSheet('text', entry.id)} />}
+      {entry.endsEarly && <QuietNote icon="warning" text={t('summary:note.endsEarly')} />}
+      {marked && <MarkedStretch entry={entry} marked={marked} onClear={() => onMark(entry, null)} />}
+      {status === 'failed' && (
+        <>
+          <QuietNote icon="warning" text={t('summary:note.unreadable')}>
+            <ActionButton look="plain" label={t('common:retry')} onPress={retry} />
+          </QuietNote>
+          {weather.hours && <RouteCard detail={null} weather={weather} />}
+        </>
       )}
-      <CopiesNote copies={entry.copies} />
       {isWaiting && <Spinner />}
       {drawnDetail && (
         // An opened kilometre means nothing once the splits are miles.
@@ -66,13 +76,15 @@ function PageContent({ entry, position, isOldest, isShown, marked, onTurn, onMen
           <WorkoutSections
             entry={entry}
             detail={drawnDetail}
-            hours={drawnHours}
+            weather={drawnWeather}
+            hours={drawnWeather.hours}
             marked={marked}
             routeNeedsConsent={routeNeedsConsent}
             onScrollTo={scrollTo}
           />
         </ErrorBoundary>
       )}
+      {!isWaiting && <CopiesNote copies={entry.copies} />}
     </ScrollingPage>
   );
 }

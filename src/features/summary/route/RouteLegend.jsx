@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { AppText } from '@/shared/components/AppText';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { ink, space } from '@/shared/theme';
-import { FinishMark, LoneMark, StartMark } from './routeMarks';
+import { FinishMark, LINE_WIDTHS, LoneMark, StartMark } from './routeMarks';
 import { WindArrow } from './RouteView';
 
 const Key = ({ text, children }) => (
@@ -35,7 +35,7 @@ export function RouteLegend({ selection, windFromDeg, sport }) {
       {selection && (
         <Key text={t('units:range', { from: from.value, to: to.text })}>
           <LoneMark>
-            <Path d="M-8 0H8" stroke={ink.full} strokeWidth={5.5} strokeLinecap="round" />
+            <Path d="M-8 0H8" stroke={ink.full} strokeWidth={LINE_WIDTHS.selected} strokeLinecap="round" />
           </LoneMark>
         </Key>
       )}

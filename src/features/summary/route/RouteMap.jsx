@@ -5,7 +5,7 @@ import { wrapDegrees } from '@/domain/workout/geo';
 import { mapProvider } from '@/shared/mapProvider';
 import { amber, ground, ink } from '@/shared/theme';
 import { PlainRoute } from './PlainRoute';
-import { DistanceMark, FinishMark, LoneMark, StartMark } from './routeMarks';
+import { DistanceMark, FinishMark, LINE_WIDTHS, LoneMark, StartMark } from './routeMarks';
 
 const CENTRED = { x: 0.5, y: 0.5 };
 const isAndroid = Platform.OS === 'android';
@@ -24,9 +24,9 @@ const Pin = ({ at, zIndex, children }) => (
 );
 
 /** The route on the platform's map. Plain paper covers the map until it has drawn, and stays if it never does. */
-export function RouteMap({ layout, selected, interactive }) {
+export function RouteMap({ layout, selected, headwind, interactive }) {
   const [hasDrawn, setHasDrawn] = useState(false);
-  const paper = <PlainRoute layout={layout} selected={selected} />;
+  const paper = <PlainRoute layout={layout} selected={selected} headwind={headwind} />;
   if (!mapProvider()) return paper;
 
   const { view } = layout;
@@ -52,8 +52,9 @@ export function RouteMap({ layout, selected, interactive }) {
         showsPointsOfInterests={false}
         {...{ [drawnEvent]: () => setHasDrawn(true) }}
       >
-        <Lines pieces={layout.pieces} strokeColor={amber.line} strokeWidth={4} />
-        <Lines pieces={selected} strokeColor={ink.full} strokeWidth={6} zIndex={1} />
+        <Lines pieces={layout.pieces} strokeColor={amber.line} strokeWidth={LINE_WIDTHS.route} />
+        <Lines pieces={headwind} strokeColor={amber.line} strokeWidth={LINE_WIDTHS.headwind} />
+        <Lines pieces={selected} strokeColor={ink.full} strokeWidth={LINE_WIDTHS.selected} zIndex={1} />
         {layout.marks.map((mark) => (
           <Pin key={mark.number} at={mark} zIndex={2}>
             <DistanceMark number={mark.number} />

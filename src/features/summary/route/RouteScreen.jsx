@@ -12,10 +12,12 @@ import { useFormat } from '@/shared/hooks/useFormat';
 import { ground, panels, space } from '@/shared/theme';
 import { useWorkoutAnalysis } from '@/state/detail/useWorkoutAnalysis';
 import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';
+import { useWorkoutWeather } from '@/state/detail/useWorkoutWeather';
 import { useEdgeSwipeOnly } from '../hooks/useEdgeSwipeOnly';
 import { useEntry } from '../hooks/useEntry';
 import { RouteLegend } from './RouteLegend';
 import { RouteView, spokenRoute } from './RouteView';
+import { useRouteWind } from './useRouteWind';
 
 const FINE_STEPS = 3000;
 
@@ -25,10 +27,11 @@ function NoRoute() {
 }
 
 /** The page's own line shows at once, and the finer one from the source replaces it if that can be read. */
-function WholeRoute({ entry, selection, windFromDeg }) {
+function WholeRoute({ entry, selection }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, detail, retry } = useWorkoutDetail(entry);
+  const wind = useRouteWind(detail, useWorkoutWeather(entry, detail).hours);
   const { value: analysis } = useWorkoutAnalysis(entry.id);
   const fineLine = useMemo(() => analysis?.path && traceRoute(analysis, FINE_STEPS), [analysis]);
   const [size, setSize] = useState(null);
@@ -44,7 +47,7 @@ function WholeRoute({ entry, selection, windFromDeg }) {
   if (!detail.route) return <NoRoute />;
   return (
     <>
-      <AccessibleGroup label={spokenRoute(t, format, detail, windFromDeg)} style={styles.card}>
+      <AccessibleGroup label={spokenRoute(t, format, detail, wind.fromDeg)} style={styles.card}>
         <View
           testID="route-frame"
           style={StyleSheet.absoluteFill}
@@ -56,20 +59,20 @@ function WholeRoute({ entry, selection, windFromDeg }) {
               line={fineLine ?? unpackRouteLine(detail)}
               hasTrack={detail.profile !== null}
               selection={selection}
-              windFromDeg={windFromDeg}
+              wind={wind}
               width={size.width}
               height={size.height}
             />
           )}
         </View>
       </AccessibleGroup>
-      <RouteLegend selection={selection} windFromDeg={windFromDeg} sport={detail.sport} />
+      <RouteLegend selection={selection} windFromDeg={wind.fromDeg} sport={detail.sport} />
     </>
   );
 }
 
 export function RouteScreen({ navigation, route }) {
-  const { id, selection, windFromDeg } = route.params;
+  const { id, selection } = route.params;
   const { t } = useTranslation();
   const entry = useEntry(id);
   useEdgeSwipeOnly(navigation);
@@ -77,7 +80,7 @@ export function RouteScreen({ navigation, route }) {
     <ScreenFrame full>
       <View style={styles.page}>
         <TitleRow title={t('charts:route.title')} onBack={navigation.goBack} />
-        {entry ? <WholeRoute entry={entry} selection={selection} windFromDeg={windFromDeg} /> : <NoRoute />}
+        {entry ? <WholeRoute entry={entry} selection={selection} /> : <NoRoute />}
       </View>
     </ScreenFrame>
   );

@@ -1,11 +1,13 @@
-import { RADIANS } from '@/domain/workout/geo';
+import { METRES_PER_DEGREE, RADIANS } from '@/domain/workout/geo';
 import { sliceRoute, placeAlong } from '@/domain/workout/detail/routeLine';
 
-const ROUTE_MARGIN = 24;
-export const MARK_RADIUS = 10;
+const ROUTE_MARGIN = 18;
+/** Kept free under the route, for the scale and the key. */
+const FOOT = 20;
+export const MARK_RADIUS = 11;
 const MARK_STEPS = [1, 2, 5, 10, 20, 50, 100, 200, 500];
 /** Pixels of the frame's width and height together for each distance mark. */
-const ROOM_PER_MARK = 80;
+const ROOM_PER_MARK = 90;
 /** A route smaller than this, about 150 m, is not blown up to fill the frame. */
 const LEAST_SPAN_DEG = 0.0014;
 
@@ -38,13 +40,13 @@ export function layOutRoute(line, { width, height, unitM }) {
   const eastScale = Math.cos(lat.middle * RADIANS);
   const perDegree = Math.min(
     (width - 2 * ROUTE_MARGIN) / Math.max(lon.span * eastScale, LEAST_SPAN_DEG),
-    (height - 2 * ROUTE_MARGIN) / Math.max(lat.span, LEAST_SPAN_DEG),
+    (height - FOOT - 2 * ROUTE_MARGIN) / Math.max(lat.span, LEAST_SPAN_DEG),
   );
   const locate = (place) => ({
     lat: place.lat,
     lon: place.lon,
     x: width / 2 + (place.lon - lon.middle) * eastScale * perDegree,
-    y: height / 2 - (place.lat - lat.middle) * perDegree,
+    y: (height - FOOT) / 2 - (place.lat - lat.middle) * perDegree,
   });
   const between = (fromM, toM) => sliceRoute(line, fromM, toM).map((piece) => piece.map(locate));
   const [start, finish] = [0, line.lengthM].map((distanceM) => locate(placeAlong(line, distanceM)));
@@ -52,11 +54,12 @@ export function layOutRoute(line, { width, height, unitM }) {
   return {
     ...{ width, height, start, finish, between },
     view: {
-      lat: lat.middle,
+      lat: lat.middle - FOOT / 2 / perDegree,
       lon: lon.middle,
       latSpan: height / perDegree,
       lonSpan: width / perDegree / eastScale,
     },
+    metresPerPx: METRES_PER_DEGREE / perDegree,
     pieces: between(),
     marks: unitM ? marksAlong(line, { unitM, most, locate, ends: [start, finish] }) : [],
   };

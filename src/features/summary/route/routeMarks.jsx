@@ -2,6 +2,7 @@ import Svg, { Circle, Text } from 'react-native-svg';
 import { amber, ground, ink, typeface } from '@/shared/theme';
 import { MARK_RADIUS } from './layOutRoute';
 
+export const LINE_WIDTHS = { route: 2.5, headwind: 6, selected: 5.5 };
 const SIDE = 2 * MARK_RADIUS + 4;
 
 // On a loop the ends meet, and the finish's ring then lies around the start's dot.
@@ -14,7 +15,7 @@ export const FinishMark = ({ x = 0, y = 0 }) => (
 );
 
 export function DistanceMark({ x = 0, y = 0, number }) {
-  const fontSize = number < 100 ? 10 : 8;
+  const fontSize = number < 100 ? 12 : 10;
   return (
     <>
       <Circle cx={x} cy={y} r={MARK_RADIUS} fill={ground.card} stroke={amber.line} strokeWidth={1.5} />

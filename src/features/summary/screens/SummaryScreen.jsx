@@ -1,23 +1,23 @@
 import { useCallback, useState } from 'react';
 import { ScreenFrame } from '@/shared/components/layout/ScreenFrame';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
+import { standsFor } from '@/state/workouts/entries';
 import { ImportProgress } from '../components/ImportProgress';
 import { NoWorkouts } from '../components/NoWorkouts';
-import { WorkoutMenu } from '../components/WorkoutMenu';
 import { WorkoutPage } from '../components/WorkoutPage';
 import { WorkoutPager } from '../components/WorkoutPager';
 import { usePager } from '../hooks/usePager';
+import { WorkoutSheets } from '../menu/WorkoutSheets';
 
 export function SummaryScreen({ navigation }) {
   const { entries, index, marked, turnTo, mark, onMoving } = usePager();
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  // A sheet stays with the workout that it was opened for, whatever an import does to the pager meanwhile.
+  const [opened, setOpened] = useState(null);
+  const sheetEntry = opened && entries.find((entry) => standsFor(entry, opened.id));
+  const openSheet = useCallback((sheet, id) => setOpened({ sheet, id }), []);
 
   // Someone who left the app on the newest workout comes back to the newest, also if that is a new one.
-  useOnForeground(
-    () => index === 0 && !isMenuOpen && navigation.setParams({ id: undefined, marked: undefined }),
-  );
-
-  const openMenu = useCallback(() => setMenuOpen(true), []);
+  useOnForeground(() => index === 0 && !sheetEntry && !marked && navigation.setParams({ id: undefined }));
 
   if (entries.length === 0) return <NoWorkouts />;
 
@@ -37,12 +37,17 @@ export function SummaryScreen({ navigation }) {
             marked={position === index ? marked : null}
             onMark={mark}
             onTurn={turnTo}
-            onMenu={openMenu}
+            onOpenSheet={openSheet}
           />
         )}
       />
       <ImportProgress />
-      <WorkoutMenu entry={entries[index]} visible={isMenuOpen} onClose={() => setMenuOpen(false)} />
+      <WorkoutSheets
+        entry={sheetEntry ?? entries[index]}
+        sheet={sheetEntry ? opened.sheet : null}
+        onOpen={openSheet}
+        onClose={() => setOpened(null)}
+      />
     </ScreenFrame>
   );
 }

@@ -10,8 +10,11 @@ import { ChoiceTabs } from '@/shared/components/controls/ChoiceTabs';
 import { FigureRow } from '@/shared/components/layout/FigureRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
+import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';
 import { isPaceChart } from '../axes';
+import { getChartedStops } from '../StopMarks';
 import { ChartReader } from './ChartReader';
+import { MetricChips } from './MetricChips';
 
 function Extremes({ readings, metric, sport }) {
   const { t } = useTranslation();
@@ -37,39 +40,47 @@ function Extremes({ readings, metric, sport }) {
   );
 }
 
-export function ChartDetail({ analysis, metric, selection }) {
+export function ChartDetail({ entry, analysis, metric, selection, onMetric }) {
   const { t } = useTranslation();
+  const { detail } = useWorkoutDetail(entry);
+  const [cursor, setCursor] = useState(null);
   const [axis, setAxis] = useState(analysis.track ? 'distance' : 'time');
-  const [readings, ground] = useMemo(
-    () => [
-      buildReadings(analysis, metric),
-      METRIC_TRAITS[metric].isTerrain ? null : buildReadings(analysis, 'altitude'),
-    ],
-    [analysis, metric],
-  );
-  if (!readings) {
-    return (
-      <EmptyView icon="pulse" title={t('charts:detail.noSamples')} body={t('charts:detail.noSamplesBody')} />
-    );
-  }
+  const terrain = useMemo(() => buildReadings(analysis, 'altitude'), [analysis]);
+  const readings = useMemo(() => buildReadings(analysis, metric), [analysis, metric]);
   const choices = ['distance', 'time'].map((value) => ({ value, label: t(`charts:detail.by.${value}`) }));
   return (
     <>
-      {analysis.track && (
-        <ChoiceTabs label={t('charts:detail.axis')} choices={choices} value={axis} onChange={setAxis} />
+      {readings ? (
+        <>
+          {analysis.track && (
+            <ChoiceTabs label={t('charts:detail.axis')} choices={choices} value={axis} onChange={setAxis} />
+          )}
+          <ChartReader
+            analysis={analysis}
+            metric={metric}
+            readings={readings}
+            ground={METRIC_TRAITS[metric].isTerrain ? null : terrain}
+            axis={axis}
+            selection={selection}
+            stops={getChartedStops(detail, metric)}
+            cursor={cursor}
+            onCursor={setCursor}
+          />
+          <Extremes readings={readings} metric={metric} sport={analysis.summary.sport} />
+        </>
+      ) : (
+        <EmptyView
+          icon="pulse"
+          title={t('charts:detail.noSamples')}
+          body={t('charts:detail.noSamplesBody')}
+        />
       )}
-      <ChartReader
-        analysis={analysis}
-        metric={metric}
-        readings={readings}
-        ground={ground}
-        axis={axis}
-        selection={selection}
-      />
-      <Extremes readings={readings} metric={metric} sport={analysis.summary.sport} />
-      <AppText variant="small" style={styles.hint}>
-        {t('charts:detail.dragHint')}
-      </AppText>
+      {detail && <MetricChips detail={detail} value={metric} onChange={onMetric} />}
+      {readings && (
+        <AppText variant="small" style={styles.hint}>
+          {t('charts:detail.dragHint')}
+        </AppText>
+      )}
     </>
   );
 }

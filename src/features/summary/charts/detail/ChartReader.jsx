@@ -1,10 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { clamp } from '@/domain/measures';
 import { detailLine } from '@/domain/workout/charts/chartLines';
 import { interpolateAt } from '@/domain/workout/columns';
-import { getReadingAt } from '@/domain/workout/charts/metricReadings';
+import { readCursor } from '@/domain/workout/charts/metricReadings';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/layout/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
@@ -14,6 +14,7 @@ import { getChartRange } from '../axes';
 import { ChartScrubber } from './ChartScrubber';
 import { layOutPlot } from '../layOutPlot';
 import { metricName } from '../metricName';
+import { StopKey, StopMarks } from '../StopMarks';
 import { usePlotSize } from '../usePlotSize';
 
 /** The selection on either axis. */
@@ -23,15 +24,27 @@ function getSelectedBand(selection, track, axis) {
   return axis === 'distance' ? band : Array.from(interpolateAt(track.distanceM, track.activeS, band));
 }
 
-/** The full chart, under the value at the cursor; until there is a cursor, that is the average. */
-export function ChartReader({ analysis, metric, readings, ground, axis, selection }) {
+/**
+ * The full chart, under the value at the cursor; until there is a cursor, that is the average.
+ * @param {{cursor: import('@/domain/workout/charts/metricReadings').Cursor | null}} props
+ */
+export function ChartReader({
+  analysis,
+  metric,
+  readings,
+  ground,
+  axis,
+  selection,
+  stops,
+  cursor,
+  onCursor,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const { width, textScale } = usePlotSize();
-  const height = clamp(useWindowDimensions().height * 0.44, 220, 440);
+  const height = clamp(useWindowDimensions().height * 0.36, 220, 440);
   // The line under the value must not wrap, or the chart would jump under the finger.
   const { isCompact } = useLayoutMetrics();
-  const [share, setShare] = useState(null);
   const { sport } = analysis.summary;
 
   const range = useMemo(() => getChartRange(readings.values, metric, sport), [readings, metric, sport]);
@@ -40,7 +53,7 @@ export function ChartReader({ analysis, metric, readings, ground, axis, selectio
     return layOutPlot({ ...lines, range, metric, sport, format, width, height, textScale });
   }, [readings, ground, range, axis, metric, sport, format, width, height, textScale]);
 
-  const reading = share === null ? null : getReadingAt(readings, axis, share * readings.lengths[axis]);
+  const reading = cursor && readCursor(readings, cursor, axis);
   const value = format.metric(metric, reading ? reading.value : readings.average, sport);
   const time = format.duration(reading?.time);
   const distance = readings.distance && format.distance(reading?.distance, sport);
@@ -62,11 +75,14 @@ export function ChartReader({ analysis, metric, readings, ground, axis, selectio
         plot={plot}
         band={getSelectedBand(selection, analysis.track, axis)}
         reading={reading}
-        share={share}
-        onMove={setShare}
+        share={reading?.share ?? null}
+        onMove={(share) => onCursor({ axis, share })}
         label={t('charts:detail.spoken', { metric: metricName(t, metric, sport) })}
         valueText={reading ? spokenPlace : spokenAverage}
-      />
+      >
+        <StopMarks stops={stops} plot={plot} axis={axis} />
+      </ChartScrubber>
+      <StopKey stops={stops} />
     </Card>
   );
 }

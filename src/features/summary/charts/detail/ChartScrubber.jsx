@@ -23,7 +23,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
  * A chart that is read by dragging, by the arrow keys, or as a slider by a screen reader.
  * @param {{share: number | null, onMove: (share: number) => void}} props How far along the cursor is, 0 to 1
  */
-export function ChartScrubber({ plot, band, reading, share, onMove, label, valueText }) {
+export function ChartScrubber({ plot, band, reading, share, onMove, label, valueText, children }) {
   const moveTo = (next) => onMove(clamp(next, 0, 1));
   const follow = (event) => moveTo(event.nativeEvent.locationX / plot.right);
   const step = (name) => moveTo((share ?? 0) + MOVES[name]);
@@ -54,6 +54,7 @@ export function ChartScrubber({ plot, band, reading, share, onMove, label, value
       style={IN_A_BROWSER}
     >
       <Plot plot={plot} band={band} lineWidth={1.5}>
+        {children}
         {reading && <Path d={`M${x} 0V${plot.bottom}`} stroke={ink.full} />}
         {reading && reading.value !== null && (
           <Circle

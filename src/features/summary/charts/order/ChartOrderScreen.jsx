@@ -18,6 +18,7 @@ import { useChartOrder } from './useChartOrder';
 export function ChartOrderScreen({ navigation }) {
   const { t } = useTranslation();
   const order = useChartOrder();
+  const hiddenCharts = useSettingsSlice((settings) => settings.hiddenCharts);
   const change = useSettingsSlice((settings) => settings.change);
   const { isCompact } = useLayoutMetrics();
   const [news, setNews] = useState('');
@@ -38,6 +39,11 @@ export function ChartOrderScreen({ navigation }) {
     setNews(text);
   }
 
+  function show(metric, isShown) {
+    const others = hiddenCharts.filter((other) => other !== metric);
+    change({ hiddenCharts: isShown ? others : [...others, metric] });
+  }
+
   function renderItem({ item, drag, isActive }) {
     const index = order.indexOf(item);
     return (
@@ -46,6 +52,8 @@ export function ChartOrderScreen({ navigation }) {
         isFirst={index === 0}
         isLast={index === order.length - 1}
         isHeld={isActive}
+        isShown={!hiddenCharts.includes(item)}
+        onShow={(isShown) => show(item, isShown)}
         onGrab={drag}
         onMove={(by) => place(item, index + by)}
       />
@@ -59,6 +67,7 @@ export function ChartOrderScreen({ navigation }) {
         <DraggableFlatList
           testID="chart-order"
           data={order}
+          extraData={hiddenCharts}
           keyExtractor={(metric) => metric}
           renderItem={renderItem}
           onDragBegin={hapticTick}

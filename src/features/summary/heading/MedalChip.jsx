@@ -1,31 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RECORD_METRES } from '@/domain/records/distances';
 import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/layout/Card';
+import { ListRow } from '@/shared/components/layout/ListRow';
+import { RowGroup } from '@/shared/components/layout/RowGroup';
 import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, space } from '@/shared/theme';
+import { describeMedals } from './describeMedals';
 
-const proudestFirst = (a, b) =>
-  a.rank - b.rank || RECORD_METRES[b.distanceKey] - RECORD_METRES[a.distanceKey];
-
-/** The workout's proudest medal. It opens a sheet with all of them. */
-export function MedalChip({ medals }) {
+/** The workout's proudest medal. It opens a sheet with all of them, where a tap marks a medal's stretch. */
+export function MedalChip({ medals, onMark }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
+  const described = describeMedals(medals, format, t);
+  const names = described.map(({ name }) => name);
 
-  const names = [...medals].sort(proudestFirst).map(({ distanceKey, rank }) => {
-    const isNamed = distanceKey === 'half' || distanceKey === 'marathon';
-    const distance = isNamed
-      ? t(`summary:medal.distance.${distanceKey}`)
-      : format.roundDistance(RECORD_METRES[distanceKey], 'km').text;
-    return t(`summary:medal.rank${rank}`, { distance });
-  });
+  function mark(stretch) {
+    setOpen(false);
+    onMark(stretch);
+  }
 
   return (
     <>
@@ -45,14 +42,25 @@ export function MedalChip({ medals }) {
       </Tappable>
 
       <BottomSheet visible={isOpen} title={t('summary:medal.title')} onClose={() => setOpen(false)}>
-        <Card style={styles.list}>
-          {names.map((name) => (
-            <View key={name} style={styles.medal}>
-              <Icon name="medal" color={amber.deep} />
-              <AppText style={styles.name}>{name}</AppText>
-            </View>
+        <RowGroup>
+          {described.map(({ name, time, margin, spoken, stretch }) => (
+            <ListRow
+              key={name}
+              testID="medal-row"
+              aria-label={spoken}
+              description={margin}
+              onPress={() => mark(stretch)}
+            >
+              <View style={styles.medal}>
+                <AppText variant="strong" style={styles.name}>
+                  {name}
+                </AppText>
+                <AppText variant="statement">{time}</AppText>
+              </View>
+            </ListRow>
           ))}
-        </Card>
+        </RowGroup>
+        <AppText variant="small">{t('summary:medal.hint')}</AppText>
         <AppText variant="small">{t('summary:medal.rule')}</AppText>
       </BottomSheet>
     </>
@@ -71,6 +79,11 @@ const styles = StyleSheet.create({
     backgroundColor: amber.tint,
   },
   name: { flexShrink: 1 },
-  list: { gap: 12 },
-  medal: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  medal: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

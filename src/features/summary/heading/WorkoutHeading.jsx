@@ -13,8 +13,9 @@ import { useServices } from '@/state/slice';
 import { MedalChip } from './MedalChip';
 
 const ROOM_FOR_LONG_DAY = 385;
+const LONG_NAME = 24;
 
-export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
+export function WorkoutHeading({ entry, onNewer, onOlder, onMenu, onMark }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { now } = useServices();
@@ -24,6 +25,8 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
   const dayThisYear = room < ROOM_FOR_LONG_DAY ? format.shortDay : format.day;
   const day = (isThisYear ? dayThisYear : format.shortDayInYear)(start, utcOffsetMin);
 
+  const name = nameWorkout(entry, t);
+
   const origin = [
     format.time(start, utcOffsetMin),
     entry.sample ? t('common:sampleWorkouts') : entry.sourceName,
@@ -31,7 +34,7 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
   ];
 
   return (
-    <View>
+    <View style={styles.heading}>
       <View style={isCompact ? styles.stacked : styles.row}>
         <View style={!isCompact && styles.grown}>
           <AppText variant="label" testID="workout-date">
@@ -48,8 +51,13 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
 
       <View style={[styles.row, styles.wrapping]}>
         <View style={[styles.row, styles.name]}>
-          <AppText variant="title" role="heading" aria-level={1} style={styles.shrunk}>
-            {nameWorkout(entry, t)}
+          <AppText
+            variant={name.length > LONG_NAME ? 'statement' : 'pageTitle'}
+            role="heading"
+            aria-level={1}
+            style={styles.shrunk}
+          >
+            {name}
           </AppText>
           {entry.favourite && (
             <AccessibleGroup label={t('summary:favourite')}>
@@ -57,7 +65,7 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu }) {
             </AccessibleGroup>
           )}
         </View>
-        {entry.medals.length > 0 && <MedalChip medals={entry.medals} />}
+        {entry.medals.length > 0 && <MedalChip medals={entry.medals} onMark={onMark} />}
       </View>
     </View>
   );
@@ -68,6 +76,8 @@ function TurnButton({ onPress, ...button }) {
 }
 
 const styles = StyleSheet.create({
+  // Over the tall line of the figure below, which would take the medal's taps.
+  heading: { zIndex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   stacked: { flexDirection: 'column-reverse' },
   wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm, minHeight: 44 },
