@@ -1,8 +1,11 @@
 import { wrapDegrees } from '../geo';
-import { packLaps } from '../splits/laps';
+import { measureHalves } from './halves';
+import { packLaps } from './packedLaps';
 import { packOverviews } from './overviews';
 import { packProfile } from './distanceProfile';
 import { packRouteLine } from './routeLine';
+import { placeRests } from './spans';
+import { findStops } from './stops';
 
 /** Raise this when a change to the analysis makes cached details or summaries out of date. */
 export const ANALYSIS_VERSION = 2;
@@ -14,6 +17,7 @@ export const ANALYSIS_VERSION = 2;
 export function buildDetail(analysis) {
   const { summary, track, path, clock } = analysis;
   const [firstPause] = clock.pauses;
+  const rests = placeRests(analysis);
   return {
     sport: summary.sport,
     movingStart: summary.start + (firstPause?.[0] === 0 ? firstPause[1] * 1000 : 0),
@@ -22,6 +26,10 @@ export function buildDetail(analysis) {
     place: path && { lat: path.lat[0], lon: wrapDegrees(path.lon[0]) },
     profile: track && packProfile(analysis),
     laps: packLaps(analysis),
+    stops: findStops(analysis),
+    vehicles: analysis.vehicles,
+    rests,
+    halves: measureHalves(analysis, rests),
     route: path && packRouteLine(analysis),
     overviews: packOverviews(analysis),
   };

@@ -9,14 +9,16 @@ import { averageBetween } from '../analysis/timedSeries';
  * @property {number[]} distanceM
  * @property {number[]} activeS
  * @property {number[]} pausedS Since the start
- * @property {number[] | null} hr The mean since the mark before, and 0 where that is unknown
+ * @property {number[] | null} hr The mean since the mark before, and −1 where that is unknown
+ * @property {number[] | null} cyclePower Likewise
  * @property {number[] | null} heightM
  * @property {number[] | null} lat
  * @property {number[] | null} lon
  */
 
 /** Each column's precision when packed, in steps per unit. */
-const STEPS_PER_UNIT = { activeS: 100, pausedS: 1, hr: 10, heightM: 10, lat: 1e5, lon: 1e5 };
+const STEPS_PER_UNIT = { activeS: 100, pausedS: 1, hr: 10, cyclePower: 1, heightM: 10, lat: 1e5, lon: 1e5 };
+const MEAN_COLUMNS = ['hr', 'cyclePower'];
 const MOST_STRETCHES = 450;
 const LONGEST_EXACT_M = 1_000_000;
 const LONGEST_POOL_SWIM_M = 20_000;
@@ -61,10 +63,16 @@ export function packProfile(analysis) {
   const { summary, track, clock, path, series, relief } = analysis;
   const activeS = findActiveTimes(track, placeMarks(summary));
   const fixesS = path && clock.activeTimes(path.t);
+  const averageSinceMark = (metric) =>
+    series[metric] && [
+      -1,
+      ...averageBetween(series[metric], metric, activeS).means.map((mean) => (mean >= 0 ? mean : -1)),
+    ];
   const columns = {
     activeS,
     pausedS: sumPausesBefore(analysis, activeS),
-    hr: series.hr && [0, ...averageBetween(series.hr, 'hr', activeS).means.map((mean) => mean || 0)],
+    hr: averageSinceMark('hr'),
+    cyclePower: averageSinceMark('cyclePower'),
     heightM: relief && interpolateAt(relief.activeS, relief.heightM, activeS),
     lat: path && interpolateAt(fixesS, path.lat, activeS),
     lon: path && interpolateAt(fixesS, path.lon, activeS),
@@ -99,7 +107,10 @@ export function sliceProfile(profile, fromM, toM) {
   const marks = [fromM, ...around.slice(1, -1), toM];
   const cut = ([name, column]) => {
     const near = column?.slice(first, last + 1) ?? null;
-    return [name, near && name !== 'hr' ? Array.from(interpolateAt(around, near, marks)) : near];
+    return [
+      name,
+      near && !MEAN_COLUMNS.includes(name) ? Array.from(interpolateAt(around, near, marks)) : near,
+    ];
   };
   return Object.fromEntries(Object.entries(profile).map(cut));
 }

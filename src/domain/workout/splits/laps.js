@@ -1,59 +1,9 @@
 import { METRES_IN } from '@/domain/measures';
-import { interpolateAt } from '../columns';
-import { averageBetween } from '../analysis/timedSeries';
-import { sumPausesBefore } from '../detail/distanceProfile';
+import { areLapsOf, unpackLaps } from '../detail/packedLaps';
+import { findIntervals } from '../story/intervals';
 import { measureBetween, rankRows } from './splits';
 
-const MOST_LAPS = 200;
-/** Stopping a watch often leaves a last lap of a moment. */
-const SHORTEST_LAP_S = 2;
 const SHORTEST_RANKED_M = 50;
-
-const toTenths = (value) => Math.round(value * 10) / 10;
-
-/** Whether the watch only marked each kilometre or mile, which the splits show already. */
-function areJustSplits(lengthsM) {
-  return [METRES_IN.km, METRES_IN.mi].some((unitM) =>
-    lengthsM.every(
-      (length, k) => length < unitM * 1.02 && (length > unitM * 0.98 || k === lengthsM.length - 1),
-    ),
-  );
-}
-
-/** The source's figure, unless the points put it at under half or over twice that. */
-const preferStated = (stated, measured) =>
-  stated > measured / 2 && stated < measured * 2 ? stated : measured;
-
-/** @returns {import('../shapes').PackedLap[]} Empty where the laps add nothing to the splits */
-export function packLaps(analysis) {
-  const { track, clock, series } = analysis;
-  const laps = analysis.laps
-    .filter((lap) => lap.endS - lap.startS >= SHORTEST_LAP_S && Number.isFinite(lap.startS))
-    .sort((a, b) => a.startS - b.startS);
-  if (laps.length < 2 || laps.length > MOST_LAPS) return [];
-
-  const edgesS = clock.activeTimes(
-    laps.flatMap((lap, k) => [lap.startS, Math.min(lap.endS, laps[k + 1]?.startS ?? Infinity)]),
-  );
-  const edgesM = track && interpolateAt(track.activeS, track.distanceM, edgesS);
-  const pausedS = sumPausesBefore(analysis, edgesS);
-  const hr = series.hr && averageBetween(series.hr, 'hr', edgesS).means;
-  const packed = laps.map((lap, k) => {
-    const measureLap = (edges) => edges[2 * k + 1] - edges[2 * k];
-    const statedM = lap.distanceM > 0 && lap.distanceM < Infinity ? lap.distanceM : 0;
-    const isStill = lap.distanceM === 0 && laps.some((other) => other.distanceM > 0);
-    return [
-      edgesM ? Math.round(edgesM[2 * k]) : null,
-      edgesM ? Math.round(edgesM[2 * k + 1]) : null,
-      toTenths(edgesM && !isStill ? preferStated(statedM, measureLap(edgesM)) : statedM),
-      toTenths(preferStated(lap.activeSeconds, measureLap(edgesS))),
-      Math.round(measureLap(pausedS)),
-      toTenths(hr?.[2 * k]) || null,
-      lap.rest ? 1 : 0,
-    ];
-  });
-  return areJustSplits(packed.map((lap) => lap[2])) ? [] : packed;
-}
 
 const UNPLACED = {
   bearingDeg: null,
@@ -61,21 +11,25 @@ const UNPLACED = {
   wind: null,
   windComponentMs: null,
   tempC: null,
+  climbM: null,
+  inVehicle: false,
 };
 
 /**
  * The workout's own laps. Without a track, their `fromM` and `toM` are null.
- * @returns {import('./splits').Split[]} Empty where it has none, or they are just kilometres or miles
+ * @returns {import('./splits').Split[]} Empty where it has none, or they only repeat the splits
  */
-export function buildLapRows(detail, { hours }) {
-  const rows = detail.laps.map(([fromM, toM, distanceM, seconds, pausedS, hrAvg, rest]) => ({
-    ...(fromM === null ? { fromM, toM, ...UNPLACED } : measureBetween(detail, fromM, toM, hours)),
-    distanceM,
-    seconds,
-    pausedS,
-    hrAvg,
+export function buildLapRows(detail, { unitM = METRES_IN.km, hours }) {
+  const laps = unpackLaps(detail);
+  const intervals = findIntervals(detail);
+  if (!intervals && areLapsOf(laps, unitM)) return [];
+  const recoveries = new Set(intervals?.reps.flatMap((rep) => rep.recovery?.lapIndexes ?? []));
+  const rows = laps.map((lap, k) => ({
+    ...(lap.fromM === null ? UNPLACED : measureBetween(detail, lap.fromM, lap.toM, hours)),
+    ...lap,
+    restS: 0,
     isWhole: true,
-    rest: rest === 1,
+    rest: lap.rest || recoveries.has(k),
   }));
   return rankRows(rows, (row) => !row.rest && row.distanceM >= SHORTEST_RANKED_M);
 }

@@ -1,6 +1,7 @@
 import { lastItem } from '../columns';
 import { measureLine } from '../geo';
 import { sliceProfile, unpackProfile } from '../detail/distanceProfile';
+import { sumOverlaps } from '../detail/spans';
 import { hasWind, findHourAt, resolveWind } from './wind';
 
 /**
@@ -8,12 +9,18 @@ import { hasWind, findHourAt, resolveWind } from './wind';
  * @property {number} index From 1
  * @property {number} fromM
  * @property {number} toM
+ * @property {number} fromS Active seconds
+ * @property {number} toS
  * @property {number} distanceM Its true length
  * @property {number} seconds Active time
- * @property {number | null} speedMs Null if it has no length or took no time
+ * @property {number} restS The part of it spent at a pool's wall
+ * @property {number | null} speedMs Without that rest. Null if it has no length or took no time
  * @property {boolean} isWhole False for a short last split
  * @property {number} pausedS
  * @property {number | null} hrAvg
+ * @property {number | null} powerW
+ * @property {number | null} climbM From its start to its end; a drop is negative
+ * @property {boolean} inVehicle Some of it was driven
  * @property {number | null} bearingDeg From its first point to its last
  * @property {boolean} changesDirection Its ends are less than half its length apart
  * @property {import('./wind').Wind | null} wind
@@ -28,15 +35,17 @@ import { hasWind, findHourAt, resolveWind } from './wind';
 const NO_LENGTH_M = 1;
 const SHORTEST_RANKED = 1 / 5;
 const MOST_SPLITS = 5000;
+/** A drive's ends are known to a sample or two, so less than this does not make a split driven. */
+const LEAST_DRIVEN_M = 25;
 
-function averageHeartRate({ hr, activeS }) {
-  let [beats, seconds] = [0, 0];
-  for (let i = 1; i < (hr?.length ?? 0); i++) {
-    if (hr[i] <= 0) continue;
-    beats += hr[i] * (activeS[i] - activeS[i - 1]);
+function averageByTime(means, activeS) {
+  let [total, seconds] = [0, 0];
+  for (let i = 1; i < (means?.length ?? 0); i++) {
+    if (means[i] < 0) continue;
+    total += means[i] * (activeS[i] - activeS[i - 1]);
     seconds += activeS[i] - activeS[i - 1];
   }
-  return seconds > 0 ? beats / seconds : null;
+  return seconds > 0 ? total / seconds : null;
 }
 
 /** The weather at the middle of a part of the profile. */
@@ -48,7 +57,9 @@ export function findHourDuring({ activeS, pausedS }, detail, hours) {
 /** Time, heart rate, bearing and weather between two distances. */
 export function measureBetween(detail, fromM, toM, hours) {
   const part = sliceProfile(unpackProfile(detail), fromM, toM);
-  const { lat, lon } = part;
+  const { activeS, heightM, lat, lon } = part;
+  const { rests = [], vehicles = [] } = detail;
+  const [fromS, toS] = [activeS[0], lastItem(activeS)];
   const line = lat && measureLine({ lat: lat[0], lon: lon[0] }, { lat: lastItem(lat), lon: lastItem(lon) });
   const bearingDeg = line?.lengthM >= NO_LENGTH_M ? line.bearingDeg : null;
   const hour = findHourDuring(part, detail, hours);
@@ -56,10 +67,16 @@ export function measureBetween(detail, fromM, toM, hours) {
   return {
     fromM,
     toM,
+    fromS,
+    toS,
     distanceM: toM - fromM,
-    seconds: lastItem(part.activeS) - part.activeS[0],
+    seconds: toS - fromS,
+    restS: sumOverlaps(rests, fromS, toS),
     pausedS: lastItem(part.pausedS) - part.pausedS[0],
-    hrAvg: averageHeartRate(part),
+    hrAvg: averageByTime(part.hr, activeS),
+    powerW: averageByTime(part.cyclePower, activeS),
+    climbM: heightM && lastItem(heightM) - heightM[0],
+    inVehicle: sumOverlaps(vehicles, fromM, toM) > Math.min(LEAST_DRIVEN_M, (toM - fromM) / 2),
     bearingDeg,
     changesDirection: bearingDeg !== null && line.lengthM < (toM - fromM) / 2,
     wind,
@@ -73,9 +90,11 @@ export function rankRows(rows, counts) {
   const timed = rows.map((row, k) => ({
     ...row,
     index: k + 1,
-    speedMs: row.seconds > 0 && row.distanceM > 0 ? row.distanceM / row.seconds : null,
+    speedMs: row.seconds > row.restS && row.distanceM > 0 ? row.distanceM / (row.seconds - row.restS) : null,
   }));
-  const bySpeed = timed.filter((row) => row.speedMs && counts(row)).sort((a, b) => a.speedMs - b.speedMs);
+  const bySpeed = timed
+    .filter((row) => row.speedMs && !row.inVehicle && counts(row))
+    .sort((a, b) => a.speedMs - b.speedMs);
   const [slowest, fastest] = [bySpeed[0], lastItem(bySpeed)];
   const differ = fastest?.speedMs > slowest?.speedMs * 1.002;
   return timed.map((row) => ({

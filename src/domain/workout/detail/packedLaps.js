@@ -1,0 +1,117 @@
+import { bisectLeft, bisectRight } from 'd3-array';
+import { METRIC_TRAITS } from '@/domain/metrics';
+import { averageBetween } from '../analysis/timedSeries';
+import { interpolateAt, memoiseByRef } from '../columns';
+import { sumPausesBefore } from './distanceProfile';
+import { toTenths } from './spans';
+
+/**
+ * @typedef {object} MeasuredLap A WorkoutDetail holds each as an array, in the order of `FIELDS`.
+ * @property {number | null} fromM Null without a track
+ * @property {number | null} toM
+ * @property {number} fromS Active seconds
+ * @property {number} toS
+ * @property {number} distanceM The source's own where it is believable, like `seconds`
+ * @property {number} seconds
+ * @property {number} pausedS
+ * @property {boolean} rest The source marks it as a recovery
+ * @property {number | null} hrAvg
+ * @property {number | null} hrLow
+ * @property {number | null} hrPeak
+ * @property {number | null} powerW
+ * @property {number | null} cadence
+ */
+
+const FIELDS = [
+  'fromM',
+  'toM',
+  'fromS',
+  'toS',
+  'distanceM',
+  'seconds',
+  'pausedS',
+  'rest',
+  'hrAvg',
+  'hrLow',
+  'hrPeak',
+  'powerW',
+  'cadence',
+];
+const MOST_LAPS = 200;
+/** Stopping a watch often leaves a last lap of a moment. */
+const SHORTEST_LAP_S = 2;
+
+/** The metrics that a lap's `powerW` and `cadence` are. */
+export const getLapMetrics = (sport) =>
+  sport === 'cycle'
+    ? { powerW: 'cyclePower', cadence: 'cycleCadence' }
+    : { powerW: 'runPower', cadence: 'cadence' };
+
+/** The source's figure, unless the points put it at under half or over twice that. */
+const preferStated = (stated, measured) =>
+  stated > measured / 2 && stated < measured * 2 ? stated : measured;
+
+function findPulseRange({ activeS, v }, fromS, toS) {
+  const { low, high } = METRIC_TRAITS.hr;
+  let [hrLow, hrPeak] = [Infinity, 0];
+  for (let i = bisectLeft(activeS, fromS), end = bisectRight(activeS, toS); i < end; i++) {
+    const value = v[i];
+    if (value < hrLow && value >= low) hrLow = value;
+    if (value > hrPeak && value <= high) hrPeak = value;
+  }
+  return hrLow <= hrPeak && { hrLow: Math.round(hrLow), hrPeak: Math.round(hrPeak) };
+}
+
+/** Packs the workout's own laps for a WorkoutDetail. One lap says nothing, and is left out. */
+export function packLaps(analysis) {
+  const { summary, track, clock, series } = analysis;
+  const laps = analysis.laps
+    .filter((lap) => lap.endS - lap.startS >= SHORTEST_LAP_S && Number.isFinite(lap.startS))
+    .sort((a, b) => a.startS - b.startS);
+  if (laps.length < 2 || laps.length > MOST_LAPS) return [];
+
+  const edgesS = clock.activeTimes(
+    laps.flatMap((lap, k) => [lap.startS, Math.min(lap.endS, laps[k + 1]?.startS ?? Infinity)]),
+  );
+  const edgesM = track && interpolateAt(track.activeS, track.distanceM, edgesS);
+  const pausedS = sumPausesBefore(analysis, edgesS);
+  const metrics = getLapMetrics(summary.sport);
+  const [hr, power, cadence] = ['hr', metrics.powerW, metrics.cadence].map(
+    (metric) => series[metric] && averageBetween(series[metric], metric, edgesS).means,
+  );
+  return laps.map((lap, k) => {
+    const [from, to] = [2 * k, 2 * k + 1];
+    const measureLap = (edges) => edges[to] - edges[from];
+    const statedM = lap.distanceM > 0 && lap.distanceM < Infinity ? lap.distanceM : 0;
+    const isStill = lap.distanceM === 0 && laps.some((other) => other.distanceM > 0);
+    const measured = {
+      ...(edgesM && { fromM: Math.round(edgesM[from]), toM: Math.round(edgesM[to]) }),
+      fromS: toTenths(edgesS[from]),
+      toS: toTenths(edgesS[to]),
+      distanceM: toTenths(edgesM && !isStill ? preferStated(statedM, measureLap(edgesM)) : statedM),
+      seconds: toTenths(preferStated(lap.activeSeconds, measureLap(edgesS))),
+      pausedS: Math.round(measureLap(pausedS)),
+      rest: lap.rest ? 1 : 0,
+      hrAvg: toTenths(hr?.[from]) || null,
+      ...(hr && findPulseRange(series.hr, edgesS[from], edgesS[to])),
+      powerW: Math.round(power?.[from]) || null,
+      cadence: Math.round(cadence?.[from]) || null,
+    };
+    return FIELDS.map((name) => measured[name] ?? null);
+  });
+}
+
+/** @type {(detail: import('../shapes').WorkoutDetail) => MeasuredLap[]} */
+export const unpackLaps = memoiseByRef((detail) =>
+  detail.laps.map((packed) => {
+    const lap = Object.fromEntries(FIELDS.map((name, k) => [name, packed[k]]));
+    return { ...lap, rest: lap.rest === 1 };
+  }),
+);
+
+/** Whether a watch did no more than mark each `unitM`. */
+export const areLapsOf = (laps, unitM) =>
+  laps.every(
+    ({ distanceM, rest }, k) =>
+      !rest && distanceM < unitM * 1.02 && (distanceM > unitM * 0.98 || k === laps.length - 1),
+  );
