@@ -14,6 +14,10 @@ const HELPFUL_WIND_MS = 3;
 const HOMEWARD_SHARE = 0.75;
 const COMPASS_STEP_DEG = 45;
 
+const calculateRank = ({ score, cautions }) =>
+  cautions.reduce((rank, name) => rank - RANK_COSTS[name], score);
+const isUsable = (hour) => hour.score !== null && !hour.weather.thunder;
+
 /** The quarter hours from `now` to the end of tomorrow, each with its day and the hour that it lies in. */
 function listQuarters(hours, { now, wakingHours, zone }) {
   const lastDay = dayNumber(now, zone) + 1;
@@ -51,7 +55,7 @@ function buildOuting(quarters, { activity, minutes }) {
     end: start + lengthMs,
     tomorrow,
     score,
-    rank: cautions.reduce((rank, name) => rank - RANK_COSTS[name], score),
+    rank: calculateRank({ score, cautions }),
     cautions,
     feelsC: coldest <= COLD_FEELS_C ? coldest : Math.max(...feels),
     rainChance: Math.max(...hours.map((hour) => hour.weather.rainChance)),
@@ -60,11 +64,9 @@ function buildOuting(quarters, { activity, minutes }) {
   };
 }
 
-const hasThunder = (span) => span.some(({ hour }) => hour.weather.thunder);
-const isScored = (span) => span.every(({ hour }) => hour.score !== null);
-
 function findObstacle(spans, { minutes, wakingHours }, isTomorrow) {
-  if (spans.length > 0) return spans.some(hasThunder) ? 'thunder' : 'noForecast';
+  if (spans.length > 0)
+    return spans.flat().some(({ hour }) => hour.weather.thunder) ? 'thunder' : 'noForecast';
   return isTomorrow || minutes > wakingHours.toMin - wakingHours.fromMin ? 'tooLong' : 'tooLate';
 }
 
@@ -76,10 +78,15 @@ function adviseDay(bothDays, wish, isTomorrow) {
     .map((_, index) => quarters.slice(index, index + length))
     .filter((span) => span.length === length && span.every(({ isAwake }) => isAwake));
   const outings = spans
-    .filter((span) => isScored(span) && !hasThunder(span))
+    .filter((span) => span.every(({ hour }) => isUsable(hour)))
     .map((span) => buildOuting(span, wish));
   if (outings.length === 0) return { outing: null, obstacle: findObstacle(spans, wish, isTomorrow) };
   return { outing: outings.reduce((best, each) => (each.rank > best.rank ? each : best)), obstacle: null };
+}
+
+function isNowBest([current, ...later], outing) {
+  if (!outing || !isUsable(current)) return false;
+  return [outing, ...later.filter(isUsable)].every((other) => calculateRank(current) > calculateRank(other));
 }
 
 /**
@@ -102,5 +109,6 @@ export function adviseOuting(outlook, { wakingHours = DEFAULT_WAKING_HOURS, zone
     tomorrow,
     outing: today.outing ?? tomorrow.outing,
     tomorrowIsBetter: tomorrow.outing?.rank >= today.outing?.rank + CLEARLY_BETTER,
+    nowIsBest: isNowBest(outlook.today.hours, today.outing),
   };
 }

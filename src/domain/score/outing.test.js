@@ -65,6 +65,17 @@ describe('when to go', () => {
     expect(adviseAt('23:00', { 32: scoring(10) }).tomorrowIsBetter).toBe(false);
   });
 
+  test('now is the best left if it beats every safe hour to come, and the outing does not fit into it', () => {
+    const isNowBest = (...request) => adviseAt(...request).nowIsBest;
+    expect(isNowBest('12:31', { 12: scoring(10) })).toBe(true);
+    expect(isNowBest('12:31', { 12: scoring(10), 15: scoring(10, { thunder: true }) })).toBe(true);
+    expect(isNowBest('12:00', { 12: scoring(10) })).toBe(false);
+    expect(isNowBest('12:31', { 12: scoring(10), 18: scoring(10) }, { minutes: 90 })).toBe(false);
+    expect(isNowBest('12:31', { 12: scoring(10, { thunder: true }) })).toBe(false);
+    expect(isNowBest('05:31', { 5: scoring(7, { daylight: false }) })).toBe(false);
+    expect(isNowBest('22:31', { 22: scoring(10) })).toBe(false);
+  });
+
   test('it gives the temperature to dress for, and the highest chance of rain', () => {
     const outingIn = (hours) => adviseAt('09:00', hours, { minutes: 120 }).outing;
     expect(outingIn({ 12: { feelsC: 4 }, 13: { feelsC: 2, rainChance: 0.3 } })).toMatchObject({

@@ -81,12 +81,7 @@ export function buildOutlook(forecast, activity, now, zone = deviceZone) {
     dayNumber(soon, zone) > thisDay ? [] : todayHours.filter((hour) => addHours(hour.start, 1) > soon);
   const today = buildDayOutlook(todayHours, left, { day: thisDay, tomorrow: false, zone });
   const tomorrow = buildDayOutlook(tomorrowHours, tomorrowHours, { day: thisDay + 1, tomorrow: true, zone });
-  return {
-    today,
-    tomorrow,
-    best: today.best ?? tomorrow.best,
-    nowIsBest: today.best !== null && todayHours[0].score > today.best.score,
-  };
+  return { today, tomorrow, best: today.best ?? tomorrow.best };
 }
 
 /** Every hour from the current one to the end of tomorrow. */

@@ -61,13 +61,6 @@ describe('the day line', () => {
     const { best } = outlookAt('23:35', { 47: 1 });
     expect([read(best), best.isWholeDay]).toEqual(['tomorrow 00:00–23:00 6', false]);
   });
-
-  test('an hour that no longer counts can still be the best left', () => {
-    expect(outlookAt('12:31', { 12: 10 }).nowIsBest).toBe(true);
-    expect(outlookAt('12:29', { 12: 10 }).nowIsBest).toBe(false);
-    expect(outlookAt('12:31', { 12: 10, 18: 10 }).nowIsBest).toBe(false);
-    expect(outlookAt('23:31', { 23: 10 }).nowIsBest).toBe(false);
-  });
 });
 
 test('each run of hours with thunder is one storm', () => {

@@ -61,7 +61,6 @@ export const DEFAULT_WAKING_HOURS = { fromMin: 6 * 60, toMin: 22 * 60 };
  * @property {DayOutlook} today From the current hour to midnight
  * @property {DayOutlook} tomorrow
  * @property {TimeWindow | null} best The day line's window: today's, or tomorrow's if no hour is left today
- * @property {boolean} nowIsBest The current hour beats today's window, but too little of it is left to count
  *
  * @typedef {{fromMin: number, toMin: number}} WakingHours On the wall clock, in minutes after midnight
  *
@@ -85,6 +84,7 @@ export const DEFAULT_WAKING_HOURS = { fromMin: 6 * 60, toMin: 22 * 60 };
  * @property {DayAdvice} tomorrow
  * @property {Outing | null} outing Today's, or tomorrow's if none is left
  * @property {boolean} tomorrowIsBetter
+ * @property {boolean} nowIsBest The current hour ranks above all that follow today, but is too short for the outing
  *
  * @typedef {object} SunEvent
  * @property {'sunrise' | 'sunset'} name

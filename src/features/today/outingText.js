@@ -67,15 +67,8 @@ export function describeObstacles(advice, days) {
 export const describeStorms = (storms, isTomorrow) =>
   t(`today:go.storms.${nameDay(isTomorrow)}`, { ranges: storms.map(formatRange).join(', ') });
 
-/**
- * Null unless the rest of this hour beats all that follows, and is safe.
- * @param {Outlook} outlook
- */
-export function describeNowAsBest({ nowIsBest, today }) {
-  const [{ start, score, cautions }] = today.hours;
-  if (!nowIsBest || cautions.includes('thunder')) return null;
-  return t('today:go.nowIsBest', { score, time: currentFormat().time(start + HOUR_MS) });
-}
+export const describeNowAsBest = ({ start, score }) =>
+  t('today:go.nowIsBest', { score, time: currentFormat().time(start + HOUR_MS) });
 
 /**
  * The day's longest run at its top score, with its cautions, or why there is none.
@@ -86,7 +79,8 @@ export function describeDayLine(outlook, day) {
   const { best, hours } = outlook[day];
   if (!best) return t('today:dayLine.none');
   const values = { range: formatRange(best), score: best.score };
-  const span = day === 'today' && outlook.nowIsBest ? 'later' : day;
+  // The current hour can score higher, when too little of it is left to count.
+  const span = hours[0].score > best.score ? 'later' : day;
   return joinSentences([
     best.isWholeDay ? t(`today:dayLine.wholeDay.${day}`, values) : t(`today:dayLine.hours.${span}`, values),
     ...best.cautions.map((name) =>

@@ -75,7 +75,9 @@ test('acceptance 9: at 23:30 the day line says tomorrow, over tomorrow’s hours
 describe('the score card', () => {
   test('says what is good about a 10, and credits the service', async () => {
     await openToday();
-    expect(screen.getByTestId('score-now')).toHaveTextContent(/Good to go.*Feels like 14°, with a wind of 11 km\/h/);
+    expect(screen.getByTestId('score-now')).toHaveTextContent(
+      /Good to go.*Feels like 14°, with a wind of 11 km\/h/,
+    );
     expect(screen.queryByText('Heat')).toBeNull();
     expect(screen.getByText('Worked out from Apple Weather data, which was modified.')).toBeOnTheScreen();
   });
@@ -87,13 +89,16 @@ describe('the score card', () => {
     ).toBeOnTheScreen();
     expect(
       screen.getByLabelText(
-        'Wind: 6.0 metres per second from the south-west, gusts 16.0 metres per second. Costs 2 points.',
+        'Wind: 6.0 meters per second from the south-west, gusts 16.0 meters per second. Costs 2 points.',
       ),
     ).toBeOnTheScreen();
   });
 
   test.each([
-    [{ windMs: 5.2, gustMs: 8.8 }, /^9NowGood, a little windy.*Wind 5.2 m.s .19 km.h. from SW, gusts 8.8 m.s−1$/],
+    [
+      { windMs: 5.2, gustMs: 8.8 },
+      /^9NowGood, a little windy.*Wind 5.2 m.s .19 km.h. from SW, gusts 8.8 m.s−1$/,
+    ],
     [{ feelsC: 23, windMs: 6, rainChance: 0.35 }, /^7NowFair, a bit of everything.*−1.*−1.*−1$/],
     [{ feelsC: 38 }, /^4NowTough in this heat.*−6$/],
     [{ feelsC: -18 }, /^10NowFine, but freezing.*watch for ice.$/],
@@ -130,7 +135,9 @@ describe('the score card', () => {
 
 describe('when to go', () => {
   const listChosenHours = () =>
-    screen.getAllByRole('button', { name: /Time to go$/ }).map((hour) => within(hour).getByText(/:00$/).props.children);
+    screen
+      .getAllByRole('button', { name: /Time to go$/ })
+      .map((hour) => within(hour).getByText(/:00$/).props.children);
 
   test('on a winter morning it is in daylight, back before sunset, and into the wind first', async () => {
     const winterDay = (hour) => ({
@@ -146,9 +153,13 @@ describe('when to go', () => {
     });
     await press('button', 'for 60 min');
     await press('radio', '90 min');
-    expect(card()).toHaveTextContent(/15:00–16:30 scores 9Feels like 4°, and dry. You are back before sunset at 16:4\d/);
+    expect(card()).toHaveTextContent(
+      /15:00–16:30 scores 9Feels like 4°, and dry. You are back before sunset at 16:4\d/,
+    );
     expect(card()).toHaveTextContent(/Head north-east for a tailwind home/);
-    expect(screen.getByTestId('day-line')).toHaveTextContent('Highest score: 10 for 23:00–00:00. With frost. In the dark.');
+    expect(screen.getByTestId('day-line')).toHaveTextContent(
+      'Highest score: 10 for 23:00–00:00. With frost. In the dark.',
+    );
     expect(listChosenHours()).toEqual(['15:00', '16:00']);
   });
 
@@ -175,7 +186,9 @@ describe('when to go', () => {
 
   test('thunder all day is said, and nothing is offered', async () => {
     await openToday({ changeAt: () => ({ thunder: true }) });
-    expect(card()).toHaveTextContent(/No time to suggestThunder leaves no gap long enough today.*enough tomorrow/);
+    expect(card()).toHaveTextContent(
+      /No time to suggestThunder leaves no gap long enough today.*enough tomorrow/,
+    );
     expect(screen.queryAllByRole('button', { name: /Time to go$/ })).toEqual([]);
   });
 
@@ -198,7 +211,9 @@ describe('when to go', () => {
 
   test('a range has no place to break inside a time', async () => {
     await openToday({ locale: 'en-US' });
-    expect(screen.getByText(/PM scores 10$/).props.children).toMatch(/^2:15[\u00a0\u202f]PM–3:15[\u00a0\u202f]PM /);
+    expect(screen.getByText(/PM scores 10$/).props.children).toMatch(
+      /^2:15[\u00a0\u202f]PM–3:15[\u00a0\u202f]PM /,
+    );
   });
 });
 
@@ -206,7 +221,9 @@ test('switching activity, day or hour calls no service, and the activity is reme
   const backend = memoryBackend();
   const { forecast } = await openToday({ backend, changeAt: (hour) => hour < 24 && { feelsC: 31 } });
   await press('tab', 'Ride');
-  expect(card()).toHaveTextContent(/14:15–15:15 scores 8.*Tomorrow is better: 06:00–07:00 scores 10.*8 for 14:00–00:00/);
+  expect(card()).toHaveTextContent(
+    /14:15–15:15 scores 8.*Tomorrow is better: 06:00–07:00 scores 10.*8 for 14:00–00:00/,
+  );
   await press('button', 'See tomorrow');
   expect(card()).toHaveTextContent(/06:00–07:00 tomorrow scores 10.*All of tomorrow scores 10/);
   expect(card()).not.toHaveTextContent(/better|14:15/);

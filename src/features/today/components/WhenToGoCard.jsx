@@ -34,7 +34,6 @@ export function WhenToGoCard({ outlook, advice, day, activity, place }) {
   const daysTried = isToday && !advice.today.outing ? ['today', 'tomorrow'] : [day];
   const obstacles = describeObstacles(advice, daysTried);
   const { storms } = outlook[outing?.tomorrow ? 'tomorrow' : day];
-  const nowAsBest = isToday && describeNowAsBest(outlook);
   const hasHeading = Boolean(outing) && outing.headingDeg !== null;
 
   return (
@@ -57,17 +56,15 @@ export function WhenToGoCard({ outlook, advice, day, activity, place }) {
           <CautionLine caution="thunder" text={describeStorms(storms, outing?.tomorrow ?? !isToday)} />
         )}
       </View>
+      {isToday && advice.nowIsBest && <Note icon="clock">{describeNowAsBest(outlook.today.hours[0])}</Note>}
       {hasHeading && (
         <Note icon="arrow" turnDeg={outing.headingDeg}>
           {t(`today:go.head.${format.compass(outing.headingDeg).point}`)}
         </Note>
       )}
       {isToday && advice.tomorrowIsBetter && (
-        <Note icon="sun">
-{describeBetterTomorrow(advice.tomorrow.outing)}
-        </Note>
+        <Note icon="sun">{describeBetterTomorrow(advice.tomorrow.outing)}</Note>
       )}
-      {nowAsBest && <Note icon="clock">{nowAsBest}</Note>}
       <View testID="day-line" style={styles.note}>
         <AppText variant="small" style={styles.words}>
           {describeDayLine(outlook, day)}
@@ -95,7 +92,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  answer: { gap: space.xs, paddingBottom: 12 },
+  answer: { gap: 6, paddingBottom: 12 },
   note: {
     flexDirection: 'row',
     alignItems: 'center',
