@@ -105,7 +105,7 @@ test('the browser’s own location is asked for, and a refusal has a way forward
   await context.grantPermissions(['geolocation']);
   await page.getByRole('button', { name: 'Retry' }).tap();
   await expect(page.getByTestId('day-line')).toBeVisible();
-  expect(await page.evaluate(() => localStorage.getItem('user/forecast'))).toContain(
-    '"lat":52.36,"lon":4.87',
-  );
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('user/forecast') ?? ''))
+    .toContain('"lat":52.36,"lon":4.87');
 });
