@@ -23,7 +23,7 @@ const ROUNDING = 1e-6;
  * @property {number} seconds
  * @property {number} metres
  * @property {number} step Equals the number of steps once the plan is finished
- * @property {number} done Of the step, in its own measure
+ * @property {number} done Of the step, in its own measure; seconds if it is open
  * @property {{at: number, speed: number | null, hr: number | null}[]} readings
  * @property {number} settlingUntil
  * @property {number} quietUntil
@@ -53,8 +53,8 @@ function calculateNeedle(progress, band) {
   if (reading === null) return { reading, zone: null, needle: null };
   const lean = (edge) =>
     LEAST_LEAN + (1 - LEAST_LEAN) * Math.min(1, Math.abs(reading - edge) / (edge * FULL_LEAN_AT));
-  if (reading < band.low - ROUNDING) return { reading, zone: 'low', needle: -lean(band.low) };
-  if (reading > band.high + ROUNDING) return { reading, zone: 'high', needle: lean(band.high) };
+  if (reading < (band.low ?? -Infinity) - ROUNDING) return { reading, zone: 'low', needle: -lean(band.low) };
+  if (reading > (band.high ?? Infinity) + ROUNDING) return { reading, zone: 'high', needle: lean(band.high) };
   return { reading, zone: 'in', needle: 0 };
 }
 
@@ -110,12 +110,20 @@ export const skipStep = (steps, progress) =>
 
 /** What the watch's pages show. `needle` runs from −1 (left) through 0 (up) to 1, and is null at rest. */
 export function getGuidance(steps, progress) {
-  const { block = null, repeat = null, repeats = null } = steps[progress.step] ?? {};
+  const {
+    block = null,
+    repeat = null,
+    repeats = null,
+    round = null,
+    rounds = null,
+  } = steps[progress.step] ?? {};
   return {
     finished: !block,
     block,
     repeat,
     repeats,
+    round,
+    rounds,
     left: block && block.measure !== 'open' ? block.amount - progress.done : null,
     next: steps[progress.step + 1]?.block ?? null,
     ...calculateNeedle(progress, block?.band),

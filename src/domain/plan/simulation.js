@@ -7,6 +7,14 @@ const USUAL_HR = { warmup: 125, work: 165, recovery: 135, cooldown: 120 };
 /** The most effort goes this share beyond the band, which is enough to lay the needle flat. */
 const OVERSHOOT = 0.2;
 
+/** A one-sided target is simulated as a band this much of its edge wide. */
+const ONE_SIDED_WIDTH = 0.06;
+
+const closeBand = ({ low, high }) => ({
+  low: low ?? high * (1 - ONE_SIDED_WIDTH),
+  high: high ?? low * (1 + ONE_SIDED_WIDTH),
+});
+
 function simulateReading({ low, high }, effort, second) {
   const [middle, reach] = [(low + high) / 2, (high - low) / 2];
   // Raw readings jitter, which is what the smoothing is for.
@@ -21,7 +29,7 @@ function simulateReading({ low, high }, effort, second) {
  */
 export function simulateTick({ kind, band }, sport, effort, second) {
   const getBand = (metric, usual) =>
-    band?.metric === metric ? band : { low: usual * 0.98, high: usual * 1.02 };
+    band?.metric === metric ? closeBand(band) : { low: usual * 0.98, high: usual * 1.02 };
   const speed = simulateReading(getBand('speed', getUsualSpeed(kind, sport)), effort, second);
   return {
     seconds: 1,

@@ -1,51 +1,52 @@
-import { METRES_IN } from '../measures';
+import { groupIntoSets, tallyBlocks } from './sets';
+import { closeEnds, toSpeedBand } from './targets';
 
-/** @typedef {{low: number, high: number}} Span Exact where both ends are equal, else an estimate */
+/**
+ * @typedef {object} PlanTotals
+ * @property {number} steps
+ * @property {{low: number, high: number} | null} seconds Of the steps that can be timed; null if none can
+ * @property {boolean} isEstimate The time counts a distance at its target
+ * @property {number} openSteps Steps that end with a tap, which no other total counts
+ * @property {number} untimedMetres Distance with no pace or speed, which the time leaves out
+ * @property {number} workMetres Of the work that goes by distance
+ * @property {number} workSeconds Of the work that goes by time
+ */
 
-const KMH_IN_MPS = 3.6;
-
-/** @returns {Span | null} A pace or speed target in metres a second */
-export function toSpeedBand({ targetKind, targetLow, targetHigh }) {
-  if (targetKind === 'pace') return { low: METRES_IN.km / targetHigh, high: METRES_IN.km / targetLow };
-  if (targetKind === 'speed') return { low: targetLow / KMH_IN_MPS, high: targetHigh / KMH_IN_MPS };
-  return null;
-}
-
-/** @returns {Span | null} Null for a distance with no pace to go by */
-export function estimateSeconds(block) {
+function estimateSeconds(block) {
   if (block.measure === 'time') return { low: block.amount, high: block.amount };
-  const speed = toSpeedBand(block);
-  return speed && { low: block.amount / speed.high, high: block.amount / speed.low };
-}
-
-function estimateMetres(block) {
-  if (block.measure === 'distance') return { low: block.amount, high: block.amount };
-  const speed = toSpeedBand(block);
-  return speed && { low: block.amount * speed.low, high: block.amount * speed.high };
-}
-
-function sumOver(blocks, spanOf) {
-  const total = { low: 0, high: 0 };
-  for (const block of blocks) {
-    const span = spanOf(block);
-    if (!span) return null;
-    total.low += span.low * block.repeats;
-    total.high += span.high * block.repeats;
-  }
-  return total;
+  const band = block.measure === 'distance' && toSpeedBand(block);
+  if (!band) return null;
+  const speed = closeEnds(band);
+  return { low: block.amount / speed.high, high: block.amount / speed.low };
 }
 
 /**
- * A total is null if any block's part is unknown, never a partial sum.
  * @param {import('./shapes').Block[]} blocks
- * @returns {{steps: number, seconds: Span | null, workMetres: Span | null, workSeconds: Span | null}}
+ * @returns {PlanTotals}
  */
 export function calculatePlanTotals(blocks) {
-  const work = blocks.filter((block) => block.kind === 'work');
+  const tally = tallyBlocks(groupIntoSets(blocks)).map(({ block, times }) => ({
+    ...block,
+    times,
+    span: estimateSeconds(block),
+  }));
+  const total = (items, getValue) => items.reduce((sum, item) => sum + item.times * getValue(item), 0);
+  const totalAmount = (items) => total(items, ({ amount }) => amount);
+  const [byTime, byDistance, open] = ['time', 'distance', 'open'].map((wanted) =>
+    tally.filter(({ measure }) => measure === wanted),
+  );
+  const timed = tally.filter(({ span }) => span);
+  const isWork = ({ kind }) => kind === 'work';
   return {
-    steps: blocks.reduce((steps, block) => steps + block.repeats, 0),
-    seconds: sumOver(blocks, estimateSeconds),
-    workMetres: sumOver(work, estimateMetres),
-    workSeconds: sumOver(work, estimateSeconds),
+    steps: total(tally, () => 1),
+    seconds:
+      timed.length > 0
+        ? { low: total(timed, ({ span }) => span.low), high: total(timed, ({ span }) => span.high) }
+        : null,
+    isEstimate: byDistance.some(({ span }) => span),
+    openSteps: total(open, () => 1),
+    untimedMetres: totalAmount(byDistance.filter(({ span }) => !span)),
+    workMetres: totalAmount(byDistance.filter(isWork)),
+    workSeconds: totalAmount(byTime.filter(isWork)),
   };
 }

@@ -1,11 +1,14 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { canRepeat, groupIntoSets } from './sets';
+import { fitsIn, isBlank } from './names';
+import { canRepeat, countSteps, groupIntoSets } from './sets';
 import { getPlanTarget } from './shapes';
 
 export const LIMITS = {
   name: 40,
+  label: 20,
   blocks: 50,
   repeats: 50,
+  rounds: 50,
+  steps: 2500,
   time: { low: 5, high: 6 * 3600 },
   distance: { low: 10, high: 200_000 },
   pace: { low: 120, high: 1200 },
@@ -13,13 +16,10 @@ export const LIMITS = {
   speed: { low: 3, high: 80 },
 };
 
-// One character can carry any number of accents. The longest emoji has 15 code units.
-const NAME_CODE_UNITS = LIMITS.name * 16;
-const INVISIBLE = /[\s\u00ad\u200b-\u200f\u2060\ufe0f]/g;
-
 /**
  * @typedef {object} Problem
- * @property {'name' | 'indoor' | 'targetLow' | 'targetHigh' | 'blocks' | 'kind' | 'amount' | 'repeats'} field
+ * @property {'name' | 'indoor' | 'targetLow' | 'targetHigh' | 'blocks' | 'steps' | 'kind' | 'amount' | 'label'
+ *   | 'repeats' | 'rounds'} field
  * @property {string} code
  * @property {number} [block] The index of the block that it is about
  */
@@ -28,9 +28,8 @@ const unless = (isRight, field, code) => (isRight ? [] : [{ field, code }]);
 const isWithin = (value, { low, high }) => Number.isFinite(value) && value >= low && value <= high;
 
 function validateName(name) {
-  if (name.replace(INVISIBLE, '') === '') return [{ field: 'name', code: 'nameMissing' }];
-  const fits = name.length <= NAME_CODE_UNITS && countGraphemes(name) <= LIMITS.name;
-  return unless(fits, 'name', 'nameTooLong');
+  if (isBlank(name)) return [{ field: 'name', code: 'nameMissing' }];
+  return unless(fitsIn(name, LIMITS.name), 'name', 'nameTooLong');
 }
 
 function validateTarget({ targetKind, targetLow, targetHigh }) {
@@ -44,29 +43,54 @@ function validateTarget({ targetKind, targetLow, targetHigh }) {
 
 /** @returns {Problem[]} What is wrong with a block by itself, wherever it stands */
 export const validateBlock = (block) => [
-  ...unless(isWithin(block.amount, LIMITS[block.measure]), 'amount', 'amountRange'),
+  ...unless(
+    block.measure === 'open' ? block.amount === 0 : isWithin(block.amount, LIMITS[block.measure]),
+    'amount',
+    'amountRange',
+  ),
+  ...unless(!block.label || fitsIn(block.label, LIMITS.label), 'label', 'labelTooLong'),
   ...validateTarget(block),
 ];
 
-function hasValidRepeats(block, set) {
-  const high = canRepeat(block) ? LIMITS.repeats : 1;
-  return (
-    block.repeats === set.repeats && Number.isInteger(set.repeats) && isWithin(set.repeats, { low: 1, high })
-  );
+export const isValidCount = (value, high) => Number.isInteger(value) && isWithin(value, { low: 1, high });
+
+/** Each block's place, in order: its set, and the group of sets around it, if any. */
+const listPlaces = (sets, group) =>
+  sets.flatMap((set) => [
+    ...listPlaces(set.sets ?? [], set),
+    ...set.blocks.map(() => (set.sets ? { group: set } : { set, group })),
+  ]);
+
+function validatePlace(block, { set, group }) {
+  const hasValidRepeats = set
+    ? block.repeats === set.repeats && isValidCount(set.repeats, canRepeat(block) ? LIMITS.repeats : 1)
+    : block.repeats === 1;
+  const hasValidRounds =
+    !group ||
+    (block.rounds === group.repeats && isValidCount(group.repeats, LIMITS.rounds) && canRepeat(block));
+  const followsOthers = block.betweenRounds ? !set && group.sets.length > 0 : set.blocks[0] !== block;
+  const isLeftOutAtEnd = block.notAfterLast || block.betweenRounds;
+  return [
+    ...unless(hasValidRepeats, 'repeats', 'repeatsRange'),
+    ...unless(hasValidRounds, 'rounds', 'roundsRange'),
+    ...unless(!isLeftOutAtEnd || (block.kind === 'recovery' && followsOthers), 'kind', 'onlyRecoveryLeftOut'),
+  ];
 }
 
 function validateIntervals({ blocks, targetLow, targetHigh }) {
-  const setAt = groupIntoSets(blocks).flatMap((set) => set.blocks.map(() => set));
+  const sets = groupIntoSets(blocks);
+  const places = listPlaces(sets);
   const hasWork = blocks.some((block) => block.kind === 'work');
   return [
     ...unless(targetLow === null && targetHigh === null, 'blocks', 'ownTarget'),
     ...unless(hasWork, 'blocks', 'noWork'),
     ...unless(blocks.length <= LIMITS.blocks, 'blocks', 'tooManyBlocks'),
+    ...unless(countSteps(sets) <= LIMITS.steps, 'steps', 'tooManySteps'),
     ...blocks.flatMap((block, index) =>
       [
         ...unless(block.kind !== 'warmup' || index === 0, 'kind', 'warmupFirst'),
         ...unless(block.kind !== 'cooldown' || index === blocks.length - 1, 'kind', 'cooldownLast'),
-        ...unless(hasValidRepeats(block, setAt[index]), 'repeats', 'repeatsRange'),
+        ...validatePlace(block, places[index]),
         ...validateBlock(block),
       ].map((problem) => ({ ...problem, block: index })),
     ),

@@ -1,30 +1,37 @@
-import { groupIntoSets } from './sets';
+import { shortenUntil } from './names';
+import { groupIntoSets, mapBlocks } from './sets';
 import { getPlanTarget } from './shapes';
-import { toSpeedBand } from './totals';
+import { toEffortBand } from './targets';
 
-const MESSAGE_VERSION = 1;
+export const MESSAGE_VERSION = 2;
+/** 20 characters can be 700 bytes of emoji, and 50 such labels would not fit in a message. */
+const MOST_LABEL_UNITS = 60;
 
 /**
- * @typedef {{metric: 'speed' | 'hr', low: number, high: number, shows: 'pace' | 'speed' | 'hr', label: string}} Band
+ * @typedef {import('./targets').Ends & {metric: 'speed' | 'hr', shows: 'pace' | 'speed' | 'hr', label: string}} Band
  *   In metres a second or beats a minute; `low` is always the lesser effort
  *
  * @typedef {object} WatchBlock
  * @property {'warmup' | 'work' | 'recovery' | 'cooldown'} kind
  * @property {'distance' | 'time' | 'open'} measure An open block lasts until the user ends it
  * @property {number} amount Metres or seconds; 0 if open
+ * @property {'m' | 'km' | 'mi'} [unit] What a distance counts down in
  * @property {string} label
+ * @property {true} [hasOwnLabel] The label is the user's
+ * @property {true} [notAfterLast]
  * @property {string} amountLabel
  * @property {Band | null} band
  *
- * @typedef {{repeats: number, blocks: WatchBlock[]}} WatchSet
+ * @typedef {{repeats: number, sets?: WatchSet[], blocks: WatchBlock[]}} WatchSet
  */
+
+export const shortenLabel = (label) => shortenUntil(label, (text) => text.length <= MOST_LABEL_UNITS);
 
 function buildWatchBand(target, words) {
   if (!target.targetKind) return null;
-  const speed = toSpeedBand(target);
   return {
-    metric: speed ? 'speed' : 'hr',
-    ...(speed ?? { low: target.targetLow, high: target.targetHigh }),
+    metric: target.targetKind === 'hr' ? 'hr' : 'speed',
+    ...toEffortBand(target),
     shows: target.targetKind,
     label: words.target(target).text,
   };
@@ -36,16 +43,16 @@ export function buildWatchSets(plan, words) {
     const open = { kind: 'work', measure: 'open', amount: 0, label: words.type(plan.type), amountLabel: '' };
     return [{ repeats: 1, blocks: [{ ...open, band: buildWatchBand(getPlanTarget(plan), words) }] }];
   }
-  return groupIntoSets(plan.blocks).map(({ repeats, blocks }) => ({
-    repeats,
-    blocks: blocks.map((block) => ({
-      kind: block.kind,
-      measure: block.measure,
-      amount: block.amount,
-      label: words.kind(block.kind),
-      amountLabel: words.amount(block).text,
-      band: buildWatchBand(block, words),
-    })),
+  return mapBlocks(groupIntoSets(plan.blocks), (block) => ({
+    kind: block.kind,
+    measure: block.measure,
+    amount: block.amount,
+    ...(block.unit && { unit: block.unit }),
+    label: shortenLabel(words.title(block)),
+    ...(block.label && { hasOwnLabel: true }),
+    ...(block.notAfterLast && { notAfterLast: true }),
+    amountLabel: words.amount(block).text,
+    band: buildWatchBand(block, words),
   }));
 }
 

@@ -7,12 +7,14 @@ import { PreviewScreen } from './screens/PreviewScreen';
 
 const Stack = createNativeStackNavigator();
 
+const getEditorId = ({ params }) => params?.opening?.toString();
+
 export function PlansStack() {
   return (
     <GestureHandlerRootView>
       <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name="PlanList" component={PlansScreen} />
-        <Stack.Screen name="PlanEditor" component={EditorScreen} />
+        <Stack.Screen name="PlanEditor" component={EditorScreen} getId={getEditorId} />
         {/* On iOS the swipe back would take the effort slider's drag. */}
         <Stack.Screen name="PlanPreview" component={PreviewScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>

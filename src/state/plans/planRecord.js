@@ -7,7 +7,7 @@ import { PlanShape } from '@/domain/plan/shapes';
  * @property {number} updatedAt The last edit
  * @property {'pending' | 'sent' | 'failed'} syncState
  * @property {number} failures Sends of this revision that found the watch unreachable
- * @property {string} wording The language and units of this revision's labels
+ * @property {string} wording The message version, language and units that this revision is sent in
  * @property {boolean} removed Deleted by the user, and kept only until the watch has deleted it too
  *
  * @typedef {import('@/domain/plan/shapes').Plan & SyncFields} PlanRecord One storage row, so that a plan
@@ -31,9 +31,14 @@ export const isValidRecord = (value) => v.is(RecordShape, value);
 
 const isLive = (stored) => Boolean(stored) && !stored.removed;
 
+/** What the user wrote, with its fields in one order. */
+const pickPlan = (plan) => ({ ...v.parse(PlanShape, plan), name: plan.name.trim() });
+
+export const holdsPlan = (stored, plan) =>
+  isLive(stored) && JSON.stringify(pickPlan(stored)) === JSON.stringify(pickPlan(plan));
+
 export const applyEdit = (stored, plan, { updatedAt, wording }) => ({
-  ...v.parse(PlanShape, plan),
-  name: plan.name.trim(),
+  ...pickPlan(plan),
   // After Undo the row may be gone, so the revision also comes from the plan.
   revision: Math.max(stored?.revision ?? 0, plan.revision ?? 0) + 1,
   updatedAt,

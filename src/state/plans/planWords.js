@@ -1,5 +1,8 @@
+import { METRES_IN } from '@/domain/measures';
+import { groupIntoSets, tallyBlocks } from '@/domain/plan/sets';
 import { getPlanTarget } from '@/domain/plan/shapes';
-import { toSpeedBand, calculatePlanTotals } from '@/domain/plan/totals';
+import { getTargetEnds, ONE_SIDED } from '@/domain/plan/targets';
+import { shortenLabel } from '@/domain/plan/watchMessage';
 import { t } from '@/locale/i18n';
 
 /** @typedef {{text: string, spoken: string}} Phrase */
@@ -15,63 +18,106 @@ const buildPhrase = (describe) => ({
   },
 });
 
+const isWork = (block) => block.kind === 'work';
+const isWhole = (value) => Math.abs(value - Math.round(value)) < 0.001;
+
+/** A target's km/h in the user's unit, with a second decimal only where one was typed. */
+export function formatTargetSpeed(kmh, format) {
+  const value = (kmh * METRES_IN.km) / format.unitM;
+  const digits = isWhole(value * 100) && !isWhole(value * 10) ? 2 : 1;
+  return format.amount(value, format.conventions.distanceUnit === 'mi' ? 'mph' : 'kmh', digits);
+}
+
 /** Describes the parts of a plan in words, for both the screens and the watch. */
 export function planWords(format) {
   /** @returns {Phrase} 800 m, 5 min, 30 s or 1:30 */
   function describeAmount({ measure, amount: size, unit }) {
+    if (measure === 'open') return buildPhrase(() => t('plans:measure.open'));
     if (measure === 'distance') return format.roundDistance(size, unit, 3);
     if (size < 60) return format.amount(size, 's');
     return size % 60 === 0 ? format.amount(size / 60, 'min') : format.duration(size);
   }
 
-  function formatEnds(band) {
-    const { targetKind, targetLow, targetHigh } = band;
-    if (targetKind === 'pace') return [targetLow, targetHigh].map(format.pace);
-    if (targetKind === 'hr') return [targetLow, targetHigh].map((bpm) => format.heartRate(bpm));
-    const { low, high } = toSpeedBand(band);
-    return [low, high].map(format.speed);
+  function formatEnd(kind, value) {
+    if (kind === 'pace') return format.pace(value);
+    return kind === 'hr' ? format.heartRate(value) : formatTargetSpeed(value, format);
   }
 
-  /** @returns {Phrase} 3:50–4:00 /km */
-  function describeTarget(band) {
-    if (!band.targetKind) return buildPhrase(() => t('plans:target.none'));
-    const [from, to] = formatEnds(band);
-    return buildPhrase((voice) =>
-      voice === 'text'
-        ? t('units:range', { from: from.value, to: to.value }) + NO_BREAK + to.unit
-        : t('plans:line.spokenRange', { from: from.spoken, to: to.spoken }),
-    );
+  /** As it stands inside a sentence: 3:50–4:00 /km, or under 145 bpm */
+  function wordTarget(target, voice) {
+    const { targetKind, openEnd } = target;
+    if (!targetKind) return t('plans:target.none');
+    const { low, high } = getTargetEnds(target);
+    if (openEnd) {
+      const value = formatEnd(targetKind, low ?? high)[voice];
+      return t(`plans:oneSided.${ONE_SIDED[targetKind][openEnd]}`, { value });
+    }
+    const [from, to] = [low, high].map((end) => formatEnd(targetKind, end));
+    return voice === 'text'
+      ? t('units:range', { from: from.value, to: to.value }) + NO_BREAK + to.unit
+      : t('plans:line.spokenRange', { from: from.spoken, to: to.spoken });
   }
 
-  function describeRepeats(block, voice) {
-    const values = { repeats: block.repeats, amount: describeAmount(block)[voice] };
-    if (block.repeats === 1) return values.amount;
-    return voice === 'text' ? t('plans:line.repeated', values) : t('plans:line.spokenRepeated', values);
+  const describeTarget = (target) =>
+    buildPhrase((voice) => wordTarget(target, voice).replace(/^./, (first) => first.toUpperCase()));
+
+  function addTarget(efforts, target, voice) {
+    if (!target.targetKind) return efforts;
+    const values = { efforts, target: wordTarget(target, voice) };
+    return target.openEnd ? t('plans:line.withinLimit', values) : t('plans:line.atTarget', values);
+  }
+
+  function addRepeats(amount, repeats, voice) {
+    if (repeats === 1) return amount;
+    return voice === 'text'
+      ? t('plans:line.repeated', { repeats, amount })
+      : t('plans:line.spokenRepeated', { repeats, amount });
+  }
+
+  /** The work of each set, such as 3 × (4 × 400 m) or 2 × (400 m + 200 m). */
+  function wordSets(sets, showsTargets, voice) {
+    const join = (parts) => parts.filter(Boolean).join(voice === 'text' ? ' + ' : ', ');
+    function wordBlock(block, repeats) {
+      const amount = block.measure === 'open' ? t('plans:line.open') : describeAmount(block)[voice];
+      const effort = addRepeats(amount, repeats, voice);
+      const named = block.label
+        ? t('plans:line.named', { label: shortenLabel(block.label), effort })
+        : effort;
+      return showsTargets ? addTarget(named, block, voice) : named;
+    }
+    function wordSet({ repeats, sets: inner, blocks }) {
+      const work = blocks.filter(isWork);
+      if (!inner && work.length === 1) return wordBlock(work[0], repeats);
+      const parts = join(inner ? inner.map(wordSet) : work.map((block) => wordBlock(block, 1)));
+      return parts && repeats > 1 ? addRepeats(`(${parts})`, repeats, voice) : parts;
+    }
+    return join(sets.map(wordSet));
+  }
+
+  function wordIntervals(blocks, voice) {
+    const sets = groupIntoSets(blocks);
+    const work = blocks.filter(isWork);
+    if (work.length > MAX_LISTED) {
+      const count = tallyBlocks(sets).reduce((sum, { block, times }) => sum + (isWork(block) ? times : 0), 0);
+      return t('plans:line.efforts', { count });
+    }
+    const sharesTarget = new Set(work.map((block) => wordTarget(block, 'text'))).size === 1;
+    const efforts = wordSets(sets, !sharesTarget, voice);
+    return sharesTarget ? addTarget(efforts, work[0], voice) : efforts;
   }
 
   /** @returns {Phrase} The plan in one line: 6 × 800 m at 3:50–4:00 /km */
-  function describePlan(plan) {
-    const work = plan.blocks.filter((block) => block.kind === 'work');
-    return buildPhrase((voice) => {
-      if (plan.type !== 'interval') {
-        const values = { target: describeTarget(getPlanTarget(plan))[voice] };
-        return plan.indoor ? t('plans:line.indoor', values) : t(`plans:line.${plan.type}`, values);
-      }
-      if (work.length > MAX_LISTED)
-        return t('plans:line.efforts', { count: calculatePlanTotals(work).steps });
-      const efforts = work
-        .map((block) => describeRepeats(block, voice))
-        .join(voice === 'text' ? ' + ' : ', ');
-      const targets = new Set(work.map((block) => describeTarget(block).text));
-      return targets.size === 1 && work[0].targetKind
-        ? t('plans:line.atTarget', { efforts, target: describeTarget(work[0])[voice] })
-        : efforts;
+  const describePlan = (plan) =>
+    buildPhrase((voice) => {
+      if (plan.type === 'interval') return wordIntervals(plan.blocks, voice);
+      const values = { target: wordTarget(getPlanTarget(plan), voice) };
+      return plan.indoor ? t('plans:line.indoor', values) : t(`plans:line.${plan.type}`, values);
     });
-  }
 
   return {
     type: (type) => t(`plans:type.${type}`),
-    kind: (kind) => t(`plans:kind.${kind}`),
+    /** The user's label, or else the block's kind */
+    title: ({ label, kind }) => label ?? t(`plans:kind.${kind}`),
     amount: describeAmount,
     target: describeTarget,
     line: describePlan,

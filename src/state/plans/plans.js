@@ -1,4 +1,6 @@
-import { validatePlan } from '@/domain/plan/validate';
+import { fitsIn, shortenUntil } from '@/domain/plan/names';
+import { LIMITS, validatePlan } from '@/domain/plan/validate';
+import { MESSAGE_VERSION } from '@/domain/plan/watchMessage';
 import { currentFormat, localeStore, t } from '@/locale/i18n';
 import { STORAGE_KEYS } from '@/storage/keys';
 import { getNoticeStore } from '../notices';
@@ -6,6 +8,7 @@ import { defineSlice } from '../slice';
 import {
   applyEdit,
   applyWording,
+  holdsPlan,
   isValidRecord,
   markForResend,
   markRemoved,
@@ -13,10 +16,18 @@ import {
 } from './planRecord';
 import { createSyncQueue } from './syncQueue';
 
-/** The language and units of the watch's labels. A change means that every plan is sent again. */
+/** The message's version, and the language and units of its labels. A change means that every plan is sent again. */
 function getWording() {
   const { language, distanceUnit, decimalMark } = currentFormat()?.conventions ?? {};
-  return [language, distanceUnit, decimalMark].join(' ');
+  return [MESSAGE_VERSION, language, distanceUnit, decimalMark].join(' ');
+}
+
+/** "Tempo (copy)", or "Tempo (copy 2)" if that is taken. A long name makes room for the mark. */
+function nameCopy(original, takenNames, number = 1) {
+  const mark = (name) =>
+    number === 1 ? t('plans:list.copyOf', { name }) : t('plans:list.numberedCopyOf', { name, number });
+  const name = mark(shortenUntil(original, (text) => fitsIn(mark(text), LIMITS.name)));
+  return takenNames.includes(name) ? nameCopy(original, takenNames, number + 1) : name;
 }
 
 const compareNewestFirst = (a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1);
@@ -82,18 +93,19 @@ export const [getPlanStore, usePlans] = defineSlice((services, set, get) => {
         set({ status: 'failed', error });
       })),
 
-    /** Resolves with the plan's problems, and saves only if there are none. Rejects if storage fails. */
+    /** Resolves with the plan's problems, and saves only a changed plan that has none. Rejects if storage fails. */
     async save(plan) {
       const problems = validatePlan(plan);
-      if (problems.length === 0) await write(plan, services.now());
+      if (problems.length === 0 && !holdsPlan(records.get(plan.id), plan)) await write(plan, services.now());
       return problems;
     },
 
-    /** Adds "copy" to the name, unless that makes it too long. */
     duplicate(plan, id) {
-      const copy = { ...plan, id, revision: 0 };
-      const renamed = { ...copy, name: t('plans:list.copyOf', { name: plan.name }) };
-      return write(validatePlan(renamed).length === 0 ? renamed : copy, services.now()).catch(showError);
+      const name = nameCopy(
+        plan.name,
+        listPlans().map((each) => each.name),
+      );
+      return write({ ...plan, id, name, revision: 0 }, services.now()).catch(showError);
     },
 
     /** Resolves with whether the plan is gone. */

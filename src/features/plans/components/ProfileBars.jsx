@@ -5,6 +5,8 @@ import { amber, ground } from '@/shared/theme';
 
 const NARROWEST_BAR = 3;
 
+export const buildBarsFor = (sets, sport, width) => buildEffortProfile(sets, sport, width / NARROWEST_BAR);
+
 function drawOutline(bar, width, height) {
   const room = bar.width * width;
   const gap = Math.min(2, room / 3);
@@ -18,7 +20,7 @@ function drawOutline(bar, width, height) {
 
 /** A workout as bars: work is tall and amber. Hidden from screen readers, since the totals and the blocks say the same. */
 export const ProfileBars = memo(function ProfileBars({ sets, sport, width, height }) {
-  const bars = buildEffortProfile(sets, sport, width / NARROWEST_BAR);
+  const bars = buildBarsFor(sets, sport, width);
   const buildPath = (isWork) =>
     bars
       .filter((bar) => bar.isWork === isWork)

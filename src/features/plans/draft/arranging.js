@@ -1,113 +1,78 @@
 import { measured, timed } from '@/domain/plan/classics';
-import { canRepeat, groupIntoSets } from '@/domain/plan/sets';
+import { listBlocks, mapBlocks } from '@/domain/plan/sets';
+import { withTarget } from '@/domain/plan/shapes';
 import { getSportTraits } from '@/domain/sports';
+import { addKeys, findPart, isRepeating, swapPart, tidySets, wrapBlock } from './parts';
 
-// The editor's sets and blocks have a `key`. Untouched sets keep their identity, so that only changed
-// ones re-render. The warm-up stays first and the cool-down last.
+const USUAL_SECONDS = { warmup: 600, work: 300, recovery: 120, cooldown: 600 };
 
-let lastKey = 0;
-const addKey = (part) => ({ ...part, key: ++lastKey });
-const addSetKeys = (set) => addKey({ ...set, blocks: set.blocks.map(addKey) });
-
-export const createKeyedSets = (blocks) => groupIntoSets(blocks).map(addSetKeys);
-export const isRepeating = (set) => canRepeat(set.blocks[0]);
-export const listBlocks = (sets) => sets.flatMap((set) => set.blocks);
-
-const containsBlock = (key) => (set) => set.blocks.some((block) => block.key === key);
-
-const sortSets = (sets) => [
-  ...sets.filter((set) => set.blocks[0].kind === 'warmup'),
-  ...sets.filter(isRepeating),
-  ...sets.filter((set) => set.blocks[0].kind === 'cooldown'),
-];
-
-/** Puts `part` before the one with `beforeKey`, or last. */
-function insertBefore(parts, part, beforeKey) {
-  const index = parts.findIndex(({ key }) => key === beforeKey);
-  return index < 0 ? [...parts, part] : [...parts.slice(0, index), part, ...parts.slice(index)];
-}
-
-const changeBlocks = (sets, isWanted, change) =>
-  sets.map((set) => (isWanted(set) ? { ...set, blocks: change(set.blocks) } : set));
-
-const swapBlock = (sets, key, swap) =>
-  changeBlocks(sets, containsBlock(key), (blocks) =>
-    blocks.flatMap((block) => (block.key === key ? swap(block) : block)),
-  );
-
-const removeEmptySets = (sets) => sets.filter((set) => set.blocks.length > 0);
-
-/** A block to start from: like the last of its kind, since workouts tend to keep their pace. */
+/** A block to start from: as long and as hard as the last of its kind, since workouts tend to keep their pace. */
 export function suggestBlock(sets, kind, sport) {
-  const { key, ...last } = listBlocks(sets).findLast((block) => block.kind === kind) ?? {};
+  const { key, label, notAfterLast, ...last } =
+    listBlocks(sets).findLast((block) => block.kind === kind) ?? {};
   if (key) return last;
   const { workM } = getSportTraits(sport).plan;
-  if (kind === 'work') return workM ? measured(kind, workM) : timed(kind, 300);
-  return timed(kind, kind === 'recovery' ? 120 : 600);
+  return kind === 'work' && workM ? measured(kind, workM) : timed(kind, USUAL_SECONDS[kind]);
 }
-
-/** Adds a block to the end of a set or, with no `setKey`, as a set of its own. */
-export const addBlock = (sets, block, setKey) =>
-  setKey
-    ? changeBlocks(
-        sets,
-        (set) => set.key === setKey,
-        (blocks) => [...blocks, addKey(block)],
-      )
-    : sortSets([...sets, addSetKeys({ repeats: 1, blocks: [block] })]);
-
-export const replaceBlock = (sets, key, block) => swapBlock(sets, key, (old) => ({ ...old, ...block }));
-export const duplicateBlock = (sets, key) => swapBlock(sets, key, (block) => [block, addKey(block)]);
-export const removeBlock = (sets, key) => removeEmptySets(swapBlock(sets, key, () => []));
-
-export const applyTargetToAllWork = (sets, { targetKind, targetLow, targetHigh }) =>
-  changeBlocks(sets, isRepeating, (blocks) =>
-    blocks.map((block) => (block.kind === 'work' ? { ...block, targetKind, targetLow, targetHigh } : block)),
-  );
-
-export const repeatSet = (sets, key, repeats) =>
-  sets.map((set) => (set.key === key ? { ...set, repeats } : set));
-export const duplicateSet = (sets, key) =>
-  sets.flatMap((set) => (set.key === key ? [set, addSetKeys(set)] : set));
-export const removeSet = (sets, key) => sets.filter((set) => set.key !== key);
 
 /**
- * @typedef {{setKey?: number, beforeKey?: number}} Slot Where a block (in a set) or a set (no `setKey`) can go
- * @returns {(Slot & {afterKey?: number})[]} From top to bottom
+ * Adds a block to the end of a set, or to a group as its recovery between rounds. With no `parentKey` it stands
+ * alone: the warm-up first, the cool-down last and any other before the cool-down.
  */
-export function listDropSlots(sets, key) {
-  const repeating = sets.filter(isRepeating);
-  const listSlots = (parts, setKey) =>
-    [...parts, null].map((part, index) => ({
-      setKey,
-      beforeKey: part?.key,
-      afterKey: parts[index - 1]?.key,
-    }));
-  return repeating.some((set) => set.key === key)
-    ? listSlots(repeating)
-    : repeating.flatMap((set) => listSlots(set.blocks, set.key));
+export function addBlock(sets, block, parentKey) {
+  const keyed = addKeys(block);
+  if (parentKey) return swapPart(sets, parentKey, (set) => ({ ...set, blocks: [...set.blocks, keyed] }));
+  const all = [...sets, wrapBlock(keyed)];
+  const findEnd = (kind) => all.filter((set) => set.blocks[0]?.kind === kind);
+  return [...findEnd('warmup'), ...all.filter(isRepeating), ...findEnd('cooldown')];
 }
 
-const isOwnPlace = (slot, key) => slot.beforeKey === key || slot.afterKey === key;
+/** Adds a block to a group's rounds, as a set of its own. */
+export const addBlockToRounds = (sets, block, groupKey) =>
+  swapPart(sets, groupKey, (group) => ({ ...group, sets: [...group.sets, wrapBlock(addKeys(block))] }));
 
-/** The nearest drop slots above and below, if any. */
-export function findAdjacentSlots(sets, key) {
-  const slots = listDropSlots(sets, key);
-  const own = slots.findIndex((slot) => isOwnPlace(slot, key));
-  return own < 0 ? {} : { up: slots[own - 1], down: slots[own + 2] };
-}
+export const replaceBlock = (sets, key, block) => swapPart(sets, key, () => ({ ...block, key }));
+export const duplicatePart = (sets, key) => swapPart(sets, key, (part) => [part, addKeys(part)]);
+export const removePart = (sets, key) => tidySets(swapPart(sets, key, () => []));
 
-/** Moves a block or a set. */
-export function moveTo(sets, key, slot) {
-  if (isOwnPlace(slot, key)) return sets;
-  const mover = [...sets, ...listBlocks(sets)].find((part) => part.key === key);
-  if (!slot.setKey) return sortSets(insertBefore(removeSet(sets, key), mover, slot.beforeKey));
-  const lifted = swapBlock(sets, key, () => []);
-  return removeEmptySets(
-    changeBlocks(
-      lifted,
-      (set) => set.key === slot.setKey,
-      (blocks) => insertBefore(blocks, mover, slot.beforeKey),
+export const applyTargetToAllWork = (sets, target) =>
+  mapBlocks(sets, (block) => (block.kind === 'work' ? withTarget(block, target) : block));
+
+/** Sets a set's repeats, or a group's rounds. */
+export const setCount = (sets, key, repeats) =>
+  swapPart(sets, key, (set) => ({ ...set, repeats, isCounted: true }));
+
+export const repeatInRounds = (sets, key) =>
+  swapPart(sets, key, (set) => ({ ...addKeys({ repeats: 2, blocks: [] }), sets: [set] }));
+
+/** Keeps what the rounds held, to be done once. */
+export const removeRounds = (sets, key) =>
+  swapPart(sets, key, (group) => [...group.sets, ...group.blocks.map(wrapBlock)]);
+
+/** Takes a block out of its set, or a set out of its group. The first goes before it, and any other after it. */
+export function leaveParent(sets, key) {
+  const { part, parent, siblings } = findPart(sets, key);
+  const alone = part.blocks ? part : wrapBlock(part);
+  return tidySets(
+    swapPart(
+      swapPart(sets, key, () => []),
+      parent.key,
+      (rest) => (siblings[0] === part ? [alone, rest] : [rest, alone]),
     ),
+  );
+}
+
+/** Puts a set into the group beside it, or a lone block into the set beside it, at the nearer end. */
+export function joinNeighbour(sets, key, neighbourKey) {
+  const { part, siblings } = findPart(sets, key);
+  const comesFirst = siblings[siblings.indexOf(part) + 1]?.key === neighbourKey;
+  const add = (held, joining) => (comesFirst ? [...joining, ...held] : [...held, ...joining]);
+  return swapPart(
+    swapPart(sets, key, () => []),
+    neighbourKey,
+    (host) =>
+      host.sets
+        ? { ...host, sets: add(host.sets, [part]) }
+        : { ...host, blocks: add(host.blocks, part.blocks) },
   );
 }

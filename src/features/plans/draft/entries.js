@@ -1,4 +1,6 @@
+import { KMH_IN_MPS } from '@/domain/plan/targets';
 import { joinClock, parseDecimal, parseDistance, parseDuration, parsePace, parseSpeed } from '@/locale/parse';
+import { formatTargetSpeed } from '@/state/plans/planWords';
 
 /**
  * @typedef {object} Entry A value in the editor. It stays exactly as it was saved unless its text is changed.
@@ -7,8 +9,6 @@ import { joinClock, parseDecimal, parseDistance, parseDuration, parsePace, parse
  * @property {string[] | null} typed One text, or minutes and seconds; null while untouched
  * @property {'m' | 'km' | 'mi'} [unit] Of a distance
  */
-
-const KMH_IN_MPS = 3.6;
 
 const changed = (parsed, change) => ('value' in parsed ? { value: change(parsed.value) } : parsed);
 
@@ -30,7 +30,7 @@ const KINDS = {
     parse: ([text], conventions) => changed(parseDecimal(text, conventions), Math.round),
   },
   speed: {
-    show: ({ value }, format) => [format.speed(value / KMH_IN_MPS).value],
+    show: ({ value }, format) => [formatTargetSpeed(value, format).value],
     parse: ([text], conventions) => changed(parseSpeed(text, conventions), (speed) => speed * KMH_IN_MPS),
   },
 };

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Dimensions } from 'react-native';
 import { createStore } from 'zustand';
 import { hapticTick } from '@/shared/touchFeedback';
-import { moveTo, listDropSlots } from '../draft/arranging';
+import { moveTo, listDropSlots } from '../draft/moving';
 
 /** The page scrolls by itself while the finger is this near to the top or the bottom of the window. */
 const SCROLL_ZONE = { top: 140, bottom: 70 };

@@ -71,7 +71,7 @@ export function PreviewScreen({ navigation, route }) {
           <EffortSlider effort={simulation.effort} onChange={simulation.setEffort} />
           <FigureRow figures={figures} />
         </Card>
-        {guidance.block && !band && (
+        {guidance.block && guidance.block.measure !== 'open' && !band && (
           <AppText variant="small" style={styles.centred}>
             {t('plans:preview.resting')}
           </AppText>

@@ -1,5 +1,8 @@
 import * as v from 'valibot';
-import { expandSteps } from '@/domain/plan/sets';
+import { countSteps, expandSteps } from '@/domain/plan/sets';
+import { TARGET_KINDS } from '@/domain/plan/shapes';
+import { fromEffortBand } from '@/domain/plan/targets';
+import { LIMITS } from '@/domain/plan/validate';
 import { PLAN_SPORTS } from '@/domain/sports';
 import { FileError } from '../FileError';
 
@@ -8,20 +11,37 @@ import { FileError } from '../FileError';
 /** The watch updates its distance every few seconds. No change for longer than this is a real stop. */
 const LONGEST_STALE_S = 10;
 
+/** The file's times and distances are rounded to thousandths. */
+const ROUNDING = 0.01;
+
 const upTo50 = (item) => v.pipe(v.array(item), v.maxLength(50));
+const Band = v.object({
+  shows: v.picklist(TARGET_KINDS),
+  low: v.nullish(v.number()),
+  high: v.nullish(v.number()),
+});
+const blockSet = {
+  repeats: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(LIMITS.repeats)),
+  blocks: upTo50(
+    v.object({
+      kind: v.string(),
+      measure: v.string(),
+      amount: v.number(),
+      label: v.string(),
+      band: v.nullish(Band),
+    }),
+  ),
+};
+const InnerSet = v.object({ ...blockSet, sets: v.optional(v.never()) });
 const Heading = v.object({
   version: v.literal(1),
   start: v.number(),
   utcOffsetMin: v.number(),
   plan: v.object({
+    name: v.string(),
     sport: v.picklist(PLAN_SPORTS),
     indoor: v.boolean(),
-    sets: upTo50(
-      v.object({
-        repeats: v.pipe(v.number(), v.maxValue(50)),
-        blocks: upTo50(v.object({ kind: v.string() })),
-      }),
-    ),
+    sets: upTo50(v.object({ ...blockSet, sets: v.optional(upTo50(InnerSet)) })),
   }),
 });
 const progress = { active: v.number(), metres: v.number() };
@@ -60,6 +80,32 @@ function readWatchPauses(moments, instantAt) {
   return pauses;
 }
 
+const GOAL_FIELDS = { time: 'seconds', distance: 'distanceM' };
+
+/**
+ * Only a skip ends a step short of its goal, and an open step is done whenever it ends.
+ * @returns {import('@/domain/plan/shapes').LapStep}
+ */
+function readLapStep({ block, round, repeat }, covered, endsRun) {
+  const { kind, measure, amount, label, hasOwnLabel, band } = block;
+  const field = GOAL_FIELDS[measure];
+  const isDone = !field || covered[field] >= amount - ROUNDING;
+  return {
+    kind,
+    label: hasOwnLabel ? label : null,
+    goal: field ? { [field]: amount } : null,
+    target: band
+      ? {
+          kind: band.shows,
+          ...fromEffortBand(band.shows, { low: band.low ?? null, high: band.high ?? null }),
+        }
+      : null,
+    round,
+    repeat,
+    outcome: isDone ? 'done' : endsRun ? 'unfinished' : 'skipped',
+  };
+}
+
 /** A lap for each step, and one for whatever was run after the last. */
 function readWatchLaps(moments, steps, instantAt) {
   const ends = moments.flatMap(({ t, active, stepEnds = [] }) =>
@@ -68,13 +114,18 @@ function readWatchLaps(moments, steps, instantAt) {
   const edges = [moments[0], ...ends, moments[moments.length - 1]];
   return edges
     .slice(1)
-    .map((to, index) => ({
-      start: instantAt(edges[index].t),
-      end: instantAt(to.t),
-      activeSeconds: to.active - edges[index].active,
-      distanceM: to.metres - edges[index].metres,
-      rest: steps[index]?.block.kind === 'recovery',
-    }))
+    .map((to, index) => {
+      const [from, step] = [edges[index], steps[index]];
+      const covered = { seconds: to.active - from.active, distanceM: to.metres - from.metres };
+      return {
+        start: instantAt(from.t),
+        end: instantAt(to.t),
+        activeSeconds: covered.seconds,
+        distanceM: covered.distanceM,
+        rest: step?.block.kind === 'recovery',
+        ...(step && { step: readLapStep(step, covered, index === ends.length) }),
+      };
+    })
     .filter(({ activeSeconds }) => activeSeconds > 0);
 }
 
@@ -82,7 +133,7 @@ function readWatchLaps(moments, steps, instantAt) {
 export function readWatchRun(bytes) {
   const [first, ...lines] = new TextDecoder().decode(bytes).split('\n');
   const heading = parseLine(first, Heading);
-  if (!heading) throw new FileError('damaged');
+  if (!heading || countSteps(heading.plan.sets) > LIMITS.steps) throw new FileError('damaged');
 
   const { start, utcOffsetMin, plan } = heading;
   const moments = [{ t: 0, active: 0, metres: 0 }, ...lines.flatMap((line) => parseLine(line, Moment) ?? [])];
@@ -97,9 +148,15 @@ export function readWatchRun(bytes) {
     lat: column('lat'),
     lon: column('lon'),
     altitude: column('alt'),
+    cadence: column('cadence'),
+    cyclePower: column('power'),
+    stride: column('stride'),
+    gct: column('gct'),
+    vertOsc: column('vertOsc'),
   };
   return [
     {
+      title: plan.name,
       sport: plan.sport,
       indoor: plan.indoor,
       sourceName: 'Apple Watch',

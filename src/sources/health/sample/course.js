@@ -39,6 +39,17 @@ function drawOutAndLoop(random, steps, stepM) {
   return [...leg.map((north) => [0, north]), ...loop, ...leg.map((south) => [endEast, endNorth - south])];
 }
 
+/** Scales the times at each step, so that each stretch takes its seconds. */
+function scaleTimes(times, stretches, stepM) {
+  const scaled = [0];
+  for (const { toM, seconds } of stretches) {
+    const [from, to] = [scaled.length - 1, Math.round(toM / stepM)];
+    const toSeconds = seconds / (times[to] - times[from]);
+    for (let i = from + 1; i <= to; i++) scaled.push(scaled[from] + (times[i] - times[from]) * toSeconds);
+  }
+  return scaled;
+}
+
 /**
  * The ground that a sample workout covers, at equal steps along it, with the active time at each.
  * @param {import('./recipes').Recipe} recipe
@@ -68,6 +79,6 @@ export function layCourse(recipe, random) {
     const hillCost = sport === 'cycle' ? Math.exp(11 * gradient) : 1 + (gradient > 0 ? 5.4 : 3.4) * gradient;
     times.push(times[i - 1] + (hillCost * (1 + legs(i * stepM))) / effort[i]);
   }
-  const toSeconds = activeSeconds / times[steps];
-  return { stepM, points, altitude, effort, activeS: times.map((time) => time * toSeconds) };
+  const stretches = efforts[0]?.seconds ? efforts : [{ toM: distanceM, seconds: activeSeconds }];
+  return { stepM, points, altitude, effort, activeS: scaleTimes(times, stretches, stepM) };
 }

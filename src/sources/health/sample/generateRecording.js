@@ -113,6 +113,7 @@ export function generateRecording(recipe) {
   if (!indoor) columns.push(['altitude', altitude]);
   return {
     ...blank,
+    title: recipe.title,
     series: Object.fromEntries(columns.map(([name, v]) => [name, { t, v }])),
     pauses: stops.map(({ atS, seconds }) => [elapsedAt(atS), elapsedAt(atS) + seconds]),
     laps: recipe.lapsByEffort ? buildEffortLaps(recipe.efforts, course, elapsedAt) : [],
@@ -122,7 +123,7 @@ export function generateRecording(recipe) {
 
 function buildEffortLaps(efforts, course, elapsedAt) {
   const activeAt = (metres) => course.activeS[Math.round(metres / course.stepM)];
-  return efforts.map(({ toM, rest = false }, index) => {
+  return efforts.map(({ toM, rest = false, step }, index) => {
     const fromM = efforts[index - 1]?.toM ?? 0;
     const [fromS, toS] = [activeAt(fromM), activeAt(toM)];
     return {
@@ -131,6 +132,7 @@ function buildEffortLaps(efforts, course, elapsedAt) {
       activeSeconds: toS - fromS,
       distanceM: toM - fromM,
       rest,
+      ...(step && { step }),
     };
   });
 }

@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
+import { buildGuidedRun } from './guidedRun';
 import { seededRandom } from './waves';
 
 /**
@@ -12,7 +13,8 @@ import { seededRandom } from './waves';
  * @property {number} activeSeconds
  * @property {number} [distanceM]
  * @property {number} [hillM] About how far the ground rises above its mean
- * @property {{toM: number, speed: number, rest?: boolean}[]} [efforts] Stretches in order, at a relative speed
+ * @property {string} [title]
+ * @property {Effort[]} [efforts] Stretches in order
  * @property {boolean} [lapsByEffort] Each stretch is a lap
  * @property {{atS: number, seconds: number}[]} [stops] Pauses, by active time
  * @property {number} [everyS] Seconds between samples; 1 if absent
@@ -20,6 +22,13 @@ import { seededRandom } from './waves';
  * @property {boolean} [startsNorth]
  * @property {boolean} [totalsOnly] It has no samples
  * @property {string} [copiedBy] The other app that wrote it
+ *
+ * @typedef {object} Effort
+ * @property {number} toM
+ * @property {number} speed Relative to the others
+ * @property {number} [seconds] Exactly how long it takes; for all of a workout's efforts or for none
+ * @property {boolean} [rest]
+ * @property {import('@/domain/plan/shapes').LapStep} [step]
  */
 
 const sixBy800 = [
@@ -123,6 +132,7 @@ export const SAMPLE_SETS = {
   recent: (now) => addCopy(addDates(now, RECENT_WEEKS)),
   twoRuns: (now) => addDates(now, TWO_RUNS),
   duplicate: (now) => addCopy(addDates(now, [[1, '08:12', run(10_000, 3050)]])),
+  guidedRun: (now) => addDates(now, [[1, '18:30', buildGuidedRun()]]),
   // It opens on the same page as twoRuns, so that the two launches can be compared.
   tenYears: (now) => addDates(now, [TWO_RUNS[0], ...generateTenYears(3000).slice(1)]),
 };

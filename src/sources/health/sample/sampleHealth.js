@@ -41,8 +41,8 @@ export function createSampleHealth({ workouts, access = 'granted' }) {
     },
 
     async getSamples(id) {
-      const { series, pauses, breaks, laps } = getRecording(id);
-      return { series, pauses, breaks, laps };
+      const { series, pauses, breaks, laps, title } = getRecording(id);
+      return { series, pauses, breaks, laps, ...(title && { title }) };
     },
 
     async getRoute(id) {

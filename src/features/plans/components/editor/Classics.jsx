@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CLASSICS } from '@/domain/plan/classics';
+import { adaptClassic, CLASSICS } from '@/domain/plan/classics';
 import { groupIntoSets } from '@/domain/plan/sets';
 import { AppText } from '@/shared/components/AppText';
 import { ListRow } from '@/shared/components/layout/ListRow';
@@ -11,8 +11,8 @@ import { hapticTick } from '@/shared/touchFeedback';
 import { usePlanWords } from '../../hooks/usePlanWords';
 import { ProfileBars } from '../ProfileBars';
 
-/** Workouts to start an empty plan from. */
-export function Classics({ onChoose }) {
+/** Workouts to start an empty plan from. Until the user has chosen a `sport`, each has its own. */
+export function Classics({ sport, onChoose }) {
   const { t } = useTranslation();
   const words = usePlanWords();
   const { isCompact } = useLayoutMetrics();
@@ -20,7 +20,10 @@ export function Classics({ onChoose }) {
     <>
       <SectionHeading title={t('plans:classics.title')} />
       <RowGroup>
-        {Object.entries(CLASSICS).map(([key, classic]) => {
+        {Object.entries(CLASSICS).map(([key, original]) => {
+          const classic = adaptClassic(original, sport ?? original.sport, (label) =>
+            t(`plans:classicLabel.${label}`),
+          );
           const [name, line] = [t(`plans:classic.${key}`), words.line(classic)];
           return (
             <ListRow

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { ErrorText } from '@/shared/components/feedback/ErrorText';
-import { amber, ground, ink, space, TEXT_PRESETS, TOUCH_TARGET } from '@/shared/theme';
+import { amber, corner, ground, ink, space, TEXT_PRESETS, TOUCH_TARGET } from '@/shared/theme';
 
 /** The plan's name, set as the screen's title. It grows with a long name. */
 export function NameField({ name, error, onChange }) {
@@ -41,17 +41,21 @@ export function NameField({ name, error, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs, marginBottom: space.xs },
+  field: { gap: space.xs, marginVertical: space.xs },
   line: { borderBottomWidth: 2, borderColor: ground.rule },
   marked: { borderColor: amber.line },
   text: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, paddingTop: 6, paddingBottom: 6 },
   unseen: { opacity: 0 },
   input: {
     position: 'absolute',
-    inset: 0,
+    // A browser's focus ring needs room around the text.
+    top: 0,
+    bottom: 0,
+    left: -space.sm,
+    right: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: corner.control,
     overflow: 'hidden',
     textAlignVertical: 'top',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -10,7 +10,6 @@ import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { space } from '@/shared/theme';
 import { ProfileBars } from '../ProfileBars';
 
-const isExact = (span) => span !== null && span.low === span.high;
 const midpoint = ({ low, high }) => (low + high) / 2;
 
 /** Rounds an estimate to minutes, or to seconds if it is under two minutes. */
@@ -19,40 +18,57 @@ function formatEstimate(seconds, format) {
   return seconds < 3 * 3600 ? format.amount(seconds / 60, 'min') : format.amount(seconds / 3600, 'h', 1);
 }
 
-/** Metric work stays metric on any device, as its blocks do. */
-function formatWorkDistance(metres, blocks, format) {
-  if (blocks.some((block) => block.kind === 'work' && block.unit === 'mi'))
-    return format.roundDistance(metres, 'mi');
-  return format.roundDistance(metres, metres < 1000 ? 'm' : 'km');
+/** In miles on a device that is set to them, and where all of the plan's distances are. */
+function formatTotalDistance(metres, blocks, format) {
+  const isInMiles =
+    format.conventions.distanceUnit === 'mi' || blocks.every(({ unit }) => unit === null || unit === 'mi');
+  return format.roundDistance(metres, isInMiles ? 'mi' : metres < 1000 ? 'm' : 'km');
 }
 
-function buildTotalFigures(blocks, { steps, seconds, workMetres, workSeconds }, format, t) {
-  const time =
-    seconds && (isExact(seconds) ? format.duration(seconds.low) : formatEstimate(midpoint(seconds), format));
-  const work = isExact(workMetres)
-    ? formatWorkDistance(workMetres.low, blocks, format)
-    : isExact(workSeconds) && format.duration(workSeconds.low);
-  const hasWork = blocks.some((block) => block.kind === 'work');
+function buildTimeFigure({ seconds, isEstimate, openSteps, untimedMetres }, format, t) {
+  const time = isEstimate ? formatEstimate(midpoint(seconds), format) : format.duration(seconds.low);
+  const isPartial = openSteps > 0 || untimedMetres > 0;
+  return {
+    label: t('plans:totals.time'),
+    value: `${isEstimate ? '≈' : ''}${time.text}${isPartial ? '+' : ''}`,
+    spoken: t('plans:totals.spokenTime', {
+      time: time.spoken,
+      context: isPartial ? 'partial' : isEstimate ? 'estimate' : undefined,
+    }),
+  };
+}
+
+function buildTotalFigures(blocks, totals, format, t) {
+  const { steps, seconds, workMetres, workSeconds } = totals;
+  const work = [
+    workMetres > 0 && formatTotalDistance(workMetres, blocks, format),
+    workSeconds > 0 && format.duration(workSeconds),
+  ].filter(Boolean);
+  const joinWork = (voice) => work.map((figure) => figure[voice]).join(' + ');
   return [
-    time && {
-      label: t('plans:totals.time'),
-      value: isExact(seconds) ? time.text : `≈${time.text}`,
-      spoken: t('plans:totals.spokenTime', {
-        time: time.spoken,
-        context: isExact(seconds) ? undefined : 'estimate',
-      }),
+    seconds && buildTimeFigure(totals, format, t),
+    work.length > 0 && {
+      label: t('plans:totals.work'),
+      value: joinWork('text'),
+      spoken: t('plans:totals.spokenWork', { amount: joinWork('spoken') }),
     },
-    hasWork &&
-      work && {
-        label: t('plans:totals.work'),
-        value: work.text,
-        spoken: t('plans:totals.spokenWork', { amount: work.spoken }),
-      },
     {
       label: t('plans:totals.steps', { count: steps }),
       value: format.number(steps),
       spoken: t('plans:totals.spokenSteps', { count: steps }),
     },
+  ].filter(Boolean);
+}
+
+/** How far an estimate ranges, and what the totals leave out. */
+function listNotes(blocks, { seconds, openSteps, untimedMetres }, format, t) {
+  const [from, to] = [seconds?.low, seconds?.high].map((end) => format.duration(end).text);
+  const distance = formatTotalDistance(untimedMetres, blocks, format).text;
+  return [
+    from !== to && t('plans:totals.estimate', { from, to }),
+    openSteps > 0 && t('plans:totals.withoutOpen', { count: openSteps }),
+    untimedMetres > 0 &&
+      (seconds ? t('plans:totals.withoutDistance', { distance }) : t('plans:totals.noEstimate')),
   ].filter(Boolean);
 }
 
@@ -63,8 +79,6 @@ export function ProfileCard({ sets, sport }) {
   const { width } = useLayoutMetrics();
   const blocks = flattenSets(sets);
   const totals = calculatePlanTotals(blocks);
-  const { seconds } = totals;
-  const [from, to] = seconds ? [seconds.low, seconds.high].map(format.duration) : [];
 
   return (
     <Card testID="profile" style={styles.card}>
@@ -72,13 +86,11 @@ export function ProfileCard({ sets, sport }) {
       <View style={styles.figures}>
         <FigureRow figures={buildTotalFigures(blocks, totals, format, t)} />
       </View>
-      {!isExact(seconds) && (
-        <AppText variant="small" style={styles.note}>
-          {seconds
-            ? t('plans:totals.estimate', { from: from.text, to: to.text })
-            : t('plans:totals.noEstimate')}
+      {listNotes(blocks, totals, format, t).map((note, index) => (
+        <AppText key={note} variant="small" style={[styles.note, index > 0 && styles.nextNote]}>
+          {note}
         </AppText>
-      )}
+      ))}
     </Card>
   );
 }
@@ -87,4 +99,5 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: 12, paddingHorizontal: 0 },
   figures: { alignSelf: 'stretch' },
   note: { textAlign: 'center', paddingHorizontal: space.md },
+  nextNote: { marginTop: -space.sm },
 });

@@ -11,22 +11,26 @@ export function PlayControls({ simulation, canSkip }) {
   const { guidance, isPaused, rate, setRate, togglePause, skip, restart } = simulation;
   if (guidance.finished) return <ActionButton icon="play" label={t('plans:play.again')} onPress={restart} />;
 
+  const endsOnTap = canSkip && guidance.block.measure === 'open';
   return (
-    <View style={styles.row}>
-      <RoundButton
-        icon={isPaused ? 'play' : 'pause'}
-        label={isPaused ? t('plans:play.resume') : t('plans:play.pause')}
-        onPress={togglePause}
-      />
-      <ChoiceTabs
-        label={t('plans:play.fastForward')}
-        choices={RATES.map((value) => ({ value, label: `${value}×` }))}
-        value={rate}
-        style={styles.rates}
-        onChange={setRate}
-      />
-      {canSkip && <RoundButton icon="skip" label={t('plans:play.skip')} onPress={skip} />}
-    </View>
+    <>
+      {endsOnTap && <ActionButton icon="skip" label={t('plans:play.endStep')} onPress={skip} />}
+      <View style={styles.row}>
+        <RoundButton
+          icon={isPaused ? 'play' : 'pause'}
+          label={isPaused ? t('plans:play.resume') : t('plans:play.pause')}
+          onPress={togglePause}
+        />
+        <ChoiceTabs
+          label={t('plans:play.fastForward')}
+          choices={RATES.map((value) => ({ value, label: `${value}×` }))}
+          value={rate}
+          style={styles.rates}
+          onChange={setRate}
+        />
+        {canSkip && !endsOnTap && <RoundButton icon="skip" label={t('plans:play.skip')} onPress={skip} />}
+      </View>
+    </>
   );
 }
 

@@ -66,38 +66,35 @@ function MetricsPage({ progress, sport }) {
   );
 }
 
-/** Counts down in metres on any device, as a track does, until a kilometre or more is left. */
-function formatRemaining({ block, left }, format) {
-  if (block.measure === 'time') return format.duration(Math.ceil(left));
-  return left < METRES_IN.km ? format.amount(Math.ceil(left), 'm') : format.distance(left);
+/** Counts down in the block's own unit, on any device. Rounded up, so that it reads 0 only at the end. */
+function formatRemaining({ block: { measure, unit = 'm' }, left }, format) {
+  if (measure === 'time') return format.duration(Math.ceil(left));
+  const digits = unit === 'm' ? 0 : 2;
+  const steps = Math.ceil((left / METRES_IN[unit]) * 10 ** digits - 1e-6);
+  return format.amount(steps / 10 ** digits, unit, digits);
 }
 
 function IntervalsPage({ guidance, progress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { block, left, repeat, repeats, next } = guidance;
+  const { block, left, repeat, repeats, round, rounds, next } = guidance;
+  const elapsed = block ? progress.done : progress.seconds;
   return (
     <View style={styles.page}>
       <Line variant="strong" color={amber.tint}>
         {block?.label ?? t('plans:watch.finished')}
       </Line>
+      {rounds > 1 && <Line>{t('plans:watch.round', { round, rounds })}</Line>}
       {repeats > 1 && <Line>{t('plans:watch.repeat', { repeat, repeats })}</Line>}
-      <Reading
-        figure={left === null ? format.duration(progress.seconds) : formatRemaining(guidance, format)}
-      />
+      <Reading figure={left === null ? format.duration(elapsed) : formatRemaining(guidance, format)} />
       <Line>{left === null ? t('plans:watch.elapsed') : t('plans:watch.left')}</Line>
       {left !== null && (
-        <>
-          <View style={styles.track}>
-            <View style={[styles.done, { width: `${100 * (1 - left / block.amount)}%` }]} />
-          </View>
-          <Line>
-            {next
-              ? t('plans:watch.next', { kind: next.label, amount: next.amountLabel })
-              : t('plans:watch.last')}
-          </Line>
-        </>
+        <View style={styles.track}>
+          <View style={[styles.done, { width: `${100 * (1 - left / block.amount)}%` }]} />
+        </View>
       )}
+      {next && <Line>{t('plans:watch.next', { kind: next.label, amount: next.amountLabel })}</Line>}
+      {!next && left !== null && <Line>{t('plans:watch.last')}</Line>}
     </View>
   );
 }

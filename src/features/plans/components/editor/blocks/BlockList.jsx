@@ -2,13 +2,15 @@ import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { listBlocks } from '@/domain/plan/sets';
 import { LIMITS } from '@/domain/plan/validate';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
 import { SectionHeading } from '@/shared/components/layout/SectionHeading';
 import { amber, corner, ink, panels, space } from '@/shared/theme';
-import { listBlocks, isRepeating } from '../../../draft/arranging';
+import { isGroup, isRepeating, listSets } from '../../../draft/parts';
 import { BlockRow } from './BlockRow';
+import { RoundsCard } from './RoundsCard';
 import { SetCard } from './SetCard';
 
 const INITIAL_SETS = 3;
@@ -22,7 +24,8 @@ function DropMarker({ dragging }) {
 }
 
 /** The warm-up, the sets and the cool-down, with a button wherever one can be added. */
-export const BlockList = memo(function BlockList({ sets, dragging, onChange, onEdit, onMenu }) {
+export const BlockList = memo(function BlockList({ sets, actions }) {
+  const { dragging } = actions;
   const { t } = useTranslation();
   const blocks = listBlocks(sets);
   const hasRoom = blocks.length < LIMITS.blocks;
@@ -36,7 +39,7 @@ export const BlockList = memo(function BlockList({ sets, dragging, onChange, onE
         icon="plus"
         label={t(`plans:add.${kind}`)}
         style={kind === 'work' && styles.add}
-        onPress={() => onEdit({ kind })}
+        onPress={() => actions.edit({ kind })}
       />
     );
 
@@ -45,30 +48,23 @@ export const BlockList = memo(function BlockList({ sets, dragging, onChange, onE
     if (!block) return renderAddButton(kind);
     return (
       <View style={panels.card}>
-        <BlockRow block={block} onEdit={onEdit} />
+        <BlockRow block={block} onEdit={actions.edit} />
       </View>
     );
+  }
+
+  const numbered = listSets(sets);
+  function renderSet(set) {
+    const Part = isGroup(set) ? RoundsCard : SetCard;
+    const number = numbered.indexOf(set.sets?.[0] ?? set) + 1;
+    return <Part key={set.key} set={set} number={number} hasRoom={hasRoom} actions={actions} />;
   }
 
   return (
     <View ref={dragging.refFor('list')} collapsable={false} style={styles.list}>
       <SectionHeading title={t('plans:editor.blocks')} />
       {renderEndBlock('warmup')}
-      {sets
-        .filter(isRepeating)
-        .slice(0, renderedSets)
-        .map((set, index) => (
-          <SetCard
-            key={set.key}
-            set={set}
-            number={index + 1}
-            hasRoom={hasRoom}
-            dragging={dragging}
-            onChange={onChange}
-            onEdit={onEdit}
-            onMenu={onMenu}
-          />
-        ))}
+      {sets.filter(isRepeating).slice(0, renderedSets).map(renderSet)}
       {renderAddButton('work') || (
         <AppText variant="small">{t('plans:problem.tooManyBlocks', { most: LIMITS.blocks })}</AppText>
       )}

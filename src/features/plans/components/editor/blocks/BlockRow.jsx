@@ -7,22 +7,32 @@ import { corner, space, TOUCH_TARGET } from '@/shared/theme';
 import { usePlanWords } from '../../../hooks/usePlanWords';
 
 /** A block, which opens in its sheet. Its child is the grip, if it can move. */
-export function BlockRow({ block, onEdit, children }) {
+export function BlockRow({ block, title, onEdit, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePlanWords();
-  const kind = words.kind(block.kind);
+  const kind = title ?? words.title(block);
   const amount = block.measure === 'time' ? format.duration(block.amount) : words.amount(block);
   const target = words.target(block);
+  const listNotes = (voice) =>
+    [
+      block.label && block.kind !== 'work' && t(`plans:kind.${block.kind}`),
+      block.targetKind && target[voice],
+      block.notAfterLast && t('plans:block.notAfterLast'),
+    ].filter(Boolean);
   return (
     <View style={styles.row}>
       <ListRow
         borderless
         testID="block"
-        aria-label={t('plans:block.spoken', { kind, amount: amount.spoken, target: target.spoken })}
+        aria-label={t('plans:block.spoken', {
+          kind,
+          amount: amount.spoken,
+          target: listNotes('spoken').join('. ') || target.spoken,
+        })}
         style={[styles.block, !children && styles.gripless]}
-        description={target.text}
-        right={<AppText variant="figure">{amount.text}</AppText>}
+        description={listNotes('text').join(' · ') || target.text}
+        right={<AppText variant={block.measure === 'open' ? 'body' : 'figure'}>{amount.text}</AppText>}
         containerStyle={styles.wrapping}
         onPress={() => onEdit({ block })}
       >

@@ -4,11 +4,16 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { RoundButton } from '@/shared/components/controls/RoundButton';
 import { corner, ground, ink } from '@/shared/theme';
+import { listParts } from '../../../draft/parts';
 
-/** A block or set that follows the finger. It is drawn on top while it, or one of `innerKeys`, is dragged. */
-export function Draggable({ dragging, partKey, innerKeys, style, ...rest }) {
+/** A block, set or group that follows the finger. It is drawn on top while it, or a part of it, is dragged. */
+export function Draggable({ dragging, part, style, ...rest }) {
+  const partKey = part.key;
   const isHeld = useStore(dragging.held, ({ key }) => key === partKey);
-  const hasHeldChild = useStore(dragging.held, ({ key }) => Boolean(innerKeys?.includes(key)));
+  const isRaised = useStore(
+    dragging.held,
+    ({ key }) => key !== null && listParts([part]).some((each) => each.key === key),
+  );
   const ref = useMemo(() => dragging.refFor(partKey), [dragging, partKey]);
   return (
     <Animated.View
@@ -16,7 +21,7 @@ export function Draggable({ dragging, partKey, innerKeys, style, ...rest }) {
       collapsable={false}
       style={[
         style,
-        (isHeld || hasHeldChild) && styles.raised,
+        isRaised && styles.raised,
         isHeld && [styles.held, { transform: [{ translateY: dragging.shift }] }],
       ]}
       {...rest}
@@ -25,7 +30,7 @@ export function Draggable({ dragging, partKey, innerKeys, style, ...rest }) {
 }
 
 /** The drag handle. A press opens a menu that can move the block or set without dragging. */
-export function Grip({ dragging, partKey, label, onMenu }) {
+export function Grip({ actions: { dragging, openMenu }, partKey, label }) {
   const pan = useMemo(
     () =>
       Gesture.Pan()
@@ -45,7 +50,7 @@ export function Grip({ dragging, partKey, label, onMenu }) {
           testID="grip"
           color={ink.soft}
           label={label}
-          onPress={() => dragging.hasJustEnded() || onMenu({ isOpen: true, key: partKey })}
+          onPress={() => dragging.hasJustEnded() || openMenu(partKey)}
         />
       </View>
     </GestureDetector>

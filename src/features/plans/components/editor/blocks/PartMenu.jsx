@@ -1,55 +1,69 @@
 import { useTranslation } from 'react-i18next';
+import { listBlocks } from '@/domain/plan/sets';
 import { LIMITS } from '@/domain/plan/validate';
 import { MenuSheet } from '@/shared/components/sheets/MenuSheet';
-import {
-  listBlocks,
-  duplicateBlock,
-  duplicateSet,
-  isRepeating,
-  moveTo,
-  removeBlock,
-  removeSet,
-  findAdjacentSlots,
-} from '../../../draft/arranging';
+import { duplicatePart, joinNeighbour, leaveParent, removeRounds } from '../../../draft/arranging';
+import { findAdjacentSlots, moveTo } from '../../../draft/moving';
+import { findPart, isBlock, isGroup, isLoneBlock, listSets } from '../../../draft/parts';
+import { usePlanWords } from '../../../hooks/usePlanWords';
 
-/** The menu of the block or set with `partKey`: move, add, duplicate and delete. */
-export function PartMenu({ visible, partKey, sets, onChange, onEdit, onClose }) {
-  const { t } = useTranslation();
-  const blocks = listBlocks(sets);
-  const block = blocks.find(({ key }) => key === partKey);
-  const repeating = sets.filter(isRepeating);
-  const set = repeating.find(({ key }) => key === partKey);
-  const room = LIMITS.blocks - blocks.length;
-  const { up, down } = findAdjacentSlots(sets, partKey);
+function namePart(part, sets, words, t) {
+  if (isGroup(part)) return t('plans:rounds.heading');
+  if (isBlock(part) || isLoneBlock(part)) return words.title(part.blocks?.[0] ?? part);
+  return t('plans:repeats.title', { number: listSets(sets).indexOf(part) + 1 });
+}
 
+function listItems({ part, parent, siblings }, sets, actions, t) {
+  const { key } = part;
+  const room = LIMITS.blocks - listBlocks(sets).length;
+  const { up, down } = findAdjacentSlots(sets, key);
   const item = (icon, label, change, ...args) => ({
     icon,
     label,
-    onPress: () => onChange((now) => change(now, partKey, ...args)),
+    onPress: () => actions.change((now) => change(now, key, ...args)),
   });
-  const title = set
-    ? t('plans:set.title', { number: repeating.indexOf(set) + 1 })
-    : block && t(`plans:kind.${block.kind}`);
 
+  function joinItem(side, neighbour) {
+    if (!neighbour || isBlock(part) || isGroup(part)) return false;
+    if (isGroup(neighbour)) return item('arrow', t(`plans:joinRounds.${side}`), joinNeighbour, neighbour.key);
+    return isLoneBlock(part) && item('arrow', t(`plans:joinSet.${side}`), joinNeighbour, neighbour.key);
+  }
+
+  function addItem() {
+    const [label, added] = isGroup(part)
+      ? [t('plans:rounds.add'), { kind: 'work', isOwnSet: true }]
+      : [t('plans:repeats.add'), { kind: part.blocks.at(-1).kind === 'work' ? 'recovery' : 'work' }];
+    return { icon: 'plus', label, onPress: () => actions.edit({ ...added, parentKey: key }) };
+  }
+
+  const index = siblings.indexOf(part);
+  const leaveLabel = isBlock(part) ? t('plans:action.leaveSet') : t('plans:action.leaveRounds');
+  return [
+    up && item('up', t('plans:action.moveUp'), moveTo, up),
+    down && item('down', t('plans:action.moveDown'), moveTo, down),
+    joinItem('above', siblings[index - 1]),
+    joinItem('below', siblings[index + 1]),
+    parent && item('left', leaveLabel, leaveParent),
+    !isBlock(part) && room > 0 && addItem(),
+    isGroup(part) && item('minus', t('plans:action.removeRounds'), removeRounds),
+    room >= (isBlock(part) ? 1 : listBlocks([part]).length) &&
+      item('copy', t('plans:action.duplicate'), duplicatePart),
+  ];
+}
+
+/** The menu of the block, set or group with `partKey`. Joining and leaving are items of their own, apart from moving. */
+export function PartMenu({ visible, partKey, sets, actions, onRemove, onClose }) {
+  const { t } = useTranslation();
+  const words = usePlanWords();
+  const place = findPart(sets, partKey);
+  const name = place && namePart(place.part, sets, words, t);
+  const remove = { icon: 'bin', label: t('plans:action.delete'), onPress: () => onRemove(partKey, name) };
   return (
     <MenuSheet
       visible={visible}
-      title={title}
+      title={name}
+      items={place ? [...listItems(place, sets, actions, t), remove] : []}
       onClose={onClose}
-      items={[
-        up && item('up', t('plans:action.moveUp'), moveTo, up),
-        down && item('down', t('plans:action.moveDown'), moveTo, down),
-        set &&
-          room > 0 && {
-            icon: 'plus',
-            label: t('plans:set.add'),
-            onPress: () =>
-              onEdit({ kind: set.blocks.at(-1).kind === 'work' ? 'recovery' : 'work', setKey: partKey }),
-          },
-        room >= (set?.blocks.length ?? 1) &&
-          item('copy', t('plans:action.duplicate'), set ? duplicateSet : duplicateBlock),
-        item('bin', t('plans:action.delete'), set ? removeSet : removeBlock),
-      ]}
     />
   );
 }

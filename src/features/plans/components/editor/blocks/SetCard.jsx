@@ -1,93 +1,103 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LIMITS } from '@/domain/plan/validate';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
-import { AppText } from '@/shared/components/AppText';
-import { ErrorText } from '@/shared/components/feedback/ErrorText';
 import { amber, ground, panels, space } from '@/shared/theme';
-import { repeatSet } from '../../../draft/arranging';
+import { repeatInRounds, setCount } from '../../../draft/arranging';
+import { isLoneBlock, showsCount } from '../../../draft/parts';
+import { usePlanWords } from '../../../hooks/usePlanWords';
 import { BlockRow } from './BlockRow';
+import { CountHeader } from './CountHeader';
 import { Draggable, Grip } from './Draggable';
-import { RepeatStepper } from './RepeatStepper';
 
-const SetBlock = memo(function SetBlock({ block, number, dragging, onEdit, onMenu }) {
+/** `gripKey` is what its grip moves: the block, or the set of a lone block. */
+const SetBlock = memo(function SetBlock({ block, gripKey, number, actions }) {
   const { t } = useTranslation();
-  const label = t('plans:block.grip', { kind: t(`plans:kind.${block.kind}`), number });
+  const label = t('plans:block.grip', { kind: usePlanWords().title(block), number });
   return (
-    <Draggable dragging={dragging} partKey={block.key}>
-      <BlockRow block={block} onEdit={onEdit}>
-        <Grip dragging={dragging} partKey={block.key} label={label} onMenu={onMenu} />
+    <Draggable dragging={actions.dragging} part={block}>
+      <BlockRow block={block} onEdit={actions.edit}>
+        <Grip actions={actions} partKey={gripKey} label={label} />
       </BlockRow>
     </Draggable>
   );
 });
 
-/** Blocks that repeat together. */
-export const SetCard = memo(function SetCard({ set, number, hasRoom, dragging, onChange, onEdit, onMenu }) {
+/** The likely next steps for a set. Its menu has the rest. */
+function SetShortcuts({ set, isInRounds, hasRoom, actions }) {
   const { t } = useTranslation();
-  const { key, repeats, blocks } = set;
-  const lacksRecovery = !blocks.some((block) => block.kind === 'recovery');
+  const { key, blocks } = set;
+  const has = (kind) => blocks.some((block) => block.kind === kind);
+  const shortcuts = [
+    hasRoom &&
+      !has('recovery') && {
+        icon: 'plus',
+        label: t('plans:add.recovery'),
+        onPress: () => actions.edit({ kind: 'recovery', parentKey: key }),
+      },
+    has('work') &&
+      !showsCount(set) && {
+        icon: 'refresh',
+        label: t('plans:action.repeat'),
+        onPress: () => actions.change((sets) => setCount(sets, key, 2)),
+      },
+    showsCount(set) &&
+      !isInRounds && {
+        icon: 'refresh',
+        label: t('plans:action.repeatInRounds'),
+        onPress: () => actions.change((sets) => repeatInRounds(sets, key)),
+      },
+  ];
+  return (
+    <View style={styles.shortcuts}>
+      {shortcuts.filter(Boolean).map((shortcut) => (
+        <ActionButton key={shortcut.label} look="quiet" {...shortcut} />
+      ))}
+    </View>
+  );
+}
 
+/** Blocks that repeat together. A set that is done once has no header. */
+export const SetCard = memo(function SetCard({ set, number, isInRounds, hasRoom, actions }) {
+  const { t } = useTranslation();
+  const isLone = isLoneBlock(set);
+  const hasCount = showsCount(set);
   return (
     <Draggable
       testID="set"
-      dragging={dragging}
-      partKey={key}
-      innerKeys={blocks.map((block) => block.key)}
-      style={[panels.card, repeats > 1 && styles.repeating]}
+      dragging={actions.dragging}
+      part={set}
+      style={[panels.card, isInRounds ? styles.inRounds : hasCount && styles.repeating]}
     >
-      <View style={styles.head}>
-        <View style={styles.headRow}>
-          <View style={styles.count}>
-            <AppText variant="label" color={amber.deep} role="heading" aria-level={3}>
-              {t('plans:set.title', { number })}
-            </AppText>
-            <RepeatStepper
-              number={number}
-              repeats={repeats}
-              onChange={(count) => onChange((sets) => repeatSet(sets, key, count))}
-            />
-          </View>
-          <Grip dragging={dragging} partKey={key} label={t('plans:set.grip', { number })} onMenu={onMenu} />
-        </View>
-        {repeats > LIMITS.repeats && (
-          <ErrorText text={t('plans:problem.repeatsRange', { most: LIMITS.repeats })} />
-        )}
-      </View>
-      {blocks.map((block) => (
+      {hasCount && <CountHeader part={set} number={number} actions={actions} />}
+      {set.blocks.map((block) => (
         <SetBlock
           key={block.key}
           block={block}
+          gripKey={isLone ? set.key : block.key}
           number={number}
-          dragging={dragging}
-          onEdit={onEdit}
-          onMenu={onMenu}
+          actions={actions}
         />
       ))}
-      {lacksRecovery && hasRoom && (
-        <ActionButton
-          look="plain"
-          icon="plus"
-          label={t('plans:add.recovery')}
-          style={styles.add}
-          onPress={() => onEdit({ kind: 'recovery', setKey: key })}
-        />
-      )}
+      <View style={styles.footer}>
+        <SetShortcuts set={set} isInRounds={isInRounds} hasRoom={hasRoom} actions={actions} />
+        {!hasCount && !isLone && (
+          <Grip actions={actions} partKey={set.key} label={t('plans:repeats.grip', { number })} />
+        )}
+      </View>
     </Draggable>
   );
 });
 
 const styles = StyleSheet.create({
   repeating: { borderColor: amber.line },
-  head: { paddingLeft: space.md, paddingVertical: space.xs, borderBottomWidth: 1, borderColor: ground.rule },
-  headRow: { flexDirection: 'row', alignItems: 'center' },
-  count: {
+  inRounds: { marginHorizontal: space.xs, borderRadius: space.md, backgroundColor: ground.paper },
+  footer: { flexDirection: 'row', alignItems: 'center' },
+  shortcuts: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    columnGap: space.lg,
+    paddingHorizontal: space.md,
   },
-  add: { alignSelf: 'flex-start', marginHorizontal: space.sm, marginBottom: space.xs },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { canRepeat } from '@/domain/plan/sets';
+import { canRepeat, listBlocks } from '@/domain/plan/sets';
 import { LIMITS } from '@/domain/plan/validate';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
@@ -10,18 +10,32 @@ import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import {
   addBlock,
+  addBlockToRounds,
   applyTargetToAllWork,
-  listBlocks,
-  duplicateBlock,
-  removeBlock,
+  duplicatePart,
   replaceBlock,
 } from '../../../draft/arranging';
 import { createBlockDraft, draftsDiffer, readBlockDraft } from '../../../draft/drafts';
+import { findPart, isGroup, isLoneBlock } from '../../../draft/parts';
+import { usePlanWords } from '../../../hooks/usePlanWords';
+import { KeepEditingChoice } from '../KeepEditingChoice';
 import { BlockFields } from './BlockFields';
-import { DiscardChoice } from '../DiscardChoice';
 
-/** Edits a block of the plan, or a new one, which has no key yet. Only a valid block is saved. */
-export function BlockSheet({ visible, block: original, setKey, sets, onChange, onClose }) {
+/**
+ * Edits a block of the plan, or a new one, which has no key yet. Only a valid block is saved.
+ * A new one joins the set or group with `parentKey`; with `isOwnSet`, as a set within that group's rounds.
+ */
+export function BlockSheet({
+  visible,
+  block: original,
+  parentKey,
+  isOwnSet,
+  sets,
+  onChange,
+  onRemove,
+  onClose,
+}) {
+  const words = usePlanWords();
   const { t } = useTranslation();
   const format = useFormat();
   const [opened] = useState(() => createBlockDraft(original));
@@ -44,8 +58,12 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
   const canApplyToAll =
     block.kind === 'work' && blocks.some((other) => other.kind === 'work' && other.key !== key);
 
-  function finish(change) {
-    onChange(change);
+  const parent = key ? findPart(sets, key)?.parent : !isOwnSet && findPart(sets, parentKey)?.part;
+  const isBetweenRounds = Boolean(parent && isGroup(parent));
+  const isMovable = canRepeat(block) && !isBetweenRounds;
+
+  function remove() {
+    onRemove(key, words.title(original));
     onClose();
   }
 
@@ -54,16 +72,23 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
       Keyboard.dismiss();
       return setFailedSaves(failedSaves + 1);
     }
-    finish((now) => {
-      const kept = key ? replaceBlock(now, key, block) : addBlock(now, block, setKey);
+    const add = isOwnSet ? addBlockToRounds : addBlock;
+    onChange((now) => {
+      const kept = key ? replaceBlock(now, key, block) : add(now, block, parentKey);
       return andThen(canApplyToAll && appliesToAll ? applyTargetToAllWork(kept, block) : kept);
     });
+    onClose();
   }
 
   if (isAsking) {
     return (
-      <BottomSheet visible={visible} title={t('plans:discard.question')} onClose={() => setAsking(false)}>
-        <DiscardChoice onKeep={() => setAsking(false)} onDiscard={onClose} />
+      <BottomSheet
+        visible={visible}
+        step="discard"
+        title={t('plans:discard.question')}
+        onClose={() => setAsking(false)}
+      >
+        <KeepEditingChoice onKeep={() => setAsking(false)} onConfirm={onClose} />
       </BottomSheet>
     );
   }
@@ -71,7 +96,7 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
   return (
     <BottomSheet
       visible={visible}
-      title={t(`plans:kind.${draft.kind}`)}
+      title={isBetweenRounds ? t('plans:rounds.between') : t(`plans:kind.${draft.kind}`)}
       scrollRef={scroll}
       footer={<ActionButton label={t('common:done')} onPress={() => keep()} />}
       onClose={() => (draftsDiffer(opened, draft) ? setAsking(true) : onClose())}
@@ -81,6 +106,8 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
         errors={failedSaves > 0 ? errors : {}}
         firstErrorRef={firstError}
         isNew={!key}
+        canChangeKind={isMovable}
+        canBeLeftOut={isMovable && Boolean(parent) && parent.blocks[0].key !== key}
         onChange={(patch) => setDraft((now) => ({ ...now, ...patch }))}
       />
       {canApplyToAll && (
@@ -88,20 +115,15 @@ export function BlockSheet({ visible, block: original, setKey, sets, onChange, o
       )}
       {key && (
         <View style={styles.actions}>
-          {canRepeat(block) && blocks.length < LIMITS.blocks && (
+          {isMovable && blocks.length < LIMITS.blocks && (
             <ActionButton
               look="plain"
               icon="copy"
               label={t('plans:action.duplicate')}
-              onPress={() => keep((kept) => duplicateBlock(kept, key))}
+              onPress={() => keep((kept) => duplicatePart(kept, isLoneBlock(parent) ? parent.key : key))}
             />
           )}
-          <ActionButton
-            look="plain"
-            icon="bin"
-            label={t('plans:action.delete')}
-            onPress={() => finish((now) => removeBlock(now, key))}
-          />
+          <ActionButton look="plain" icon="bin" label={t('plans:action.delete')} onPress={remove} />
         </View>
       )}
     </BottomSheet>

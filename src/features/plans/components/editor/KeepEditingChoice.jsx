@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
 
-export function DiscardChoice({ onKeep, onDiscard }) {
+/** The two answers to a question about losing work. */
+export function KeepEditingChoice({ confirmLabel, onKeep, onConfirm }) {
   const { t } = useTranslation();
   return (
     <>
       <ActionButton label={t('plans:discard.keep')} onPress={onKeep} />
-      <ActionButton look="outlined" label={t('plans:discard.confirm')} onPress={onDiscard} />
+      <ActionButton look="outlined" label={confirmLabel ?? t('plans:discard.confirm')} onPress={onConfirm} />
     </>
   );
 }

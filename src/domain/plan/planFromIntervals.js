@@ -1,0 +1,120 @@
+import { extent, median, sum } from 'd3-array';
+import { clamp, METRES_IN } from '../measures';
+import { getSportTraits } from '../sports';
+import { intervalsFor, measured, notAfterLast, timed, times } from './classics';
+import { fitsIn, shortenUntil } from './names';
+import { groupNeighbours, listBlocks } from './sets';
+import { NO_TARGET } from './shapes';
+import { KMH_IN_MPS } from './targets';
+import { LIMITS } from './validate';
+
+/** @typedef {{distanceM: number | null, seconds: number}} Stretch */
+
+/** Up to each amount, the step that a coach rounds it to. */
+const STEPS = {
+  time: [
+    [50, 5],
+    [150, 15],
+    [360, 30],
+    [Infinity, 60],
+  ],
+  distance: [
+    [130, 10],
+    [330, 50],
+    [2200, 100],
+    [Infinity, 500],
+  ],
+};
+const BANDS = { pace: { step: 5, leastWidth: 10 }, speed: { step: 1, leastWidth: 2 } };
+/** A distance this near to a whole number of miles was meant as miles. 1600 m is just outside. */
+const MILE_TOLERANCE = 0.004;
+const FIELDS = { time: 'seconds', distance: 'distanceM' };
+
+const roundTo = (value, step) => Math.round(value / step) * step;
+const hasDistance = ({ distanceM, seconds }) => distanceM > 0 && seconds > 0;
+
+function roundAmount(value, measure) {
+  const [, step] = STEPS[measure].find(([upTo]) => value <= upTo);
+  return clamp(roundTo(value, step), LIMITS[measure].low, LIMITS[measure].high);
+}
+
+/** The measure in which the stretches lie nearer to one round number: the one that they were run by. */
+function guessMeasure(stretches) {
+  if (!stretches.every(hasDistance)) return 'time';
+  const [offTime, offDistance] = ['time', 'distance'].map((measure) => {
+    const values = stretches.map((stretch) => stretch[FIELDS[measure]]);
+    const round = roundAmount(median(values), measure);
+    return sum(values, (value) => Math.abs(value / round - 1));
+  });
+  return offDistance < offTime ? 'distance' : 'time';
+}
+
+function buildBlock(kind, stretches, target = NO_TARGET, measure = guessMeasure(stretches)) {
+  const typical = median(stretches, (stretch) => stretch[FIELDS[measure]]) ?? 0;
+  if (measure === 'time') return timed(kind, roundAmount(typical, measure), target);
+  const inMiles = roundTo(typical, METRES_IN.mi);
+  if (Math.abs(typical - inMiles) < inMiles * MILE_TOLERANCE && inMiles <= LIMITS.distance.high)
+    return { ...measured(kind, inMiles, target), unit: 'mi' };
+  const metres = roundAmount(typical, measure);
+  return { ...measured(kind, metres, target), unit: metres > 2000 ? 'km' : 'm' };
+}
+
+/** A band around the reps' paces or speeds. From five reps on, the two extremes are left out. */
+function buildTarget(reps, sport) {
+  if (!reps.every(hasDistance)) return NO_TARGET;
+  const targetKind = getSportTraits(sport).showsPace ? 'pace' : 'speed';
+  const values = reps
+    .map(({ distanceM, seconds }) =>
+      targetKind === 'pace' ? (seconds * METRES_IN.km) / distanceM : (distanceM / seconds) * KMH_IN_MPS,
+    )
+    .sort((a, b) => a - b);
+  const [least, most] = extent(values.length >= 5 ? values.slice(1, -1) : values);
+  const { step, leastWidth } = BANDS[targetKind];
+  const width = Math.max(leastWidth, roundTo(most - least, step));
+  const targetLow = roundTo((least + most - width) / 2, step);
+  const targetHigh = targetLow + width;
+  const isPossible = targetLow >= LIMITS[targetKind].low && targetHigh <= LIMITS[targetKind].high;
+  return isPossible ? { targetKind, targetLow, targetHigh } : NO_TARGET;
+}
+
+function buildSet(reps, recoveries, sport, by) {
+  const work = buildBlock('work', reps, buildTarget(reps, sport), reps.every(hasDistance) ? by : 'time');
+  const repeats = Math.min(reps.length, LIMITS.repeats);
+  if (recoveries.length === 0) return times(repeats, work);
+  const recovery = buildBlock('recovery', recoveries);
+  return times(repeats, work, recoveries.length < repeats ? notAfterLast(recovery) : recovery);
+}
+
+/** Unlike reps become a set for each run of neighbours that round to the same length. */
+function buildUnlikeSets(reps, recoveries, sport) {
+  const rounded = reps.map((rep, index) => ({ index, ...buildBlock('work', [rep]) }));
+  return groupNeighbours(rounded, (a, b) => a.measure === b.measure && a.amount === b.amount).map((run) => {
+    const [from, to] = [run[0].index, run.at(-1).index + 1];
+    return buildSet(reps.slice(from, to), recoveries.slice(from, to), sport, run[0].measure);
+  });
+}
+
+/**
+ * A plan for doing a workout's intervals again, rounded as a coach would write it. Reps beyond what a plan holds
+ * are left off.
+ * @param {object} intervals
+ * @param {import('../sports').Sport} intervals.sport
+ * @param {string} intervals.name
+ * @param {Stretch | null} [intervals.warmUp]
+ * @param {Stretch | null} [intervals.coolDown]
+ * @param {'time' | 'distance' | null} intervals.by What the reps are alike in
+ * @param {Stretch[]} intervals.reps
+ * @param {Stretch[]} intervals.recoveries Each follows the rep at its index
+ * @returns {Omit<import('./shapes').Plan, 'id'> | null} Null without reps, or for a sport that has no plans
+ */
+export function planFromIntervals({ sport, name, warmUp, coolDown, by, reps, recoveries }) {
+  if (!getSportTraits(sport).plan || reps.length === 0) return null;
+  const buildEnd = (kind, stretch) => (stretch?.seconds > 0 ? [times(1, buildBlock(kind, [stretch]))] : []);
+  const [first, last] = [buildEnd('warmup', warmUp), buildEnd('cooldown', coolDown)];
+  const sets = by ? [buildSet(reps, recoveries, sport, by)] : buildUnlikeSets(reps, recoveries, sport);
+  while (listBlocks([...first, ...sets, ...last]).length > LIMITS.blocks) sets.pop();
+  return {
+    ...intervalsFor(sport, ...first, ...sets, ...last),
+    name: shortenUntil(name.trim(), (text) => fitsIn(text, LIMITS.name)),
+  };
+}
