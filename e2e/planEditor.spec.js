@@ -4,7 +4,7 @@ const { expect, test } = require('./support/test');
 
 const EIGHT_HUNDREDS = [
   /Warm-upNo target15:00/,
-  /Work3:50–4:00\s\/km800\sm/,
+  /Work3:50–\u20604:00\s\/km800\sm/,
   /RecoveryNo target2:00/,
   /Cool-downNo target10:00/,
 ];
@@ -38,7 +38,7 @@ async function startFrom(page, classic) {
 async function expectEightHundredsAfterReload(page) {
   await expect(page.getByTestId('plan')).toContainText('Sent to the sample watch');
   await openPlans(page);
-  await page.getByText('6 × 800 m at 3:50–4:00 /km').tap();
+  await page.getByText('6 × 800 m at 3:50–\u20604:00 /km').tap();
   await expect(page.getByTestId('block')).toHaveText(EIGHT_HUNDREDS);
   await expect(page.getByTestId('repeats')).toHaveValue('6');
   await expect(page.getByTestId('profile')).toHaveText(/≈56\smin.*4\.8\skm.*14Steps.*55:24 to 56:12/);
@@ -81,13 +81,72 @@ test('six 800s are built from empty in at most 20 taps, and are the same after a
 
   await button(page, 'Add recovery').tap();
   await button(page, 'Done').tap();
-  for (let more = 0; more < 5; more++) await button(page, 'Repeat set 1 once more').tap();
+  await button(page, 'Repeat').tap();
+  for (let more = 0; more < 4; more++) await button(page, 'Repeat set 1 once more').tap();
   await button(page, 'Add cool-down').tap();
   await button(page, 'Done').tap();
   await button(page, 'Save').tap();
 
   expect(await taps()).toBeLessThanOrEqual(20);
   await expectEightHundredsAfterReload(page);
+});
+
+for (const [locale, width] of [
+  ['en-IE', 390],
+  ['de-DE', 320],
+]) {
+  test.describe(`in ${locale} at ${width} px`, () => {
+    test.use({ locale, viewport: { width, height: 640 } });
+    const [words, common] = ['plans', 'common'].map((name) =>
+      require(`../src/locale/catalogues/${locale.slice(0, 2)}/${name}.json`),
+    );
+
+    test('3 rounds of 4 × 400 m are built from empty in at most 25 taps', async ({ page }) => {
+      const press = (name) => button(page, name.replace('{{number}}', 1)).tap();
+      await openPlans(page);
+      const taps = await countTaps(page);
+      await press(words.list.new);
+      await typeInto(page.getByLabel('Name', { exact: true }), '3 × 4 × 400');
+
+      await press(words.add.work);
+      await sheetOf(page).getByRole('tab', { name: words.type.pace }).tap();
+      await typeAtCursor(page, 'targetLow-0', '3');
+      await typeInto(page.getByTestId('targetLow-1'), '30');
+      await typeInto(page.getByTestId('targetHigh-0'), '3');
+      await typeInto(page.getByTestId('targetHigh-1'), '40');
+      await press(common.done);
+
+      await press(words.add.recovery);
+      await typeAtCursor(page, 'amount-0', '1');
+      await page.getByRole('checkbox', { name: words.block.notAfterLast }).tap();
+      await press(common.done);
+      for (const name of [words.action.repeat, words.repeats.more, words.repeats.more]) await press(name);
+      for (const name of [words.action.repeatInRounds, words.rounds.more, words.add.between])
+        await press(name);
+      await typeAtCursor(page, 'amount-0', '3');
+      await press(common.done);
+      await press(words.editor.save);
+      expect(await taps()).toBeLessThanOrEqual(25);
+
+      await expect(page.getByTestId('plan')).toContainText(words.sync.sent_sample);
+      await openPlans(page);
+      await page.getByText('3 × (4 × 400 m)').tap();
+      await expect(page.getByTestId('profile')).toHaveText(/23\D+31:48\D+32:36/);
+    });
+  });
+}
+
+test('a lone block is moved and dragged past a set, never into it', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 1200 });
+  await startFrom(page, 'strides');
+  const sets = page.getByTestId('set');
+  const grip = page.getByRole('button', { name: /^Easy in set/ });
+  await grip.tap();
+  await page.getByRole('menuitem', { name: 'Move down' }).tap();
+  await expect(sets).toHaveText([/Strides/, /^Easy/]);
+  await expect(sheetOf(page)).toHaveCount(0);
+  await dragByTouch(page, await centreOf(grip), await centreOf(page.getByTestId('grip').first()));
+  await expect(sets).toHaveText([/^Easy/, /Strides/]);
 });
 
 test('the same plan takes at most 5 taps from a template', async ({ page }) => {
@@ -111,7 +170,9 @@ test('a pyramid is built as sets of one, with one target for all of its work', a
     await button(page, 'Add recovery').tap();
     await button(page, 'Done').tap();
   }
-  await expect(page.getByTestId('profile')).toHaveText(/^1\.6\skmOf work6StepsGive each distance a pace/);
+  await expect(page.getByTestId('profile')).toHaveText(
+    /^6:00\+Time1\.6\skmOf work6StepsThe time leaves out 1\.6\skm/,
+  );
 
   await page.getByTestId('block').first().tap();
   await sheetOf(page).getByRole('tab', { name: 'Pace' }).tap();
@@ -121,7 +182,7 @@ test('a pyramid is built as sets of one, with one target for all of its work', a
   await page.getByRole('checkbox', { name: 'Same target for all work blocks' }).tap();
   await button(page, 'Done').tap();
   await button(page, 'Save').tap();
-  await expect(page.getByTestId('plan')).toContainText('400 m + 800 m + 400 m at 3:40–3:55 /km');
+  await expect(page.getByTestId('plan')).toContainText('400 m + 800 m + 400 m at 3:40–\u20603:55 /km');
 });
 
 test('blocks and sets are dragged by their grips, within a set and into another', async ({ page }) => {
@@ -131,11 +192,11 @@ test('blocks and sets are dragged by their grips, within a set and into another'
   const drag = async (from, to) =>
     dragByTouch(page, await centreOf(grips.nth(from)), await centreOf(grips.nth(to)));
 
-  await drag(1, 2);
+  await drag(0, 1);
   await expect(sets.first()).toHaveText(/Recovery.*Work/);
-  await drag(5, 2);
+  await drag(4, 1);
   await expect(sets.first().getByTestId('block')).toHaveText([/Recovery/, /Recovery/, /Work/]);
-  await drag(6, 0);
+  await drag(8, 2);
   await expect(sets.first()).toContainText('1200 m');
   await expect(sheetOf(page)).toHaveCount(0);
 });
@@ -143,7 +204,7 @@ test('blocks and sets are dragged by their grips, within a set and into another'
 test('the page scrolls by touch, and by itself under a block that is held at its edge', async ({ page }) => {
   await startFrom(page, 'pyramid');
   const scrolled = () => page.getByTestId('editor').evaluate((view) => view.scrollTop);
-  const { x, y } = await centreOf(page.getByTestId('grip').nth(1));
+  const { x, y } = await centreOf(page.getByTestId('grip').first());
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x, 830, { steps: 8 });
@@ -232,7 +293,7 @@ test.describe('in German, with miles', () => {
     await button(page, 'Fertig').tap();
     await button(page, 'Speichern').tap();
 
-    await page.getByTestId('plan').getByText('1,5 mi bei 8,5–9,5 mph').tap();
+    await page.getByTestId('plan').getByText('1,5 mi bei 8,5–\u20609,5 mph').tap();
     await expect(page.getByTestId('block').last()).toContainText('800 m');
   });
 });

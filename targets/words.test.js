@@ -1,7 +1,8 @@
 import { projectFiles } from '@test/projectFiles';
 import { LANGUAGES } from '@/locale/languages';
 
-const KEY_IN_SWIFT = /"((?:plans|start|controls|dial|metrics|intervals|problem|gps|score)\.(?!json)[^"]+)"/g;
+const KEY_IN_SWIFT =
+  /"((?:plans|start|controls|dial|metrics|intervals|problem|summary|gps|score)\.(?!json)[^"]+)"/g;
 
 function tableOf(target, language, table) {
   const [{ text }] = projectFiles([`targets/${target}/${language}.lproj`], RegExp(`${table}\\.strings$`));

@@ -18,15 +18,37 @@ module.exports = async ({ page, look, word }) => {
   }
 
   await choose('plans:type.interval');
-  await page.getByTestId('classic-pyramid').tap();
+  await page.getByTestId('classic-progression').scrollIntoViewIfNeeded();
+  await look('classics');
+  await page.getByTestId('classic-rounds').tap();
   await page.getByTestId('profile').scrollIntoViewIfNeeded();
   await look('profile');
-  await page.getByTestId('repeats').first().fill('60');
+  await page.getByTestId('repeats').fill('60');
   await look('blocks');
-  await page.getByTestId('repeats').first().fill('12');
-  await page.getByTestId('grip').nth(3).tap();
-  await look('set-menu');
+  await page.getByTestId('repeats').fill('12');
+  await page.getByTestId('grip').first().tap();
+  await look('rounds-menu');
   await press('common:close', sheet);
+
+  await page.getByTestId('block').first().tap();
+  await page.getByTestId('label').scrollIntoViewIfNeeded();
+  await look('open-block');
+  await press('plans:action.delete');
+  await look('block-deleted');
+  await press('common:undo');
+  await press('plans:add.work');
+  await press('common:done');
+  await page.getByTestId('grip').last().tap();
+  await look('block-menu');
+  await press('common:close', sheet);
+
+  await choose('plans:type.hr');
+  await choose('plans:side.under');
+  await page.getByTestId('targetHigh-0').fill('145');
+  await press('plans:editor.save');
+  await look('drop-blocks');
+  await press('plans:discard.keep');
+  await choose('plans:type.interval');
 
   await page.getByTestId('block').nth(1).tap();
   await look('block');
@@ -39,7 +61,8 @@ module.exports = async ({ page, look, word }) => {
   await press('plans:discard.confirm');
 
   await press('plans:preview.title');
-  await press('plans:play.skip');
+  await look('open-step');
+  await press('plans:play.endStep');
   await page.getByTestId('needle').waitFor();
   await look('speedometer');
   for (const name of ['metrics', 'intervals']) {

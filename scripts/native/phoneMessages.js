@@ -7,7 +7,7 @@ import { planWords } from '@/state/plans/planWords';
 import { buildWatchContext } from '@/state/watch/watchContext';
 import { fakeWatchSession } from '../../test/support/fakeWatchSession';
 import { speak } from '../../test/support/locales';
-import { eightHundreds, largestPlan, steadyPlan } from '../../test/support/plans';
+import { eightHundreds, roundsPlan, steadyPlan, wordiestPlan } from '../../test/support/plans';
 
 const NOW = Date.parse('2027-01-06T12:20:00Z');
 
@@ -15,7 +15,7 @@ async function writeMessages() {
   const format = await speak('de-US', { decimalSeparator: ',' });
   const session = fakeWatchSession();
   const watch = createAppleWatch(session);
-  [eightHundreds(), steadyPlan(), largestPlan({ id: 'largest' })].forEach((plan, index) =>
+  [eightHundreds(), steadyPlan(), wordiestPlan({ id: 'largest' }), roundsPlan()].forEach((plan, index) =>
     watch.send(buildWatchMessage({ ...plan, revision: 3, updatedAt: NOW + index }, planWords(format))),
   );
   const messages = Object.fromEntries(session.queue);

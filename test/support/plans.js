@@ -1,9 +1,9 @@
-import { measured, timed, times } from '@/domain/plan/classics';
+import { CLASSICS, inRounds, measured, notAfterLast, timed, times, untilTap } from '@/domain/plan/classics';
 import { flattenSets } from '@/domain/plan/sets';
 
 export const paceTarget = (targetLow, targetHigh) => ({ targetKind: 'pace', targetLow, targetHigh });
 
-export { measured, timed, times };
+export { inRounds, measured, notAfterLast, timed, times, untilTap };
 
 export const steadyPlan = (changes) => ({
   id: 'steady',
@@ -39,6 +39,14 @@ export const eightHundreds = (changes) =>
     changes,
   );
 
+/** An open warm-up under 145 bpm, 3 rounds of 4 × 400 m and a 10 min cool-down. */
+export const roundsPlan = (changes) => ({
+  ...CLASSICS.rounds,
+  id: 'rounds',
+  name: '3 × 4 × 400',
+  ...changes,
+});
+
 /** 50 sets of 50 repeats, with the longest name and the longest numbers. */
 export const largestPlan = (changes) =>
   intervalPlan(
@@ -54,3 +62,9 @@ export const largestPlan = (changes) =>
     ),
     { id: '3b241101-e2bb-4255-8caf-4136c566a962', name: '👩🏽‍❤️‍💋‍👨🏿'.repeat(40), ...changes },
   );
+
+/** The largest message: each of those blocks in rounds of its own, with a label of the most bytes. */
+export const wordiestPlan = (changes, label = `あ${'\u20dd'.repeat(2)}`.repeat(20)) => ({
+  ...largestPlan(changes),
+  blocks: flattenSets(largestPlan().blocks.map((block) => inRounds(5, [times(10, { ...block, label })]))),
+});

@@ -1,6 +1,7 @@
-import { extent, median, sum } from 'd3-array';
+import { extent, sum } from 'd3-array';
 import { clamp, METRES_IN } from '../measures';
 import { getSportTraits } from '../sports';
+import { findMedian } from '../workout/columns';
 import { intervalsFor, measured, notAfterLast, timed, times } from './classics';
 import { fitsIn, shortenUntil } from './names';
 import { groupNeighbours, listBlocks } from './sets';
@@ -43,14 +44,14 @@ function guessMeasure(stretches) {
   if (!stretches.every(hasDistance)) return 'time';
   const [offTime, offDistance] = ['time', 'distance'].map((measure) => {
     const values = stretches.map((stretch) => stretch[FIELDS[measure]]);
-    const round = roundAmount(median(values), measure);
+    const round = roundAmount(findMedian(values), measure);
     return sum(values, (value) => Math.abs(value / round - 1));
   });
   return offDistance < offTime ? 'distance' : 'time';
 }
 
 function buildBlock(kind, stretches, target = NO_TARGET, measure = guessMeasure(stretches)) {
-  const typical = median(stretches, (stretch) => stretch[FIELDS[measure]]) ?? 0;
+  const typical = findMedian(stretches.map((stretch) => stretch[FIELDS[measure]]));
   if (measure === 'time') return timed(kind, roundAmount(typical, measure), target);
   const inMiles = roundTo(typical, METRES_IN.mi);
   if (Math.abs(typical - inMiles) < inMiles * MILE_TOLERANCE && inMiles <= LIMITS.distance.high)

@@ -1,5 +1,9 @@
 import {
   eightHundreds,
+  inRounds,
+  notAfterLast,
+  untilTap,
+  wordiestPlan,
   intervalPlan,
   largestPlan,
   measured,
@@ -8,6 +12,7 @@ import {
   timed,
   times,
 } from '@test/plans';
+import { CLASSICS } from './classics';
 import { validatePlan } from './validate';
 
 const codesOf = (plan) => validatePlan(plan).map((problem) => problem.code);
@@ -15,7 +20,10 @@ const codesOfSets = (...sets) => codesOf(intervalPlan(sets));
 const work = timed('work', 60);
 
 test('sound plans have no problems', () => {
-  expect([steadyPlan(), eightHundreds(), largestPlan()].flatMap(validatePlan)).toEqual([]);
+  const classics = Object.entries(CLASSICS).map(([name, plan]) => ({ ...plan, name }));
+  expect(
+    [steadyPlan(), eightHundreds(), largestPlan(), wordiestPlan(), ...classics].flatMap(validatePlan),
+  ).toEqual([]);
 });
 
 test.each([
@@ -100,4 +108,30 @@ test('every problem is given at once, each with its field and block', () => {
     { field: 'amount', code: 'amountRange', block: 0 },
     { field: 'targetHigh', code: 'targetOrder', block: 1 },
   ]);
+});
+
+test('there are 1 to 50 rounds, without the warm-up, and at most 2,500 steps', () => {
+  const fits = (rounds) => codesOfSets(inRounds(rounds, [times(1, work)])).length === 0;
+  expect([0, 1, 1.5, 50, 51].map(fits)).toEqual([false, true, false, true, false]);
+  expect(codesOfSets(inRounds(2, [times(1, timed('warmup', 60)), times(1, work)]))).toEqual(['roundsRange']);
+  expect(codesOfSets(inRounds(50, [times(50, work)]))).toEqual([]);
+  expect(codesOfSets(inRounds(50, [times(50, work)]), times(1, work))).toEqual(['tooManySteps']);
+});
+
+test('only a recovery that follows something can be left out at the end', () => {
+  const rest = timed('recovery', 60);
+  const sets = [
+    times(2, work, notAfterLast(work)),
+    times(2, notAfterLast(rest), work),
+    inRounds(2, [times(1, work)], work),
+  ];
+  for (const set of sets) expect(codesOfSets(set)).toEqual(['onlyRecoveryLeftOut']);
+  expect(codesOfSets(times(1, work), inRounds(2, [], rest))).toEqual(['onlyRecoveryLeftOut']);
+});
+
+test('an open block has no amount, and a label has at most 20 characters', () => {
+  const codesWith = (changes) => codesOfSets(times(1, { ...untilTap('work'), ...changes }));
+  expect(codesWith({ label: '👨‍👩‍👧‍👦'.repeat(20) })).toEqual([]);
+  expect(codesWith({ label: 'a'.repeat(21) })).toEqual(['labelTooLong']);
+  expect(codesWith({ amount: 60 })).toEqual(['amountRange']);
 });

@@ -8,6 +8,8 @@ import { t } from '@/locale/i18n';
 /** @typedef {{text: string, spoken: string}} Phrase */
 
 const NO_BREAK = '\u00a0';
+/** Keeps a line from breaking after a range's dash. */
+const WORD_JOINER = '\u2060';
 const MAX_LISTED = 7;
 
 /** `spoken`, for screen readers, is only worked out when it is read. */
@@ -54,7 +56,7 @@ export function planWords(format) {
     }
     const [from, to] = [low, high].map((end) => formatEnd(targetKind, end));
     return voice === 'text'
-      ? t('units:range', { from: from.value, to: to.value }) + NO_BREAK + to.unit
+      ? t('units:range', { from: from.value, to: WORD_JOINER + to.value }) + NO_BREAK + to.unit
       : t('plans:line.spokenRange', { from: from.spoken, to: to.spoken });
   }
 

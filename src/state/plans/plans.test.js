@@ -2,6 +2,7 @@ import { speak } from '@test/locales';
 import { memoryBackend } from '@test/memoryBackend';
 import { eightHundreds, intervalPlan, largestPlan, steadyPlan } from '@test/plans';
 import { launch, watchByHand } from '@test/planSync';
+import FIRST_RELEASE from '../../../test/releases/1.0.0.json';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 const AN_HOUR = 3_600_000;
@@ -33,6 +34,30 @@ describe('saving', () => {
     const app = await launch();
     expect(await app.save(intervalPlan([]))).toEqual([{ field: 'blocks', code: 'noWork' }]);
     expect(app.backend.rows.size).toBe(0);
+  });
+
+  test('saving without a change makes no revision and sends nothing', async () => {
+    const app = await launch();
+    await app.save(eightHundreds());
+    await pass(1000);
+    const before = app.first();
+    await app.save(eightHundreds({ name: 'Tuesday 800s ' }));
+    await pass(1000);
+    expect(app.first()).toBe(before);
+    expect(app.sent).toHaveBeenCalledTimes(1);
+  });
+
+  test('the plans of 1.0.0 open unchanged, and are sent to the watch again', async () => {
+    const rows = Object.entries(FIRST_RELEASE.rows).map(([key, row]) => [
+      key,
+      row.replace('"pending"', '"sent"'),
+    ]);
+    const app = await launch({ backend: memoryBackend(new Map(rows)) });
+    await pass(1000);
+    await pass(1000);
+    const { value: stored } = JSON.parse(FIRST_RELEASE.rows['user/plan/intervals']);
+    expect(app.first()).toEqual({ ...stored, revision: 2, wording: expect.any(String), syncState: 'sent' });
+    expect([...app.watch.plans.values()]).toMatchObject([{ version: 2 }, { version: 2 }]);
   });
 
   test('a failed write rejects, and leaves the plan as it was', async () => {
@@ -73,12 +98,18 @@ describe('saving', () => {
     expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(5_000_000);
   });
 
-  test('a copy is a plan of its own, whose name stays within the limit', async () => {
+  test('a copy is a plan of its own, whose name is marked and stays within the limit', async () => {
     const app = await launch();
     await app.save(steadyPlan());
     await app.duplicate(app.first(), 'copy');
+    await app.duplicate(steadyPlan(), 'copy-2');
     await app.duplicate(steadyPlan({ name: 'a'.repeat(40) }), 'long');
-    expect(app.state().plans.map((plan) => plan.name)).toEqual(['Steady (copy)', 'a'.repeat(40), 'Steady']);
+    expect(app.state().plans.map((plan) => plan.name)).toEqual([
+      'Steady (copy)',
+      'Steady (copy 2)',
+      `${'a'.repeat(32)}… (copy)`,
+      'Steady',
+    ]);
   });
 });
 
@@ -169,7 +200,7 @@ describe('sync', () => {
     await speak('de-US');
     const again = await app.restart({ backend: stored });
     await pass(1000);
-    expect(workOn(again.watch).band.label).toMatch('6:10–6:26');
+    expect(workOn(again.watch).band.label).toMatch(/6:10–.6:26/);
     expect(again.first()).toMatchObject({ revision: 3, syncState: 'sent' });
   });
 

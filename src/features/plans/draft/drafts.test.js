@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { speak } from '@test/locales';
 import { eightHundreds, measured, paceTarget, steadyPlan, timed } from '@test/plans';
-import { createBlockDraft, createPlanDraft, readBlockDraft, readPlanDraft } from './drafts';
+import { CLASSICS } from '@/domain/plan/classics';
+import { mapBlocks } from '@/domain/plan/sets';
+import { createBlockDraft, createPlanDraft, draftsDiffer, readBlockDraft, readPlanDraft } from './drafts';
 import { getEntryTexts, setEntryTexts, setEntryUnit } from './entries';
 
 const plain = (text) => text?.replaceAll('\u00a0', ' ');
@@ -74,4 +76,35 @@ test('"0,8" and then km is 800 m, and a change of measure and back keeps it', as
     'Enter 5 s to 6 h.',
   );
   expect(readBlockDraft(draft, format).block).toMatchObject({ amount: 800, unit: 'km' });
+});
+
+test.each([
+  ['hr', 'low', '145', { targetLow: 60, targetHigh: 145 }, '60', 'Enter 61 bpm to 220 bpm.'],
+  ['hr', 'high', '160', { targetLow: 160, targetHigh: 220 }, '220', 'Enter 60 bpm to 219 bpm.'],
+  ['speed', 'high', '3,25', { targetLow: 3.25, targetHigh: 80 }, '', 'Enter 3.0 km/h to 79.9 km/h.'],
+])(
+  'a %s target with its %s end open takes that limit, and shows its error at the other',
+  async (type, openEnd, text, ends, wrong, error) => {
+    const format = await speak();
+    const field = openEnd === 'low' ? 'targetHigh' : 'targetLow';
+    function read(typed) {
+      const draft = { ...createPlanDraft(steadyPlan()), type };
+      const band = draft.bands[type];
+      Object.assign(band, { openEnd, [field]: setEntryTexts(band[field], [typed], format) });
+      return readPlanDraft(draft, format);
+    }
+    const { plan, errors } = read(text);
+    expect([plan, errors]).toEqual([expect.objectContaining({ ...ends, openEnd }), {}]);
+    expect(getEntryTexts(createPlanDraft(plan).bands[type][field], format)).toEqual([text.replace(',', '.')]);
+    expect(plain(read(wrong).errors[field])).toBe(error);
+  },
+);
+
+test.each(Object.keys(CLASSICS))('%s comes out of the editor as it went in', async (name) => {
+  const format = await speak('en-US');
+  const plan = { ...CLASSICS[name], name };
+  const opened = createPlanDraft(plan);
+  const sets = mapBlocks(opened.sets, (block) => readBlockDraft(createBlockDraft(block), format).block);
+  expect(readPlanDraft({ ...opened, sets }, format)).toEqual({ plan, errors: {} });
+  expect(draftsDiffer(opened, { ...opened, sets })).toBe(false);
 });

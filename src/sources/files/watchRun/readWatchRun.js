@@ -3,7 +3,7 @@ import { countSteps, expandSteps } from '@/domain/plan/sets';
 import { TARGET_KINDS } from '@/domain/plan/shapes';
 import { fromEffortBand } from '@/domain/plan/targets';
 import { LIMITS } from '@/domain/plan/validate';
-import { PLAN_SPORTS } from '@/domain/sports';
+import { getSportTraits, PLAN_SPORTS } from '@/domain/sports';
 import { FileError } from '../FileError';
 
 // The watch writes this file: see docs/watch.md.
@@ -148,7 +148,8 @@ export function readWatchRun(bytes) {
     lat: column('lat'),
     lon: column('lon'),
     altitude: column('alt'),
-    cadence: column('cadence'),
+    // The watch counts steps. Given as strides, as other files do, a slow cadence is not doubled by mistake.
+    cadence: column('cadence').map((count) => (getSportTraits(plan.sport).onFoot ? count / 2 : count)),
     cyclePower: column('power'),
     stride: column('stride'),
     gct: column('gct'),

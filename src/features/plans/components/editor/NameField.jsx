@@ -12,7 +12,7 @@ export function NameField({ name, error, onChange }) {
   const placeholder = t('plans:editor.namePlaceholder');
   return (
     <View style={styles.field}>
-      <View style={[styles.line, (isFocused || error) && styles.marked]}>
+      <View style={[styles.line, error && styles.marked, isFocused && styles.unlined]}>
         {/* A browser's text area does not grow by itself, so this unseen twin sets its height. */}
         <AppText aria-hidden variant="name" style={[styles.text, styles.unseen]}>
           {name || placeholder}
@@ -29,7 +29,7 @@ export function NameField({ name, error, onChange }) {
           selectionColor={amber.line}
           maxFontSizeMultiplier={TEXT_PRESETS.name.maxScale}
           value={name}
-          style={[TEXT_PRESETS.name.style, styles.text, styles.input]}
+          style={[TEXT_PRESETS.name.style, styles.text, styles.input, isFocused && styles.ringed]}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           onChangeText={(text) => onChange({ name: text.replace(/[\r\n\t]+/g, ' ') })}
@@ -44,11 +44,13 @@ const styles = StyleSheet.create({
   field: { gap: space.xs, marginVertical: space.xs },
   line: { borderBottomWidth: 2, borderColor: ground.rule },
   marked: { borderColor: amber.line },
+  unlined: { borderColor: 'transparent' },
+  ringed: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: amber.deep, outlineOffset: -2 },
   text: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, paddingTop: 6, paddingBottom: 6 },
   unseen: { opacity: 0 },
   input: {
     position: 'absolute',
-    // A browser's focus ring needs room around the text.
+    // The focus ring needs room around the text.
     top: 0,
     bottom: 0,
     left: -space.sm,

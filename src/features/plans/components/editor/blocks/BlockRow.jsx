@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { ListRow } from '@/shared/components/layout/ListRow';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { corner, space, TOUCH_TARGET } from '@/shared/theme';
 import { usePlanWords } from '../../../hooks/usePlanWords';
 
@@ -10,6 +11,7 @@ import { usePlanWords } from '../../../hooks/usePlanWords';
 export function BlockRow({ block, title, onEdit, children }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCompact } = useLayoutMetrics();
   const words = usePlanWords();
   const kind = title ?? words.title(block);
   const amount = block.measure === 'time' ? format.duration(block.amount) : words.amount(block);
@@ -33,7 +35,7 @@ export function BlockRow({ block, title, onEdit, children }) {
         style={[styles.block, !children && styles.gripless]}
         description={listNotes('text').join(' · ') || target.text}
         right={<AppText variant={block.measure === 'open' ? 'body' : 'figure'}>{amount.text}</AppText>}
-        containerStyle={styles.wrapping}
+        containerStyle={[styles.parts, isCompact && styles.wrapping]}
         onPress={() => onEdit({ block })}
       >
         <AppText variant="strong">{kind}</AppText>
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   block: { flex: 1, paddingVertical: 10, paddingRight: 0, borderRadius: corner.card },
   gripless: { paddingRight: TOUCH_TARGET },
-  wrapping: { flexWrap: 'wrap', columnGap: space.sm },
+  parts: { columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
 });

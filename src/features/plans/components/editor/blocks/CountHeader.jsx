@@ -41,7 +41,7 @@ export function CountHeader({ part, number, actions }) {
     <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.count}>
-          <AppText variant="label" color={amber.deep} role="heading" aria-level={3}>
+          <AppText variant="label" color={amber.deep} role="heading" aria-level={3} style={styles.heading}>
             {t(`plans:${counted}.heading`)}
           </AppText>
           <View style={styles.row}>
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  heading: { paddingVertical: 6 },
   figure: { minHeight: TOUCH_TARGET, padding: 0, paddingRight: space.xs, textAlign: 'right' },
   times: { marginRight: space.sm },
 });
