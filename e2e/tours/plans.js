@@ -35,7 +35,7 @@ module.exports = async ({ page, look, word }) => {
   await look('open-block');
   await press('plans:action.delete');
   await look('block-deleted');
-  await press('common:undo');
+  await press('common:undo', page.getByRole('alert'));
   await press('plans:add.work');
   await press('common:done');
   await page.getByTestId('grip').last().tap();

@@ -25,8 +25,8 @@ function listItems({ part, parent, siblings }, sets, actions, t) {
 
   function joinItem(side, neighbour) {
     if (!neighbour || isBlock(part) || isGroup(part)) return false;
-    if (isGroup(neighbour)) return item('arrow', t(`plans:joinRounds.${side}`), joinNeighbour, neighbour.key);
-    return isLoneBlock(part) && item('arrow', t(`plans:joinSet.${side}`), joinNeighbour, neighbour.key);
+    if (isGroup(neighbour)) return item('list', t(`plans:joinRounds.${side}`), joinNeighbour, neighbour.key);
+    return isLoneBlock(part) && item('list', t(`plans:joinSet.${side}`), joinNeighbour, neighbour.key);
   }
 
   function addItem() {
