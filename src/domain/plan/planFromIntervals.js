@@ -32,11 +32,12 @@ const MILE_TOLERANCE = 0.004;
 const FIELDS = { time: 'seconds', distance: 'distanceM' };
 
 const roundTo = (value, step) => Math.round(value / step) * step;
+const clampAmount = (value, measure) => clamp(value, LIMITS[measure].low, LIMITS[measure].high);
 const hasDistance = ({ distanceM, seconds }) => distanceM > 0 && seconds > 0;
 
 function roundAmount(value, measure) {
   const [, step] = STEPS[measure].find(([upTo]) => value <= upTo);
-  return clamp(roundTo(value, step), LIMITS[measure].low, LIMITS[measure].high);
+  return clampAmount(roundTo(value, step), measure);
 }
 
 /** The measure in which the stretches lie nearer to one round number: the one that they were run by. */
@@ -48,6 +49,12 @@ function guessMeasure(stretches) {
     return sum(values, (value) => Math.abs(value / round - 1));
   });
   return offDistance < offTime ? 'distance' : 'time';
+}
+
+/** A rep of the size that the workout's page has already named, so that the two agree. */
+function buildNamedWork({ amount, unit }, target) {
+  if (unit === 's') return timed('work', clampAmount(amount, 'time'), target);
+  return { ...measured('work', clampAmount(amount * METRES_IN[unit], 'distance'), target), unit };
 }
 
 function buildBlock(kind, stretches, target = NO_TARGET, measure = guessMeasure(stretches)) {
@@ -78,8 +85,11 @@ function buildTarget(reps, sport) {
   return isPossible ? { targetKind, targetLow, targetHigh } : NO_TARGET;
 }
 
-function buildSet(reps, recoveries, sport, by) {
-  const work = buildBlock('work', reps, buildTarget(reps, sport), reps.every(hasDistance) ? by : 'time');
+function buildSet(reps, recoveries, sport, by, size) {
+  const target = buildTarget(reps, sport);
+  const work = size
+    ? buildNamedWork(size, target)
+    : buildBlock('work', reps, target, reps.every(hasDistance) ? by : 'time');
   const repeats = Math.min(reps.length, LIMITS.repeats);
   if (recoveries.length === 0) return times(repeats, work);
   const recovery = buildBlock('recovery', recoveries);
@@ -104,15 +114,16 @@ function buildUnlikeSets(reps, recoveries, sport) {
  * @param {Stretch | null} [intervals.warmUp]
  * @param {Stretch | null} [intervals.coolDown]
  * @param {'time' | 'distance' | null} intervals.by What the reps are alike in
+ * @param {{amount: number, unit: 's' | 'm' | 'mi'} | null} [intervals.size] What alike reps are called, if that is known
  * @param {Stretch[]} intervals.reps
  * @param {Stretch[]} intervals.recoveries Each follows the rep at its index
  * @returns {Omit<import('./shapes').Plan, 'id'> | null} Null without reps, or for a sport that has no plans
  */
-export function planFromIntervals({ sport, name, warmUp, coolDown, by, reps, recoveries }) {
+export function planFromIntervals({ sport, name, warmUp, coolDown, by, size, reps, recoveries }) {
   if (!getSportTraits(sport).plan || reps.length === 0) return null;
   const buildEnd = (kind, stretch) => (stretch?.seconds > 0 ? [times(1, buildBlock(kind, [stretch]))] : []);
   const [first, last] = [buildEnd('warmup', warmUp), buildEnd('cooldown', coolDown)];
-  const sets = by ? [buildSet(reps, recoveries, sport, by)] : buildUnlikeSets(reps, recoveries, sport);
+  const sets = by ? [buildSet(reps, recoveries, sport, by, size)] : buildUnlikeSets(reps, recoveries, sport);
   while (listBlocks([...first, ...sets, ...last]).length > LIMITS.blocks) sets.pop();
   return {
     ...intervalsFor(sport, ...first, ...sets, ...last),

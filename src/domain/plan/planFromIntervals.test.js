@@ -41,6 +41,15 @@ test('a mile stays a mile, and 1600 m stays 1600 m', () => {
   expect(workOf(1600)).toMatchObject({ amount: 1600, unit: 'm' });
 });
 
+test('reps that already have a name keep it', () => {
+  const reps = stretches([1040, 200], [1060, 201]);
+  expect(blocksOf({ by: 'distance', size: { amount: 1050, unit: 'm' }, reps })[0].amount).toBe(1050);
+  expect(blocksOf({ by: 'time', size: { amount: 200, unit: 's' }, reps })[0]).toMatchObject({
+    measure: 'time',
+    amount: 200,
+  });
+});
+
 test('unlike reps become sets of their own, each at its pace', () => {
   const reps = stretches([400, 86], [401, 87], [1199, 283]);
   expect(blocksOf({ by: null, reps, recoveries: stretches([210, 90], [190, 90]) })).toMatchObject([
