@@ -20,6 +20,7 @@
  * @property {number | null} activeSeconds As the source states it
  * @property {number | null} distanceM As the source states it
  * @property {boolean} [rest] A recovery between efforts
+ * @property {import('../plan/shapes').LapStep} [step] What the plan asked, in a run that the watch guided
  *
  * @typedef {object} WorkoutHeader What a source lists. Totals are the source's own, and null if it states none.
  * @property {string} id

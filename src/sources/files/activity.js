@@ -12,7 +12,8 @@
  * @property {boolean} fromWatch
  * @property {number | null} utcOffsetMin
  * @property {Points[]} points Where two tables hold the same column, the later one wins
- * @property {{start: number, end?: number, activeSeconds: number, distanceM: number, rest: boolean}[]} laps
+ * @property {{start: number, end?: number, activeSeconds: number, distanceM: number, rest: boolean,
+ *   step?: import('@/domain/plan/shapes').LapStep}[]} laps
  * @property {[start: number, end: number][]} [pauses]
  * @property {number[]} [breaks]
  * @property {number} [start]

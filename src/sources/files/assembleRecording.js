@@ -91,6 +91,7 @@ function assembleLaps(laps, start, end) {
     activeSeconds: positiveOrNull(lap.activeSeconds),
     distanceM: lap.distanceM === 0 ? 0 : positiveOrNull(lap.distanceM),
     rest: lap.rest,
+    ...(lap.step && { step: lap.step }),
   }));
 }
 
