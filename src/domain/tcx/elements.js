@@ -2,6 +2,9 @@ const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 /** XML cannot hold control characters or half a surrogate pair, even escaped. */
 const NOT_XML = /[^\t\n\r\x20-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
+/** To a metre. So many, since a hair decides whether a step of one metre counts as climb. */
+export const ALTITUDE_STEPS = 1e9;
+
 /** An element, or nothing if it would be empty. */
 export const writeElement = (name, content) => (content === '' ? '' : `<${name}>${content}</${name}>`);
 
@@ -11,6 +14,8 @@ export const writeText = (name, text) =>
     (text ?? '').replace(NOT_XML, '').replace(/[&<>]/g, (sign) => ESCAPES[sign]),
   );
 
+export const roundTo = (value, per) => Math.round(value * per) / per;
+
 /** A number to the nearest `1 / per`, or nothing if it is unknown. */
 export const writeNumber = (name, value, per = 1) =>
-  Number.isFinite(value) ? `<${name}>${Math.round(value * per) / per}</${name}>` : '';
+  Number.isFinite(value) ? `<${name}>${roundTo(value, per)}</${name}>` : '';

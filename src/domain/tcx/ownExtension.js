@@ -1,4 +1,4 @@
-import { writeElement, writeNumber, writeText } from './elements';
+import { ALTITUDE_STEPS, roundTo, writeElement, writeNumber, writeText } from './elements';
 
 export const OWN_NAMESPACE = 'urn:running-log-watch:tcx:1';
 
@@ -23,7 +23,8 @@ function* writeAltitudes(altitude, written) {
   if (!altitude || countKnown(altitude.v) === countKnown(written)) return;
   let text = '<log:Altitudes>';
   for (let i = 0; i < altitude.t.length; i++) {
-    if (Number.isFinite(altitude.v[i])) text += `${altitude.t[i]} ${altitude.v[i]} `;
+    if (Number.isFinite(altitude.v[i]))
+      text += `${roundTo(altitude.t[i], 1000)} ${roundTo(altitude.v[i], ALTITUDE_STEPS)} `;
     if (i % SAMPLES_A_PIECE > 0) continue;
     yield text;
     text = '';

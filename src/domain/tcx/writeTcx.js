@@ -2,7 +2,7 @@ import { METRES_IN } from '../measures';
 import { METRIC_TRAITS, METRICS } from '../metrics';
 import { getSportTraits } from '../sports';
 import { analyse } from '../workout/analysis/analyse';
-import { writeElement, writeNumber, writeText } from './elements';
+import { ALTITUDE_STEPS, writeElement, writeNumber, writeText } from './elements';
 import { buildExportLaps } from './exportLaps';
 import { OWN_NAMESPACE, writeOwnExtension } from './ownExtension';
 import { buildTrackpoints } from './trackpoints';
@@ -51,8 +51,7 @@ function createTrackpointWriter(points, sport, timeAt) {
       '<Trackpoint>',
       writeElement('Time', timeAt(t[i])),
       writePosition(lat?.[i], lon?.[i]),
-      // Unrounded, since a hair decides whether a step of one metre counts as climb.
-      writeElement('AltitudeMeters', Number.isFinite(altitude?.[i]) ? altitude[i] : ''),
+      writeNumber('AltitudeMeters', altitude?.[i], ALTITUDE_STEPS),
       writeNumber('DistanceMeters', distance?.[i], 100),
       writeElement('HeartRateBpm', writeNumber('Value', hr?.[i])),
       writeNumber('Cadence', Math.min(turns?.[i], 254)),
