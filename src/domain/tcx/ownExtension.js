@@ -1,4 +1,4 @@
-import { ALTITUDE_STEPS, roundTo, writeElement, writeNumber, writeText } from './elements';
+import { roundAltitude, roundTo, writeElement, writeNumber, writeText } from './elements';
 
 export const OWN_NAMESPACE = 'urn:running-log-watch:tcx:1';
 
@@ -24,7 +24,7 @@ function* writeAltitudes(altitude, written) {
   let text = '<log:Altitudes>';
   for (let i = 0; i < altitude.t.length; i++) {
     if (Number.isFinite(altitude.v[i]))
-      text += `${roundTo(altitude.t[i], 1000)} ${roundTo(altitude.v[i], ALTITUDE_STEPS)} `;
+      text += `${roundTo(altitude.t[i], 1000)} ${roundAltitude(altitude.v[i])} `;
     if (i % SAMPLES_A_PIECE > 0) continue;
     yield text;
     text = '';

@@ -2,7 +2,7 @@ import { METRES_IN } from '../measures';
 import { METRIC_TRAITS, METRICS } from '../metrics';
 import { getSportTraits } from '../sports';
 import { analyse } from '../workout/analysis/analyse';
-import { ALTITUDE_STEPS, writeElement, writeNumber, writeText } from './elements';
+import { roundAltitude, writeElement, writeNumber, writeText } from './elements';
 import { buildExportLaps } from './exportLaps';
 import { OWN_NAMESPACE, writeOwnExtension } from './ownExtension';
 import { buildTrackpoints } from './trackpoints';
@@ -51,7 +51,7 @@ function createTrackpointWriter(points, sport, timeAt) {
       '<Trackpoint>',
       writeElement('Time', timeAt(t[i])),
       writePosition(lat?.[i], lon?.[i]),
-      writeNumber('AltitudeMeters', altitude?.[i], ALTITUDE_STEPS),
+      writeElement('AltitudeMeters', Number.isFinite(altitude?.[i]) ? roundAltitude(altitude[i]) : ''),
       writeNumber('DistanceMeters', distance?.[i], 100),
       writeElement('HeartRateBpm', writeNumber('Value', hr?.[i])),
       writeNumber('Cadence', Math.min(turns?.[i], 254)),
