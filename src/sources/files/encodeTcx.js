@@ -22,6 +22,9 @@ export async function encodeTcx(recording, options) {
     await pause();
   }
   const bytes = new Uint8Array(size);
-  for (const { at, piece } of pieces) bytes.set(piece, at);
+  for (const { at, piece } of pieces) {
+    bytes.set(piece, at);
+    await pause();
+  }
   return bytes;
 }

@@ -28,12 +28,17 @@ export function readRecordPoints({ packed, cadenceFraction, activity, ...points 
 export function pickRows(points, from, to) {
   if (from === -Infinity && to === Infinity) return points;
   const { time } = points;
-  const rows = [];
-  for (let i = 0, count = time.length; i < count; i++) if (time[i] >= from && time[i] <= to) rows.push(i);
-  const [first = 0] = rows;
-  const isOneStretch = rows.length === 0 || rows.at(-1) - first + 1 === rows.length;
+  let [first, last, count] = [0, -1, 0];
+  for (let i = 0, rows = time.length; i < rows; i++) {
+    const instant = time[i];
+    if (!(instant >= from && instant <= to)) continue;
+    if (count++ === 0) first = i;
+    last = i;
+  }
   const pick = (column) =>
-    isOneStretch ? column.slice(first, first + rows.length) : Float64Array.from(rows, (row) => column[row]);
+    last - first + 1 === count
+      ? column.slice(first, last + 1)
+      : column.filter((_, i) => time[i] >= from && time[i] <= to);
   return Object.fromEntries(Object.entries(points).map(([name, column]) => [name, pick(column)]));
 }
 
@@ -57,14 +62,14 @@ export function readLengthPoints(lengths, poolLengthM) {
   for (const { start, timerS, elapsedS, isActive, cadence } of lengths) {
     const seconds = timerS ?? elapsedS;
     if (isActive === false || !(seconds > 0)) continue;
-    const swum = { speed: poolLengthM / seconds, cadence };
+    const speed = poolLengthM / seconds;
     // Starts are whole seconds, so a length can seem to start before the last one ended.
     time = Math.max(time, start);
-    rows.push({ ...swum, time, distance });
+    rows.push({ time, distance, speed, cadence });
     time = Math.max(time, start + Math.round(seconds * 1000));
     distance += poolLengthM;
-    rows.push({ ...swum, time, distance });
+    rows.push({ time, distance, speed, cadence });
   }
-  const toColumn = (name) => [name, Float64Array.from(rows, (row) => row[name] ?? NaN)];
+  const toColumn = (name) => [name, new Float64Array(rows.map((row) => row[name] ?? NaN))];
   return Object.fromEntries(['time', 'distance', 'speed', 'cadence'].map(toColumn));
 }
