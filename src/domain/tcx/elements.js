@@ -11,6 +11,14 @@ export const writeText = (name, text) =>
     (text ?? '').replace(NOT_XML, '').replace(/[&<>]/g, (sign) => ESCAPES[sign]),
   );
 
+export const roundTo = (value, per) => Math.round(value * per) / per;
+
+/**
+ * A hair decides whether a step of one metre counts as climb, so the 32-bit numbers that devices write stay whole.
+ * Others lose only the last digits, in which engines differ.
+ */
+export const roundAltitude = (metres) => (Math.fround(metres) === metres ? metres : roundTo(metres, 1e9));
+
 /** A number to the nearest `1 / per`, or nothing if it is unknown. */
 export const writeNumber = (name, value, per = 1) =>
-  Number.isFinite(value) ? `<${name}>${Math.round(value * per) / per}</${name}>` : '';
+  Number.isFinite(value) ? `<${name}>${roundTo(value, per)}</${name}>` : '';
