@@ -14,6 +14,7 @@ const SettingsShape = v.object({
     maxKm: null,
   }),
   favouritesOnly: v.optional(v.boolean(), false),
+  groupsSplits: v.optional(v.boolean(), false),
   todayActivity: v.optional(v.picklist(ACTIVITIES), 'run'),
   healthAsked: v.optional(v.boolean(), false),
 });

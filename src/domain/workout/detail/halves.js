@@ -29,7 +29,10 @@ function measureHalf(spans, { summary, track, series }, rests) {
     atM < summary.distanceM ? interpolateAt(track.distanceM, track.activeS, [atM])[0] : summary.activeSeconds;
   const parts = spans.map(([fromM, toM]) => ({ fromM, toM, fromS: findTime(fromM), toS: findTime(toM) }));
   const pulses = parts
-    .map(({ fromS, toS }) => [series.hr && averageBetween(series.hr, 'hr', [fromS, toS]).mean, toS - fromS])
+    .map(({ fromS, toS }) => [
+      series.hr && averageBetween(series.hr, 'hr', [fromS, toS]).means[0],
+      toS - fromS,
+    ])
     .filter(([mean]) => mean);
   return {
     parts,

@@ -1,4 +1,11 @@
 import { clamp } from '@/domain/measures';
+import { getSportTraits } from '@/domain/sports';
+
+const REFERENCE_SPEED_MS = 1000 / 300;
+
+/** The models are for running. Other sports use them at a runner's speed, only to see whether a cause stands out. */
+export const getModelSpeed = (sport, ownMs) =>
+  getSportTraits(sport).splitCauses === 'timed' ? ownMs : REFERENCE_SPEED_MS;
 
 const STEEPEST = 0.45;
 const MOST_DOWNHILL_GAIN = 0.12;

@@ -1,154 +1,174 @@
 import { sum } from 'd3-array';
+import { METRES_IN } from '@/domain/measures';
 import { getSportTraits } from '@/domain/sports';
+import { findMedian, memoiseByRef } from '../columns';
+import { findIntervals } from '../story/intervals';
 import { attributeSeconds, STEP_S } from './attribution';
-import { findMedian } from '../columns';
-import { CHEST_WIND_SHARES, calculateSlopeFactor, calculateWindFactor } from './effort';
-import { buildStretches } from './stretches';
+import { nameHill, nameWind, noteGround } from './causeKinds';
+import { measureConditions, measureStops } from './conditions';
+import { getModelSpeed } from './effort';
 
 /**
  * @typedef {object} Cause
- * @property {'hill' | 'wind'} of
- * @property {'climb' | 'lessDescent' | 'headwind' | 'lessTailwind' | 'descent' | 'lessClimb' | 'tailwind' |
- *   'lessHeadwind'} kind The first four slow a split. "Less" is against the typical split, as when a flat
- *   kilometre is fast because the others went uphill
+ * @property {'hill' | 'wind' | 'walking' | 'standing'} of
+ * @property {import('./causeKinds').SlowingKind | import('./causeKinds').SpeedingKind} kind
  * @property {number | null} lowS Positive and in steps of 5; null where the sport's causes are only named
  * @property {number | null} highS The same as `lowS`, unless the wind gives a range
- * @property {number} [heightM] How far it climbed, or for a fast split descended
+ * @property {number} [heightM] The climb or drop
+ * @property {number} [dropM] Where it went both up and down
+ * @property {number} [lengthM] The part that went into the wind, or with it
+ * @property {number} [spentS] How long was walked or stood
  *
  * @typedef {object} Explanation
- * @property {'slower' | 'faster' | 'typical'} verdict Typical is within 5 s
- * @property {number} lostS Whole seconds against the typical pace, over the split's true length; a gain is negative
+ * @property {'slower' | 'faster' | 'typical'} verdict Typical is within 5 s over a split, or a group of them. A
+ *   short split and a lap go by their pace over a whole split
+ * @property {number} typicalMs The speed that it is held against
+ * @property {number} lostS Whole seconds against that, over the row's true length; a gain is negative
  * @property {Cause[]} causes The largest first. They never add up to more than was lost or gained
  * @property {number | null} restS What they leave unexplained, and 0 if under 5 s; null where the sport's causes are only named
  * @property {{hill: boolean, wind: boolean}} known Which causes could be looked at
- * @property {number} [steepDescentM] On a slow split of a run that is not fully explained: how far it dropped
- *   so steeply that runners brake. The model counts every descent as a gain, so this has no seconds
+ * @property {ReturnType<noteGround>} ground
+ * @property {number} walkedS
+ * @property {number} stoodS
  */
 
-/** The models are for running. Other sports use them at this speed, only to see whether a cause stands out. */
-const REFERENCE_SPEED_MS = 1000 / 300;
-const KINDS = {
-  hill: { slower: ['climb', 'lessDescent'], faster: ['descent', 'lessClimb'] },
-  wind: { slower: ['headwind', 'lessTailwind'], faster: ['tailwind', 'lessHeadwind'] },
-};
-/** A cause has its plain name if the split's own hill or wind makes up this share of it. */
-const OWN_SHARE = 1 / 4;
+const UNMEASURED = { hill: null, windLow: null, windHigh: null };
+const NO_STOPS = { stoodS: 0, walkedS: 0, walkingCostS: 0, walkedHillS: 0 };
 
-const BRAKING_GRADIENT = -0.12;
-/** A split is a steep descent if this share of its length is. */
-const STEEP_SHARE = 1 / 3;
+const getPace = (row) => 1 / row.speedMs;
+const isJudged = (row) => row.speedMs && !row.inVehicle && !row.rest;
 
-const getPace = (row) => row.seconds / row.distanceM;
-
-/** The share of time that `factor` adds over a split, or null where what it needs is unknown. */
-function calculateAddedShare(stretches, needs, factor) {
-  if (stretches.some((stretch) => stretch[needs] === null)) return null;
-  const addedM = sum(stretches, (stretch) => stretch.lengthM * (factor(stretch) - 1));
-  return addedM / sum(stretches, (stretch) => stretch.lengthM);
-}
-
-function measureConditions(detail, row, hours, speedMs) {
-  if (row.fromM === null || row.toM <= row.fromM || !getSportTraits(detail.sport).splitCauses) return {};
-  const stretches = buildStretches(detail, row, hours);
-  const [windLow, windHigh] = CHEST_WIND_SHARES.map((share) =>
-    calculateAddedShare(stretches, 'headwindMs', ({ headwindMs }) =>
-      calculateWindFactor(speedMs, headwindMs * share),
-    ),
-  );
-  const steep = stretches.filter(({ riseM, lengthM }) => riseM / lengthM <= BRAKING_GRADIENT);
-  const isSteep = sum(steep, (stretch) => stretch.lengthM) >= (row.toM - row.fromM) * STEEP_SHARE;
-  return {
-    steepDescentM: isSteep ? -sum(steep, (stretch) => stretch.riseM) : 0,
-    hill: calculateAddedShare(stretches, 'riseM', ({ riseM, lengthM }) =>
-      calculateSlopeFactor(riseM / lengthM),
-    ),
-    windLow,
-    windHigh,
-    climbM: sum(stretches, ({ riseM }) => Math.max(0, riseM)),
-    descentM: sum(stretches, ({ riseM }) => Math.max(0, -riseM)),
-  };
-}
-
-function findTypical(peers, conditions) {
-  const median = (name) => {
-    const shares = peers.map((row) => conditions.get(row)[name]).filter(Number.isFinite);
-    return shares.length ? findMedian(shares) : 0;
-  };
+/** The medians over the peers: of each share, and of each stop's cost in seconds a metre. */
+function findTypical(peers, { getConditions, getStops }) {
   const pace = findMedian(peers.map(getPace));
-  return { pace, hill: median('hill'), windLow: median('windLow'), windHigh: median('windHigh') };
+  const findUsual = (values) => (values.length ? findMedian(values) : 0);
+  const typical = { pace };
+  for (const name of Object.keys(UNMEASURED))
+    typical[name] = findUsual(peers.map((row) => getConditions(row)[name]).filter(Number.isFinite));
+  const stops = peers.map((row) => getStops(row, pace));
+  for (const name of Object.keys(NO_STOPS))
+    typical[name] = findUsual(peers.map((row, k) => stops[k][name] / row.distanceM));
+  return typical;
 }
 
-function explain(row, own, typical, isTimed) {
-  const lostS = Math.round(row.seconds - typical.pace * row.distanceM) || 0;
-  const wholeS = Math.abs(lostS);
-  const known = { hill: Number.isFinite(own.hill), wind: Number.isFinite(own.windLow) };
-  if (wholeS < STEP_S) return { verdict: 'typical', lostS, causes: [], restS: isTimed ? 0 : null, known };
-
-  const verdict = lostS > 0 ? 'slower' : 'faster';
-  const flatS = row.distanceM * (isTimed ? typical.pace / (1 + typical.hill) : 1 / REFERENCE_SPEED_MS);
-  const toSeconds = (share) => Math.sign(lostS) * share * flatS;
-  const predict = (of, ends) => {
-    const [lowS, highS] = ends.map((end) => toSeconds(own[end] - typical[end]));
-    const kind = KINDS[of][verdict][toSeconds(own[ends[0]]) >= lowS * OWN_SHARE ? 0 : 1];
-    return { of, kind, lowS: Math.max(0, Math.min(lowS, highS)), highS: Math.max(lowS, highS) };
+/** What each cause would cost a slow row, or save a fast one. Stops were measured; hill and wind are models. */
+function predictCauses(row, own, typical, { isSlower, flatS }) {
+  const sign = isSlower ? 1 : -1;
+  const fromShare = (name) => sign * (own[name] - typical[name]) * flatS;
+  const fromStops = (name) => sign * (own[name] - typical[name] * row.distanceM);
+  const between = (a, b = a) => ({ lowS: Math.max(0, Math.min(a, b)), highS: Math.max(a, b) });
+  return {
+    measured: [
+      {
+        of: 'standing',
+        kind: isSlower ? 'standing' : 'lessStanding',
+        spentS: own.stoodS,
+        ...between(fromStops('stoodS')),
+      },
+      {
+        of: 'walking',
+        kind: isSlower ? 'walking' : 'lessWalking',
+        spentS: own.walkedS,
+        ...between(fromStops('walkingCostS')),
+      },
+    ],
+    modelled: [
+      own.hill !== null && {
+        of: 'hill',
+        ...nameHill(row, own, typical, isSlower),
+        ...between(fromShare('hill') + fromStops('walkedHillS')),
+      },
+      own.windLow !== null && {
+        of: 'wind',
+        ...nameWind(row, own, typical, isSlower),
+        ...between(fromShare('windLow'), fromShare('windHigh')),
+      },
+    ].filter(Boolean),
   };
-  const predicted = [
-    known.hill && { ...predict('hill', ['hill', 'hill']), heightM: lostS > 0 ? own.climbM : own.descentM },
-    known.wind && predict('wind', ['windLow', 'windHigh']),
-  ].filter(Boolean);
-
-  if (!isTimed) {
-    const causes = attributeSeconds(predicted, Infinity).map((cause) => ({
-      ...cause,
-      lowS: null,
-      highS: null,
-    }));
-    return { verdict, lostS, causes, restS: null, known };
-  }
-  const causes = attributeSeconds(predicted, wholeS);
-  const restS = causes.reduce((left, cause) => left - cause.highS, wholeS);
-  if (restS < STEP_S) return { verdict, lostS, causes, restS: 0, known };
-  const { steepDescentM } = own;
-  return { verdict, lostS, causes, restS, known, ...(lostS > 0 && steepDescentM > 0 && { steepDescentM }) };
 }
 
-/** @param {(row: object) => object[] | null} peersOf The rows that one is compared with */
-function explainRows(detail, rows, hours, peersOf) {
-  const timed = rows.filter((row) => row.speedMs);
-  const isTimed = getSportTraits(detail.sport).splitCauses === 'timed';
-  const speedMs = isTimed ? findMedian(timed.map((row) => row.speedMs)) : REFERENCE_SPEED_MS;
-  const conditions = new Map(timed.map((row) => [row, measureConditions(detail, row, hours, speedMs)]));
-  const typicals = new Map();
+const sumClaimed = (causes) => sum(causes, (cause) => cause.highS);
+const bySize = (a, b) => b.lowS + b.highS - (a.lowS + a.highS);
+
+function explain(row, own, typical, { sport, unitM }) {
+  const isTimed = getSportTraits(sport).splitCauses === 'timed';
+  const slowerBy = getPace(row) - typical.pace;
+  const lostS = Math.round(slowerBy * row.distanceM) || 0;
+  const wholeS = Math.abs(lostS);
+  const isSlower = slowerBy > 0;
+  const isTypical = Math.round(Math.abs(slowerBy) * (unitM ?? row.distanceM)) < STEP_S;
+  const base = {
+    verdict: isTypical ? 'typical' : isSlower ? 'slower' : 'faster',
+    typicalMs: 1 / typical.pace,
+    lostS,
+    causes: [],
+    restS: isTimed ? 0 : null,
+    known: { hill: own.hill !== null, wind: own.windLow !== null },
+    ground: null,
+    walkedS: own.walkedS,
+    stoodS: own.stoodS,
+  };
+  if (isTypical || wholeS < STEP_S) return base;
+
+  const flatPace = isTimed ? typical.pace / (1 + typical.hill) : 1 / getModelSpeed(sport);
+  const { measured, modelled } = predictCauses(row, own, typical, {
+    isSlower,
+    flatS: row.distanceM * flatPace,
+  });
+  const stops = attributeSeconds(measured, wholeS);
+  const leftS = wholeS - sumClaimed(stops);
+  const causes = [...stops, ...(leftS < STEP_S ? [] : attributeSeconds(modelled, leftS))].sort(bySize);
+  const restS = wholeS - sumClaimed(causes);
+  const isOpen = isSlower && restS >= STEP_S && !causes.some((cause) => cause.of === 'hill');
+  const ground = isOpen ? noteGround(row, own, typical, isTimed) : null;
+  if (!isTimed)
+    return { ...base, ground, causes: causes.map((cause) => ({ ...cause, lowS: null, highS: null })) };
+  return { ...base, causes, restS: restS < STEP_S ? 0 : restS, ground };
+}
+
+/** @param {(row: object) => {peers: object[] | null, unitM?: number}} compare `unitM` compares it by pace */
+function explainRows(detail, rows, hours, compare) {
+  const { sport } = detail;
+  const hasCauses = (row) => getSportTraits(sport).splitCauses && row.fromM !== null;
+  const speedMs = getModelSpeed(sport, findMedian(rows.filter(isJudged).map((row) => row.speedMs)));
+  const getConditions = memoiseByRef((row) =>
+    hasCauses(row) ? measureConditions(detail, row, hours, speedMs) : UNMEASURED,
+  );
+  const getStops = (row, pace) => (hasCauses(row) ? measureStops(detail, row, pace) : NO_STOPS);
+  const getTypical = memoiseByRef((peers) => findTypical(peers, { getConditions, getStops }));
   return rows.map((row) => {
-    const peers = row.speedMs && peersOf(row);
+    const { peers, unitM } = isJudged(row) ? compare(row) : {};
     if (!peers) return null;
-    if (!typicals.has(peers)) typicals.set(peers, findTypical(peers, conditions));
-    return explain(row, conditions.get(row), typicals.get(peers), isTimed);
+    const typical = getTypical(peers);
+    return explain(row, { ...getConditions(row), ...getStops(row, typical.pace) }, typical, { sport, unitM });
   });
 }
 
 /**
- * Each split against the workout's median whole split.
+ * Each split against the workout's median whole split, or each of `groups` against as many of those.
  * @param {import('./splits').Split[]} splits
- * @returns {(Explanation | null)[]} One for each; null with fewer than two whole splits
+ * @returns {(Explanation | null)[]} One for each; null for one that was driven, or with fewer than two whole splits
  */
-export function explainSplits(detail, splits, { hours }) {
-  const whole = splits.filter((split) => split.isWhole && split.speedMs);
-  return explainRows(detail, splits, hours, () => (whole.length >= 2 ? whole : null));
+export function explainSplits(detail, splits, { hours, groups }) {
+  const whole = splits.filter((split) => split.isWhole && isJudged(split));
+  return explainRows(detail, groups ?? splits, hours, (row) =>
+    whole.length >= 2 ? { peers: whole, unitM: row.isWhole ? undefined : whole[0].distanceM } : {},
+  );
 }
 
 const isNear = (a, b, share) => Math.abs(a - b) <= a * share;
 
 /**
- * Each lap against the median of those like it, so that a repeat is not compared with a recovery.
- * @returns {(Explanation | null)[]} One for each; null for a recovery, or with fewer than three alike
+ * Each lap, by pace, against the median of those as long or as far. A rep is held against other reps only.
+ * @returns {(Explanation | null)[]} One for each; null for a recovery, a warm-up or a cool-down, and with fewer than three alike
  */
-export function explainLaps(detail, laps, { hours }) {
-  const efforts = laps.filter((lap) => lap.speedMs && !lap.rest);
+export function explainLaps(detail, laps, { hours, unitM = METRES_IN.km }) {
+  const repLaps = findIntervals(detail)?.reps.flatMap((rep) => rep.lapIndexes.map((k) => laps[k]));
+  const efforts = (repLaps ?? laps).filter(isJudged);
   return explainRows(detail, laps, hours, (lap) => {
     const alike = efforts.filter(
-      (other) => isNear(lap.distanceM, other.distanceM, 0.1) && isNear(lap.speedMs, other.speedMs, 0.25),
+      (other) => isNear(lap.distanceM, other.distanceM, 0.1) || isNear(lap.seconds, other.seconds, 0.05),
     );
-    return !lap.rest && alike.length >= 3 ? alike : null;
+    return efforts.includes(lap) && alike.length >= 3 ? { peers: alike, unitM } : {};
   });
 }

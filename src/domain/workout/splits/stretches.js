@@ -6,6 +6,7 @@ import { hasWind } from './wind';
 
 /**
  * @typedef {object} Stretch About 100 m of a split.
+ * @property {number} fromM
  * @property {number} lengthM
  * @property {number | null} riseM
  * @property {number | null} headwindMs The forecast's wind along the way
@@ -13,13 +14,17 @@ import { hasWind } from './wind';
 
 /** Over less than this, a gradient is mostly noise. */
 const SHORTEST_M = 50;
+/** A split has one hour's weather, as its row shows. Anything longer follows the clock. */
+const LONGEST_IN_ONE_HOUR_M = 2000;
 
 /** @returns {Stretch[]} */
 export function buildStretches(detail, { fromM, toM }, hours) {
   const part = sliceProfile(unpackProfile(detail), fromM, toM);
-  const { distanceM, heightM, lat, lon } = part;
-  const hour = findHourDuring(part, detail, hours);
+  const { distanceM, activeS, pausedS, heightM, lat, lon } = part;
+  const splitHour = toM - fromM <= LONGEST_IN_ONE_HOUR_M && findHourDuring(part, detail, hours);
   const measureHeadwind = (a, b) => {
+    const hour = splitHour || findHourDuring({ activeS: [activeS[a]], pausedS: [pausedS[a]] }, detail, hours);
+    if (!hasWind(hour)) return null;
     const line = measureLine({ lat: lat[a], lon: lon[a] }, { lat: lat[b], lon: lon[b] });
     // On a bend only part of the way faces the wind, and without fixes none of it is known to.
     const straightness = Math.min(1, line.lengthM / (distanceM[b] - distanceM[a]));
@@ -32,11 +37,27 @@ export function buildStretches(detail, { fromM, toM }, hours) {
     const isLast = to === distanceM.length - 1;
     if (!isLast && Math.min(lengthM, lastItem(distanceM) - distanceM[to]) < SHORTEST_M) continue;
     stretches.push({
+      fromM: distanceM[from],
       lengthM,
       riseM: heightM && heightM[to] - heightM[from],
-      headwindMs: lat && hasWind(hour) ? measureHeadwind(from, to) : null,
+      headwindMs: lat && measureHeadwind(from, to),
     });
     from = to;
   }
   return stretches;
+}
+
+export function findHeadwindStretches(detail, hours) {
+  if (!detail.profile || !hours) return [];
+  const found = [];
+  for (const { fromM, lengthM, headwindMs } of buildStretches(
+    detail,
+    { fromM: 0, toM: detail.distanceM },
+    hours,
+  )) {
+    if (!(headwindMs >= 2)) continue;
+    if (lastItem(found)?.toM >= fromM - 1) lastItem(found).toM = fromM + lengthM;
+    else found.push({ fromM, toM: fromM + lengthM });
+  }
+  return found;
 }

@@ -7,10 +7,10 @@ import { compassDegrees, cosDegrees } from '../geo';
  * @property {number} componentMs Along the way; a headwind is positive
  * @property {number} crossMs Across the way
  * @property {boolean} isCrosswind Enough of it came from the side to say so
- * @property {number} arrowDeg Where it blows, clockwise, with the runner heading up the screen
+ * @property {number | null} arrowDeg Where it blows, clockwise, with the runner heading up the screen. Null in still air
  */
 
-const CALM_UNDER_MS = 0.5;
+export const CALM_UNDER_MS = 0.5;
 const CROSSWIND_MS = 3;
 
 export const hasWind = (hour) => Number.isFinite(hour?.windMs) && Number.isFinite(hour.windFromDeg);
@@ -26,7 +26,7 @@ export function resolveWind({ windMs, windFromDeg }, bearingDeg) {
     componentMs,
     crossMs,
     isCrosswind: crossMs >= CROSSWIND_MS,
-    arrowDeg: compassDegrees(windFromDeg + 180 - bearingDeg),
+    arrowDeg: windMs < CALM_UNDER_MS ? null : compassDegrees(windFromDeg + 180 - bearingDeg),
   };
 }
 

@@ -1,7 +1,9 @@
 import { max, min, sum } from 'd3-array';
 import { METRES_IN } from '@/domain/measures';
+import { getSportTraits } from '@/domain/sports';
 import { lastItem, memoiseByRef } from '../columns';
 import { areLapsOf, unpackLaps } from '../detail/packedLaps';
+import { sumOverlaps } from '../detail/spans';
 import { findRepSize } from './repSize';
 
 /**
@@ -24,6 +26,7 @@ const FEWEST_REPS = 3;
 /** Hills and traffic lights also slow every other kilometre, but seldom for long. */
 const FEWEST_AUTOMATIC_REPS = 4;
 const RECOVERY_PACE = 1.15;
+const STILL_MS = 0.5;
 const MOST_LAPS_IN_RECOVERY = 3;
 
 const getSpeed = ({ distanceM, seconds }) => (seconds > 0 ? distanceM / seconds : 0);
@@ -139,3 +142,23 @@ export const findIntervals = memoiseByRef((detail) => {
     coolDown: joinLaps(laps.slice(lastItem((last.recovery ?? last).lapIndexes) + 1)),
   };
 });
+
+/** What reps are compared by. Hills and wind decide a ride's speed, so it goes by power where there is any. */
+export const chooseRepMeasure = ({ reps }, sport) =>
+  !getSportTraits(sport).showsPace && reps.every((rep) => rep.powerW) ? 'powerW' : 'speedMs';
+
+/**
+ * How most of a recovery was taken.
+ * @returns {'rest' | 'walk' | 'jog' | 'easy'}
+ */
+export function findRecoveryStyle({ fromS, toS, speedMs }, { sport, stops, profile }) {
+  const { splitCauses, standingSpeed } = getSportTraits(sport);
+  if (speedMs < (standingSpeed || STILL_MS)) return speedMs || profile ? 'rest' : 'easy';
+  if (splitCauses !== 'timed' || !profile) return 'easy';
+  const stoppedS = sumOverlaps(
+    stops.map((stop) => [stop.fromS, stop.toS]),
+    fromS,
+    toS,
+  );
+  return stoppedS > (toS - fromS) / 2 ? 'walk' : 'jog';
+}

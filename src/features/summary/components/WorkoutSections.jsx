@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findIntervals } from '@/domain/workout/story/intervals';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { useLogbook } from '@/state/workouts/logbook';
 import { ChartList } from '../charts/ChartList';
+import { RepsCard } from '../intervals/RepsCard';
 import { RouteCard } from '../route/RouteCard';
 import { SplitSection } from '../splits/SplitSection';
+import { useSplitTable } from '../splits/splitTables';
+import { HeatNote } from '../story/HeatNote';
+import { StoryCard } from '../story/StoryCard';
 import { QuietNote } from './QuietNote';
 
-/** The route, the splits and the charts, which all point out the one split that is open. */
+/** The story, the reps, the route, the splits and the charts, which all point out the one stretch that is picked. */
 export const WorkoutSections = memo(function WorkoutSections({
   entry,
   detail,
@@ -21,11 +26,13 @@ export const WorkoutSections = memo(function WorkoutSections({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestRoute = useLogbook((logbook) => logbook.requestRoute);
-  const [opened, setOpened] = useState(null);
-  const selection = useMemo(
-    () => (opened && opened.fromM !== null ? { fromM: opened.fromM, toM: opened.toM } : (marked ?? null)),
-    [opened, marked],
-  );
+  const splits = useSplitTable(detail, hours);
+  const intervals = findIntervals(detail);
+  // A stretch that is marked from elsewhere takes the place of what was picked before it.
+  const [latest, setLatest] = useState(null);
+  const picked = latest && (!marked || latest.marked === marked) ? latest.picked : null;
+  const pick = useCallback((next) => setLatest({ picked: next, marked }), [marked]);
+  const selection = picked?.place ?? marked ?? null;
   // The charts lie below the fold, so they follow once the rest is on screen.
   const showsCharts = useDeferredValue(true, false);
   const chartSelection = useDeferredValue(selection);
@@ -41,6 +48,8 @@ export const WorkoutSections = memo(function WorkoutSections({
 
   return (
     <>
+      <StoryCard detail={detail} hours={hours} splits={splits} picked={picked} onPick={pick} />
+      {intervals && <RepsCard detail={detail} intervals={intervals} picked={picked} onPick={pick} />}
       {routeNeedsConsent && (
         <QuietNote icon="place" text={t('summary:note.routeConsent')}>
           <ActionButton look="plain" label={t('summary:note.showRoute')} onPress={() => requestRoute(id)} />
@@ -55,12 +64,14 @@ export const WorkoutSections = memo(function WorkoutSections({
         windFromDeg={windFromDeg}
         onOpen={() => navigation.navigate('Route', { id, selection, windFromDeg })}
       />
+      <HeatNote entry={entry} hours={hours} />
       <SplitSection
-        entry={entry}
         detail={detail}
         hours={hours}
-        opened={opened}
-        onOpen={setOpened}
+        splits={splits}
+        picked={picked}
+        selection={selection}
+        onPick={pick}
         onScrollTo={onScrollTo}
       />
       {showsCharts && (

@@ -1,75 +1,84 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getSportTraits } from '@/domain/sports';
-import { ActionButton } from '@/shared/components/controls/ActionButton';
-import { AppText } from '@/shared/components/AppText';
+import { measureOverlap } from '@/domain/workout/detail/spans';
 import { Card } from '@/shared/components/layout/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
-import { space } from '@/shared/theme';
-import { buildSplitColumns, rowStyles } from './splitColumns';
+import { amber } from '@/shared/theme';
+import { buildSplitColumns } from './splitColumns';
 import { SplitRow } from './SplitRow';
+import { pickRow, SPLITS_IN_GROUP } from './splitTables';
+import { tableStyles } from './tableLayout';
+import { TableHeadings, useRowPages } from './TableParts';
 
-/** A marathon shows whole. Anything longer starts folded, so that the charts stay within reach. */
-const MOST_UNFOLDED = 45;
-const SHOWN_FOLDED = 20;
+const findGroupIndex = (splitIndex) => Math.ceil(splitIndex / SPLITS_IN_GROUP);
 
-/** @param {{table: import('./useSplitTables').SplitTable}} props */
-export function SplitRows({ table, openedIndex, onOpen }) {
+/** Whether most of the row lies in the selection, or most of the selection in the row. */
+function isSelected({ fromM, toM }, selection) {
+  if (!selection || fromM === null) return false;
+  const shorterM = Math.min(toM - fromM, selection.toM - selection.fromM);
+  return measureOverlap(fromM, toM, selection.fromM, selection.toM) > shorterM / 2;
+}
+
+/**
+ * A table's rows. Where they are groups, `members` are the splits that they open into.
+ * @param {{table: import('./splitTables').SplitTable, picked: import('./splitTables').Pick | null}} props
+ */
+export function SplitRows({ table, members, picked, selection, pickedRef, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { width, textScale } = useLayoutMetrics();
-  const [isFolded, setFolded] = useState(table.rows.length > MOST_UNFOLDED);
-  if (isFolded && openedIndex > SHOWN_FOLDED) setFolded(false);
   const columns = useMemo(
-    () => buildSplitColumns(table, { width, textScale }, format, t),
-    [table, width, textScale, format, t],
+    () => buildSplitColumns(members ? [table, members] : [table], { width, textScale }, format, t),
+    [table, members, width, textScale, format, t],
   );
 
-  const { unit } = format.distance(0, table.sport);
-  const headings = {
-    name: table.kind === 'lap' ? t('story:splits.column.lap') : unit,
-    length: unit,
-    time: t('story:splits.column.time'),
-    tempo: getSportTraits(table.sport).showsPace ? t('story:splits.column.pace') : format.speed(0).unit,
-    bar: '',
-    heartRate: t('story:splits.column.heartRate'),
-    wind: t('story:splits.column.wind'),
-    temperature: format.temperature(0).unit,
-  };
+  const getPickedIndex = (of) => (of && picked?.of === of.name ? picked.index : null);
+  const memberIndex = getPickedIndex(members);
+  const openIndex = memberIndex ? findGroupIndex(memberIndex) : getPickedIndex(table);
+  const isMarked = (row) => !openIndex && isSelected(row, selection);
+  const { shown, pager } = useRowPages(table.rows, selection, openIndex ?? table.rows.find(isMarked)?.index);
+
+  const toggle = useCallback(
+    (of, row, opens) => {
+      if (opens) onPick(pickRow(of.name, row));
+      else onPick(of === members ? pickRow(table.name, table.rows[findGroupIndex(row.index) - 1]) : null);
+    },
+    [table, members, onPick],
+  );
+  const drawRow = (of, row, isOpen) => (
+    <SplitRow
+      key={row.index}
+      ref={row.index === getPickedIndex(of) ? pickedRef : undefined}
+      row={row}
+      table={of}
+      columns={columns}
+      isOpen={isOpen}
+      isMarked={isMarked(row)}
+      isNested={of === members}
+      onToggle={toggle}
+    />
+  );
 
   return (
-    <Card style={styles.card}>
-      <View aria-hidden style={[rowStyles.cells, styles.headings]}>
-        {Object.entries(columns.styles).map(([name, style]) => (
-          <AppText key={name} variant="tinyLabel" style={style}>
-            {headings[name]}
-          </AppText>
-        ))}
-      </View>
-      {(isFolded ? table.rows.slice(0, SHOWN_FOLDED) : table.rows).map((row) => (
-        <SplitRow
-          key={row.index}
-          row={row}
-          table={table}
-          columns={columns}
-          isOpen={row.index === openedIndex}
-          onOpen={onOpen}
-        />
-      ))}
-      {isFolded && (
-        <ActionButton
-          look="plain"
-          label={t('story:splits.showAll', { total: table.rows.length })}
-          onPress={() => setFolded(false)}
-        />
-      )}
+    <Card style={tableStyles.card}>
+      {pager}
+      <TableHeadings columns={columns} />
+      {shown.flatMap((row) => [
+        drawRow(table, row, row.index === openIndex),
+        members && row.index === openIndex && (
+          <View key="members" style={styles.members}>
+            {members.rows
+              .filter((split) => findGroupIndex(split.index) === openIndex)
+              .map((split) => drawRow(members, split, split.index === memberIndex))}
+          </View>
+        ),
+      ])}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingVertical: space.sm, overflow: 'hidden' },
-  headings: { paddingVertical: space.sm },
+  members: { backgroundColor: amber.tint },
 });

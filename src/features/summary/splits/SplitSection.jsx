@@ -1,86 +1,99 @@
-import { useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findHeatNote, findSlowestHeadline } from '@/domain/workout/story/insights';
-import { AppText } from '@/shared/components/AppText';
 import { ChoiceTabs } from '@/shared/components/controls/ChoiceTabs';
 import { SectionHeading } from '@/shared/components/layout/SectionHeading';
-import { Tappable } from '@/shared/components/controls/Tappable';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { amber, panels, space } from '@/shared/theme';
-import { QuietNote } from '../components/QuietNote';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
+import { useSettingsSlice } from '@/state/settings/settings';
 import { SplitRows } from './SplitRows';
-import { useSplitTables } from './useSplitTables';
-import { wordHeadline } from './splitText';
+import { buildGroupTable, buildLapTable, SPLITS_IN_GROUP } from './splitTables';
 
-/** Room above a row that the headline scrolls to, so that its neighbours show too. */
+/** Room above a row that a fact scrolls to, so that its neighbours show too. */
 const ABOVE_ROW = 200;
+/** With fewer splits, groups would be a row or two. */
+const FEWEST_GROUPED = 2 * SPLITS_IN_GROUP + 1;
+const TAB_WIDTH = 68;
 
-/** The slowest split in a line, and the table of splits or laps. `opened` is one of its rows. */
-export function SplitSection({ entry, detail, hours, opened, onOpen, onScrollTo }) {
+/**
+ * The table of splits, of groups of them, or of the workout's own laps.
+ * @param {{splits: import('./splitTables').SplitTable, picked: import('./splitTables').Pick | null}} props
+ */
+export function SplitSection({ detail, hours, splits, picked, selection, onPick, onScrollTo }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { splits, laps } = useSplitTables(detail, hours);
-  const [chosen, setChosen] = useState('splits');
-  const box = useRef(null);
+  const { textScale } = useLayoutMetrics();
+  const wantsGroups = useSettingsSlice((settings) => settings.groupsSplits);
+  const changeSettings = useSettingsSlice((settings) => settings.change);
+  const [wantsLaps, setWantsLaps] = useState(false);
+  if (wantsLaps && picked?.of === 'splits') setWantsLaps(false);
 
-  const hasBoth = splits.rows.length > 0 && laps.rows.length > 0;
-  const table = (hasBoth ? chosen === 'laps' : laps.rows.length > 0) ? laps : splits;
-  // In an interval workout the slowest split is slow on purpose.
-  const headline =
-    !laps.rows.some((lap) => lap.rest) && findSlowestHeadline(splits.rows, splits.explanations);
-  const heat = findHeatNote(entry, hours);
-  const note = heat && (
-    <QuietNote icon="heat" text={t('story:heat', { value: format.temperature(heat.peakC).text })} />
+  const canGroup = splits.kind !== 'pool' && splits.rows.length >= FEWEST_GROUPED;
+  const laps = useMemo(() => buildLapTable(detail, hours, format), [detail, hours, format]);
+  const groups = useMemo(
+    () => (canGroup && wantsGroups ? buildGroupTable(detail, hours, format, splits) : null),
+    [canGroup, wantsGroups, detail, hours, format, splits],
   );
-  if (table.rows.length === 0) return note;
+  const table = wantsLaps || splits.rows.length === 0 ? laps : (groups ?? splits);
 
-  function openSlowest() {
-    setChosen('splits');
-    onOpen(headline.split);
-    // Rows are of one height, so the table's own place is all that needs measuring.
-    box.current.measure((x, y, width, height) => {
-      const share = table === splits ? headline.split.index / splits.rows.length : 0;
-      onScrollTo(y + share * height - ABOVE_ROW);
-    });
-  }
+  const box = useRef(null);
+  const pickedRow = useRef(null);
+  useEffect(() => {
+    if (!picked?.isFromAfar) return;
+    box.current?.measure((x, boxY, width, height, pageX, boxPageY) =>
+      pickedRow.current?.measure((...row) => onScrollTo(boxY + row[5] - boxPageY - ABOVE_ROW)),
+    );
+  }, [picked, onScrollTo]);
+
+  if (table.rows.length === 0) return null;
 
   function choose(name) {
-    setChosen(name);
-    onOpen(null);
+    setWantsLaps(name === 'laps');
+    if (canGroup && name !== 'laps') changeSettings({ groupsSplits: name === 'groups' });
+    onPick(null);
   }
 
-  const names = { splits: t('story:splits.title'), laps: t('story:splits.laps') };
+  const nameLength = (units) => format.roundDistance(units * format.unitM).text;
+  const choices = [
+    splits.rows.length > 0 && {
+      value: 'splits',
+      label:
+        splits.kind === 'pool'
+          ? format.distance(format.getSplitM(detail.sport), detail.sport).text
+          : nameLength(1),
+    },
+    canGroup && { value: 'groups', label: nameLength(SPLITS_IN_GROUP) },
+    laps.rows.length > 0 && { value: 'laps', label: t('story:splits.laps') },
+  ].filter(Boolean);
+
   return (
     <>
-      {headline && (
-        <Tappable testID="slowest-split" style={styles.headline} onPress={openSlowest}>
-          <AppText variant="label" color={amber.deep}>
-            {headline.wholeOnly ? t(`story:headline.wholeLabel.${splits.kind}`) : t('story:headline.label')}
-          </AppText>
-          <AppText variant="statement">{wordHeadline(headline, splits.kind, t)}</AppText>
-        </Tappable>
-      )}
-      {note}
-      {hasBoth ? (
-        <ChoiceTabs
-          label={names.splits}
-          choices={Object.entries(names).map(([value, label]) => ({ value, label }))}
-          value={chosen}
-          style={styles.tabs}
-          onChange={choose}
-        />
-      ) : (
-        <SectionHeading title={table === laps ? names.laps : names.splits} />
-      )}
+      <SectionHeading title={splits.rows.length > 0 ? t('story:splits.title') : t('story:splits.laps')}>
+        {choices.length > 1 && (
+          <ChoiceTabs
+            label={t('story:splits.title')}
+            choices={choices}
+            value={table.name}
+            style={[styles.tabs, { width: choices.length * TAB_WIDTH * textScale }]}
+            onChange={choose}
+          />
+        )}
+      </SectionHeading>
       <View ref={box} collapsable={false}>
-        <SplitRows key={table.kind} table={table} openedIndex={opened?.index} onOpen={onOpen} />
+        <SplitRows
+          key={table.name}
+          table={table}
+          members={table === groups ? splits : undefined}
+          picked={picked}
+          selection={selection}
+          pickedRef={pickedRow}
+          onPick={onPick}
+        />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { ...panels.highlight, padding: space.md, gap: space.xs },
-  tabs: { marginTop: space.md },
+  tabs: { maxWidth: '100%' },
 });

@@ -1,0 +1,101 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { chooseRepMeasure, findRecoveryStyle } from '@/domain/workout/story/intervals';
+import { AppText } from '@/shared/components/AppText';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { Card } from '@/shared/components/layout/Card';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
+import { amber, ground, panels, space } from '@/shared/theme';
+import { hapticTick } from '@/shared/touchFeedback';
+import { pickRow } from '../splits/splitTables';
+import { ROW_PADDING, tableStyles } from '../splits/tableLayout';
+import { TableCell, TableHeadings, useRowPages } from '../splits/TableParts';
+import { buildRepColumns, describeRecovery } from './repColumns';
+import { RepProfile } from './RepProfile';
+
+/** An interval workout rep by rep. Tapping a rep picks it out on the route, the table and the charts. */
+export function RepsCard({ detail, intervals, picked, onPick }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { width, textScale } = useLayoutMetrics();
+  const columns = useMemo(
+    () => buildRepColumns(intervals, detail.sport, { width, textScale }, format, t),
+    [intervals, detail.sport, width, textScale, format, t],
+  );
+  const pickedIndex = picked?.of === 'reps' ? picked.index : null;
+  const { shown, pager } = useRowPages(intervals.reps);
+
+  return (
+    <Card testID="reps-card" style={tableStyles.card}>
+      <View style={[tableStyles.inset, styles.profile]}>
+        <RepProfile
+          intervals={intervals}
+          measure={chooseRepMeasure(intervals, detail.sport)}
+          pickedIndex={pickedIndex}
+          width={width - 2 * (panels.page.padding + panels.card.borderWidth + ROW_PADDING)}
+        />
+      </View>
+      {pager}
+      <TableHeadings columns={columns} />
+      {shown.map((rep) => (
+        <RepRow
+          key={rep.index}
+          rep={rep}
+          detail={detail}
+          columns={columns}
+          isPicked={rep.index === pickedIndex}
+          onPick={onPick}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const RepRow = memo(function RepRow({ rep, detail, columns, isPicked, onPick }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const style = rep.recovery && findRecoveryStyle(rep.recovery, detail);
+  const wordRecovery = (form) => style && describeRecovery(rep, style, form, format, t);
+  const heard = columns.list.filter(({ name }) => rep[name]).map(({ getCell }) => getCell(rep).spoken);
+
+  return (
+    <Tappable
+      testID={`rep-${rep.index}`}
+      aria-label={[...heard, wordRecovery('spoken')].filter(Boolean).join(', ')}
+      style={[styles.row, isPicked && styles.picked]}
+      onPress={() => {
+        hapticTick();
+        onPick(isPicked ? null : pickRow('reps', rep));
+      }}
+    >
+      <View style={tableStyles.cells}>
+        {columns.list
+          .filter(({ name }) => columns.styles[name])
+          .map(({ name, isStrong, getCell }) => (
+            <TableCell key={name} isStrong={isStrong} style={columns.styles[name]}>
+              {getCell(rep).value}
+            </TableCell>
+          ))}
+      </View>
+      {style && (
+        <AppText variant="small" style={[tableStyles.inset, styles.recovery]}>
+          {wordRecovery('text')}
+        </AppText>
+      )}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  profile: { paddingVertical: space.sm },
+  row: {
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: ground.rule,
+  },
+  picked: { backgroundColor: amber.tint },
+  recovery: { marginLeft: space.lg, paddingBottom: 2 },
+});
