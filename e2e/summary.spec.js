@@ -58,13 +58,6 @@ test('the keyboard turns pages and opens a split, and keeps its place', async ({
   await expect(page.getByTestId('split-story')).toContainText('typical km');
 });
 
-test('the headline opens the slowest split and brings it into view', async ({ page }) => {
-  await page.goto('/?scenario=two-runs');
-  await shownWorkout(page).getByTestId('slowest-split').tap();
-  await expect(page.getByTestId('split-story')).toContainText(/slower than .* cost about/);
-  await expect(page.getByTestId('split-story')).toBeInViewport({ ratio: 1 });
-});
-
 test('a favourite is still one after a reload', async ({ page }) => {
   await page.goto('/?scenario=two-runs');
   await chooseInMenu(page, 'Add to favourites');

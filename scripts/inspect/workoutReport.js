@@ -3,13 +3,56 @@ import { findRecordEfforts } from '@/domain/records/recordEfforts';
 import { buildStandings } from '@/domain/records/standings';
 import { analyse } from '@/domain/workout/analysis/analyse';
 import { buildDetail } from '@/domain/workout/detail/buildDetail';
+import { explainSplits } from '@/domain/workout/splits/explain';
 import { buildSplits } from '@/domain/workout/splits/splits';
+import { sumStops } from '@/domain/workout/story/facts';
+import { findIntervals } from '@/domain/workout/story/intervals';
 
 const TOTALS = ['activeSeconds', 'distanceM', 'avgHr', 'elevationGainM'];
-const SPLIT_FIELDS = ['distanceM', 'seconds', 'hrAvg', 'bearingDeg', 'windComponentMs'];
+const SPLIT_FIELDS = [
+  'distanceM',
+  'seconds',
+  'hrAvg',
+  'bearingDeg',
+  'windComponentMs',
+  'climbM',
+  'inVehicle',
+];
+const CAUSES = ['hill', 'wind', 'walking', 'standing'];
 const RECORD_FIELDS = ['sport', 'distanceKey', 'rank', 'seconds', 'workoutId', 'startOffsetM'];
 
 const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name] ?? null]));
+
+/** The upper end of each cause, with the sign of `lostS`. One that is only named has no seconds. */
+function reportCauses({ lostS, causes }) {
+  const findSeconds = (name) => {
+    const cause = causes.find(({ of }) => of === name);
+    return cause ? cause.highS && cause.highS * Math.sign(lostS) : 0;
+  };
+  return Object.fromEntries(CAUSES.map((name) => [name, findSeconds(name)]));
+}
+
+function reportStory(recording, detail, view) {
+  const splits = buildSplits(detail, view);
+  const explanations = explainSplits(detail, splits, view);
+  const intervals = findIntervals(detail);
+  return {
+    title: recording.title ?? null,
+    endsEarly: Boolean(recording.endsEarly),
+    halvesS: detail.halves?.map((half) => half.seconds) ?? null,
+    walkedS: detail.profile && sumStops(detail.stops, 'walking'),
+    stoodS: detail.profile && sumStops(detail.stops, 'standing'),
+    intervals: intervals && {
+      by: intervals.by,
+      reps: intervals.reps.map((rep) => pick(rep, ['distanceM', 'seconds'])),
+    },
+    splits: splits.map((split, k) => ({
+      ...pick(split, SPLIT_FIELDS),
+      lostS: explanations[k]?.lostS ?? null,
+      causesS: explanations[k] && reportCauses(explanations[k]),
+    })),
+  };
+}
 
 /** Workouts, newest first, and the records among them. As in the app, a file given twice counts once. */
 export async function buildWorkoutReport(recordings, { unitM, wind }) {
@@ -19,8 +62,8 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
     const { summary } = analysis;
     // Each split takes the nearest hour's weather, so one hour serves for them all.
     const hours = wind && [{ hour: new Date(summary.start).toISOString(), ...wind }];
-    const splits = buildSplits(buildDetail(analysis), { unitM, hours });
-    byId.set(summary.id, { ...summary, efforts: findRecordEfforts(analysis), splits });
+    const story = reportStory(recording, buildDetail(analysis), { unitM, hours });
+    byId.set(summary.id, { ...summary, efforts: findRecordEfforts(analysis), story });
   }
 
   const workouts = [...byId.values()].sort(byStart).reverse();
@@ -33,7 +76,7 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
       ...pick(workout, TOTALS),
       isDuplicate: originalOf.has(workout.id),
       hasMedal: medals.has(workout.id),
-      splits: workout.splits.map((split) => pick(split, SPLIT_FIELDS)),
+      ...workout.story,
     })),
     records: records.map((record) => pick(record, RECORD_FIELDS)),
   };

@@ -39,6 +39,10 @@ test('prints workouts, newest first, with their splits and records, and a file g
     hrAvg: expect.closeTo(150),
     bearingDeg: 0,
     windComponentMs: 4,
+    climbM: 0,
+    inVehicle: false,
+    lostS: 0,
+    causesS: { hill: 0, wind: 0, walking: 0, standing: 0 },
   });
   expect(workouts).toEqual([
     expect.objectContaining({ start: '2026-05-11T07:00:00.000Z', avgHr: null }),
@@ -52,6 +56,12 @@ test('prints workouts, newest first, with their splits and records, and a file g
       elevationGainM: 0,
       isDuplicate: false,
       hasMedal: true,
+      title: null,
+      endsEarly: false,
+      halvesS: [375, 375].map((seconds) => expect.closeTo(seconds, 1)),
+      walkedS: 0,
+      stoodS: 0,
+      intervals: null,
       splits: [split(1000, 300), split(1000, 300), split(500, 150)],
     },
   ]);
@@ -63,6 +73,38 @@ test('prints workouts, newest first, with their splits and records, and a file g
     seconds: expect.closeTo(400, 1),
     workoutId: workouts[0].id,
     startOffsetM: expect.any(Number),
+  });
+});
+
+test('prints what a stop cost, a gain as negative, and the reps of intervals', () => {
+  const legs = [
+    { distanceM: 1500 },
+    { seconds: 40, speedMs: 0 },
+    { distanceM: 1500 },
+    { distanceM: 1000, paceS: 270, gradient: -0.01 },
+  ];
+  const rep = [
+    { distanceM: 400, paceS: 225 },
+    { distanceM: 200, paceS: 450 },
+  ];
+  const reps = buildRecording({ legs: [...rep, ...rep, rep[0]], lapPerLeg: true, start: NEXT_DAY.start });
+  const [intervals, stopped] = reportOn(
+    saved('stop.tcx', tcxOf(buildRecording({ legs }))),
+    saved('reps.tcx', tcxOf(reps)),
+  ).workouts;
+  expect(stopped).toMatchObject({ stoodS: 40, walkedS: 0, intervals: null });
+  expect(stopped.splits[1]).toMatchObject({
+    lostS: 40,
+    causesS: { hill: 0, wind: 0, walking: 0, standing: 40 },
+  });
+  expect(stopped.splits[3]).toMatchObject({
+    climbM: expect.closeTo(-10, 0),
+    lostS: -30,
+    causesS: { hill: -15 },
+  });
+  expect(intervals.intervals).toEqual({
+    by: 'distance',
+    reps: Array(3).fill({ distanceM: 400, seconds: 90 }),
   });
 });
 

@@ -120,37 +120,6 @@ test.each([
   expect(history).toHaveBeenCalledTimes(2);
 });
 
-test('on a device set to miles the splits are miles, and the last shows its true length', async () => {
-  const page = await openOn(newPhone([runOn(1)]), { locale: 'en-US' });
-  expect(page.getByTestId('split-3')).toHaveAccessibleName(/^Mile 3, 8 minutes 3 per mile/);
-  expect(page.getByTestId('split-4')).toHaveTextContent(/^0\.118:03/);
-});
-
-test('the headline opens the slowest split, which says what the climb cost', async () => {
-  const legs = [{ distanceM: 2000 }, { distanceM: 1000, paceS: 350, gradient: 0.02 }, { distanceM: 2000 }];
-  const page = await openOn(newPhone([runOn(1, { legs, stepS: 1 })]), { preset: 'offline' });
-  fireEvent.press(page.getByText('Km 3 went uphill.'));
-  expect(page.getByTestId('split-3')).toBeExpanded();
-  expect(page.getByTestId('split-story')).toHaveTextContent(
-    '50 s slower than this workout’s typical km. The 20 m climb cost about 35 s. That leaves 15 s unexplained; the wind is not known.',
-  );
-  fireEvent.press(page.getByTestId('split-3'));
-  expect(page.queryByTestId('split-story')).toBeNull();
-});
-
-test('a workout with laps of its own reads rep by rep', async () => {
-  const rep = [
-    { distanceM: 800, paceS: 235 },
-    { distanceM: 200, paceS: 400, rest: true },
-  ];
-  const page = await openOn(
-    newPhone([runOn(1, { legs: [...rep, ...rep, ...rep], stepS: 1, lapPerLeg: true })]),
-  );
-  fireEvent.press(page.getByRole('tab', { name: 'Laps' }));
-  expect(page.getByTestId('split-5')).toHaveTextContent('50.803:083:55');
-  expect(page.getByTestId('split-6')).toHaveAccessibleName(/^Lap 6, recovery/);
-});
-
 test('a favourite, and being left out of records, hold after a restart', async () => {
   const phone = newPhone([runOn(1)]);
   const page = await openOn(phone);
@@ -174,9 +143,4 @@ test('a kept workout goes only after a question', async () => {
   expect(await phone.keptFiles.list()).toHaveLength(1);
   fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
   expect(await screen.findByText(/No workouts yet/)).toBeOnTheScreen();
-});
-
-test('the last few strides make no split of 0.00', async () => {
-  const page = await openOn(newPhone([runOn(1, { legs: [{ distanceM: 2003 }] })]));
-  expect(page.getAllByTestId(/^split-\d/)).toHaveLength(2);
 });

@@ -17,7 +17,6 @@ export const ANALYSIS_VERSION = 2;
 export function buildDetail(analysis) {
   const { summary, track, path, clock } = analysis;
   const [firstPause] = clock.pauses;
-  const rests = placeRests(analysis);
   return {
     sport: summary.sport,
     movingStart: summary.start + (firstPause?.[0] === 0 ? firstPause[1] * 1000 : 0),
@@ -28,8 +27,8 @@ export function buildDetail(analysis) {
     laps: packLaps(analysis),
     stops: findStops(analysis),
     vehicles: analysis.vehicles,
-    rests,
-    halves: measureHalves(analysis, rests),
+    rests: placeRests(analysis),
+    halves: measureHalves(analysis),
     route: path && packRouteLine(analysis),
     overviews: packOverviews(analysis),
   };

@@ -9,6 +9,7 @@ import { buildReadings } from '../charts/metricReadings';
 import { sliceRoute, placeAlong, unpackRouteLine } from './routeLine';
 import { METRICS } from '@/domain/metrics';
 import { SPORTS } from '@/domain/sports';
+import { buildStory } from '../story/buildStory';
 import { buildSplits } from '../splits/splits';
 
 const detailFor = (recipe) => buildDetail(analyse(buildRecording(recipe)));
@@ -133,6 +134,7 @@ describe('nonsense from a source', () => {
         laps,
         explainSplits(detail, splits, view),
         explainLaps(detail, laps, view),
+        buildStory(detail, { ...view, splits, explanations: explainSplits(detail, splits, view) }),
       ]);
       for (const column of Object.values(track ?? {})) {
         expect(column.every((value, i) => value >= (column[i - 1] ?? 0))).toBe(true);

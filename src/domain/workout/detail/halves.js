@@ -1,12 +1,12 @@
 import { sum } from 'd3-array';
 import { averageBetween } from '../analysis/timedSeries';
 import { interpolateAt } from '../columns';
-import { invertSpans, sumOverlaps, toTenths } from './spans';
+import { invertSpans, toTenths } from './spans';
 
 /**
  * @typedef {object} Half Half of the distance that was not driven.
  * @property {{fromM: number, toM: number, fromS: number, toS: number}[]} parts One, unless a drive cuts it
- * @property {number} seconds Active, without rests at a pool's wall
+ * @property {number} seconds Active time
  * @property {number | null} hrAvg
  */
 
@@ -24,7 +24,7 @@ function cutInTwo(spans, halfM) {
   return halves;
 }
 
-function measureHalf(spans, { summary, track, series }, rests) {
+function measureHalf(spans, { summary, track, series }) {
   const findTime = (atM) =>
     atM < summary.distanceM ? interpolateAt(track.distanceM, track.activeS, [atM])[0] : summary.activeSeconds;
   const parts = spans.map(([fromM, toM]) => ({ fromM, toM, fromS: findTime(fromM), toS: findTime(toM) }));
@@ -36,7 +36,7 @@ function measureHalf(spans, { summary, track, series }, rests) {
     .filter(([mean]) => mean);
   return {
     parts,
-    seconds: sum(parts, ({ fromS, toS }) => toS - fromS - sumOverlaps(rests, fromS, toS)),
+    seconds: sum(parts, ({ fromS, toS }) => toS - fromS),
     hrAvg:
       toTenths(sum(pulses, ([mean, seconds]) => mean * seconds) / sum(pulses, ([, seconds]) => seconds)) ||
       null,
@@ -44,10 +44,10 @@ function measureHalf(spans, { summary, track, series }, rests) {
 }
 
 /** @returns {[Half, Half] | null} Null under 2 km */
-export function measureHalves(analysis, rests) {
+export function measureHalves(analysis) {
   const { summary, track, vehicles } = analysis;
   const spans = track ? invertSpans(vehicles, summary.distanceM) : [];
   const ownM = sum(spans, ([fromM, toM]) => toM - fromM);
   if (Math.round(ownM) < SHORTEST_HALVED_M) return null;
-  return cutInTwo(spans, ownM / 2).map((half) => measureHalf(half, analysis, rests));
+  return cutInTwo(spans, ownM / 2).map((half) => measureHalf(half, analysis));
 }

@@ -28,8 +28,8 @@ import { getModelSpeed } from './effort';
  * @property {number | null} restS What they leave unexplained, and 0 if under 5 s; null where the sport's causes are only named
  * @property {{hill: boolean, wind: boolean}} known Which causes could be looked at
  * @property {ReturnType<noteGround>} ground
- * @property {number} walkedS
- * @property {number} stoodS
+ * @property {Record<'walking' | 'standing', {spentS: number, usualS: number}>} stops How long, here and over as
+ *   much of the typical split
  */
 
 const UNMEASURED = { hill: null, windLow: null, windHigh: null };
@@ -105,8 +105,10 @@ function explain(row, own, typical, { sport, unitM }) {
     restS: isTimed ? 0 : null,
     known: { hill: own.hill !== null, wind: own.windLow !== null },
     ground: null,
-    walkedS: own.walkedS,
-    stoodS: own.stoodS,
+    stops: {
+      walking: { spentS: own.walkedS, usualS: typical.walkedS * row.distanceM },
+      standing: { spentS: own.stoodS, usualS: typical.stoodS * row.distanceM },
+    },
   };
   if (isTypical || wholeS < STEP_S) return base;
 
@@ -119,8 +121,8 @@ function explain(row, own, typical, { sport, unitM }) {
   const leftS = wholeS - sumClaimed(stops);
   const causes = [...stops, ...(leftS < STEP_S ? [] : attributeSeconds(modelled, leftS))].sort(bySize);
   const restS = wholeS - sumClaimed(causes);
-  const isOpen = isSlower && restS >= STEP_S && !causes.some((cause) => cause.of === 'hill');
-  const ground = isOpen ? noteGround(row, own, typical, isTimed) : null;
+  const isHillBlameless = isSlower && !causes.some((cause) => cause.of === 'hill');
+  const ground = isHillBlameless ? noteGround(row, own, typical, isTimed) : null;
   if (!isTimed)
     return { ...base, ground, causes: causes.map((cause) => ({ ...cause, lowS: null, highS: null })) };
   return { ...base, causes, restS: restS < STEP_S ? 0 : restS, ground };

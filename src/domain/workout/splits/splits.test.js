@@ -73,6 +73,25 @@ describe('splits', () => {
     expect(column(splits, 'seconds')).toEqual(near([300, 300, 300]));
   });
 
+  test('each has its climb or drop, and on a ride its power, coasting included', () => {
+    const legs = [
+      { distanceM: 1000, paceS: 150, gradient: 0.03, cyclePower: 280 },
+      { distanceM: 1000, paceS: 80, gradient: -0.02, cyclePower: 0 },
+    ];
+    const splits = splitsFor({ sport: 'cycle', legs });
+    expect(column(splits, 'climbM')).toEqual(near([30, -20], 0));
+    expect(column(splits, 'powerW')).toEqual([280, 0]);
+  });
+
+  test('rest at the wall counts in a split’s time, and not in its pace', () => {
+    const length = { distanceM: 150, speedMs: 1 };
+    const legs = [length, { seconds: 30, speedMs: 0 }, length];
+    const splits = splitsFor({ legs, sport: 'swim', indoor: true, without: ['route'] }, { unitM: 100 });
+    expect(column(splits, 'seconds')).toEqual(near([100, 130, 100]));
+    expect(column(splits, 'restS')).toEqual(near([0, 30, 0]));
+    expect(column(splits, 'speedMs')).toEqual(near([1, 1, 1]));
+  });
+
   test('with no series and no path there are none', () => {
     expect(splitsFor({ without: ['route', 'distance'] })).toEqual([]);
   });
@@ -99,6 +118,10 @@ describe('wind and temperature', () => {
     [0.5, 180, 'tail'],
   ])('%d m/s from %d° is %s', (windMs, windFromDeg, kind) => {
     expect(firstSplit(0, weatherHours({ windMs, windFromDeg })).wind.kind).toBe(kind);
+  });
+
+  test('still air has no arrow', () => {
+    expect(firstSplit(0, weatherHours({ windMs: 0 })).wind).toMatchObject({ kind: 'calm', arrowDeg: null });
   });
 
   test('a crosswind is named from 3 m/s', () => {
@@ -156,7 +179,10 @@ describe('laps', () => {
     });
   });
 
-  test.each([METRES_IN.km, METRES_IN.mi])('automatic laps of %d m add nothing', (distanceM) => {
-    expect(lapsFor({ legs: [{ distanceM }, { distanceM }, { distanceM: 300 }] })).toEqual([]);
+  test('automatic laps show only on a phone that is set to the other unit', () => {
+    const mile = { distanceM: METRES_IN.mi };
+    const detail = storedPage(buildRecording({ legs: [mile, mile, { distanceM: 300 }], lapPerLeg: true }));
+    expect(buildLapRows(detail, { unitM: METRES_IN.mi })).toEqual([]);
+    expect(buildLapRows(detail, { unitM: METRES_IN.km })).toHaveLength(3);
   });
 });

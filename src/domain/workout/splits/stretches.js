@@ -6,7 +6,6 @@ import { hasWind } from './wind';
 
 /**
  * @typedef {object} Stretch About 100 m of a split.
- * @property {number} fromM
  * @property {number} lengthM
  * @property {number | null} riseM
  * @property {number | null} headwindMs The forecast's wind along the way
@@ -37,7 +36,6 @@ export function buildStretches(detail, { fromM, toM }, hours) {
     const isLast = to === distanceM.length - 1;
     if (!isLast && Math.min(lengthM, lastItem(distanceM) - distanceM[to]) < SHORTEST_M) continue;
     stretches.push({
-      fromM: distanceM[from],
       lengthM,
       riseM: heightM && heightM[to] - heightM[from],
       headwindMs: lat && measureHeadwind(from, to),
@@ -45,19 +43,4 @@ export function buildStretches(detail, { fromM, toM }, hours) {
     from = to;
   }
   return stretches;
-}
-
-export function findHeadwindStretches(detail, hours) {
-  if (!detail.profile || !hours) return [];
-  const found = [];
-  for (const { fromM, lengthM, headwindMs } of buildStretches(
-    detail,
-    { fromM: 0, toM: detail.distanceM },
-    hours,
-  )) {
-    if (!(headwindMs >= 2)) continue;
-    if (lastItem(found)?.toM >= fromM - 1) lastItem(found).toM = fromM + lengthM;
-    else found.push({ fromM, toM: fromM + lengthM });
-  }
-  return found;
 }

@@ -1,5 +1,5 @@
 import { getSportTraits } from '@/domain/sports';
-import { findHeadwindStretches } from '../splits/stretches';
+import { findHeadwindStretches } from '../charts/headwindStretches';
 import { findRepsFact, findSlowSplitFact, findStopsFact, findVehicleFact, findWindFact } from './facts';
 import { chooseRepMeasure, findIntervals } from './intervals';
 import { describePacing } from './pacing';
@@ -44,6 +44,7 @@ export function buildStory(detail, view) {
   const intervals = findIntervals(detail);
   const { headline, facts } = intervals ? tellIntervals(detail, intervals) : tellSteadyWorkout(detail, view);
   const wind =
-    getSportTraits(detail.sport).splitCauses && findWindFact(findHeadwindStretches(detail, view.hours));
+    getSportTraits(detail.sport).splitCauses &&
+    findWindFact(detail, findHeadwindStretches(detail, view.hours));
   return { headline, facts: [findVehicleFact(detail), ...facts, wind].filter(Boolean).slice(0, MOST_FACTS) };
 }

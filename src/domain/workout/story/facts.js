@@ -1,5 +1,6 @@
 import { greatest, least, max, min, sum } from 'd3-array';
 import { lastItem } from '../columns';
+import { sumOverlaps } from '../detail/spans';
 
 /**
  * @typedef {import('../splits/splits').Split} Split
@@ -57,10 +58,11 @@ export function findStopsFact({ stops }, splits) {
 }
 
 /** @param {import('../shapes').Selection[]} stretches Where a wind worth a line was against the runner */
-export function findWindFact(stretches) {
-  const distanceM = sum(stretches, getLength);
+export function findWindFact({ vehicles }, stretches) {
+  const getOwnLength = (stretch) => getLength(stretch) - sumOverlaps(vehicles, stretch.fromM, stretch.toM);
+  const distanceM = sum(stretches, getOwnLength);
   if (distanceM < LEAST_HEADWIND_M) return null;
-  return { kind: 'wind', distanceM, place: toPlace(greatest(stretches, getLength)) };
+  return { kind: 'wind', distanceM, place: greatest(stretches, getOwnLength) };
 }
 
 /**

@@ -122,7 +122,8 @@ export const findIntervals = memoiseByRef((detail) => {
   const parts = blocks.length >= FEWEST_REPS ? pickReps(blocks, laps, detail.sport) : [];
   if (parts.length < FEWEST_REPS) return null;
   const { by, size } = findRepSize(parts, detail.sport);
-  if (!laps.some((lap) => lap.rest) && !looksDeliberate(parts, by, laps)) return null;
+  const areStated = laps.some((lap) => lap.rest) || getSportTraits(detail.sport).inPool;
+  if (!areStated && !looksDeliberate(parts, by, laps)) return null;
 
   const reps = parts.map((part, k) => {
     const from = lastItem(part.lapIndexes) + 1;

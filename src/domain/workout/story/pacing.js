@@ -1,8 +1,8 @@
 import { mean, sum } from 'd3-array';
+import { getSportTraits } from '@/domain/sports';
 import { findMedian } from '../columns';
 import { measureConditions, measureStops } from '../splits/conditions';
 import { getModelSpeed } from '../splits/effort';
-import { getSportTraits } from '@/domain/sports';
 
 /**
  * @typedef {{kind: 'even' | 'evenHalves'}
@@ -83,10 +83,10 @@ function findChange(splits) {
 /**
  * How the pace went from one half to the other.
  * @param {import('../splits/splits').Split[]} splits
- * @returns {Pacing | null} Null under 2 km
+ * @returns {Pacing | null} Null under 2 km, and for a swim with rests, whose halves say little of its pace
  */
 export function describePacing(detail, splits, hours) {
-  if (!detail.halves?.every((half) => half.seconds > 0)) return null;
+  if (!detail.halves?.every((half) => half.seconds > 0) || detail.rests.length > 0) return null;
   const [first, second] = detail.halves;
   const whole = splits.filter((split) => split.isWhole && split.speedMs && !split.inVehicle);
   const halfM = sum(first.parts, ({ fromM, toM }) => toM - fromM);

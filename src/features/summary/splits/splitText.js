@@ -60,13 +60,12 @@ function wordLead(row, { name, kind, sport }, explanation, { form, format, t, sp
   });
 }
 
-function wordCause(
-  { of, kind, lowS, highS, heightM, dropM, lengthM, spentS },
-  row,
-  { form, format, t, span },
-) {
+function wordCause(cause, row, { stops }, { form, format, t, span }) {
+  const { of, kind, lowS, highS, heightM, dropM, lengthM, spentS } = cause;
+  // Only what goes beyond the typical split's own stops is a cause.
+  const beyondUsual = stops[of]?.usualS >= LEAST_TOLD_S ? 'more' : undefined;
   const values = {
-    context: row.wind?.kind,
+    context: of === 'wind' ? row.wind?.kind : beyondUsual,
     height: format.height(heightM)[form],
     drop: format.height(dropM)[form],
     length: lengthM && formatRoughLength(lengthM, format)[form],
@@ -89,11 +88,16 @@ function wordRest({ causes, restS, known, ground }, sport, { form, format, t, sp
 }
 
 /** Walking or standing that is no cause: it was the hill's, or no more than usual. */
-function findUntoldStops(explanation) {
-  const { causes = [], walkedS, stoodS } = explanation ?? {};
-  return Object.entries({ walking: walkedS, standing: stoodS }).filter(
-    ([kind, spentS]) => spentS >= LEAST_TOLD_S && !causes.some((cause) => cause.kind === kind),
-  );
+function wordOtherStops(explanation, { t, span }) {
+  const { causes, stops = {} } = explanation ?? {};
+  return Object.entries(stops)
+    .filter(([kind, { spentS }]) => spentS >= LEAST_TOLD_S && !causes.some((cause) => cause.kind === kind))
+    .map(([kind, { spentS, usualS }]) =>
+      t(`story:why.named.${kind}`, {
+        spent: span(spentS),
+        context: Math.abs(spentS - usualS) <= spentS / 3 ? 'usual' : undefined,
+      }),
+    );
 }
 
 /**
@@ -104,21 +108,20 @@ function findUntoldStops(explanation) {
 export function describeRow(row, table, form, format, t) {
   const explanation = table.explanations[row.index - 1];
   const { wind, pausedS, restS } = row;
-  const { lostS = 0, walkedS = 0, stoodS = 0 } = explanation ?? {};
-  const span = createSpanWording([Math.abs(lostS), walkedS, stoodS, pausedS, restS], form, format, t);
+  const { lostS = 0, stops = {} } = explanation ?? {};
+  const allS = [Math.abs(lostS), pausedS, restS, ...Object.values(stops).map((stop) => stop.spentS)];
+  const span = createSpanWording(allS, form, format, t);
   const wording = { form, format, t, span };
 
   const hasReasons = explanation && explanation.verdict !== 'typical';
   const reasons = hasReasons
     ? [
-        ...explanation.causes.map((cause) => wordCause(cause, row, wording)),
+        ...explanation.causes.map((cause) => wordCause(cause, row, explanation, wording)),
         ...wordRest(explanation, table.sport, wording),
       ]
     : [];
   const facts = [
-    ...findUntoldStops(explanation).map(([kind, spentS]) =>
-      t(`story:why.named.${kind}`, { spent: span(spentS) }),
-    ),
+    ...wordOtherStops(explanation, wording),
     restS >= 1 && t('story:why.rested', { time: span(restS) }),
     pausedS >= 1 && t('story:why.paused', { time: span(pausedS) }),
     table.kind === 'lap' && wind && t('story:why.lapWind', { wind: wordWind(wind, form, format, t) }),
