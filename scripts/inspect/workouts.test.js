@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { zipSync } from 'fflate';
 import { DISTANCE_KEYS } from '@/domain/records/distances';
+import { writeTcx } from '@/domain/tcx/writeTcx';
 import { fitOf } from '@test/fitFiles';
 import { describeWithOutsideFiles, outsidePath } from '@test/outsideFiles';
 import { buildRecording } from '@test/recordings';
@@ -76,7 +77,7 @@ test('prints workouts, newest first, with their splits and records, and a file g
   });
 });
 
-test('prints what a stop cost, a gain as negative, and the reps of intervals', () => {
+test('prints what a stop cost, a gain as negative, and the reps of intervals', async () => {
   const legs = [
     { distanceM: 1500 },
     { seconds: 40, speedMs: 0 },
@@ -90,7 +91,7 @@ test('prints what a stop cost, a gain as negative, and the reps of intervals', (
   const reps = buildRecording({ legs: [...rep, ...rep, rep[0]], lapPerLeg: true, start: NEXT_DAY.start });
   const [intervals, stopped] = reportOn(
     saved('stop.tcx', tcxOf(buildRecording({ legs }))),
-    saved('reps.tcx', tcxOf(reps)),
+    saved('reps.tcx', await writeTcx(reps, { unitM: 1000 })),
   ).workouts;
   expect(stopped).toMatchObject({ stoodS: 40, walkedS: 0, intervals: null });
   expect(stopped.splits[1]).toMatchObject({

@@ -3,7 +3,7 @@ import { clamp } from '@/domain/measures';
 import { getSportTraits } from '@/domain/sports';
 import { estimateWidth, layOutColumns } from './tableLayout';
 
-const NARROWEST_BAR = 32;
+const NARROWEST_BAR = 28;
 export const ARROW_ROOM = 16;
 /** A bar is full at this share off the typical pace, or more, so that an even run looks even. */
 const LEAST_FULL_BAR = 0.15;
@@ -17,7 +17,7 @@ function formatClimb(climbM, format) {
 
 /** A short last split goes by its true length, and a group or a swim's split by where it ends. */
 function nameRow(row, { name, kind, sport }, format) {
-  if (name === 'groups') return format.roundDistance(row.toM, kind, 1).value;
+  if (name === 'groups') return format.roundDistance(row.toM).value;
   if (kind === 'pool') return format.distance(row.toM, sport).value;
   return row.isWhole ? String(row.index) : format.distance(row.distanceM, sport).value;
 }

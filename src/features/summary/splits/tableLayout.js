@@ -1,8 +1,11 @@
+import { max, sum } from 'd3-array';
 import { StyleSheet } from 'react-native';
 import { space } from '@/shared/theme';
 
 export const ROW_PADDING = 12;
-const GAP = 7;
+const GAP = 3;
+/** Beside a bar, which takes what is left, the other columns get this much air. */
+const AIR = 4;
 
 /** Widths in the table's font, a little generous. */
 const NARROW_CHAR = 4.2;
@@ -18,13 +21,7 @@ function measureChar(char) {
 
 /** About how wide the widest of the texts is. A phone cannot measure text before it is drawn. */
 export function estimateWidth(texts, textScale) {
-  let widest = 0;
-  for (const text of new Set(texts)) {
-    widest = Math.max(
-      widest,
-      Array.from(text).reduce((sum, char) => sum + measureChar(char), 0),
-    );
-  }
+  const widest = max(new Set(texts), (text) => sum(text, measureChar));
   return Math.ceil(widest * textScale) + 1;
 }
 
@@ -35,14 +32,15 @@ export function estimateWidth(texts, textScale) {
 export function layOutColumns(widths, screenWidth, spare = []) {
   const room = screenWidth - 2 * (space.md + 1 + ROW_PADDING) + GAP;
   const without = (names) => Object.entries(widths).filter(([name]) => !names.includes(name));
-  const fits = (columns) => columns.reduce((sum, [, width]) => sum + width + GAP, 0) <= room;
+  const hasBar = (columns) => columns.some(([name]) => name === 'bar');
+  const fits = (columns) => sum(columns, ([, width]) => width + GAP + (hasBar(columns) ? AIR : 0)) <= room;
   const fitting = [[], ...spare.map((_, k) => spare.slice(0, k + 1))].map(without).find(fits);
-  const hasBar = fitting?.some(([name]) => name === 'bar');
   const styleOf = (name, width) => {
     // Wrapped cells keep to quarters of the row, so that they stand under one another.
     if (!fitting)
       return { width: Math.floor((Math.min(4, Math.ceil((4 * (width + GAP)) / room)) * room) / 4) - GAP };
-    return name === 'bar' ? { flex: 1 } : { width, flexGrow: hasBar ? 0 : 1 };
+    if (name === 'bar') return { flex: 1, marginRight: AIR };
+    return hasBar(fitting) ? { width: width + AIR } : { width, flexGrow: 1 };
   };
   return Object.fromEntries(
     (fitting ?? without(['bar'])).map(([name, width]) => [name, styleOf(name, width)]),

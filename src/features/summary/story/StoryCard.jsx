@@ -7,6 +7,7 @@ import { Icon } from '@/shared/components/Icon';
 import { AccessibleGroup } from '@/shared/components/layout/AccessibleGroup';
 import { Card } from '@/shared/components/layout/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
 import { pickRow } from '../splits/splitTables';
@@ -69,10 +70,11 @@ export function StoryCard({ detail, hours, splits, picked, onPick }) {
 }
 
 function FactWords({ label, value }) {
+  const { isCompact } = useLayoutMetrics();
   return (
-    <View style={styles.words}>
-      <AppText style={styles.text}>{label}</AppText>
-      {value && <AppText style={styles.text}>{value}</AppText>}
+    <View style={[styles.words, !isCompact && styles.sideBySide]}>
+      <AppText style={!isCompact && styles.label}>{label}</AppText>
+      {value && <AppText>{value}</AppText>}
     </View>
   );
 }
@@ -82,12 +84,7 @@ const styles = StyleSheet.create({
   headline: { paddingVertical: 10 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: 9 },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: ground.handle },
-  words: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
-  text: { flexShrink: 1 },
+  words: { flex: 1 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { flex: 1 },
 });

@@ -52,7 +52,7 @@ test('an out-and-back in wind names the wind, and how far it was against the run
   const lines = await linesOf([km(3, 318), km(3, 290, { headingDeg: 180 })], { windMs: 4 });
   expect([lines[0], lines.at(-1)]).toEqual([
     'The wind slowed the first half.',
-    'The wind was against you for 3 km',
+    'Headwind of 3 m/s or more for 3 km',
   ]);
 });
 
