@@ -11,7 +11,7 @@ const HELD_S = 15;
 function mergeTimes(times, others, apartS) {
   const merged = [];
   let i = 0;
-  for (let k = 0; k < others.length; k++) {
+  for (let k = 0, count = others.length; k < count; k++) {
     const time = others[k];
     while (i < times.length && times[i] <= time) merged.push(times[i++]);
     if (!(time - merged[merged.length - 1] <= apartS || times[i] - time <= apartS)) merged.push(time);
@@ -20,15 +20,25 @@ function mergeTimes(times, others, apartS) {
   return merged;
 }
 
+/** The elapsed time of each row of the track, whatever it was made from. */
+function findTrackTimes(track, clock, edgesS) {
+  return track ? interpolateAt(clock.activeTimes(edgesS), edgesS, track.activeS) : [];
+}
+
 /** One time for each fix, then for what else was sampled between them, and for each stop and restart. */
-function collectTimes({ summary, clock, path, series }, distanceTimes) {
+function* collectTimes({ summary, track, clock, path, series }) {
   const spanS = (summary.end - summary.start) / 1000;
-  const columns = new Set([distanceTimes, ...Object.values(series).map(({ t }) => t)]);
+  const edgesS = [0, ...clock.pauses.flat(), spanS];
+  const columns = new Set([findTrackTimes(track, clock, edgesS), ...Object.values(series).map(({ t }) => t)]);
   let times = path ? mergeTimes([], path.t, 0) : [];
-  for (const column of columns) times = mergeTimes(times, column, SHARED_S);
+  for (const column of columns) {
+    yield;
+    times = mergeTimes(times, column, SHARED_S);
+  }
   if (times.length === 0) return [];
 
-  times = mergeTimes(times, [0, ...clock.pauses.flat(), spanS], 0.001);
+  times = mergeTimes(times, edgesS, 0.001);
+  yield;
   let pause = 0;
   return times.filter((time) => {
     while (time > clock.pauses[pause]?.[1]) pause++;
@@ -50,29 +60,34 @@ function holdValues(t, v, times, { aheadS, heldS }) {
 
 function sampleMetric(metric, { t, v }, times) {
   const { low, high } = METRIC_TRAITS[metric];
-  const values = holdValues(t, v, times, { aheadS: SHARED_S, heldS: HELD_S });
+  // Climb is averaged over samples, so a repeated altitude would change it.
+  const values = holdValues(t, v, times, {
+    aheadS: SHARED_S,
+    heldS: metric === 'altitude' ? SHARED_S : HELD_S,
+  });
   return values.map((value) => (value >= low && value <= high ? value : NaN));
 }
 
 /**
  * A workout as one table, without what was sampled during pauses and without GPS faults.
  * @param {import('../workout/shapes').Analysis} analysis
- * @param {ArrayLike<number>} distanceTimes When the device counted its distance, rising
- * @returns {Record<string, ArrayLike<number>>} Columns `t` and `activeS`, and those that the workout has
- *   of `lat`, `lon`, `distance` and the metrics
+ * @returns {Generator<undefined, Record<string, ArrayLike<number>>>} After steps between which the caller can give
+ *   way: columns `t` and `activeS`, and those that the workout has of `lat`, `lon`, `distance` and the metrics
  */
-export function buildTrackpoints(analysis, distanceTimes) {
+export function* buildTrackpoints(analysis) {
   const { track, clock, path, series } = analysis;
-  const t = collectTimes(analysis, track ? distanceTimes : []);
-  const activeS = clock.activeTimes(t);
-  const sampleFixes = (column) => holdValues(path.t, column, t, { aheadS: 0, heldS: 0 });
-  return {
-    t,
-    activeS,
-    ...(path && { lat: sampleFixes(path.lat), lon: sampleFixes(path.lon).map(wrapDegrees) }),
-    ...(track && { distance: interpolateAt(track.activeS, track.distanceM, activeS) }),
-    ...Object.fromEntries(
-      Object.entries(series).map(([name, table]) => [name, sampleMetric(name, table, t)]),
-    ),
-  };
+  const t = yield* collectTimes(analysis);
+  const points = { t, activeS: clock.activeTimes(t) };
+  if (track) points.distance = interpolateAt(track.activeS, track.distanceM, points.activeS);
+  yield;
+  if (path) {
+    const sampleFixes = (column) => holdValues(path.t, column, t, { aheadS: 0, heldS: 0 });
+    points.lat = sampleFixes(path.lat);
+    points.lon = sampleFixes(path.lon).map(wrapDegrees);
+  }
+  for (const [name, table] of Object.entries(series)) {
+    yield;
+    points[name] = sampleMetric(name, table, t);
+  }
+  return points;
 }
