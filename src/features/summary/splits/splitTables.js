@@ -38,8 +38,11 @@ function buildRows(detail, hours, unitM, units) {
   );
 }
 
-/** Splits that mix reps and recoveries have no typical one. */
-const judge = (detail, splits, view) => (findIntervals(detail) ? [] : explainSplits(detail, splits, view));
+/** Splits that mix reps and recoveries have no typical one. A swim's leave its rests out, and so do have one. */
+function judge(detail, splits, view) {
+  const areMixed = findIntervals(detail) && !getSportTraits(detail.sport).inPool;
+  return areMixed ? [] : explainSplits(detail, splits, view);
+}
 
 /** @returns {SplitTable} In the user's units */
 export function buildSplitTable(detail, hours, format) {
