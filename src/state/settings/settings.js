@@ -32,6 +32,7 @@ const SettingsShape = v.object({
     maxKm: null,
   }),
   favouritesOnly: v.optional(v.boolean(), false),
+  groupsSplits: v.optional(v.boolean(), false),
   todayActivity: v.optional(v.picklist(ACTIVITIES), 'run'),
   outingMinutes: v.optional(v.record(v.picklist(ACTIVITIES), v.picklist(OUTING_LENGTHS_MIN)), {}),
   wakingHours: v.optional(WakingHours, DEFAULT_WAKING_HOURS),
