@@ -80,7 +80,8 @@ test('a treadmill run of 5 km in 25:00 at 150 bpm shows 5:00 /km and 150, and no
   const page = await openOn(
     newPhone([runOn(1, { indoor: true, without: ['route', 'altitude', 'distance'] })]),
   );
-  expect(page.getByLabelText('Average pace: 5 minutes per kilometre')).toHaveTextContent('5:00Pace /km');
+  expect(page.getByLabelText('Average pace: 5 minutes per kilometre')).toHaveTextContent('5:00/km');
+  expect(page.getByRole('heading', { name: 'Treadmill run' })).toBeOnTheScreen();
   expect(page.getByLabelText('Average heart rate: 150 beats per minute')).toBeOnTheScreen();
   expect(page.getByText('Indoors, so there is no weather.')).toBeOnTheScreen();
   for (const id of ['route-card', 'weather-card', 'split-1']) expect(page.queryByTestId(id)).toBeNull();
@@ -89,7 +90,7 @@ test('a treadmill run of 5 km in 25:00 at 150 bpm shows 5:00 /km and 150, and no
 test('a run without distance or samples leads with its time, and has a dash for pace', async () => {
   const page = await openOn(newPhone([runOn(1, { distanceM: null, series: {}, route: null })]));
   expect(page.getByTestId('large-figure')).toHaveTextContent('25:00');
-  expect(page.getByLabelText('Average pace: unknown')).toHaveTextContent('–Pace /km');
+  expect(page.getByLabelText('Average pace: unknown')).toHaveTextContent('–/km');
   expect(page.getByText(/totals only/)).toBeOnTheScreen();
 });
 

@@ -21,7 +21,7 @@ async function showList(phone, props) {
   const { services, entry, detail } = await openApp(phone);
   await renderInApp(<ChartList entry={entry(ID)} detail={await detail(ID)} {...props} />, { services });
 }
-const cards = () => screen.queryAllByRole('button').map((card) => card.props.testID);
+const cards = () => screen.queryAllByTestId(/^chart-/).map((card) => card.props.testID);
 
 describe('the chart cards', () => {
   test('are those of the workout’s metrics, speak for themselves, and open', async () => {
@@ -37,6 +37,15 @@ describe('the chart cards', () => {
     await showList(phoneWithRun(), { selection: { fromM: 1000, toM: 2000 } });
     const bands = screen.getAllByTestId('chart-selection', HIDDEN).map(({ props }) => props.x / props.width);
     expect(bands).toEqual(Array(3).fill(expect.closeTo(1)));
+  });
+
+  test('mark walking and standing, on the pace chart alone', async () => {
+    const run = { distanceM: 1000, cadence: 170 };
+    const stops = [run, { seconds: 90, speedMs: 0 }, run, { seconds: 120, speedMs: 1.4, cadence: 110 }, run];
+    await showList(phoneWithRun({ legs: stops, stepS: 1 }));
+    const [stand, walk] = ['stop-standing', 'stop-walking'].map((id) => screen.getByTestId(id, HIDDEN).props);
+    expect(walk.x / stand.cx).toBeCloseTo(2, 1);
+    expect(screen.getByTestId('chart-speed')).toHaveAccessibleName(/where you walked.+where you stood\.$/);
   });
 
   test('leave no heading behind for a workout without samples', async () => {
@@ -79,6 +88,24 @@ describe('chart detail', () => {
     expect(screen.getByLabelText('Fastest: 5 minutes per kilometre')).toBeOnTheScreen();
   });
 
+  test('keeps its point when the axis or the metric changes', async () => {
+    const uneven = [
+      { distanceM: 2000, paceS: 240, hr: 170 },
+      { distanceM: 2000, paceS: 480, hr: 130 },
+    ];
+    await showDetail('hr', { phone: phoneWithRun({ legs: uneven }) });
+    for (let step = 0; step < 8; step++) {
+      fireEvent(await slider(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    }
+    const place = 'at 1.60 kilometres, after 6 minutes 25 seconds';
+    expect(await slider()).toHaveAccessibilityValue({ now: 40, text: `170 beats per minute ${place}` });
+    fireEvent.press(screen.getByRole('tab', { name: 'Time' }));
+    expect(await slider()).toHaveAccessibilityValue({ now: 27, text: `170 beats per minute ${place}` });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Pace' }));
+    expect(await slider()).toHaveAccessibilityValue({ now: 27, text: `4 minutes per kilometre ${place}` });
+    expect(screen.getByRole('heading', { name: 'Pace' })).toBeOnTheScreen();
+  });
+
   test('offers no distance where there is no track', async () => {
     await showDetail('hr', { phone: phoneWithRun({ without: ['route', 'distance'] }) });
     await slider();
@@ -116,6 +143,18 @@ describe('the chart order', () => {
     screen.unmount();
     await showList(phone);
     expect(cards()).toEqual(['chart-hr', 'chart-speed', 'chart-altitude']);
+  });
+
+  test('hides a chart, which the page counts, also after a restart', async () => {
+    const phone = phoneWithRun();
+    await showOrder(phone);
+    for (const name of ['Heart rate', 'Cadence']) {
+      await act(async () => fireEvent.press(screen.getByRole('checkbox', { name })));
+    }
+    screen.unmount();
+    await showList(phone);
+    expect(cards()).toEqual(['chart-speed', 'chart-altitude']);
+    expect(screen.getByRole('button', { name: '1 hidden' })).toBeOnTheScreen();
   });
 
   test('changes by a drop, and not past its ends', async () => {

@@ -23,7 +23,8 @@ export function DistanceMark({ x = 0, y = 0, number }) {
         x={x}
         y={y + fontSize * 0.36}
         textAnchor="middle"
-        fontFamily={typeface.semibold}
+        // A browser draws the shared picture's SVG without the app's fonts.
+        fontFamily={`${typeface.semibold}, sans-serif`}
         fontSize={fontSize}
         fill={ink.full}
       >

@@ -7,7 +7,7 @@ import { ChoiceTabs } from '@/shared/components/controls/ChoiceTabs';
 import { ErrorText } from '@/shared/components/feedback/ErrorText';
 import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { space } from '@/shared/theme';
-import { hasShareSheet } from './sendText';
+import { hasShareSheet } from '@/state/files/shareWorkout';
 import { SharePreview } from './SharePreview';
 import { useSending } from './useSending';
 

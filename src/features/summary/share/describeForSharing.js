@@ -1,10 +1,8 @@
-import { buildSplits } from '@/domain/workout/splits/splits';
 import { nameWorkout } from '@/locale/nameWorkout';
 import { describeFigures } from '../heading/describeFigures';
 import { describeMedals } from '../heading/describeMedals';
 import { describeWeather } from '../weather/describeWeather';
-
-const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+import { joinParts, listRows } from './listRows';
 
 function wordWeather(hour, format, t) {
   const { temperature, feels, wind, sky } = describeWeather(hour, 'text', format, t);
@@ -25,10 +23,6 @@ export function describeForSharing({ entry, detail, hours }, format, t) {
   };
 }
 
-function listSplits({ entry: { sport }, detail }, format, t) {
-  return [];
-}
-
 /** A workout as a message, in short lines that need no fixed-width font. */
 export function writeMessage(workout, { withNote, credit }, format, t) {
   const { name, when, headline, facts, medal, weather } = describeForSharing(workout, format, t);
@@ -39,7 +33,7 @@ export function writeMessage(workout, { withNote, credit }, format, t) {
     [headline, ...facts],
     [withNote && workout.entry.note],
     [weather, weather && credit],
-    listSplits(workout, format, t),
+    workout.detail ? listRows(workout.detail, format, t) : [],
   ];
   return paragraphs
     .map((lines) => lines.filter(Boolean).join('\n'))

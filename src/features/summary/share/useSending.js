@@ -1,21 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { wallClock } from '@/domain/measures';
-import { ShareError } from '@/sources/files/device/ShareError';
-import { hasShareSheet, sendText } from './sendText';
-
-async function sendPicture(view, { start, utcOffsetMin }) {
-  const [{ capturePicture }, { shareFile }] = await Promise.all([
-    import('./capturePicture'),
-    import('@/sources/files/device/shareFile'),
-  ]);
-  const day = wallClock(start, utcOffsetMin).toISOString().slice(0, 10);
-  await shareFile({
-    name: `running-log-${day}.png`,
-    mimeType: 'image/png',
-    bytes: await capturePicture(view),
-  });
-}
+import { describeShareError, hasShareSheet, sendPicture, sendText } from '@/state/files/shareWorkout';
 
 /** Hands over a picture or a text, one at a time. What came of it is for the sheet to show, since it covers notices. */
 export function useSending() {
@@ -31,8 +16,7 @@ export function useSending() {
       await job();
       setOutcome({ news });
     } catch (error) {
-      const isKnown = error instanceof ShareError;
-      setOutcome({ problem: isKnown ? t(`files:exportFailed.${error.code}`) : t('summary:share.failed') });
+      setOutcome({ problem: describeShareError(error) });
     } finally {
       isBusy.current = false;
     }
