@@ -40,7 +40,13 @@ test('chart detail is read by dragging and by keyboard, by distance or by time',
   await dragByTouch(page, { ...middle, x: 60 }, middle, { fling: false });
   await expect(reading).toHaveText(/^1\d\d bpm4\.\d\d\skm · 2\d:\d\d$/);
 
+  const before = await reading.textContent();
   await page.getByRole('tab', { name: 'Time' }).tap();
+  await expect(reading).toHaveText(before);
+  await page.getByRole('radio', { name: 'Cadence' }).tap();
+  await expect(reading).toContainText(/spm4\.\d\d\skm/);
+  await page.getByRole('radio', { name: 'Heart rate' }).tap();
+  await expect(reading).toHaveText(before);
   await expect(chart).toContainText('min');
   await chart.press('End');
   await expect(reading).toContainText('8.05 km · 40:47');
@@ -79,6 +85,18 @@ test('a dragged order holds for every workout and after a reload', async ({ page
   await swipe(page, 'left');
   await expect(shownWorkout(page).getByTestId('large-figure')).toContainText('5.21');
   await expect.poll(async () => (await cardsOf(page))[0]).toBe('chart-cadence');
+});
+
+test('a hidden chart leaves the page, and comes back', async ({ page }) => {
+  const heartRate = page.getByRole('checkbox', { name: 'Heart rate' });
+  await shownWorkout(page).getByRole('button', { name: 'Show or hide' }).tap();
+  await heartRate.tap();
+  await goBack(page);
+  await expect(shownWorkout(page).getByTestId('chart-hr')).toHaveCount(0);
+  await shownWorkout(page).getByRole('button', { name: '1 hidden' }).tap();
+  await heartRate.tap();
+  await goBack(page);
+  await expect(shownWorkout(page).getByTestId('chart-hr')).toBeAttached();
 });
 
 test('the order changes by keyboard, which keeps its place', async ({ page }) => {

@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { openTab } = require('./support/phone');
 const { chooseInMenu, shownWorkout, swipe } = require('./support/summary');
 const { expect, test } = require('./support/test');
@@ -64,6 +65,69 @@ test('a favourite is still one after a reload', async ({ page }) => {
   await expect(shownWorkout(page).getByLabel('Favourite')).toBeVisible();
   await page.reload();
   await expect(shownWorkout(page).getByLabel('Favourite')).toBeVisible();
+});
+
+test('the figures, the story, the weather and the route show without scrolling', async ({ page }) => {
+  await page.goto('/?scenario=two-runs');
+  await shownWorkout(page).getByTestId('route-headwind').waitFor();
+  for (const id of ['large-figure', 'quiet-figures', 'story-card', 'weather-card']) {
+    await expect(shownWorkout(page).getByTestId(id)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a title and a note are still there after a reload', async ({ page }) => {
+  await page.goto('/?scenario=two-runs');
+  await chooseInMenu(page, 'Title and note');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Canal loop');
+  await page.getByRole('textbox', { name: 'Note' }).fill('New shoes');
+  // The arrow keys also turn pages.
+  await page.keyboard.press('ArrowRight');
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await expect(shownWorkout(page).getByRole('heading', { name: 'Canal loop' })).toBeVisible();
+  await page.reload();
+  await expect(shownWorkout(page).getByRole('heading', { name: 'Canal loop' })).toBeVisible();
+  await expect(shownWorkout(page).getByTestId('workout-note')).toHaveText('New shoes');
+});
+
+test('a medal marks its stretch on the route and the charts', async ({ page }) => {
+  await page.goto('/?scenario=two-runs');
+  await shownWorkout(page).getByTestId('medal').tap();
+  await page.getByTestId('medal-row').first().tap();
+  await expect(shownWorkout(page).getByTestId('marked-stretch')).toContainText(/Best 5\skm · 2\d:\d\d/);
+  await expect(shownWorkout(page).getByTestId('route-selection')).toBeInViewport();
+  await expect(shownWorkout(page).getByTestId('chart-selection').first()).toBeAttached();
+});
+
+test('a workout is shared as a picture, which has the route only while it is added', async ({ page }) => {
+  async function downloadPicture() {
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      page.getByTestId('share-send').tap(),
+    ]);
+    const png = readFileSync(await download.path());
+    return { kind: png.toString('latin1', 1, 4), width: png.readUInt32BE(16), height: png.readUInt32BE(20) };
+  }
+  await page.goto('/?scenario=two-runs');
+  await shownWorkout(page).getByTestId('route-headwind').waitFor();
+  await chooseInMenu(page, 'Share');
+  const bare = await downloadPicture();
+  expect(bare).toMatchObject({ kind: 'PNG', width: 1068 });
+  await page.getByRole('checkbox', { name: 'Add the route' }).tap();
+  expect((await downloadPicture()).height).toBeGreaterThan(bare.height + 500);
+
+  await page.getByRole('button', { name: 'Close' }).tap();
+  await chooseInMenu(page, 'Share');
+  await expect(page.getByRole('checkbox', { name: 'Add the route' })).not.toBeChecked();
+});
+
+test('without a share sheet, the text is copied', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/?scenario=two-runs');
+  await chooseInMenu(page, 'Share');
+  await page.getByRole('tab', { name: 'Text' }).tap();
+  await page.getByRole('button', { name: 'Copy the text' }).tap();
+  await expect(page.getByText(/^Copied/)).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/8\.05\skm · 40:47 · 5:04\s\/km/);
 });
 
 test('offline, the weather card says that weather is unavailable', async ({ page }) => {

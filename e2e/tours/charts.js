@@ -23,5 +23,6 @@ module.exports = async ({ page, look, word }) => {
 
   await chooseInMenu(page, word('summary:menu.reorder'));
   await page.getByTestId('order-hr').getByRole('button').first().tap();
+  await page.getByTestId('order-speed').getByRole('checkbox').tap();
   await look('order');
 };

@@ -1,4 +1,5 @@
-const { shownWorkout } = require('../support/summary');
+const { gpxUpload, pickFiles } = require('../support/files');
+const { chooseInMenu, shownWorkout } = require('../support/summary');
 
 /** The recent sample workouts after the first, newest first. */
 const OLDER = ['intervals', 'ride', 'treadmill', 'swim', 'walk', 'long-run', 'totals-only'];
@@ -17,23 +18,40 @@ module.exports = async ({ page, look, word }) => {
   await look('page');
   await shown.getByTestId('medal').tap();
   await look('medals');
-  await close();
+  await page.getByTestId('medal-row').first().tap();
   await shown.getByTestId('summary-menu').tap();
   await look('menu');
   await close();
-  await shown.getByTestId('slowest-split').tap();
-  await page.getByTestId('split-story').scrollIntoViewIfNeeded();
-  await look('split');
+
+  await chooseInMenu(page, word('summary:text.heading'));
+  const [title, note] = [0, 1].map((index) => page.getByRole('textbox').nth(index));
+  await title.fill('run '.repeat(30));
+  await close();
+  await look('title-too-long');
+  await page.getByRole('button', { name: word('summary:text.discard.keep') }).tap();
+  await title.fill('Along the canal and back with the club');
+  await note.fill('New shoes');
+  await page.getByRole('button', { name: word('summary:text.save') }).tap();
+  await shown.getByTestId('workout-note').waitFor();
+  await look('titled-and-marked');
+
+  await chooseInMenu(page, word('summary:share.title'));
+  await page.getByRole('checkbox', { name: word('summary:share.addRoute') }).tap();
+  await look('share-picture');
+  await page.getByRole('tab', { name: word('summary:share.form.text') }).tap();
+  await look('share-text');
+  await close();
 
   for (const name of OLDER) {
     await shown.getByTestId('older-workout').tap();
     await shown.waitFor();
-    if (name === 'intervals') {
-      await shown.getByRole('tab', { name: word('story:splits.laps') }).tap();
-      await shown.getByTestId('split-2').tap();
-    }
     await look(name);
   }
+
+  await pickFiles(page, gpxUpload('run.gpx'), () => chooseInMenu(page, word('common:openFile')));
+  await shown.getByText(word('summary:weather.none.noService')).waitFor();
+  await chooseInMenu(page, word('summary:sport.title'));
+  await look('sport');
 
   for (const [scenario, key] of [
     ['denied', 'onboarding:blocked.denied.title'],

@@ -43,8 +43,10 @@ describe('the chart cards', () => {
     const run = { distanceM: 1000, cadence: 170 };
     const stops = [run, { seconds: 90, speedMs: 0 }, run, { seconds: 120, speedMs: 1.4, cadence: 110 }, run];
     await showList(phoneWithRun({ legs: stops, stepS: 1 }));
-    const [stand, walk] = ['stop-standing', 'stop-walking'].map((id) => screen.getByTestId(id, HIDDEN).props);
-    expect(walk.x / stand.cx).toBeCloseTo(2, 1);
+    const [stands, walks] = ['stop-standing', 'stop-walking'].map((id) => screen.getAllByTestId(id, HIDDEN));
+    // One on the chart, and one in its key.
+    expect([stands.length, walks.length]).toEqual([2, 2]);
+    expect(walks[0].props.x / stands[0].props.cx).toBeCloseTo(2, 1);
     expect(screen.getByTestId('chart-speed')).toHaveAccessibleName(/where you walked.+where you stood\.$/);
   });
 

@@ -36,9 +36,9 @@ export function SharePicture({ ref, workout, withRoute, credit }) {
             {medal}
           </AppText>
         )}
-        {headline && (
+        {(headline || facts.length > 0) && (
           <Card highlight>
-            <AppText variant="statement">{headline}</AppText>
+            {headline && <AppText variant="statement">{headline}</AppText>}
             {facts.map((fact) => (
               <AppText key={fact}>{fact}</AppText>
             ))}

@@ -1,6 +1,7 @@
 import { nameWorkout } from '@/locale/nameWorkout';
 import { describeFigures } from '../heading/describeFigures';
 import { describeMedals } from '../heading/describeMedals';
+import { describeStory } from '../story/storyText';
 import { describeWeather } from '../weather/describeWeather';
 import { joinParts, listRows } from './listRows';
 
@@ -16,8 +17,7 @@ export function describeForSharing({ entry, detail, hours }, format, t) {
   return {
     name: nameWorkout(entry, t),
     when: joinParts([format.shortDayInYear(start, utcOffsetMin), format.time(start, utcOffsetMin)]),
-    headline: null,
-    facts: [],
+    ...(detail ? describeStory(detail, hours, format, t) : { headline: null, facts: [] }),
     medal: medal && joinParts([medal.name, medal.time]),
     weather: hours && wordWeather(hours[0], format, t),
   };

@@ -76,6 +76,7 @@ test('intervals go rep by rep', async () => {
     { distanceM: 200, paceS: 400, rest: true },
   ];
   await openSheet({ legs: [...rep, ...rep, ...rep], stepS: 1, lapPerLeg: true });
+  expect(await sendAsText()).toContain('\n\n3 × 800 m at 3:55');
   expect(await sendAsText()).toMatch(/\nReps\n1\. 0\.80 km · 3:08 · 3:55 \/km\n2\. .+\n3\. .+$/);
 });
 
