@@ -8,9 +8,15 @@ function swipe(page, direction, options) {
   return dragByTouch(page, ...(direction === 'left' ? ends : ends.reverse()), options);
 }
 
+/** A tap that meets the double-tap shield is tried again after scrolling, which would turn the page. */
+async function tapOnPage(page, testId) {
+  await page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+  await shownWorkout(page).getByTestId(testId).tap();
+}
+
 async function chooseInMenu(page, name) {
-  await shownWorkout(page).getByTestId('summary-menu').tap();
+  await tapOnPage(page, 'summary-menu');
   await page.getByRole('menuitem', { name, exact: true }).tap();
 }
 
-module.exports = { chooseInMenu, shownWorkout, swipe };
+module.exports = { chooseInMenu, shownWorkout, swipe, tapOnPage };

@@ -1,5 +1,5 @@
 const { gpxUpload, pickFiles } = require('../support/files');
-const { chooseInMenu, shownWorkout } = require('../support/summary');
+const { chooseInMenu, shownWorkout, tapOnPage } = require('../support/summary');
 
 /** The recent sample workouts after the first, newest first. */
 const OLDER = ['intervals', 'ride', 'treadmill', 'swim', 'walk', 'long-run', 'totals-only'];
@@ -19,7 +19,7 @@ module.exports = async ({ page, look, word }) => {
   await shown.getByTestId('medal').tap();
   await look('medals');
   await page.getByTestId('medal-row').first().tap();
-  await shown.getByTestId('summary-menu').tap();
+  await tapOnPage(page, 'summary-menu');
   await look('menu');
   await close();
 
@@ -43,7 +43,7 @@ module.exports = async ({ page, look, word }) => {
   await close();
 
   for (const name of OLDER) {
-    await shown.getByTestId('older-workout').tap();
+    await tapOnPage(page, 'older-workout');
     await shown.waitFor();
     await look(name);
   }
