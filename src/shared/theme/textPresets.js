@@ -35,5 +35,5 @@ export const TEXT_PRESETS = {
   figure: preset(typeface.mono, 15, 21),
   tableFigure: preset(typeface.mono, 14, 20),
   tableWord: preset(typeface.mono, 12, 18),
-  smallFigure: preset(typeface.mono, 11, 15, { color: ink.soft, maxScale: 1.4 }),
+  smallFigure: preset(typeface.mono, 12, 16, { color: ink.soft, maxScale: 1.4 }),
 };
