@@ -6,7 +6,13 @@ const OLDER = ['intervals', 'ride', 'treadmill', 'swim', 'walk', 'long-run', 'to
 
 module.exports = async ({ page, look, word }) => {
   const shown = shownWorkout(page);
-  const close = () => page.getByRole('button', { name: word('common:close') }).tap();
+  // The sheet before may still be fading out.
+  const inOpenSheet = page.locator(':not([inert] *)');
+  const close = () =>
+    page
+      .getByRole('button', { name: word('common:close') })
+      .and(inOpenSheet)
+      .tap();
 
   await page.goto('/');
   const allow = page.getByRole('button', { name: word('onboarding:allow') });

@@ -10,23 +10,26 @@ import { ErrorText } from '@/shared/components/feedback/ErrorText';
 import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { space } from '@/shared/theme';
 import { describeError } from '@/state/notices';
+import { standsFor } from '@/state/workouts/entries';
 import { useLogbook } from '@/state/workouts/logbook';
 
 const FIELDS = Object.keys(TEXT_LIMITS);
-const UNTOUCHED = { typed: {}, isAsking: false, problem: null };
+const UNTOUCHED = { id: null, typed: {}, isAsking: false, problem: null };
 
 /** Edits a workout's title and note. What was typed goes only after a question, and stays when a save fails. */
 export function TitleNoteSheet({ entry, visible, onClose }) {
   const { t } = useTranslation();
   const setTitleAndNote = useLogbook((logbook) => logbook.setTitleAndNote);
-  const [{ typed, isAsking, problem }, setForm] = useState(UNTOUCHED);
+  const [form, setForm] = useState(UNTOUCHED);
+  // Text for a workout that has gone meanwhile must not turn up in another's sheet.
+  const { typed, isAsking, problem } = standsFor(entry, form.id) ? form : UNTOUCHED;
   const stored = { title: entry.title ?? '', note: entry.note ?? '' };
   const draft = { ...stored, ...typed };
   const [before, after] = [stored, draft].map(tidyTitleAndNote);
   const changed = FIELDS.filter((field) => after[field] !== before[field]);
   // A source's own text may be longer, and must not keep the other field from being saved.
   const tooLong = changed.filter((field) => isTooLong(field, after[field]));
-  const update = (change) => setForm((form) => ({ ...UNTOUCHED, typed: form.typed, ...change }));
+  const update = (change) => setForm({ ...UNTOUCHED, id: entry.id, typed, ...change });
 
   function close() {
     onClose();
