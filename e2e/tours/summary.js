@@ -1,11 +1,18 @@
-const { shownWorkout } = require('../support/summary');
+const { gpxUpload, pickFiles } = require('../support/files');
+const { chooseInMenu, shownWorkout, tapOnPage } = require('../support/summary');
 
 /** The recent sample workouts after the first, newest first. */
 const OLDER = ['intervals', 'ride', 'treadmill', 'swim', 'walk', 'long-run', 'totals-only'];
 
 module.exports = async ({ page, look, word }) => {
   const shown = shownWorkout(page);
-  const close = () => page.getByRole('button', { name: word('common:close') }).tap();
+  // The sheet before may still be fading out.
+  const inOpenSheet = page.locator(':not([inert] *)');
+  const close = () =>
+    page
+      .getByRole('button', { name: word('common:close') })
+      .and(inOpenSheet)
+      .tap();
 
   await page.goto('/');
   const allow = page.getByRole('button', { name: word('onboarding:allow') });
@@ -17,23 +24,40 @@ module.exports = async ({ page, look, word }) => {
   await look('page');
   await shown.getByTestId('medal').tap();
   await look('medals');
-  await close();
-  await shown.getByTestId('summary-menu').tap();
+  await page.getByTestId('medal-row').first().tap();
+  await tapOnPage(page, 'summary-menu');
   await look('menu');
   await close();
-  await shown.getByTestId('slowest-split').tap();
-  await page.getByTestId('split-story').scrollIntoViewIfNeeded();
-  await look('split');
+
+  await chooseInMenu(page, word('summary:text.heading'));
+  const [title, note] = [0, 1].map((index) => page.getByRole('textbox').nth(index));
+  await title.fill('run '.repeat(30));
+  await close();
+  await look('title-too-long');
+  await page.getByRole('button', { name: word('summary:text.discard.keep') }).tap();
+  await title.fill('Along the canal and back with the club');
+  await note.fill('New shoes');
+  await page.getByRole('button', { name: word('summary:text.save') }).tap();
+  await shown.getByTestId('workout-note').waitFor();
+  await look('titled-and-marked');
+
+  await chooseInMenu(page, word('summary:share.title'));
+  await page.getByRole('checkbox', { name: word('summary:share.addRoute') }).tap();
+  await look('share-picture');
+  await page.getByRole('tab', { name: word('summary:share.form.text') }).tap();
+  await look('share-text');
+  await close();
 
   for (const name of OLDER) {
-    await shown.getByTestId('older-workout').tap();
+    await tapOnPage(page, 'older-workout');
     await shown.waitFor();
-    if (name === 'intervals') {
-      await shown.getByRole('tab', { name: word('story:splits.laps') }).tap();
-      await shown.getByTestId('split-2').tap();
-    }
     await look(name);
   }
+
+  await pickFiles(page, gpxUpload('run.gpx'), () => chooseInMenu(page, word('common:openFile')));
+  await shown.getByText(word('summary:weather.none.noService')).waitFor();
+  await chooseInMenu(page, word('summary:sport.title'));
+  await look('sport');
 
   for (const [scenario, key] of [
     ['denied', 'onboarding:blocked.denied.title'],

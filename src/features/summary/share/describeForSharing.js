@@ -1,10 +1,9 @@
-import { buildSplits } from '@/domain/workout/splits/splits';
 import { nameWorkout } from '@/locale/nameWorkout';
 import { describeFigures } from '../heading/describeFigures';
 import { describeMedals } from '../heading/describeMedals';
+import { describeStory } from '../story/storyText';
 import { describeWeather } from '../weather/describeWeather';
-
-const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+import { joinParts, listRows } from './listRows';
 
 function wordWeather(hour, format, t) {
   const { temperature, feels, wind, sky } = describeWeather(hour, 'text', format, t);
@@ -18,15 +17,10 @@ export function describeForSharing({ entry, detail, hours }, format, t) {
   return {
     name: nameWorkout(entry, t),
     when: joinParts([format.shortDayInYear(start, utcOffsetMin), format.time(start, utcOffsetMin)]),
-    headline: null,
-    facts: [],
+    ...(detail ? describeStory(detail, hours, format, t) : { headline: null, facts: [] }),
     medal: medal && joinParts([medal.name, medal.time]),
     weather: hours && wordWeather(hours[0], format, t),
   };
-}
-
-function listSplits({ entry: { sport }, detail }, format, t) {
-  return [];
 }
 
 /** A workout as a message, in short lines that need no fixed-width font. */
@@ -39,7 +33,7 @@ export function writeMessage(workout, { withNote, credit }, format, t) {
     [headline, ...facts],
     [withNote && workout.entry.note],
     [weather, weather && credit],
-    listSplits(workout, format, t),
+    workout.detail ? listRows(workout.detail, format, t) : [],
   ];
   return paragraphs
     .map((lines) => lines.filter(Boolean).join('\n'))
