@@ -1,4 +1,4 @@
-/** Runs in the page. Lists raw keys, text that is cut short or overlaps, and targets too small for a thumb. */
+/** Runs in the page. Lists raw keys, text that is tiny, cut short or overlaps, and targets too small for a thumb. */
 function findPageFaults() {
   const TOLERANCE = 1.5;
   const MARGIN = 4;
@@ -68,6 +68,9 @@ function findPageFaults() {
       return [...range.getClientRects()];
     });
     checkRawText(text);
+    // Only a chart's ticks and a route's marks, which are SVG, may be smaller.
+    if (parseFloat(getComputedStyle(element).fontSize) < 12 && !element.closest('svg'))
+      faults.add(`under 12 px: ${text}`);
     checkClipping(element, words, text);
     checkBrokenWords(node);
     if (!element.closest('[role="alert"]')) texts.push({ text, words, scroller: findScroller(element) });

@@ -92,9 +92,6 @@
  * @property {boolean} isAssisted
  * @property {Lap[]} laps
  *
- * @typedef {[fromM: number | null, toM: number | null, distanceM: number, seconds: number, pausedS: number,
- *   hrAvg: number | null, rest: 0 | 1]} PackedLap
- *
  * @typedef {object} WorkoutDetail What a summary page is drawn from: small, free of units, and safe as JSON.
  * @property {Sport} sport
  * @property {number} movingStart The instant at which active time begins
@@ -102,7 +99,11 @@
  * @property {number | null} distanceM
  * @property {import('./geo').Place | null} place Where the route starts
  * @property {object | null} profile Packed; null without a track
- * @property {PackedLap[]} laps
+ * @property {unknown[][]} laps Each a packed MeasuredLap
+ * @property {import('./detail/stops').Stop[]} stops
+ * @property {import('./detail/spans').Span[]} vehicles Metres
+ * @property {import('./detail/spans').Span[]} rests Active seconds
+ * @property {import('./detail/halves').Half[] | null} halves
  * @property {object | null} route Packed
  * @property {Partial<Record<Metric, {average: number, values: (number | null)[]}>>} overviews
  *

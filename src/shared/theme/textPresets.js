@@ -29,11 +29,8 @@ export const TEXT_PRESETS = {
   smallStrong: preset(typeface.semibold, 13, 18),
   caption: preset(typeface.regular, 12, 16, { color: ink.soft, maxScale: 1.2 }),
   label: preset(typeface.semibold, 12, 16, { ...capitals, letterSpacing: 1.1, maxScale: 1.6 }),
-  tinyLabel: preset(typeface.semibold, 10, 14, { ...capitals, letterSpacing: 0.6, maxScale: 1.6 }),
-  tabLabel: preset(typeface.semibold, 10, 14, { maxScale: 1 }),
+  tabLabel: preset(typeface.semibold, 12, 16, { maxScale: 1, letterSpacing: -0.1 }),
   bigFigure: preset(typeface.mono, 21, 27, { maxScale: 1.5, letterSpacing: -0.6 }),
   figure: preset(typeface.mono, 15, 21),
-  tableFigure: preset(typeface.mono, 14, 20),
-  tableWord: preset(typeface.mono, 12, 18),
   smallFigure: preset(typeface.mono, 12, 16, { color: ink.soft, maxScale: 1.4 }),
 };

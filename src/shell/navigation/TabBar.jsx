@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/controls/Tappable';
-import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, ink, space } from '@/shared/theme';
 
 export const TAB_BAR_ROW = 60;
@@ -13,7 +12,6 @@ const ICONS = { Summary: 'pulse', List: 'list', Records: 'medal', Today: 'sun', 
 /** The five tabs. It leaves the whole screen to whatever a tab has opened on top of its first screen. */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
-  const { width } = useLayoutMetrics();
   if (state.routes[state.index].state?.index > 0) return null;
 
   return (
@@ -34,7 +32,7 @@ export function TabBar({ state, navigation, insets }) {
             }}
           >
             <Icon name={ICONS[route.name]} color={color} />
-            <AppText variant="tabLabel" color={color} style={width >= 360 && styles.capitals}>
+            <AppText variant="tabLabel" color={color}>
               {t(`common:tab.${route.name}`)}
             </AppText>
           </Tappable>
@@ -58,5 +56,4 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   chosen: { borderColor: amber.line },
-  capitals: { textTransform: 'uppercase', letterSpacing: 0.6 },
 });

@@ -42,7 +42,6 @@ export const WorkoutSections = memo(function WorkoutSections({
     (metric) => navigation.navigate('ChartDetail', { id, metric, selection: chartSelection }),
     [navigation, id, chartSelection],
   );
-  const windFromDeg = hours?.[0].windMs > 0 ? hours[0].windFromDeg : null;
   const hasOnlyTotals =
     !detail.profile && !detail.route && !detail.laps.length && !Object.keys(detail.overviews).length;
 
@@ -61,8 +60,7 @@ export const WorkoutSections = memo(function WorkoutSections({
         hours={hours}
         detail={detail}
         selection={selection}
-        windFromDeg={windFromDeg}
-        onOpen={() => navigation.navigate('Route', { id, selection, windFromDeg })}
+        onOpen={() => navigation.navigate('Route', { id, selection })}
       />
       <HeatNote entry={entry} hours={hours} />
       <SplitSection

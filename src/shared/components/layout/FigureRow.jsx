@@ -11,10 +11,7 @@ function estimateWidth({ value, label }, textScale) {
   const getScale = (variant) => Math.min(textScale, TEXT_PRESETS[variant].maxScale);
   return (
     12 +
-    Math.max(
-      value.length * 12.1 * getScale('bigFigure'),
-      measureLongestWord(label) * 8 * getScale('tinyLabel'),
-    )
+    Math.max(value.length * 12.1 * getScale('bigFigure'), measureLongestWord(label) * 9.5 * getScale('label'))
   );
 }
 
@@ -42,7 +39,7 @@ export function FigureRow({ figures }) {
           ]}
         >
           <AppText variant="bigFigure">{figure.value}</AppText>
-          <AppText variant="tinyLabel" style={styles.label}>
+          <AppText variant="label" style={styles.label}>
             {figure.label}
           </AppText>
         </AccessibleGroup>

@@ -58,7 +58,7 @@ export const PlanRow = memo(function PlanRow({ plan, onEdit, onMenu }) {
             onPress={(event) => endsSwipe(event?.nativeEvent) || onEdit(plan)}
           >
             <View style={styles.lines}>
-              <AppText variant="tinyLabel">{sport}</AppText>
+              <AppText variant="label">{sport}</AppText>
               <AppText variant="statement">{plan.name}</AppText>
               <AppText>{line.text}</AppText>
               {sync && (
