@@ -1,13 +1,24 @@
-import { readFileSync, statSync } from 'node:fs';
+import { closeSync, openSync, readSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
-import { MAX_FILE_BYTES } from '@/sources/files/FileError';
 
-/** @returns {{name: string, bytes: Uint8Array} | {problem: 'tooLarge' | 'unreadable'}} */
+/**
+ * A file on disk, as the picker gives one. Null if it is not there.
+ * @returns {(import('@/sources/files/archive/byteSource').ByteSource & {name: string}) | null}
+ */
 export function readInput(path) {
-  try {
-    if (statSync(path).size > MAX_FILE_BYTES) return { problem: 'tooLarge' };
-    return { name: basename(path), bytes: readFileSync(path) };
-  } catch {
-    return { problem: 'unreadable' };
-  }
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats?.isFile()) return null;
+  return {
+    name: basename(path),
+    size: stats.size,
+    async read(offset, length) {
+      const bytes = new Uint8Array(Math.max(0, Math.min(length, stats.size - offset)));
+      const descriptor = openSync(path);
+      try {
+        return bytes.subarray(0, readSync(descriptor, bytes, 0, bytes.length, offset));
+      } finally {
+        closeSync(descriptor);
+      }
+    },
+  };
 }

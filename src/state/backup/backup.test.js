@@ -9,7 +9,7 @@ import { SPORTS } from '@/domain/sports';
 import { createZip } from '@/sources/files/archive/createZip';
 import { FileError } from '@/sources/files/FileError';
 import { SCHEMA_VERSION } from '@/storage/migrations';
-import { restoreBackup } from '../files/restoreBackup';
+import { restoreBackup } from '../files/import/restoreBackup';
 import { getChoiceStore } from '../workouts/choices';
 import { getWorkoutWriter } from '../workouts/workoutWriter';
 import { decodeJson, encodeJson, MANIFEST_NAME } from './backupFormat';
@@ -213,7 +213,7 @@ test('a damaged file costs only itself', async () => {
 });
 
 test.each([
-  ['from a newer version', (manifest) => ({ ...manifest, schema: SCHEMA_VERSION + 1 }), 'newer'],
+  ['from a newer version', (manifest) => ({ ...manifest, schema: SCHEMA_VERSION + 1 }), 'newerBackup'],
   ['of another shape', (manifest) => ({ ...manifest, choices: 7 }), 'damaged'],
 ])('a backup %s is refused, and changes nothing', async (_, edit, code) => {
   const files = await backUp((await use(EVERY_STEP)).app);

@@ -3,7 +3,7 @@ import { Choices, KeptIndex } from '@/storage/logbookRows';
 
 // A backup is a ZIP of the manifest, the weather in parts, and the kept files under their own names.
 
-export const MANIFEST_NAME = 'running-log-backup.json';
+export { MANIFEST_NAME } from '@/sources/files/archive/manifestName';
 export const WEATHER_FOLDER = 'weather/';
 export const KEPT_FOLDER = 'kept/';
 

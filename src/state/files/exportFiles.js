@@ -8,6 +8,7 @@ import { StorageError } from '@/storage/StorageError';
 import { getBackupStatusStore } from '../backup/backupStatus';
 import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
+import { standsFor } from '../workouts/entries';
 import { getLogbookStore } from '../workouts/logbook';
 import { IncompleteReadError } from '../workouts/readRecording';
 
@@ -60,8 +61,9 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
 
   async function buildTcxFile(id) {
     const recording = await logbook().readRecording(id);
+    const title = logbook().entries.find((entry) => standsFor(entry, id))?.title || recording.title;
     const { writeTcx } = await import('@/domain/tcx/writeTcx');
-    const bytes = new TextEncoder().encode(writeTcx(recording, { unitM: currentFormat().unitM }));
+    const bytes = new TextEncoder().encode(writeTcx({ ...recording, title }, { unitM: currentFormat().unitM }));
     return { name: `${nameExport(recording)}.tcx`, bytes, mimeType: 'application/vnd.garmin.tcx+xml' };
   }
 
@@ -69,7 +71,7 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
 
   /** @returns {Promise<StoredWorkout[] | null>} Those that were packed; null if the user closed the sheet */
   async function writeZip(file, entries) {
-    const zip = (await import('@/sources/files/archive/createZip')).createZip(file.append);
+    const zip = (await import('@/sources/files/archive/packing')).createZip(file.append);
     const included = [];
     for (const { read, workouts } of entries) {
       await yieldToUi();

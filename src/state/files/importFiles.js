@@ -1,162 +1,115 @@
 import { t } from '@/locale/i18n';
-import { FileError, refuseIfTooLarge } from '@/sources/files/FileError';
 import { pickFiles } from '@/sources/files/device/pickFiles';
-import { withSport } from '@/sources/files/fileSports';
-import { unpack } from '@/sources/files/archive/unpack';
-import { describeFileError } from './describeFileError';
-import { getWorkoutWriter } from '../workouts/workoutWriter';
-import { getLogbookStore } from '../workouts/logbook';
-import { yieldToUi } from '@/lib/scheduling';
-import { describeError, getNoticeStore } from '../notices';
+import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
+import { createTimeLeftEstimator } from './import/timeLeft';
+
+/** @typedef {import('./import/runImport').ImportResult} ImportResult */
+
+const NO_PROGRESS = { done: 0, total: 0, name: '', secondsLeft: null };
 
 /**
- * @typedef {object} FileResult
- * @property {string} name
- * @property {number} added Workouts that were new
- * @property {number} copies Duplicates of workouts in the log. With neither, and no problem, it was opened before
- * @property {string} [problem] Why nothing of it was kept
+ * The one sentence that says it all, or null if the result needs the sheet.
+ * @param {ImportResult} result
  */
-
-async function readPicked(picked) {
-  refuseIfTooLarge(picked.size);
-  try {
-    return await picked.read();
-  } catch (cause) {
-    throw new FileError('unreadable', { cause });
-  }
+function summariseResult({ added, copies, known, passedOver, skipped, hasRestored, wasStopped, error }) {
+  if (passedOver > 0 || skipped.length > 0 || hasRestored || wasStopped || error) return null;
+  if (copies + known === 0) return t('files:added', { count: added });
+  if (added + known === 0) return t('files:copies', { count: copies });
+  return added + copies === 0 ? t('files:known', { count: known }) : null;
 }
 
-const describe = (error) => (error instanceof FileError ? describeFileError(error) : describeError(error));
-
-/** Why a file that could be read adds no workout. */
-const describeKnownFile = ({ copies }) => (copies > 0 ? t('files:copy') : t('files:openedBefore'));
-
-/** Opening workout files, one after another, from the picker to the page. */
+/** Opening workout files, archives and backups, from the picker to the page. */
 export const [getImportStore, useImportStore] = defineSlice((services, set, get) => {
-  const logbook = () => getLogbookStore(services).getState();
   const notices = getNoticeStore(services).getState();
-  let isBusy = false;
-  /** What one round of opening remembers. */
-  let round;
+  /** The import that is running. */
+  let round = null;
 
-  const note = (result) => set({ results: [...get().results, { added: 0, copies: 0, ...result }] });
-
-  async function askForSport({ start, utcOffsetMin }) {
-    if (round.sportForAll || round.isStopped) return round.sportForAll;
-    set({ step: 'asking', question: { start, utcOffsetMin } });
-    const sport = await new Promise((resolve) => (round.answer = resolve));
-    if (!round.isStopped) set({ step: 'opening' });
-    return sport;
+  function show() {
+    // A question that was closed has been answered, so it is not shown again.
+    set({ visible: true, ...(round?.skipsQuestions && { step: 'opening' }) });
   }
 
-  /** Each workout with its sport. One that is in the log keeps the answer that it was given then. */
-  async function withSports(recordings) {
-    const stored = await getWorkoutWriter(services).getState().load();
-    const answered = [];
-    for (const [index, recording] of recordings.entries()) {
-      set({ hasMore: index < recordings.length - 1 || get().results.length < get().total - 1 });
-      const sport = recording.sport ?? stored.get(recording.id)?.sport ?? (await askForSport(recording));
-      if (!sport) throw new FileError('noSport');
-      answered.push(withSport(recording, sport));
-    }
-    return answered;
+  async function ask(question) {
+    if (round.skipsQuestions) return null;
+    set({ visible: true, step: 'asking', question });
+    const answer = await new Promise((resolve) => (round.answer = resolve));
+    if (!round.skipsQuestions) set({ step: 'opening' });
+    return answer;
   }
 
-  async function openFile({ name, bytes }) {
-    set({ name });
-    await yieldToUi();
-    try {
-      const { readWorkoutFile } = await import('@/sources/files/readWorkoutFile');
-      const recordings = await withSports(await readWorkoutFile({ name, bytes }));
-      const { added, copies } = await logbook().keepFile({ name, bytes, recordings });
-      round.opened.push(...recordings.map(({ id, start }) => ({ id, start, isNew: added + copies > 0 })));
-      note({ name, added, copies });
-    } catch (error) {
-      // Closing the question is the user's own choice, and needs no message.
-      if (!(round.isStopped && error.code === 'noSport')) note({ name, problem: describe(error) });
-    }
-  }
+  /** @param {ImportResult} result */
+  function finish(result) {
+    const { added, copies, known, skipped, newest } = result;
+    // Someone who has put the sheet away is busy elsewhere.
+    const isWatching = get().visible || round.skipsQuestions;
+    if (newest && isWatching) set({ opened: { id: newest.id } });
+    if (round.noticeId) notices.dismiss(round.noticeId);
 
-  async function openPicked(picked) {
-    const { name } = picked;
-    set({ name });
-    try {
-      const { count, files } = await unpack({ name, bytes: await readPicked(picked) });
-      set({ total: get().total + count - 1 });
-      for (const file of files) {
-        if (round.isStopped) break;
-        await openFile(file);
-      }
-    } catch (error) {
-      note({ name, problem: describe(error) });
-    }
-  }
-
-  /** Shows the newest workout. Only a problem or a mixed result needs the sheet to stay. */
-  function finish() {
-    const [newest] = round.opened.sort((a, b) => b.isNew - a.isNew || b.start - a.start);
-    if (newest) set({ opened: { id: newest.id } });
-
-    const { results } = get();
-    const added = results.reduce((sum, result) => sum + result.added, 0);
-    const needsSheet = results.some(
-      (result) =>
-        result.problem ||
-        (result.added === 0 && results.length > 1) ||
-        (result.added > 0 && result.copies > 0),
-    );
-    set(needsSheet ? { visible: true, step: 'results' } : { visible: false });
-    if (needsSheet || results.length === 0) return;
-    if (added === 0) notices.show({ text: describeKnownFile(results[0]) });
-    else if (added > 1) notices.show({ text: t('files:added', { count: added }) });
+    // Closing the question about a single file is the user's own choice, and needs no message.
+    if (round.skipsQuestions && added + copies + known === 0 && skipped.length === 1) return;
+    const text = summariseResult(result);
+    if (!text) return set({ visible: true, step: 'result', result });
+    set({ visible: false });
+    if (added !== 1 || !isWatching) notices.show({ text });
   }
 
   async function openAll(pickedFiles) {
-    round = { opened: [], sportForAll: null, isStopped: false };
-    set({ visible: true, step: 'opening', total: pickedFiles.length, results: [] });
-    for (const picked of pickedFiles) {
-      if (!round.isStopped) await openPicked(picked);
-      picked.release();
-    }
-    finish();
+    set({ visible: true, step: 'opening', progress: NO_PROGRESS, isStopping: false });
+    const { runImport } = await import('./import/runImport');
+    const estimate = createTimeLeftEstimator();
+    const onProgress = (progress) =>
+      set({ progress: { ...progress, secondsLeft: estimate(progress.done, progress.total) } });
+    finish(await runImport(services, pickedFiles, { onProgress, ask, isStopped: () => get().isStopping }));
   }
 
   return {
     visible: false,
-    /** @type {'opening' | 'asking' | 'results'} */
+    /** @type {'opening' | 'asking' | 'result'} */
     step: 'opening',
-    /** The file in hand, and how many there are, counting those in ZIPs once they are known. */
-    name: '',
-    total: 0,
-    /** @type {FileResult[]} */
-    results: [],
-    /** @type {{start: number, utcOffsetMin: number | null} | null} The workout whose sport is asked */
+    progress: NO_PROGRESS,
+    isStopping: false,
+    /** @type {import('./import/answers').Question | null} */
     question: null,
-    /** Whether more workouts follow the one in hand. */
-    hasMore: false,
+    /** @type {ImportResult | null} */
+    result: null,
     /** @type {{id: string} | null} The workout to go to; a new object each time */
     opened: null,
 
+    /** While an import runs, this shows its progress again. */
     async pick() {
-      if (isBusy) return;
+      if (round) return show();
       const pickedFiles = await pickFiles().catch(() => notices.show({ text: t('files:pickerFailed') }));
-      if (!pickedFiles?.length || isBusy) return;
-      isBusy = true;
-      await openAll(pickedFiles).finally(() => (isBusy = false));
+      if (!pickedFiles?.length || round) return;
+      round = {};
+      try {
+        await openAll(pickedFiles);
+      } catch (error) {
+        set({ visible: false });
+        notices.showError(error);
+      } finally {
+        round = null;
+        pickedFiles.forEach((picked) => picked.release());
+      }
     },
 
-    /** Null skips the file. */
-    answerSport(sport, isForAll = false) {
-      if (isForAll) round.sportForAll = sport;
-      round.answer(sport);
-    },
+    /** A sport or a start. Null skips the files that it was asked for. */
+    answer: (value) => round?.answer(value),
 
-    /** Stops after the file in hand. What was opened stays. */
+    /** What was opened stays. */
+    stop: () => set({ isStopping: true }),
+
+    /** Puts the sheet away, and the import goes on. Closing a question skips the files that still need an answer. */
     close() {
       set({ visible: false });
-      round.isStopped = true;
-      round.answer?.(null);
+      if (!round) return;
+      if (get().step === 'asking') {
+        round.skipsQuestions = true;
+        round.answer(null);
+      } else {
+        notices.show({ text: t('files:goingOn'), action: { label: t('files:show'), onPress: show } });
+        round.noticeId = getNoticeStore(services).getState().current.id;
+      }
     },
   };
 });

@@ -10,6 +10,8 @@ const routeName = (id) => `${id.replace(/[^\w-]/g, (sign) => `_${sign.charCodeAt
 
 export const writeKeptFile = ({ keptFiles }, sourceId, bytes) => keptFiles.write(fileName(sourceId), bytes);
 
+export const readKeptBytes = ({ keptFiles }, sourceId) => keptFiles.read(fileName(sourceId));
+
 export const removeKeptFile = ({ keptFiles }, sourceId) => keptFiles.remove(fileName(sourceId));
 
 /** Null for a name that is no workout file's. */
@@ -22,8 +24,8 @@ export const listKeptSourceIds = async ({ keptFiles }) =>
   new Set((await keptFiles.list()).flatMap((name) => getSourceIdFromName(name) ?? []));
 
 /** @returns {Promise<import('@/domain/workout/shapes').Recording[]>} */
-export async function readKeptFile({ keptFiles }, sourceId, name) {
-  const bytes = await keptFiles.read(fileName(sourceId));
+export async function readKeptFile(services, sourceId, name) {
+  const bytes = await readKeptBytes(services, sourceId);
   if (!bytes) throw new StorageError('unreadable');
   const { readWorkoutFile } = await import('@/sources/files/readWorkoutFile');
   const recordings = await readWorkoutFile({ name, bytes });

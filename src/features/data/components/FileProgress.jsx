@@ -7,15 +7,18 @@ import { FileName } from './FileName';
 
 const RING_SIZE = 48;
 
-/** How far a job over several files is, and the name of the one in hand. */
-export function FileProgress({ done, total, name }) {
+/** How far a job over several files is, how long it has left, and the name of the one in hand. */
+export function FileProgress({ done, total, name, secondsLeft = null }) {
   const { t } = useTranslation();
   const text = total > 1 ? t('files:progress', { at: Math.min(done + 1, total), total }) : t('files:reading');
+  const timeLeft =
+    secondsLeft < 60 ? t('files:almostDone') : t('files:minutesLeft', { count: Math.round(secondsLeft / 60) });
   return (
     <View
       accessible
       role="progressbar"
       aria-label={text}
+      aria-valuetext={secondsLeft === null ? undefined : timeLeft}
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={done}
@@ -28,6 +31,7 @@ export function FileProgress({ done, total, name }) {
       )}
       <View style={styles.words}>
         <AppText variant="strong">{text}</AppText>
+        {secondsLeft !== null && <AppText>{timeLeft}</AppText>}
         {Boolean(name) && <FileName name={name} variant="small" />}
       </View>
     </View>

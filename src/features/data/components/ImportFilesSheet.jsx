@@ -4,41 +4,42 @@ import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { useShowWorkout } from '@/shared/hooks/useShowWorkout';
 import { useImportStore } from '@/state/files/importFiles';
+import { DayQuestion } from './DayQuestion';
 import { FileProgress } from './FileProgress';
-import { FileResults } from './FileResults';
+import { ImportResult } from './ImportResult';
 import { SportQuestion } from './SportQuestion';
 
-/** Progress, a question where a file names no sport, and what became of each file. */
+function getTitle({ step, question, result }, t) {
+  if (step === 'opening') return t('files:opening');
+  if (step === 'asking') return question.kind === 'day' ? t('files:day.title') : t('files:sport.title');
+  if (result.wasStopped || result.error) return t('files:stopped');
+  if (result.hasRestored) return t('files:restored');
+  return result.newest ? t('files:opened') : t('files:noneOpened');
+}
+
+/** Progress, the questions that files leave open, and what became of them. */
 export function ImportFilesSheet() {
   const { t } = useTranslation();
-  const opening = useImportStore((state) => state);
-  const { visible, step, name, total, results, opened, close } = opening;
+  const state = useImportStore((all) => all);
+  const { visible, step, progress, isStopping, question, result, opened, answer, stop, close } = state;
   const showWorkout = useShowWorkout();
   useEffect(() => {
     if (opened) showWorkout(opened.id);
   }, [opened, showWorkout]);
-
-  const refused = results.filter((result) => result.problem).length;
-  const titles = {
-    opening: t('files:opening', { count: total }),
-    asking: t('files:sport.title'),
-    results: refused > 0 ? t('files:refused', { count: refused }) : t('files:opened'),
-  };
+  const Question = question?.kind === 'day' ? DayQuestion : SportQuestion;
 
   return (
-    <BottomSheet visible={visible} title={titles[step]} onClose={close}>
-      {step === 'opening' && <FileProgress done={results.length} total={total} name={name} />}
-      {step === 'asking' && (
-        <SportQuestion
-          name={name}
-          question={opening.question}
-          hasMore={opening.hasMore}
-          onAnswer={opening.answerSport}
-        />
-      )}
-      {step === 'results' && (
+    <BottomSheet visible={visible} title={getTitle(state, t)} onClose={close}>
+      {step === 'opening' && (
         <>
-          <FileResults results={results} />
+          <FileProgress {...progress} />
+          <ActionButton look="outlined" label={t('files:stop')} disabled={isStopping} onPress={stop} />
+        </>
+      )}
+      {step === 'asking' && <Question key={question.id} question={question} onAnswer={answer} />}
+      {step === 'result' && (
+        <>
+          <ImportResult result={result} />
           <ActionButton label={t('common:done')} onPress={close} />
         </>
       )}

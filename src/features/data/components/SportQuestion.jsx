@@ -1,36 +1,32 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPORTS } from '@/domain/sports';
-import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { AppText } from '@/shared/components/AppText';
-import { TickRow } from '@/shared/components/controls/TickRow';
+import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { space } from '@/shared/theme';
 import { FileName } from './FileName';
 
-export function SportQuestion({ name, question: { start, utcOffsetMin }, hasMore, onAnswer }) {
+/** One answer serves for all the files that name no sport. */
+export function SportQuestion({ question: { count, name, start, utcOffsetMin }, onAnswer }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [isForAll, setForAll] = useState(false);
   const when = { date: format.date(start, utcOffsetMin), time: format.time(start, utcOffsetMin) };
 
   return (
     <>
       <View style={styles.about}>
-        <FileName name={name} />
-        <AppText>{t('files:sport.body', when)}</AppText>
+        {count === 1 && <FileName name={name} />}
+        <AppText>{count === 1 ? t('files:sport.body', when) : t('files:sport.several', { files: count })}</AppText>
       </View>
-      {hasMore && <TickRow label={t('files:sport.forAll')} checked={isForAll} onChange={setForAll} />}
       {SPORTS.map((sport) => (
         <ActionButton
           key={sport}
           look="outlined"
           label={t(`common:sport.${sport}`)}
-          onPress={() => onAnswer(sport, isForAll)}
+          onPress={() => onAnswer(sport)}
         />
       ))}
-      {hasMore && <ActionButton look="quiet" label={t('files:sport.skip')} onPress={() => onAnswer(null)} />}
     </>
   );
 }

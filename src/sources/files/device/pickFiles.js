@@ -2,16 +2,14 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { pickedCopy } from './pickedCopy';
 
 /**
- * @typedef {object} PickedFile
- * @property {string} name
- * @property {number} [size] In bytes, where the system says
- * @property {() => Promise<Uint8Array>} read
- * @property {() => void} release Removes the picker's temporary copy
+ * @typedef {import('../archive/byteSource').ByteSource & {name: string, release: () => void}} PickedFile
+ *   `release` removes the picker's temporary copy.
  */
 
 /** @returns {Promise<PickedFile[]>} None if the user cancels */
 export async function pickFiles() {
   // Any type: phones know none for FIT or TCX, and would grey those files out.
-  const { assets } = await getDocumentAsync({ type: '*/*', multiple: true });
-  return (assets ?? []).map((asset) => ({ name: asset.name, size: asset.size, ...pickedCopy(asset) }));
+  // With `base64`, a browser would first read each whole file into memory.
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, base64: false });
+  return (assets ?? []).map((asset) => ({ name: asset.name, ...pickedCopy(asset) }));
 }

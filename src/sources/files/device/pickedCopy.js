@@ -1,11 +1,22 @@
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 export function pickedCopy({ uri }) {
+  const file = new File(uri);
   return {
-    read: () => new File(uri).bytes(),
+    // The picker does not always know the size.
+    size: file.size,
+    async read(offset, length) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
     release() {
       try {
-        new File(uri).delete();
+        file.delete();
       } catch {
         // It lies in the cache, which the system clears.
       }

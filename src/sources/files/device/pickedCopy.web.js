@@ -1,4 +1,5 @@
 export const pickedCopy = ({ file, uri }) => ({
-  read: async () => new Uint8Array(await file.arrayBuffer()),
+  size: file.size,
+  read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
   release: () => URL.revokeObjectURL(uri),
 });

@@ -1,10 +1,8 @@
 import * as v from 'valibot';
-import { FileError } from '@/sources/files/FileError';
-import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
+import { FileError, skipIfRefused } from '@/sources/files/FileError';
 import { withAnswers } from '@/sources/files/withAnswers';
 import { STORAGE_KEYS } from '@/storage/keys';
 import { migrateValue, SCHEMA_VERSION } from '@/storage/migrations';
-import { StorageError } from '@/storage/StorageError';
 import {
   decodeJson,
   KEPT_FOLDER,
@@ -12,32 +10,28 @@ import {
   MANIFEST_NAME,
   WEATHER_FOLDER,
   WeatherById,
-} from '../backup/backupFormat';
-import { getBackupStatusStore } from '../backup/backupStatus';
-import { applyRestoredWeather } from '../backup/restoredWeather';
-import { getPlanStore } from '../plans/plans';
-import { restoreSettings } from '../settings/settings';
-import { getChoiceStore } from '../workouts/choices';
-import { getLogbookStore } from '../workouts/logbook';
-import { getWorkoutWriter } from '../workouts/workoutWriter';
-import { getSourceIdFromName, isRouteName } from './keptBytes';
-import { listWantedIds } from './reconcileImports';
-
-/** @typedef {{name: string, size: number, read: () => Promise<Uint8Array>}} Entry */
-
-const [BATCH_FILES, BATCH_BYTES] = [40, 8e6];
+} from '../../backup/backupFormat';
+import { getBackupStatusStore } from '../../backup/backupStatus';
+import { applyRestoredWeather } from '../../backup/restoredWeather';
+import { getPlanStore } from '../../plans/plans';
+import { restoreSettings } from '../../settings/settings';
+import { getChoiceStore } from '../../workouts/choices';
+import { getWorkoutWriter } from '../../workouts/workoutWriter';
+import { getSourceIdFromName, isRouteName } from '../keptBytes';
+import { listWantedIds } from '../reconcileImports';
+import { createFileBatch } from './fileBatch';
 
 async function readJson(entry, parse) {
   const bytes = await entry.read();
   try {
     return parse(decodeJson(bytes));
   } catch (cause) {
-    throw cause instanceof StorageError ? cause : new FileError('damaged', { cause });
+    throw cause instanceof FileError ? cause : new FileError('damaged', { cause });
   }
 }
 
 function parseManifest({ schema, files, choices, settings, plans }) {
-  if (schema > SCHEMA_VERSION) throw new StorageError('newer');
+  if (schema > SCHEMA_VERSION) throw new FileError('newerBackup');
   const migrate = (key, value) => migrateValue(key, { schema, value });
   return v.parse(Manifest, {
     schema,
@@ -51,6 +45,7 @@ function parseManifest({ schema, files, choices, settings, plans }) {
 /** A kept file with the workouts that the user had not removed, and their answers. */
 async function readKept(entry, sourceId, file) {
   const bytes = await entry.read();
+  const { readWorkoutFile } = await import('@/sources/files/readWorkoutFile');
   const read = await readWorkoutFile({ name: file.name, bytes });
   if (read[0].sourceId !== sourceId) throw new FileError('damaged');
   const answer = (recording) =>
@@ -68,17 +63,11 @@ async function restoreFiles(services, entries, files, { result, attempt, onProgr
   const sourceIds = Object.keys(files).filter((id) => byId.has(id) && listWantedIds(files[id]).length > 0);
   const stored = await getWorkoutWriter(services).getState().reload();
   const restoredIds = [];
-  let batch = [];
-
-  async function keepBatch() {
-    if (batch.length === 0) return;
-    for (const { ids, added, copies } of await getLogbookStore(services).getState().keepFiles(batch)) {
-      result.added += added;
-      result.known += ids.length - added - copies;
-    }
-    restoredIds.push(...batch.map(({ recordings }) => recordings[0].sourceId));
-    batch = [];
-  }
+  const batch = createFileBatch(services, result.skipped, ({ recordings }, { added, known }) => {
+    result.added += added;
+    result.known += known;
+    restoredIds.push(recordings[0].sourceId);
+  });
 
   for (const [done, sourceId] of sourceIds.entries()) {
     if (isStopped()) break;
@@ -90,18 +79,16 @@ async function restoreFiles(services, entries, files, { result, attempt, onProgr
       restoredIds.push(sourceId);
       continue;
     }
-    await attempt(file.name, async () => batch.push(await readKept(byId.get(sourceId), sourceId, file)));
-    const bytes = batch.reduce((sum, each) => sum + each.bytes.length, 0);
-    if (batch.length >= BATCH_FILES || bytes >= BATCH_BYTES) await keepBatch();
+    await attempt(file.name, async () => batch.add(await readKept(byId.get(sourceId), sourceId, file)));
   }
-  await keepBatch();
+  await batch.flush();
   return restoredIds;
 }
 
 /**
  * Merges a backup into the log. What this device already has wins, but for a plan that the backup has a later
  * edit of. So twice is the same as once, and a restore that was cut short is finished by the next.
- * @param {{entries: Entry[]}} archive
+ * @param {{entries: import('@/sources/files/archive/listContents').ListedFile[]}} archive
  * @returns {Promise<{added: number, known: number, plans: number, skipped: {name: string, code: string}[]}>}
  */
 export async function restoreBackup(
@@ -116,12 +103,7 @@ export async function restoreBackup(
   const result = { added: 0, known: 0, plans: 0, skipped: [] };
   const inFolder = (folder) => entries.filter(({ name }) => name.startsWith(folder) && name !== folder);
 
-  /** A bad entry costs only itself. */
-  const attempt = (name, job) =>
-    job().catch((error) => {
-      if (!(error instanceof FileError)) throw error;
-      result.skipped.push({ name, code: error.code });
-    });
+  const attempt = (name, job) => skipIfRefused(result.skipped, name, job);
 
   await restoreSettings(services, manifest.settings);
   for (const plan of manifest.plans) {

@@ -1,0 +1,2 @@
+/** A ZIP that holds this file is a backup. */
+export const MANIFEST_NAME = 'running-log-backup.json';
