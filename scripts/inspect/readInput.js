@@ -1,4 +1,4 @@
-import { closeSync, openSync, readSync, statSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
 
 /**
@@ -6,7 +6,7 @@ import { basename } from 'node:path';
  * @returns {(import('@/sources/files/archive/byteSource').ByteSource & {name: string}) | null}
  */
 export function readInput(path) {
-  const stats = statSync(path, { throwIfNoEntry: false });
+  const stats = existsSync(path) ? statSync(path) : null;
   if (!stats?.isFile()) return null;
   return {
     name: basename(path),

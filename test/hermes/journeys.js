@@ -1,4 +1,5 @@
 // What a runner does, from end to end, without Jest or React. Each journey runs on Node and on the Hermes VM.
+import '../../scripts/hermes/standIns/streams';
 import { calculatePlanTotals } from '@/domain/plan/totals';
 import { buildWatchMessage } from '@/domain/plan/watchMessage';
 import { buildOutlook } from '@/domain/score/outlook';
@@ -10,15 +11,17 @@ import { explainSplits } from '@/domain/workout/splits/explain';
 import { buildReadings } from '@/domain/workout/charts/metricReadings';
 import { buildSplits } from '@/domain/workout/splits/splits';
 import { currentFormat } from '@/locale/i18n';
-import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
-import { unpack } from '@/sources/files/archive/unpack';
-import { startZips } from '@/sources/files/archive/zip';
+import { joinBytes } from '@/sources/files/archive/byteSource';
+import { createZip } from '@/sources/files/archive/createZip';
+import { listContents } from '@/sources/files/archive/listContents';
 import { createHealthConnect } from '@/sources/health/healthConnect/healthConnect';
 import { createHealthKit } from '@/sources/health/healthKit/healthKit';
+import { runImport } from '@/state/files/import/runImport';
 import { planWords } from '@/state/plans/planWords';
 import { fakeHealthConnect, inHealthConnect } from '../support/fakeHealthConnect';
 import { fakeHealthStore, inHealthKit } from '../support/fakeHealthStore';
 import { shortRun } from '../support/healthReads';
+import { asPicked, NO_SCREEN } from '../support/pickedFiles';
 import { speak } from '../support/locales';
 import { openAll, openApp } from '../support/logbook';
 import { memoryBackend } from '../support/memoryBackend';
@@ -59,24 +62,22 @@ const JOURNEYS = {
   async files({ files }) {
     const phone = newPhone();
     const app = await openApp(phone);
-    const refusals = [];
-    for (const picked of files) {
-      try {
-        for (const file of (await unpack(picked)).files)
-          await app.logbook().keepFile({ ...file, recordings: await readWorkoutFile(file) });
-      } catch (error) {
-        refusals.push(error.code ?? error.stack);
-      }
-    }
+    const { skipped, error } = await runImport(app.services, files.map(asPicked), NO_SCREEN);
+    if (error) throw error;
+    const refusals = skipped.map(({ code }) => code);
     await app.logbook().setFavourite(app.ids()[0], true);
     return { ...(await readLog(await openApp(phone))), refusals };
   },
 
   async packing({ files }) {
-    const zips = startZips();
-    files.forEach(zips.add);
-    const unpacked = await unpack({ name: 'all.zip', bytes: zips.finish()[0] });
-    return Array.from(unpacked.files, ({ name, bytes }) => [name, bytes.length]);
+    const chunks = [];
+    const zip = createZip((bytes) => chunks.push(bytes));
+    for (const file of files) await zip.add(file);
+    zip.finish();
+    const sizes = [];
+    for (const { name, read } of (await listContents(asPicked({ bytes: joinBytes(chunks) }))).files)
+      sizes.push([name, (await read()).length]);
+    return sizes;
   },
 
   healthKit: () => importFrom(createHealthKit(fakeHealthStore(healthRuns().map(inHealthKit)))),

@@ -20,15 +20,21 @@ function mergeTimes(times, others, apartS) {
   return merged;
 }
 
+/** The elapsed time of each row of the track, whatever it was made from. */
+function findTrackTimes(track, clock, edgesS) {
+  return track ? interpolateAt(clock.activeTimes(edgesS), edgesS, track.activeS) : [];
+}
+
 /** One time for each fix, then for what else was sampled between them, and for each stop and restart. */
-function collectTimes({ summary, clock, path, series }, distanceTimes) {
+function collectTimes({ summary, track, clock, path, series }) {
   const spanS = (summary.end - summary.start) / 1000;
-  const columns = new Set([distanceTimes, ...Object.values(series).map(({ t }) => t)]);
+  const edgesS = [0, ...clock.pauses.flat(), spanS];
+  const columns = new Set([findTrackTimes(track, clock, edgesS), ...Object.values(series).map(({ t }) => t)]);
   let times = path ? mergeTimes([], path.t, 0) : [];
   for (const column of columns) times = mergeTimes(times, column, SHARED_S);
   if (times.length === 0) return [];
 
-  times = mergeTimes(times, [0, ...clock.pauses.flat(), spanS], 0.001);
+  times = mergeTimes(times, edgesS, 0.001);
   let pause = 0;
   return times.filter((time) => {
     while (time > clock.pauses[pause]?.[1]) pause++;
@@ -50,29 +56,31 @@ function holdValues(t, v, times, { aheadS, heldS }) {
 
 function sampleMetric(metric, { t, v }, times) {
   const { low, high } = METRIC_TRAITS[metric];
-  const values = holdValues(t, v, times, { aheadS: SHARED_S, heldS: HELD_S });
+  // Climb is averaged over samples, so a repeated altitude would change it.
+  const values = holdValues(t, v, times, {
+    aheadS: SHARED_S,
+    heldS: metric === 'altitude' ? SHARED_S : HELD_S,
+  });
   return values.map((value) => (value >= low && value <= high ? value : NaN));
 }
 
 /**
  * A workout as one table, without what was sampled during pauses and without GPS faults.
  * @param {import('../workout/shapes').Analysis} analysis
- * @param {ArrayLike<number>} distanceTimes When the device counted its distance, rising
- * @returns {Record<string, ArrayLike<number>>} Columns `t` and `activeS`, and those that the workout has
+ * @yields {[name: string, column: ArrayLike<number>]} `t` and `activeS`, and those that the workout has
  *   of `lat`, `lon`, `distance` and the metrics
  */
-export function buildTrackpoints(analysis, distanceTimes) {
+export function* listTrackpointColumns(analysis) {
   const { track, clock, path, series } = analysis;
-  const t = collectTimes(analysis, track ? distanceTimes : []);
+  const t = collectTimes(analysis);
+  yield ['t', t];
   const activeS = clock.activeTimes(t);
-  const sampleFixes = (column) => holdValues(path.t, column, t, { aheadS: 0, heldS: 0 });
-  return {
-    t,
-    activeS,
-    ...(path && { lat: sampleFixes(path.lat), lon: sampleFixes(path.lon).map(wrapDegrees) }),
-    ...(track && { distance: interpolateAt(track.activeS, track.distanceM, activeS) }),
-    ...Object.fromEntries(
-      Object.entries(series).map(([name, table]) => [name, sampleMetric(name, table, t)]),
-    ),
-  };
+  yield ['activeS', activeS];
+  if (path) {
+    const sampleFixes = (column) => holdValues(path.t, column, t, { aheadS: 0, heldS: 0 });
+    yield ['lat', sampleFixes(path.lat)];
+    yield ['lon', sampleFixes(path.lon).map(wrapDegrees)];
+  }
+  if (track) yield ['distance', interpolateAt(track.activeS, track.distanceM, activeS)];
+  for (const [name, table] of Object.entries(series)) yield [name, sampleMetric(name, table, t)];
 }

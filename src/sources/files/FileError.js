@@ -1,12 +1,13 @@
-export const MAX_FILE_BYTES = 50 * 1024 * 1024;
+/** The TCX export of 30 hours, with every sensor each second, is about half of this. */
+export const MAX_FILE_BYTES = 100 * 1024 * 1024;
 export const MAX_XML_DEPTH = 64;
 /** Far above ten years of Garmin's data. They stop only an archive that would never end. */
 export const [MAX_ARCHIVE_ENTRIES, MAX_ARCHIVE_BYTES] = [500_000, 100e9];
 
 /**
- * @typedef {'empty' | 'cutOff' | 'damaged' | 'notWorkout' | 'planned' | 'noTimes' | 'noSport' | 'noDate' | 'utf16'
- *   | 'tooLarge' | 'tooLong' | 'tooDeep' | 'unreadable' | 'unsupportedZip' | 'zipTooDeep' | 'archiveTooLarge'
- *   | 'noWorkouts' | 'noFile' | 'appleHealth' | 'newerBackup' | 'failed'} FileErrorCode
+ * @typedef {'empty' | 'cutOff' | 'damaged' | 'utf16' | 'tooLarge' | 'tooLong' | 'tooDeep' | 'unreadable' | 'failed'
+ *   | 'notWorkout' | 'route' | 'noTimes' | 'planned' | 'deviceData' | 'noSport' | 'noDate' | 'noFile' | 'noWorkouts'
+ *   | 'unsupportedZip' | 'zipTooDeep' | 'archiveTooLarge' | 'appleHealth' | 'newerBackup'} FileErrorCode
  *
  * @typedef {{name: string, code: FileErrorCode}} SkippedFile
  */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { amber, ground, ink, panels, space } from '@/shared/theme';
-import { describeFileError, describeFileErrors } from '@/state/files/describeFileError';
+import { describeFileError, getReason } from '@/state/files/describeFileError';
 import { describeError } from '@/state/notices';
 import { FileName } from './FileName';
 
@@ -20,7 +20,7 @@ function ResultRow({ isFirst, isProblem, children }) {
   );
 }
 
-function Reason({ code, files }) {
+function Reason({ reason, files }) {
   const { t } = useTranslation();
   if (files.length === 1) {
     return (
@@ -33,7 +33,7 @@ function Reason({ code, files }) {
   const unnamed = files.length - MOST_NAMED;
   return (
     <>
-      <AppText variant="strong">{describeFileErrors(code, files.length)}</AppText>
+      <AppText variant="strong">{t(`files:refusals.${reason}`, { files: files.length })}</AppText>
       {files.slice(0, MOST_NAMED).map(({ name }, index) => (
         <FileName key={index} name={name} variant="small" />
       ))}
@@ -54,9 +54,9 @@ export function ImportResult({ result }) {
     known > 0 && line(t('files:known', { count: known })),
     copies > 0 && line(t('files:copies', { count: copies })),
     passedOver > 0 && line(t('files:passedOver', { count: passedOver })),
-    ...groups(skipped, ({ code }) => code).map(([code, files]) => ({
+    ...groups(skipped, getReason).map(([reason, files]) => ({
       isProblem: true,
-      content: <Reason code={code} files={files} />,
+      content: <Reason reason={reason} files={files} />,
     })),
   ].filter(Boolean);
 

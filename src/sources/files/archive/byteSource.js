@@ -6,12 +6,6 @@ import { FileError } from '../FileError';
  * @property {(offset: number, length: number) => Promise<Uint8Array>} read Gives fewer bytes only at the end
  */
 
-/** @returns {ByteSource} */
-export const createMemorySource = (bytes) => ({
-  size: bytes.length,
-  read: async (offset, length) => bytes.subarray(offset, offset + length),
-});
-
 /** The same source, where whatever the system throws is a FileError. */
 export const withReadErrors = ({ size, read }) => ({
   size,

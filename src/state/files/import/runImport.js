@@ -22,7 +22,7 @@ import { restoreBackup } from './restoreBackup';
  * @property {{id: string, start: number, isNew: boolean} | null} newest New workouts come before known ones
  */
 
-const NEVER_WORKOUTS = ['planned', 'noTimes', 'monitoring'];
+const NEVER_WORKOUTS = ['route', 'noTimes', 'planned', 'deviceData'];
 
 class Stopped extends Error {}
 
