@@ -34,7 +34,9 @@ const ENGINES = {
     const inputs = {};
     await answerRequest(request, (path) => {
       const input = readInput(path);
-      return input && recordReads(input, (inputs[path] ??= { name: input.name, size: input.size, parts: {} }));
+      return (
+        input && recordReads(input, (inputs[path] ??= { name: input.name, size: input.size, parts: {} }))
+      );
     });
     return runOnHermes('scripts/inspect/onHermes.js', { request, inputs });
   },

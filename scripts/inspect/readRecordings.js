@@ -25,7 +25,10 @@ async function readFile(file, answers) {
     const sport = recording.sport ?? file.sport ?? answers.sport;
     if (recording.isUndated && answers.start === undefined) throw new FileError('noDate');
     if (!sport) throw new FileError('noSport');
-    return { ...withAnswers(recording, { sport, start: answers.start }), title: file.title ?? recording.title };
+    return {
+      ...withAnswers(recording, { sport, start: answers.start }),
+      title: file.title ?? recording.title,
+    };
   });
 }
 

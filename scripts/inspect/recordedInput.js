@@ -12,5 +12,6 @@ export const recordReads = (input, recorded) => ({
 export const replayReads = ({ name, size, parts }) => ({
   name,
   size,
-  read: async (offset, length) => parts[toKey(offset, length)] ?? Promise.reject(new Error('Node did not read this')),
+  read: async (offset, length) =>
+    parts[toKey(offset, length)] ?? Promise.reject(new Error('Node did not read this')),
 });

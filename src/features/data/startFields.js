@@ -26,7 +26,8 @@ export function parseStart(fields, now) {
   const year = typedYear < 100 ? FIRST_YEAR + typedYear : typedYear;
 
   const noon = new Date(year, month - 1, day, 12);
-  if (year < FIRST_YEAR || noon.getMonth() !== month - 1 || noon.getDate() !== day) return { problem: 'notADay' };
+  if (year < FIRST_YEAR || noon.getMonth() !== month - 1 || noon.getDate() !== day)
+    return { problem: 'notADay' };
   if (!(hour < 24 && minute < 60)) return { problem: 'notATime' };
   const start = new Date(year, month - 1, day, hour, minute).getTime();
   return start > now ? { problem: 'future' } : { start };

@@ -1,7 +1,11 @@
 import { t } from '@/locale/i18n';
 import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, MAX_XML_DEPTH } from '@/sources/files/FileError';
 
-const LIMITS = { megabytes: MAX_FILE_BYTES / 2 ** 20, levels: MAX_XML_DEPTH, gigabytes: MAX_ARCHIVE_BYTES / 1e9 };
+const LIMITS = {
+  megabytes: MAX_FILE_BYTES / 2 ** 20,
+  levels: MAX_XML_DEPTH,
+  gigabytes: MAX_ARCHIVE_BYTES / 1e9,
+};
 
 /** Codes that ask the same of the user share a line in a result. */
 const CODES_BY_REASON = {

@@ -63,7 +63,9 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
     const recording = await logbook().readRecording(id);
     const title = logbook().entries.find((entry) => standsFor(entry, id))?.title || recording.title;
     const { writeTcx } = await import('@/domain/tcx/writeTcx');
-    const bytes = new TextEncoder().encode(writeTcx({ ...recording, title }, { unitM: currentFormat().unitM }));
+    const bytes = new TextEncoder().encode(
+      writeTcx({ ...recording, title }, { unitM: currentFormat().unitM }),
+    );
     return { name: `${nameExport(recording)}.tcx`, bytes, mimeType: 'application/vnd.garmin.tcx+xml' };
   }
 

@@ -12,7 +12,9 @@ export function FileProgress({ done, total, name, secondsLeft = null }) {
   const { t } = useTranslation();
   const text = total > 1 ? t('files:progress', { at: Math.min(done + 1, total), total }) : t('files:reading');
   const timeLeft =
-    secondsLeft < 60 ? t('files:almostDone') : t('files:minutesLeft', { count: Math.round(secondsLeft / 60) });
+    secondsLeft < 60
+      ? t('files:almostDone')
+      : t('files:minutesLeft', { count: Math.round(secondsLeft / 60) });
   return (
     <View
       accessible

@@ -17,7 +17,9 @@ export function SportQuestion({ question: { count, name, start, utcOffsetMin }, 
     <>
       <View style={styles.about}>
         {count === 1 && <FileName name={name} />}
-        <AppText>{count === 1 ? t('files:sport.body', when) : t('files:sport.several', { files: count })}</AppText>
+        <AppText>
+          {count === 1 ? t('files:sport.body', when) : t('files:sport.several', { files: count })}
+        </AppText>
       </View>
       {SPORTS.map((sport) => (
         <ActionButton

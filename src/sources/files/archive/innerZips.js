@@ -43,7 +43,8 @@ export function createInnerZipOpener(pause, windowBytes = WINDOW_BYTES) {
   return (entry) => ({
     size: entry.size,
     async read(offset, length) {
-      if (window?.entry !== entry || window.hasPassed(offset)) window = createWindow(entry, pause, windowBytes);
+      if (window?.entry !== entry || window.hasPassed(offset))
+        window = createWindow(entry, pause, windowBytes);
       try {
         return await window.read(offset, length);
       } catch (error) {

@@ -80,7 +80,10 @@ export async function listArchive(zip, pause) {
   if (manifest) {
     const files = entries
       .filter(({ path }) => path.startsWith(manifest.folder))
-      .map((entry) => ({ name: entry.path.slice(manifest.folder.length), read: () => readEntry(entry, pause) }));
+      .map((entry) => ({
+        name: entry.path.slice(manifest.folder.length),
+        read: () => readEntry(entry, pause),
+      }));
     return { kind: 'backup', files, skipped: [] };
   }
 

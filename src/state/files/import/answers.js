@@ -16,7 +16,8 @@ export function createAnswers(stored) {
   let chosenSport = null;
 
   const getSport = (file, { id, sport }) => stored.get(id)?.sport ?? sport ?? file.sport ?? chosenSport;
-  const getStart = ({ id, isUndated, start }) => (isUndated ? (stored.get(id)?.start ?? starts.get(id)) : start);
+  const getStart = ({ id, isUndated, start }) =>
+    isUndated ? (stored.get(id)?.start ?? starts.get(id)) : start;
   const isDated = (recording) => getStart(recording) !== undefined;
 
   return {
