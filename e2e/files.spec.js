@@ -1,9 +1,10 @@
-const { readFileSync } = require('node:fs');
+const { closeSync, openSync, readFileSync, writeSync } = require('node:fs');
+const { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } = require('@zip.js/zip.js');
 const { fitOf } = require('@test/fitFiles');
 const { hasOutsideFiles, outsidePath } = require('@test/outsideFiles');
 const { buildRecording } = require('@test/recordings');
 const { schemaErrors } = require('@test/tcxSchema');
-const { asUpload, gpxUpload, pickFiles } = require('./support/files');
+const { asUpload, gpxUpload, pickFiles, stravaUpload } = require('./support/files');
 const { openTab } = require('./support/phone');
 const { chooseInMenu, shownWorkout } = require('./support/summary');
 const { expect, test } = require('./support/test');
@@ -11,9 +12,15 @@ const { expect, test } = require('./support/test');
 const OPEN = 'Open a workout file';
 
 const largeFigure = (page) => shownWorkout(page).getByTestId('large-figure');
+const favourite = (page) => shownWorkout(page).getByLabel('Favourite');
 const openByButton = (page, files) =>
   pickFiles(page, files, () => page.getByRole('button', { name: OPEN }).tap());
 const openByMenu = (page, files) => pickFiles(page, files, () => chooseInMenu(page, OPEN));
+
+async function chooseInYourData(page, name) {
+  await chooseInMenu(page, 'Your data');
+  await page.getByRole('button', { name }).tap();
+}
 
 async function download(page, start) {
   const [file] = await Promise.all([page.waitForEvent('download'), start()]);
@@ -67,13 +74,13 @@ test('several files open from the blocker, and each that does not says why', asy
   await openByButton(page, [
     gpx,
     asUpload('ride.fit', fitOf(buildRecording({ sport: 'cycle', start: Date.UTC(2026, 4, 12) }))),
-    asUpload('cut.gpx', gpx.buffer.subarray(0, 900)),
-    { ...gpx, name: 'again <b>.gpx' },
+    asUpload('cut <b>.gpx', gpx.buffer.subarray(0, 900)),
+    { ...gpx, name: 'again.gpx' },
   ]);
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText('2 workouts added');
-  await expect(sheet).toContainText(/cut\.gpx\s*This file is cut off/);
-  await expect(sheet).toContainText(/again <b>\.gpx\s*This file is already in your log/);
+  await expect(sheet).toContainText(/cut <b>\.gpx\s*This file is cut off/);
+  await expect(sheet).toContainText('1 workout was already in your log.');
   await sheet.getByRole('button', { name: 'Done' }).tap();
   await expect(largeFigure(page)).toHaveText('5.00km');
   await openTab(page, 'List');
@@ -89,18 +96,73 @@ test('the sport of a file that names none is chosen by keyboard, and remembered'
   await expect(shownWorkout(page).getByRole('heading', { name: 'Walk' })).toBeVisible();
 });
 
-test('all kept workouts move to another device as one ZIP', async ({ page }) => {
+test('all kept workouts go out as TCX files in one ZIP, which opens again', async ({ page }) => {
   const files = Array.from({ length: 30 }, (_, index) =>
     gpxUpload(`${index}.gpx`, { day: index + 1, km: 1 + index / 10 }),
   );
   await page.goto('/?scenario=empty');
   await openByButton(page, files);
   await expect(page.getByText('30 workouts added')).toBeVisible();
-  await chooseInMenu(page, 'Export all kept workouts');
+  await chooseInYourData(page, 'Export all kept workouts');
   const zip = await download(page, () => page.getByRole('button', { name: 'Download' }).tap());
 
   await page.goto('/?scenario=denied');
   await openByButton(page, zip);
   await expect(page.getByText('30 workouts added')).toBeVisible();
   await expect(largeFigure(page)).toHaveText('3.90km');
+});
+
+test('a backup brings workouts, favourites and plans into an empty app', async ({ page }) => {
+  await page.goto('/?scenario=watch-unreachable');
+  await openByMenu(page, [gpxUpload('a.gpx', { day: 9 }), gpxUpload('b.gpx', { km: 4 })]);
+  await expect(largeFigure(page)).toHaveText('4.00km');
+  await chooseInMenu(page, 'Add to favourites');
+  await expect(favourite(page)).toBeVisible();
+  await chooseInYourData(page, 'Save a backup');
+  const backup = await download(page, () => page.getByRole('button', { name: 'Download' }).tap());
+
+  await page.goto('/');
+  await page.getByRole('link', { name: 'Your data' }).tap();
+  await pickFiles(page, backup, () => page.getByRole('button', { name: 'Restore a backup' }).tap());
+  const sheet = page.getByRole('dialog', { name: 'Backup restored' });
+  await expect(sheet).toContainText(/2 workouts added\s*1 plan restored/);
+  await sheet.getByRole('button', { name: 'Done' }).tap();
+  await page.reload();
+  await expect(largeFigure(page)).toHaveText('4.00km');
+  await expect(favourite(page)).toBeVisible();
+});
+
+test('a Strava export opens, and says what it left out', async ({ page }) => {
+  await page.goto('/?scenario=empty');
+  await openByButton(page, stravaUpload());
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText('2 workouts added');
+  await expect(sheet).toContainText('1 file with a route, a plan or daily data was passed over.');
+  await expect(sheet).toContainText('Strava’s export has no file for 4 activities.');
+});
+
+test('a ZIP of 5 GB opens, and only a little of it is read', async ({ page }, testInfo) => {
+  const offset = 5e9;
+  const zip = new ZipWriter(new Uint8ArrayWriter(), { zip64: true, offset, useWebWorkers: false });
+  await zip.add('run.gpx', new Uint8ArrayReader(new Uint8Array(gpxUpload('run.gpx').buffer)));
+  const bytes = await zip.close();
+  // The hole before the only entry takes no room on disk.
+  const file = openSync(testInfo.outputPath('export.zip'), 'w');
+  writeSync(file, bytes, 0, 4, 0);
+  writeSync(file, bytes, 0, bytes.length, offset);
+  closeSync(file);
+
+  await page.addInitScript(() => {
+    const { arrayBuffer } = Blob.prototype;
+    window.bytesRead = 0;
+    Blob.prototype.arrayBuffer = function () {
+      window.bytesRead += this.size;
+      return arrayBuffer.call(this);
+    };
+    delete window.FileReader;
+  });
+  await page.goto('/?scenario=empty');
+  await openByButton(page, testInfo.outputPath('export.zip'));
+  await expect(largeFigure(page)).toHaveText('3.00km');
+  expect(await page.evaluate(() => window.bytesRead)).toBeLessThan(1e6);
 });
