@@ -1,5 +1,5 @@
 import { writeTcxPieces } from '@/domain/tcx/writeTcx';
-import { createTimeSlicer, FILE_SLICE_MS } from '@/lib/scheduling';
+import { createTimeSlicer, FILE_SLICE_MS, yieldToUi } from '@/lib/scheduling';
 import { refuseIfTooLarge } from './FileError';
 
 /**
@@ -9,12 +9,14 @@ import { refuseIfTooLarge } from './FileError';
  * @param {Parameters<typeof writeTcxPieces>[1]} [options]
  */
 export async function encodeTcx(recording, options) {
+  // Reading the recording has used up this slice.
+  await yieldToUi();
   const pause = createTimeSlicer(FILE_SLICE_MS);
   const encoder = new TextEncoder();
   const pieces = [];
   let size = 0;
   for (const text of writeTcxPieces(recording, options)) {
-    pieces.push({ at: size, piece: encoder.encode(text) });
+    pieces.push({ at: size, piece: encoder.encode(text ?? '') });
     size += pieces.at(-1).piece.length;
     refuseIfTooLarge(size);
     await pause();

@@ -143,11 +143,20 @@ test('a late route is found, without its invalid fixes and altitudes', async () 
     horizontalAccuracy,
     verticalAccuracy,
   });
-  workout.fixes = [fix(3, 5, -1), fix(2, -1, 3), fix(1, 5, 3)];
+  workout.fixes = [fix(1, 5, 3), fix(2, -1, 3), fix(3, 5, -1)];
   expect((await health.getRoute('run')).route).toEqual({
     t: [1, 3],
     lat: [52, 52],
     lon: [5, 5],
     alt: [12, NaN],
   });
+});
+
+test('a pool’s length is passed on, and a ride from an e-bike’s app is assisted', async () => {
+  expect(await samplesOf({ fields: { activity: 'swimming', lapLengthM: 50 } })).toMatchObject({
+    poolLengthM: 50,
+  });
+  const rideBy = (sourceName) => samplesOf({ fields: { activity: 'cycling', sourceName } });
+  expect(await rideBy('eBike Flow')).toMatchObject({ isAssisted: true });
+  expect(await rideBy('The Bike App')).not.toHaveProperty('isAssisted');
 });
