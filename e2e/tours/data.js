@@ -20,7 +20,7 @@ module.exports = async ({ page, look, word }) => {
   await button('data:exportKept').waitFor();
   await look('not-backed-up');
 
-  const startWriting = await holdBack(page, 'writeTcx');
+  const startWriting = await holdBack(page, 'encodeTcx');
   await button('data:exportKept').tap();
   await page.getByRole('progressbar').waitFor();
   await look('packing');

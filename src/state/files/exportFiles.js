@@ -62,10 +62,8 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
   async function buildTcxFile(id) {
     const recording = await logbook().readRecording(id);
     const title = logbook().entries.find((entry) => standsFor(entry, id))?.title || recording.title;
-    const { writeTcx } = await import('@/domain/tcx/writeTcx');
-    const bytes = new TextEncoder().encode(
-      writeTcx({ ...recording, title }, { unitM: currentFormat().unitM }),
-    );
+    const { encodeTcx } = await import('@/sources/files/encodeTcx');
+    const bytes = await encodeTcx({ ...recording, title }, { unitM: currentFormat().unitM });
     return { name: `${nameExport(recording)}.tcx`, bytes, mimeType: 'application/vnd.garmin.tcx+xml' };
   }
 

@@ -24,7 +24,7 @@ const LENIENT = { strictness: 'tolerant', filenameValidation: 'tolerant' };
 
 /** @returns {AsyncGenerator<ZipEntry>} */
 export async function* readDirectory(zip) {
-  const { ERR_EOCDR_NOT_FOUND, ZipReader } = await import('@zip.js/zip.js');
+  const { ERR_EOCDR_NOT_FOUND, ZipReader } = await import('./zipLibrary');
   const reader = new ZipReader({ size: zip.size, readUint8Array: zip.read }, LENIENT);
   try {
     for await (const entry of reader.getEntriesGenerator()) {
