@@ -130,6 +130,7 @@ test('a backup brings workouts, favourites and plans into an empty app', async (
   await expect(sheet).toContainText(/2 workouts added\s*1 plan restored/);
   await sheet.getByRole('button', { name: 'Done' }).tap();
   await page.reload();
+  await page.getByRole('button', { name: 'Allow health access' }).tap();
   await expect(largeFigure(page)).toHaveText('4.00km');
   await expect(favourite(page)).toBeVisible();
 });

@@ -100,9 +100,9 @@ test.each([
   });
 });
 
-test('a file past 50 MB is refused unread, and one that is not there says so', () => {
+test('a file past 100 MB is refused unread, and one that is not there says so', () => {
   truncateSync(path.join(folder, saved('huge.tcx', '')), 2 ** 31);
-  expect(inspect('huge.tcx').stderr).toContain('the limit is 50 MB');
+  expect(inspect('huge.tcx').stderr).toContain('the limit is 100 MB');
   expect(inspect('nowhere.tcx')).toMatchObject({ status: 1, stderr: expect.stringContaining('not be read') });
 });
 

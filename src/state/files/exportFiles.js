@@ -31,6 +31,7 @@ function getFailureCause(error) {
   if (error instanceof ShareError) return error.code;
   if (error instanceof SourceBusy) return 'busy';
   if (error instanceof IncompleteReadError) return 'incomplete';
+  if (error instanceof FileError && error.code === 'tooLarge') return 'tooLong';
   return error instanceof FileError || error instanceof StorageError ? 'keptUnreadable' : 'unreadable';
 }
 

@@ -69,19 +69,22 @@ async function restoreFiles(services, entries, files, { result, attempt, onProgr
     restoredIds.push(recordings[0].sourceId);
   });
 
-  for (const [done, sourceId] of sourceIds.entries()) {
-    if (isStopped()) break;
-    onProgress(done, sourceIds.length);
-    const file = files[sourceId];
-    const wantedIds = listWantedIds(file);
-    if (wantedIds.every((id) => stored.has(id))) {
-      result.known += wantedIds.length;
-      restoredIds.push(sourceId);
-      continue;
+  try {
+    for (const [done, sourceId] of sourceIds.entries()) {
+      if (isStopped()) break;
+      onProgress(done, sourceIds.length);
+      const file = files[sourceId];
+      const wantedIds = listWantedIds(file);
+      if (wantedIds.every((id) => stored.has(id))) {
+        result.known += wantedIds.length;
+        restoredIds.push(sourceId);
+        continue;
+      }
+      await attempt(file.name, async () => batch.add(await readKept(byId.get(sourceId), sourceId, file)));
     }
-    await attempt(file.name, async () => batch.add(await readKept(byId.get(sourceId), sourceId, file)));
+  } finally {
+    await batch.flush();
   }
-  await batch.flush();
   return restoredIds;
 }
 
@@ -89,18 +92,22 @@ async function restoreFiles(services, entries, files, { result, attempt, onProgr
  * Merges a backup into the log. What this device already has wins, but for a plan that the backup has a later
  * edit of. So twice is the same as once, and a restore that was cut short is finished by the next.
  * @param {{entries: import('@/sources/files/archive/listContents').ListedFile[]}} archive
+ * @param {object} [options] Its `result` is counted up as the restore goes, so that it holds after an early end too
  * @returns {Promise<{added: number, known: number, plans: number, skipped: {name: string, code: string}[]}>}
  */
 export async function restoreBackup(
   services,
   { entries },
-  { onProgress = () => {}, isStopped = () => false } = {},
+  {
+    onProgress = () => {},
+    isStopped = () => false,
+    result = { added: 0, known: 0, plans: 0, skipped: [] },
+  } = {},
 ) {
   const manifest = await readJson(
     entries.find(({ name }) => name === MANIFEST_NAME),
     parseManifest,
   );
-  const result = { added: 0, known: 0, plans: 0, skipped: [] };
   const inFolder = (folder) => entries.filter(({ name }) => name.startsWith(folder) && name !== folder);
 
   const attempt = (name, job) => skipIfRefused(result.skipped, name, job);

@@ -46,15 +46,8 @@ async function attempt(result, { name, isInArchive }, job) {
 }
 
 async function restore(services, { files }, { result, onProgress, isStopped }) {
-  const { added, known, plans, skipped } = await restoreBackup(
-    services,
-    { entries: files },
-    { isStopped, onProgress: (done, total) => onProgress({ done, total, name: '' }) },
-  );
-  result.added += added;
-  result.known += known;
-  result.plans += plans;
-  result.skipped = result.skipped.concat(skipped);
+  const onFile = (done, total) => onProgress({ done, total, name: '' });
+  await restoreBackup(services, { entries: files }, { result, isStopped, onProgress: onFile });
   result.hasRestored = true;
 }
 

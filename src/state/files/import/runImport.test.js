@@ -13,6 +13,7 @@ import { joinBytes } from '@/sources/files/archive/byteSource';
 import { readWorkoutFile } from '@/sources/files/readWorkoutFile';
 import { StorageError } from '@/storage/StorageError';
 import { getChoiceStore } from '../../workouts/choices';
+import { getLogbookStore } from '../../workouts/logbook';
 import { getExportStore } from '../exportFiles';
 import { runImport } from './runImport';
 
@@ -175,6 +176,26 @@ test('a backup is restored whichever way it is picked, also from a folder', asyn
     expect(app.logbook().entries).toEqual(used.logbook().entries);
     expect(await open(app, bytes)).toMatchObject({ added: 0, known: 3, plans: 0 });
   }
+});
+
+test('a restore that is stopped counts what it added, and the next one adds the rest', async () => {
+  const used = await openAll(emptyPhone());
+  await open(used, runsZip(4));
+  const [backup, app] = [await pack(used, 'saveBackup'), await openAll(emptyPhone())];
+  let isStopped = false;
+  const screen = { onProgress: ({ done }) => (isStopped ||= done === 2), isStopped: () => isStopped };
+  expect(await open(app, backup, screen)).toMatchObject({ added: 2, wasStopped: true, skipped: [] });
+  expect(await open(app, backup)).toMatchObject({ added: 2, known: 2, hasRestored: true });
+});
+
+test('Export all gives each workout the title that it shows', async () => {
+  const used = await openApp(emptyPhone());
+  await open(used, runsZip(2));
+  await used.logbook().listKept();
+  const entries = used.logbook().entries.map((entry, index) => ({ ...entry, title: `Côte <${index}>` }));
+  getLogbookStore(used.services).setState({ entries });
+  const [[name, bytes]] = Object.entries(unzipSync(await pack(used, 'exportAllKept')));
+  expect(await readWorkoutFile({ name, bytes })).toMatchObject([{ title: 'Côte <0>' }]);
 });
 
 test('Export all, with a 30 h ultra among 31 workouts, opens again', async () => {
