@@ -1,4 +1,4 @@
-const { closeSync, openSync, readFileSync, writeSync } = require('node:fs');
+const { closeSync, openSync, readFileSync, rmSync, writeSync } = require('node:fs');
 const { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } = require('@zip.js/zip.js');
 const { fitOf } = require('@test/fitFiles');
 const { hasOutsideFiles, outsidePath } = require('@test/outsideFiles');
@@ -168,4 +168,5 @@ test('a ZIP of 5 GB opens, and only a little of it is read', async ({ page }, te
   await openByButton(page, testInfo.outputPath('export.zip'));
   await expect(largeFigure(page)).toHaveText('3.00km');
   expect(await page.evaluate(() => window.bytesRead)).toBeLessThan(1e6);
+  rmSync(testInfo.outputPath('export.zip'));
 });

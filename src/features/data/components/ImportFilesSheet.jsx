@@ -29,7 +29,12 @@ export function ImportFilesSheet() {
   const Question = question?.kind === 'day' ? DayQuestion : SportQuestion;
 
   return (
-    <BottomSheet visible={visible} title={getTitle(state, t)} onClose={close}>
+    <BottomSheet
+      visible={visible}
+      title={getTitle(state, t)}
+      footer={step === 'result' && <ActionButton label={t('common:done')} onPress={close} />}
+      onClose={close}
+    >
       {step === 'opening' && (
         <>
           <FileProgress {...progress} />
@@ -37,12 +42,7 @@ export function ImportFilesSheet() {
         </>
       )}
       {step === 'asking' && <Question key={question.id} question={question} onAnswer={answer} />}
-      {step === 'result' && (
-        <>
-          <ImportResult result={result} />
-          <ActionButton label={t('common:done')} onPress={close} />
-        </>
-      )}
+      {step === 'result' && <ImportResult result={result} />}
     </BottomSheet>
   );
 }

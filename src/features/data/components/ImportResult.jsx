@@ -33,7 +33,7 @@ function Reason({ reason, files }) {
   const unnamed = files.length - MOST_NAMED;
   return (
     <>
-      <AppText variant="strong">{t(`files:refusals.${reason}`, { files: files.length })}</AppText>
+      <AppText>{t(`files:refusals.${reason}`, { files: files.length })}</AppText>
       {files.slice(0, MOST_NAMED).map(({ name }, index) => (
         <FileName key={index} name={name} variant="small" />
       ))}
@@ -45,11 +45,11 @@ function Reason({ reason, files }) {
 /** @param {{result: import('@/state/files/import/runImport').ImportResult}} props */
 export function ImportResult({ result }) {
   const { t } = useTranslation();
-  const { added, plans, known, copies, passedOver, skipped, hasRestored, wasStopped, error } = result;
+  const { added, plans, known, copies, passedOver, skipped, wasStopped, error } = result;
   const line = (text, variant) => ({ content: <AppText variant={variant}>{text}</AppText> });
   const rows = [
     error && { isProblem: true, ...line(describeError(error), 'strong') },
-    (added > 0 || hasRestored) && line(t('files:added', { count: added }), 'strong'),
+    added > 0 && line(t('files:added', { count: added }), 'strong'),
     plans > 0 && line(t('files:plansRestored', { count: plans }), 'strong'),
     known > 0 && line(t('files:known', { count: known })),
     copies > 0 && line(t('files:copies', { count: copies })),
