@@ -149,7 +149,7 @@ test('a file whose clock was not set asks for its day, and takes only one that h
   const { startOpening, entries } = await launch();
   const bytes = fitOf(buildRecording({ start: Date.UTC(1989, 11, 31, 1) }));
   await act(async () => void startOpening({ name: 'undated.fit', bytes }));
-  await screen.findByText(/this workout of 25:00 has no date/, {}, SLOWLY);
+  await screen.findByText(/this workout of 25\smin has no date/, {}, SLOWLY);
   fireEvent.changeText(screen.getByLabelText('Day'), '7');
   await press('Add the workout');
   expect(screen.getByText(/is in the future/)).toBeOnTheScreen();

@@ -39,7 +39,7 @@ export function DayQuestion({ question: { name, seconds }, onAnswer }) {
     <>
       <View style={styles.about}>
         <FileName name={name} />
-        <AppText>{t('files:day.body', { duration: format.duration(seconds).text })}</AppText>
+        <AppText>{t('files:day.body', { duration: format.timeSpan(seconds).text })}</AppText>
       </View>
       {ROWS.map((row) => (
         <View key={row[0]} style={styles.row}>
