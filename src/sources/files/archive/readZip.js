@@ -19,13 +19,15 @@ import { createChecksum, createInflater, splitIntoSteps } from './inflate';
 const [STORED, DEFLATED] = [0, 8];
 const LOCAL_HEADER = { bytes: 30, signature: 0x04034b50, nameLengthAt: 26, extraLengthAt: 28 };
 const READ_BYTES = 262_144;
-/** No name becomes a path on disk, so an odd one is no reason to refuse the rest. */
-const LENIENT = { strictness: 'tolerant', filenameValidation: 'tolerant' };
+/** Each entry's checksum guards it, so an odd directory is no reason to refuse the whole. */
+const LENIENT = { strictness: 'tolerant' };
 
 /** @returns {AsyncGenerator<ZipEntry>} */
 export async function* readDirectory(zip) {
   const { ERR_EOCDR_NOT_FOUND, ZipReader } = await import('./zipLibrary');
-  const reader = new ZipReader({ size: zip.size, readUint8Array: zip.read }, LENIENT);
+  // A copy, since zip.js takes a view to start where its buffer does.
+  const readUint8Array = async (offset, length) => new Uint8Array(await zip.read(offset, length));
+  const reader = new ZipReader({ size: zip.size, readUint8Array }, LENIENT);
   try {
     for await (const entry of reader.getEntriesGenerator()) {
       yield {
@@ -34,7 +36,7 @@ export async function* readDirectory(zip) {
         size: entry.uncompressedSize,
         packedSize: entry.compressedSize,
         offset: entry.offset,
-        crc: entry.crc32,
+        crc: entry.signature,
         method: entry.encrypted ? null : entry.compressionMethod,
       };
     }
