@@ -6,15 +6,17 @@ import { SPORTS } from '@/domain/sports';
 import { runOnHermes } from '../hermes/runOnHermes';
 import { answerRequest } from './answerRequest';
 import { readInput } from './readInput';
+import { recordReads } from './recordedInput';
 
-const USAGE = `Usage: npm run -s inspect -- [--miles] [--sport SPORT] [--wind M/S@DEGREES] FILE…
-       npm run -s inspect -- [--miles] [--sport SPORT] --tcx FILE
+const USAGE = `Usage: npm run -s inspect -- [--miles] [--sport SPORT] [--start TIME] [--wind M/S@DEGREES] FILE…
+       npm run -s inspect -- [--miles] [--sport SPORT] [--start TIME] --tcx FILE
        npm run -s inspect -- --forecast FILE --now TIME [--minutes N]
 With --engine hermes, any of these is worked out on the Hermes VM.`;
 
 const OPTIONS = {
   miles: { type: 'boolean' },
   sport: { type: 'string' },
+  start: { type: 'string' },
   wind: { type: 'string' },
   tcx: { type: 'boolean' },
   forecast: { type: 'string' },
@@ -25,14 +27,19 @@ const OPTIONS = {
 
 class WrongUsage extends Error {}
 
-/** Node reads each file when its turn comes. The VM reads none, so it is given them all. */
 const ENGINES = {
   node: (request) => answerRequest(request, readInput),
-  hermes: (request) =>
-    runOnHermes('scripts/inspect/onHermes.js', {
-      request,
-      inputs: Object.fromEntries(request.paths.map((path) => [path, readInput(path)])),
-    }),
+  /** The VM reads no files, so it is given the parts of them that Node reads for the same request. */
+  async hermes(request) {
+    const inputs = {};
+    await answerRequest(request, (path) => {
+      const input = readInput(path);
+      return (
+        input && recordReads(input, (inputs[path] ??= { name: input.name, size: input.size, parts: {} }))
+      );
+    });
+    return runOnHermes('scripts/inspect/onHermes.js', { request, inputs });
+  },
 };
 
 function parseWind(text) {
@@ -42,10 +49,10 @@ function parseWind(text) {
   return { windMs, windFromDeg };
 }
 
-function parseInstant(text = '') {
+function parseInstant(option, text = '') {
   const instant = /^\d{4}-\d\d-\d\d/.test(text) ? parseISO(text).getTime() : NaN;
   if (Number.isNaN(instant))
-    throw new WrongUsage('--now takes a time in ISO 8601, as in 2027-07-06T14:00+02:00.');
+    throw new WrongUsage(`${option} takes a time in ISO 8601, as in 2027-07-06T14:00+02:00.`);
   return instant;
 }
 
@@ -70,7 +77,7 @@ function buildRequest({ values, positionals: paths }) {
     return {
       kind: 'forecast',
       paths: [values.forecast],
-      now: parseInstant(values.now),
+      now: parseInstant('--now', values.now),
       minutes: parseMinutes(values.minutes),
     };
   const sport = values.sport?.toLowerCase();
@@ -80,7 +87,8 @@ function buildRequest({ values, positionals: paths }) {
   if (values.tcx && paths.length > 1) throw new WrongUsage('--tcx takes one file.');
   const wind = values.wind === undefined ? null : parseWind(values.wind);
   const unitM = values.miles ? METRES_IN.mi : METRES_IN.km;
-  return { kind: values.tcx ? 'tcx' : 'workouts', paths, sport, wind, unitM };
+  const start = values.start === undefined ? undefined : parseInstant('--start', values.start);
+  return { kind: values.tcx ? 'tcx' : 'workouts', paths, sport, start, wind, unitM };
 }
 
 function pickEngine(name) {

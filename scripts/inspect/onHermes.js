@@ -1,3 +1,6 @@
+import '../hermes/standIns/streams';
 import { answerRequest } from './answerRequest';
+import { replayReads } from './recordedInput';
 
-export const main = ({ request, inputs }) => answerRequest(request, (path) => inputs[path]);
+export const main = ({ request, inputs }) =>
+  answerRequest(request, (path) => (inputs[path] ? replayReads(inputs[path]) : null));

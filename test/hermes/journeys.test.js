@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { gzipSync, zipSync } from 'fflate';
 import { fitOf } from '@test/fitFiles';
 import { forecastFrom } from '@test/forecasts';
 import { describeOnHermes } from '@test/hermes';
@@ -40,8 +40,9 @@ describeOnHermes('on the Hermes VM, as on Node', () => {
     { name: 'run.fit', bytes: fitOf(runOn(3)) },
   ];
 
-  test('GPX, TCX, FIT and ZIP become figures, pages, records and exports that outlast a restart', async () => {
-    const zip = { name: 'runs.zip', bytes: zipSync({ 'run.fit': fitOf(runOn(4)) }) };
+  test('GPX, TCX, FIT, gzip and ZIP become figures, pages, records and exports that outlast a restart', async () => {
+    const inner = zipSync({ 'run.fit.gz': gzipSync(fitOf(runOn(4))) });
+    const zip = { name: 'runs.zip', bytes: zipSync({ 'inner.zip': inner }) };
     const cut = fileOf(tcxOf(runOn(5)).slice(0, -50));
     const log = await onBothEngines('files', { files: [...files, zip, cut] });
 

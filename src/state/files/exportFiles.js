@@ -8,6 +8,7 @@ import { StorageError } from '@/storage/StorageError';
 import { getBackupStatusStore } from '../backup/backupStatus';
 import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
+import { standsFor } from '../workouts/entries';
 import { getLogbookStore } from '../workouts/logbook';
 import { IncompleteReadError } from '../workouts/readRecording';
 
@@ -30,6 +31,7 @@ function getFailureCause(error) {
   if (error instanceof ShareError) return error.code;
   if (error instanceof SourceBusy) return 'busy';
   if (error instanceof IncompleteReadError) return 'incomplete';
+  if (error instanceof FileError && error.code === 'tooLarge') return 'tooLong';
   return error instanceof FileError || error instanceof StorageError ? 'keptUnreadable' : 'unreadable';
 }
 
@@ -60,8 +62,9 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
 
   async function buildTcxFile(id) {
     const recording = await logbook().readRecording(id);
-    const { writeTcx } = await import('@/domain/tcx/writeTcx');
-    const bytes = new TextEncoder().encode(writeTcx(recording, { unitM: currentFormat().unitM }));
+    const title = logbook().entries.find((entry) => standsFor(entry, id))?.title || recording.title;
+    const { encodeTcx } = await import('@/sources/files/encodeTcx');
+    const bytes = await encodeTcx({ ...recording, title }, { unitM: currentFormat().unitM });
     return { name: `${nameExport(recording)}.tcx`, bytes, mimeType: 'application/vnd.garmin.tcx+xml' };
   }
 
@@ -69,7 +72,7 @@ export const [getExportStore, useExportStore] = defineSlice((services, set, get)
 
   /** @returns {Promise<StoredWorkout[] | null>} Those that were packed; null if the user closed the sheet */
   async function writeZip(file, entries) {
-    const zip = (await import('@/sources/files/archive/createZip')).createZip(file.append);
+    const zip = (await import('@/sources/files/archive/packing')).createZip(file.append);
     const included = [];
     for (const { read, workouts } of entries) {
       await yieldToUi();
