@@ -44,6 +44,17 @@ function findFastestStretch({ activeS, distanceM }, metres) {
       bestSeconds = endS - startS;
       bestOffsetM = fromM;
     }
+    // A later window ends no sooner, so one that starts before this time cannot be faster.
+    const hopelessS = endS - bestSeconds;
+    if (activeS[rear + 1] < hopelessS) {
+      while (activeS[rear + 5] < hopelessS) rear += 4;
+      while (activeS[rear + 2] < hopelessS) rear++;
+      fromM = distanceM[rear + 1];
+      const toM = fromM + metres;
+      while (distanceM[front + 4] < toM) front += 4;
+      while (distanceM[front] - metres < fromM) front++;
+      continue;
+    }
     while (distanceM[front] - metres <= fromM) front++;
     const frontLimitM = distanceM[front] - metres;
     fromM = frontLimitM < nextRearM ? frontLimitM : nextRearM;

@@ -32,7 +32,7 @@ function findMiddleInstant({ points, start }) {
 function keepRowsWithin(points, from, to) {
   const { time } = points;
   let [first, last, count] = [Infinity, -Infinity, 0];
-  for (let i = 0; i < time.length; i++) {
+  for (let i = 0, rows = time.length; i < rows; i++) {
     const instant = time[i];
     if (!(instant >= from && instant <= to)) continue;
     if (instant < first) first = instant;
@@ -61,7 +61,7 @@ function mendTable(table) {
 function blankInvalidValues(name, values) {
   const lowest = name === 'altitude' ? -1000 : NEVER_ZERO.includes(name) ? Number.MIN_VALUE : 0;
   let hasReading = false;
-  for (let i = 0; i < values.length; i++) {
+  for (let i = 0, count = values.length; i < count; i++) {
     const value = values[i];
     if (!(value >= lowest && value < Infinity)) values[i] = NaN;
     else if (value !== 0) hasReading = true;
@@ -71,7 +71,7 @@ function blankInvalidValues(name, values) {
 
 function assembleRoute(t, lat, lon) {
   let hasFix = false;
-  for (let i = 0; i < t.length; i++) {
+  for (let i = 0, count = t.length; i < count; i++) {
     const north = lat[i];
     const east = lon[i];
     // Devices without a fix write 0, 0.

@@ -2,7 +2,7 @@ import { hashText } from '@/lib/hashText';
 
 function sumColumn(column) {
   let total = 0;
-  for (let index = 0; index < column.length; index++) total += column[index] || 0;
+  for (let index = 0, count = column.length; index < count; index++) total += column[index] || 0;
   return total;
 }
 

@@ -1,10 +1,24 @@
-import { Zip, ZipDeflate } from 'fflate/browser';
+import { Deflate, Zip, ZipPassThrough } from 'fflate/browser';
 import { createTimeSlicer } from '@/lib/scheduling';
 import { ShareError } from '../device/ShareError';
 
 /** Without ZIP64, which fflate does not write. Each entry takes some room in the directory too. */
 const [MOST_BYTES, MOST_ENTRIES] = [4e9, 65_535];
 const STEP_BYTES = 16_384;
+const DEFLATED = 8;
+
+/** fflate's own ZipDeflate holds back the first 96 KB, and then packs them in one go. */
+function createEntry(name) {
+  const entry = new ZipPassThrough(name);
+  // On workout files the quickest level packs almost as well as the rest.
+  const deflate = new Deflate({ level: 1 }, (bytes, isLast) => entry.ondata(null, bytes, isLast));
+  entry.compression = DEFLATED;
+  entry.process = (bytes, isLast) => {
+    deflate.push(bytes, isLast);
+    if (!isLast) deflate.flush();
+  };
+  return entry;
+}
 
 /**
  * Packs files as they come, a step at a time, so that neither memory nor the screen waits for the whole.
@@ -34,8 +48,7 @@ export function createZip(append) {
       const times = (timesUsed.get(name) ?? 0) + 1;
       timesUsed.set(name, times);
       entries++;
-      // On workout files the quickest level packs almost as well as the rest.
-      const entry = new ZipDeflate(times === 1 ? name : name.replace(/\.\w+$/, `-${times}$&`), { level: 1 });
+      const entry = createEntry(times === 1 ? name : name.replace(/\.\w+$/, `-${times}$&`));
       zip.add(entry);
       for (let at = 0, isLast = false; !isLast; at += STEP_BYTES) {
         isLast = at + STEP_BYTES >= bytes.length;
