@@ -8,12 +8,33 @@ import { LANGUAGES } from './languages';
  * @property {'C' | 'F'} temperatureUnit
  * @property {boolean} clock24
  * @property {string} decimalMark
+ * @property {number} firstWeekday 0 is Sunday
  */
 
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM', 'PR', 'GU', 'VI', 'AS', 'MP', 'IM', 'JE', 'GG'];
 
-/** Android puts the user's own choice in the language tag, as `-u-mu-fahrenhe`, and reports the region's unit. */
-const readChosenTemperature = (languageTag) => /-u(?:-\w{2,8})*-mu-(\w+)/.exec(languageTag)?.[1];
+const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+/** For browsers, which name no first weekday. Elsewhere it is Monday. */
+const WEEK_START_REGIONS = {
+  sun:
+    'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM MO MT MX MZ NI NP ' +
+    'PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW',
+  fri: 'MV',
+  sat: 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY',
+};
+
+/** Android puts the user's own choices in the language tag, as `-u-fw-mon-mu-fahrenhe`, and reports the region's. */
+const readChoice = (languageTag, key) => new RegExp(`-u(?:-\\w{2,8})*-${key}-(\\w+)`).exec(languageTag)?.[1];
+
+function pickFirstWeekday(languageTag, calendar, region) {
+  const chosen = WEEKDAYS.indexOf(readChoice(languageTag, 'fw'));
+  if (chosen >= 0) return chosen;
+  // A phone counts from 1, for Sunday.
+  if (calendar?.firstWeekday) return calendar.firstWeekday - 1;
+  return WEEKDAYS.indexOf(
+    WEEKDAYS.find((day) => WEEK_START_REGIONS[day]?.split(' ').includes(region)) ?? 'mon',
+  );
+}
 
 const usesClock24 = (tag) =>
   new Intl.DateTimeFormat(tag, { hour: 'numeric', timeZone: 'UTC', numberingSystem: 'latn' })
@@ -22,7 +43,7 @@ const usesClock24 = (tag) =>
 
 /**
  * @param {object[]} locales From expo-localization, in the user's order. Browsers leave the units null
- * @param {{uses24hourClock?: boolean | null}} [calendar]
+ * @param {{uses24hourClock?: boolean | null, firstWeekday?: number | null}} [calendar]
  * @returns {Conventions}
  */
 export function resolveConventions(locales, calendar) {
@@ -36,7 +57,7 @@ export function resolveConventions(locales, calendar) {
     ? device.measurementSystem !== 'metric'
     : MILE_REGIONS.includes(region);
   const temperature =
-    readChosenTemperature(device.languageTag) ?? device.temperatureUnit ?? regional.temperatureUnit;
+    readChoice(device.languageTag, 'mu') ?? device.temperatureUnit ?? regional.temperatureUnit;
   return {
     language,
     tag,
@@ -44,5 +65,6 @@ export function resolveConventions(locales, calendar) {
     temperatureUnit: temperature?.startsWith('fahrenhe') ? 'F' : 'C',
     clock24: calendar?.uses24hourClock ?? usesClock24(device.languageTag ?? tag),
     decimalMark: device.decimalSeparator ?? new Intl.NumberFormat(tag).format(1.5)[1],
+    firstWeekday: pickFirstWeekday(device.languageTag, calendar, region),
   };
 }

@@ -37,7 +37,21 @@ test('each of the device’s own settings beats its region', () => {
     temperatureUnit: 'C',
     clock24: true,
     decimalMark: ',',
+    firstWeekday: 0,
   });
+});
+
+test.each([
+  ['en-US', undefined, 0],
+  ['es-MX', { firstWeekday: null }, 0],
+  ['de-DE', undefined, 1],
+  ['ar-EG', undefined, 6],
+  ['en', undefined, 1],
+  ['en-US', { firstWeekday: 2 }, 1],
+  ['nl-NL', { firstWeekday: 1 }, 0],
+  ['en-US-u-fw-sat-mu-celsius', { firstWeekday: 1 }, 6],
+])('in %s with the calendar %j, the week starts on day %i', (tag, calendar, day) => {
+  expect(resolveConventions([deviceLocale(tag)], calendar).firstWeekday).toBe(day);
 });
 
 test.each([

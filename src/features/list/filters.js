@@ -14,11 +14,11 @@ export const NO_FILTERS = { sportFilter: 'all', distanceFilter: ANY_DISTANCE, fa
 export const isLimited = ({ minKm, maxKm }) => minKm !== null || maxKm !== null;
 
 /**
- * The entries that pass every filter. Distances are compared as they are shown, to a hundredth of the
- * unit, so that a "10.00 km" run is never left out of "up to 10 km".
+ * Gives the test of whether an entry passes every filter. Distances are compared as they are shown, to a hundredth
+ * of the unit, so that a "10.00 km" run is never left out of "up to 10 km".
  * @param {Filters} filters
  */
-export function filterEntries(entries, { sportFilter, distanceFilter, favouritesOnly }, unitM) {
+export function createFilter({ sportFilter, distanceFilter, favouritesOnly }, unitM) {
   const toHundredths = (metres) => Math.round((metres / unitM) * 100);
   const least = toHundredths((distanceFilter.minKm ?? 0) * METRES_IN.km);
   const most = toHundredths((distanceFilter.maxKm ?? Infinity) * METRES_IN.km);
@@ -26,12 +26,10 @@ export function filterEntries(entries, { sportFilter, distanceFilter, favourites
     metres !== null && toHundredths(metres) >= least && toHundredths(metres) <= most;
   const anyDistance = !isLimited(distanceFilter);
 
-  return entries.filter(
-    (entry) =>
-      (sportFilter === 'all' || entry.sport === sportFilter) &&
-      (!favouritesOnly || entry.favourite) &&
-      (anyDistance || isInRange(entry.distanceM)),
-  );
+  return (entry) =>
+    (sportFilter === 'all' || entry.sport === sportFilter) &&
+    (!favouritesOnly || entry.favourite) &&
+    (anyDistance || isInRange(entry.distanceM));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { METRES_IN } from '@/domain/measures';
-import { filterEntries, NO_FILTERS, readRange } from './filters';
+import { createFilter, NO_FILTERS, readRange } from './filters';
 
 const ENTRIES = [
   { id: 'ten', sport: 'run', distanceM: 10_004, favourite: true },
@@ -17,9 +17,9 @@ test.each([
   [km(null, 5), ['five']],
   [{ ...km(6, null), sportFilter: 'run', favouritesOnly: true }, ['ten']],
 ])('the filters %j leave %j', (filters, ids) => {
-  expect(filterEntries(ENTRIES, { ...NO_FILTERS, ...filters }, METRES_IN.km).map(({ id }) => id)).toEqual(
-    ids,
-  );
+  expect(
+    ENTRIES.filter(createFilter({ ...NO_FILTERS, ...filters }, METRES_IN.km)).map(({ id }) => id),
+  ).toEqual(ids);
 });
 
 test.each([

@@ -1,14 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/locale/i18n';
+import { nameWorkout } from '@/locale/nameWorkout';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/layout/ListRow';
 import { amber, corner, ground, space } from '@/shared/theme';
 
-/** Two lines of text, or four when stacked, plus padding. */
+/** Two lines of text, or up to five when stacked, plus padding. */
 export const getRowHeight = ({ textScale, isCompact }) =>
-  Math.ceil((isCompact ? 72 : 40) * Math.max(1, textScale)) + 22;
+  Math.ceil((isCompact ? 96 : 42) * Math.max(1, textScale)) + 22;
 
 /** `format` is a prop, not a store subscription, because a fast scroll mounts hundreds of rows. */
 export const WorkoutRow = memo(function WorkoutRow({
@@ -22,7 +23,7 @@ export const WorkoutRow = memo(function WorkoutRow({
 }) {
   const { sport, start, utcOffsetMin, distanceM, activeSeconds, favourite } = entry;
   const hasMedal = entry.medals.length > 0;
-  const name = t(`common:workout.${sport}`);
+  const name = nameWorkout(entry, t);
   const duration = format.duration(activeSeconds);
   const [lead, ...details] = distanceM
     ? [format.distance(distanceM, sport), duration, format.tempo(distanceM / activeSeconds, sport)]
@@ -34,39 +35,36 @@ export const WorkoutRow = memo(function WorkoutRow({
     hasMedal && t('list:medal'),
     favourite && t('list:favourite'),
   ];
-  const marks = (
-    <>
-      {hasMedal && <Icon name="medal" size={16} color={amber.deep} />}
-      {favourite && <Icon name="star" size={15} color={amber.line} filled />}
-    </>
-  );
-
-  const figures = (
-    <View style={!stacked && styles.figures}>
-      <View style={styles.marked}>
-        <AppText variant="figure">{lead.text}</AppText>
-        {stacked && marks}
-      </View>
-      {details.length > 0 && (
-        <AppText variant="smallFigure">{details.map((figure) => figure.text).join(' · ')}</AppText>
-      )}
-    </View>
-  );
+  const line = stacked ? null : styles.line;
 
   return (
     <ListRow
       borderless={isFirst || isLast}
       testID="workout-row"
       aria-label={spoken.filter(Boolean).join(', ')}
-      description={format.shortDay(start, utcOffsetMin)}
-      right={figures}
       style={[styles.row, isFirst && styles.first, isLast && styles.last, { height }]}
-      containerStyle={stacked ? styles.stacked : styles.sideBySide}
+      containerStyle={styles.parts}
       onPress={() => onOpen(entry.id)}
     >
-      <View style={styles.marked}>
-        <AppText variant="strong">{name}</AppText>
-        {!stacked && marks}
+      <View style={line}>
+        <View style={styles.marked}>
+          <AppText variant="strong" numberOfLines={1} style={styles.shrinking}>
+            {name}
+          </AppText>
+          {hasMedal && <Icon name="medal" size={16} color={amber.deep} />}
+          {favourite && <Icon name="star" size={15} color={amber.line} filled />}
+        </View>
+        <AppText variant="strong" style={styles.figure}>
+          {lead.text}
+        </AppText>
+      </View>
+      <View style={line}>
+        <AppText variant="small" style={styles.figure}>
+          {format.shortDay(start, utcOffsetMin)}
+        </AppText>
+        <AppText variant="small" numberOfLines={stacked ? 2 : 1} style={styles.details}>
+          {details.map((figure) => figure.text).join(' · ')}
+        </AppText>
       </View>
     </ListRow>
   );
@@ -81,10 +79,12 @@ const styles = StyleSheet.create({
     borderColor: ground.rule,
     backgroundColor: ground.card,
   },
-  sideBySide: { columnGap: 0 },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  parts: { columnGap: 0 },
   first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
-  marked: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  figures: { alignItems: 'flex-end', gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  marked: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
+  figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  details: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

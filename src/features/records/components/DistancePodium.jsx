@@ -1,78 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RECORD_METRES } from '@/domain/records/distances';
+import { nameRecordDistance } from '@/locale/recordNames';
 import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/layout/Card';
+import { Tappable } from '@/shared/components/controls/Tappable';
 import { Icon } from '@/shared/components/Icon';
 import { SectionHeading } from '@/shared/components/layout/SectionHeading';
-import { Tappable } from '@/shared/components/controls/Tappable';
-import { useFormat } from '@/shared/hooks/useFormat';
-import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
-import { amber, ground, ink, space } from '@/shared/theme';
+import { amber, space } from '@/shared/theme';
+import { RecordCard } from './RecordCard';
 
-/** One distance's best times, from the fastest. */
-export function DistancePodium({ distanceKey, records, onOpen }) {
+/** One distance's best times, from the fastest. Its heading opens its past. */
+export function DistancePodium({ sport, distanceKey, records }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const distance = nameRecordDistance(distanceKey, sport);
   return (
-    <View testID={`records-${distanceKey}`} style={styles.podium}>
-      <SectionHeading title={t(`common:recordDistance.${distanceKey}`)} />
+    <View testID={`records-${distanceKey}`} style={records.length === 0 && styles.empty}>
       {records.length === 0 ? (
-        <AppText variant="small">{t('records:noTime')}</AppText>
+        <SectionHeading title={distance} />
       ) : (
-        <Card style={styles.card}>
-          {records.map((record) => (
-            <RecordRow key={record.rank} record={record} onPress={() => onOpen(record.workoutId)} />
-          ))}
-        </Card>
+        <View role="heading" aria-level={2}>
+          <Tappable
+            aria-label={t('records:history.spoken', { distance })}
+            style={styles.heading}
+            onPress={() => navigation.navigate('RecordHistory', { sport, distanceKey })}
+          >
+            <AppText variant="label" style={styles.name}>
+              {distance}
+            </AppText>
+            <View style={styles.link}>
+              <AppText variant="smallStrong" color={amber.deep}>
+                {t('records:history.open')}
+              </AppText>
+              <Icon name="right" size={14} color={amber.deep} />
+            </View>
+          </Tappable>
+        </View>
       )}
+      <RecordCard records={records} emptyText={t('records:noTime')} />
     </View>
   );
 }
 
-function RecordRow({ record: { sport, distanceKey, rank, seconds, start, utcOffsetMin }, onPress }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { isCompact } = useLayoutMetrics();
-  const isBest = rank === 1;
-  const time = format.duration(seconds);
-  const tempo = format.tempo(RECORD_METRES[distanceKey] / seconds, sport);
-  const spoken = t('records:spoken', {
-    distance: t(`common:recordDistance.${distanceKey}`),
-    rank,
-    time: time.spoken,
-    tempo: tempo.spoken,
-    date: format.dayInYear(start, utcOffsetMin),
-  });
-
-  return (
-    <Tappable aria-label={spoken} style={[styles.row, !isBest && styles.divided]} onPress={onPress}>
-      <View style={styles.rank}>
-        {isBest ? (
-          <Icon name="medal" size={20} color={amber.deep} />
-        ) : (
-          <AppText variant="figure" color={ink.soft}>
-            {rank}
-          </AppText>
-        )}
-      </View>
-      <View style={[styles.figures, !isCompact && styles.inLine]}>
-        <AppText variant={isBest ? 'bigFigure' : 'figure'}>{time.text}</AppText>
-        <View style={!isCompact && styles.details}>
-          <AppText variant="small">{format.date(start, utcOffsetMin)}</AppText>
-          <AppText variant="smallFigure">{tempo.text}</AppText>
-        </View>
-      </View>
-    </Tappable>
-  );
-}
-
 const styles = StyleSheet.create({
-  podium: { gap: space.sm },
-  card: { paddingVertical: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.sm },
-  divided: { borderTopWidth: 1, borderColor: ground.rule },
-  rank: { minWidth: 20, alignItems: 'center' },
-  figures: { flex: 1 },
-  inLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  details: { alignItems: 'flex-end' },
+  empty: { gap: space.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingBottom: space.sm,
+  },
+  name: { flexShrink: 1 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -3,20 +3,18 @@ import { DISTANCE_KEYS } from '@/domain/records/distances';
 import { RECORD_SPORTS } from '@/domain/sports';
 import { EmptyView } from '@/shared/components/feedback/EmptyView';
 import { ChoiceTabs } from '@/shared/components/controls/ChoiceTabs';
-import { LogbookNote } from '@/shared/components/feedback/LogbookNote';
 import { LogbookPending } from '@/shared/components/feedback/LogbookPending';
 import { ScreenFrame } from '@/shared/components/layout/ScreenFrame';
 import { ScrollingPage } from '@/shared/components/layout/ScrollingPage';
 import { TitleRow } from '@/shared/components/layout/TitleRow';
-import { useShowWorkout } from '@/shared/hooks/useShowWorkout';
 import { useLogbook } from '@/state/workouts/logbook';
 import { useSettingsSlice } from '@/state/settings/settings';
 import { DistancePodium } from '../components/DistancePodium';
+import { RecordsNote } from '../components/RecordsNote';
 
 export function RecordsScreen() {
   const { t } = useTranslation();
   const allRecords = useLogbook((logbook) => logbook.records);
-  const showWorkout = useShowWorkout();
   // The filter is List's too, so a sport without records shows running and stays as it is.
   const sport = useSettingsSlice(({ sportFilter }) =>
     RECORD_SPORTS.includes(sportFilter) ? sportFilter : RECORD_SPORTS[0],
@@ -34,28 +32,22 @@ export function RecordsScreen() {
           value={sport}
           onChange={(sportFilter) => changeSettings({ sportFilter })}
         />
-        <Note />
+        <RecordsNote />
         {records.length === 0 ? (
           <NoRecords sport={sport} />
         ) : (
           DISTANCE_KEYS.map((key) => (
             <DistancePodium
               key={key}
+              sport={sport}
               distanceKey={key}
               records={records.filter((record) => record.distanceKey === key)}
-              onOpen={showWorkout}
             />
           ))
         )}
       </ScrollingPage>
     </ScreenFrame>
   );
-}
-
-/** Apart, so that an import's progress redraws nothing else. */
-function Note() {
-  const { showsSamples, importing } = useLogbook((logbook) => logbook);
-  return <LogbookNote showsSamples={showsSamples} importing={importing} />;
 }
 
 function NoRecords({ sport }) {
