@@ -1,7 +1,7 @@
 import { createTimeSlicer } from '@/lib/scheduling';
 import { STORAGE_KEYS } from './keys';
 import { EMPTY_HEAD, logbookRows } from './logbookRows';
-import { packWorkouts, unpackWorkouts } from './workoutTable';
+import { packMonth, unpackWorkouts } from './workoutTable';
 
 /** @typedef {import('./workoutTable').StoredWorkout} StoredWorkout */
 
@@ -70,7 +70,7 @@ export function openMonthRows(storage, onChange) {
         const arriving = put.filter((workout) => getRowMonth(workout) === month);
         const table = await rows.month(month).update((stored) => {
           const before = stored ? unpackWorkouts(stored) : held.workouts;
-          return packWorkouts([...before.filter(({ id }) => !replaced.has(id)), ...arriving]);
+          return packMonth([...before.filter(({ id }) => !replaced.has(id)), ...arriving]);
         });
         hold(month, held.writes + 1, table);
       }

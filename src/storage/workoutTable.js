@@ -34,6 +34,14 @@ const COLUMNS = {
   title: optional(v.nullable(v.string())),
   /** Its best effort at each record distance that it holds. */
   efforts: optional(v.array(v.tuple([v.number(), v.number()])), []),
+  /** Its `RoutePoints`, which find the other workouts on its route. */
+  routePoints: optional(v.nullable(v.string())),
+  /** Its `IntervalOutline`, for its row in List. */
+  intervals: {
+    ...optional(v.nullable(v.tuple([v.number(), figure, figure, v.nullable(v.string())]))),
+    pack: packIntervals,
+    unpack: unpackIntervals,
+  },
   /** It comes from a kept file, not from the health store. */
   kept: flag,
   /** Its samples, or one of its series, could not be read, and will be asked for again. */
@@ -52,6 +60,8 @@ const COLUMNS = {
   },
 };
 const NAMES = Object.keys(COLUMNS);
+/** These show only once the whole log has been read, so a launch does without them. */
+const MONTH_ONLY = ['routePoints', 'intervals'];
 
 /** After the start hour, only what the splits show is stored. */
 const SPLIT_WEATHER = ['tempC', 'windMs', 'windFromDeg'];
@@ -77,19 +87,41 @@ function unpackWeather(hours, { start }, { hourColumns }) {
   }));
 }
 
-const packRow = (workout) =>
-  NAMES.map((name) => {
+function packIntervals(outline) {
+  return (
+    outline && [outline.count, outline.speedMs, outline.size?.amount ?? null, outline.size?.unit ?? null]
+  );
+}
+
+function unpackIntervals(packed) {
+  if (!packed) return null;
+  const [count, speedMs, amount, unit] = packed;
+  return { count, speedMs, size: unit && { amount, unit } };
+}
+
+const packRow = (workout, columns = NAMES) =>
+  columns.map((name) => {
     const { pack, fallback } = COLUMNS[name];
     const value = workout[name] ?? fallback;
     return (pack ? pack(value, workout) : value) ?? null;
   });
 
 /** @returns {WorkoutTable} */
-export const packWorkouts = (workouts) => ({
-  columns: NAMES,
+const packTable = (workouts, columns) => ({
+  columns,
   hourColumns: HOUR_COLUMNS,
-  rows: workouts.map(packRow),
+  rows: workouts.map((workout) => packRow(workout, columns)),
 });
+
+/** All that is stored of each workout, for a month's row. */
+export const packMonth = (workouts) => packTable(workouts, NAMES);
+
+/** What a workout's own page needs, for the launch snapshot. */
+export const packWorkouts = (workouts) =>
+  packTable(
+    workouts,
+    NAMES.filter((name) => !MONTH_ONLY.includes(name)),
+  );
 
 /** @returns {StoredWorkout[]} */
 export function unpackWorkouts(table) {

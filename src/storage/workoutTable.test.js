@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { runOn } from '@test/scriptedHealth';
 import { summarise } from '@/state/workouts/summarise';
-import { packWorkouts, unpackWorkouts, WorkoutTableShape } from './workoutTable';
+import { packMonth, packWorkouts, unpackWorkouts, WorkoutTableShape } from './workoutTable';
 
 const weather = [
   {
@@ -16,10 +16,11 @@ const weather = [
   },
   { hour: '2027-01-05T11:30:00.000Z', tempC: 5, windMs: 2, windFromDeg: 80 },
 ];
-const WORKOUT = { ...summarise(runOn(1), true).workout, weather };
+const intervals = { count: 5, size: { amount: 800, unit: 'm' }, speedMs: 4.2 };
+const WORKOUT = { ...summarise(runOn(1), true).workout, weather, intervals };
 
 function withColumns(pick) {
-  const table = JSON.parse(JSON.stringify(packWorkouts([WORKOUT])));
+  const table = JSON.parse(JSON.stringify(packMonth([WORKOUT])));
   const columns = pick(table.columns);
   return {
     ...table,
@@ -35,6 +36,20 @@ test.each([
 ])('a table gives its workouts back %s', (_, pick) => {
   expect(v.is(WorkoutTableShape, withColumns(pick))).toBe(true);
   expect(unpackWorkouts(withColumns(pick))).toEqual([WORKOUT]);
+});
+
+test('efforts of no one size or speed come back as they were', () => {
+  const workout = { ...WORKOUT, intervals: { count: 4, size: null, speedMs: null } };
+  expect(v.is(WorkoutTableShape, packMonth([workout]))).toBe(true);
+  expect(unpackWorkouts(packMonth([workout]))).toEqual([workout]);
+});
+
+test('a launch reads no route points and no intervals', () => {
+  expect(WORKOUT.routePoints).toHaveLength(26);
+  expect(JSON.stringify(packWorkouts([WORKOUT]))).not.toMatch(/routePoints|intervals/);
+  expect(unpackWorkouts(packWorkouts([WORKOUT]))).toEqual([
+    { ...WORKOUT, routePoints: null, intervals: null },
+  ]);
 });
 
 test('a table from before a column was added gives that column’s fallback', () => {

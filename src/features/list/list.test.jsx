@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { getLogbookStore } from '@/state/workouts/logbook';
-import { newPhone } from '@test/logbook';
+import { gpxFile, newPhone } from '@test/logbook';
 import { renderApp } from '@test/renderApp';
 import { testScenario } from '@test/scenario';
 import { runOn } from '@test/scriptedHealth';
@@ -64,14 +65,84 @@ test('filters combine and are remembered, and an empty result offers to clear th
 
   screen.unmount();
   await openList(testServices(phone), 'en-US');
-  expect(screen.getByRole('button', { name: '6.2–20 mi' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Distance: 6.2–20 mi' })).toBeOnTheScreen();
+  expect(screen.getByTestId('filters-on')).toHaveTextContent('6.2–20 mi');
   expect(rows()).toHaveLength(1);
   expect(rows()[0]).toHaveTextContent(/7\.46 mi/);
 
   await press('checkbox', 'Favourites');
+  expect(screen.getByRole('checkbox', { name: 'Favourites' })).toBeChecked();
   expect(rows()).toHaveLength(0);
   await press('button', 'Clear filters');
   expect(rows()).toHaveLength(3);
+});
+
+test('totals are in time for all sports and in distance for one, by the device’s own week', async () => {
+  // The clock stands on a Wednesday, so three days ago was a Sunday.
+  const phone = newPhone([
+    runOn(1),
+    runOn(3),
+    runOn(4, { sport: 'cycle', legs: [{ distanceM: 30_000, paceS: 120 }] }),
+  ]);
+  await openList(testServices(phone));
+  expect(screen.getByTestId('week-totals')).toHaveTextContent('This week25minLast week 1 h 25 min');
+  expect(screen.getByTestId('month-heading')).toHaveTextContent('January 20273 workouts · 1 h 50 min');
+  await press('radio', 'Running');
+  expect(screen.getByLabelText('This week: 5.0 kilometres. Last week: 5.0 kilometres.')).toBeOnTheScreen();
+  expect(screen.getByTestId('month-heading')).toHaveTextContent('January 20272 runs · 10.0 km');
+
+  screen.unmount();
+  await openList(testServices(phone), 'en-US');
+  expect(screen.getByTestId('week-totals')).toHaveTextContent('This week6.2miLast week 0 mi');
+});
+
+test('a search finds titles, notes and the names that rows show, and closing it shows all again', async () => {
+  const services = await openList(testServices(threeWorkouts()));
+  const { setTitleAndNote } = getLogbookStore(services).getState();
+  await act(() => setTitleAndNote('run-10', { title: 'Zürich Silvesterlauf', note: 'Neue Schuhe' }));
+  const search = (text) => act(async () => fireEvent.changeText(screen.getByTestId('search-field'), text));
+  await press('button', 'Search');
+
+  for (const query of ['ZURICH', 'schuhe silvester']) {
+    await search(query);
+    expect(screen.getByTestId('workout-row')).toHaveTextContent(/^Zürich Silvesterlauf12\.00 km/);
+  }
+  await search('ride');
+  expect(screen.getByTestId('workout-row')).toHaveTextContent(/30\.00 km/);
+  await search('berlin');
+  expect(list().getByText('No workout matches this search')).toBeOnTheScreen();
+  await press('button', 'Close search');
+  expect(rows()).toHaveLength(3);
+});
+
+test('a month’s heading opens the picker, which offers the months that have workouts and jumps to one', async () => {
+  await openList(testServices(threeWorkouts()));
+  const scroll = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  await press('button', /^January 2027: 1 workout, 25 minutes/);
+  expect(screen.queryByRole('button', { name: 'November 2026' })).toBeNull();
+  await press('button', 'December 2026');
+
+  const [[{ offset }]] = scroll.mock.calls;
+  fireEvent.scroll(screen.getByTestId('workout-list'), {
+    nativeEvent: {
+      contentOffset: { y: offset },
+      contentSize: { height: 2000 },
+      layoutMeasurement: { height: 800 },
+    },
+  });
+  expect(screen.getByTestId('pinned-month')).toHaveTextContent(/^December 20262 workouts/);
+});
+
+test('workouts that are in no backup get one line, which leads to Your data', async () => {
+  const services = await openList(testServices(threeWorkouts()));
+  expect(screen.queryByTestId('backup-reminder')).toBeNull();
+  await act(async () =>
+    getLogbookStore(services)
+      .getState()
+      .keepFile(await gpxFile(['2027-01-02'])),
+  );
+  await press('button', '1 workout is only in this app, and in no backup.');
+  expect(await screen.findByText('Save a backup')).toBeOnTheScreen();
 });
 
 test('a long import shows its progress', async () => {

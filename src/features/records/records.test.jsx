@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { SummaryScreen } from '@/features/summary/screens/SummaryScreen';
 import { getLogbookStore } from '@/state/workouts/logbook';
 import { newPhone } from '@test/logbook';
 import { renderApp } from '@test/renderApp';
@@ -44,6 +45,36 @@ test('acceptance 7: Cycling chosen in List shows cycling records', async () => {
   await press('tab', 'Running');
   await press('tab', 'List');
   expect(screen.getByRole('radio', { name: 'Running' })).toBeChecked();
+});
+
+test('a distance opens its successive bests and this year’s, and a row opens its stretch', async () => {
+  await launchWith([
+    runOn(400, { paceS: 320 }),
+    runOn(200, { paceS: 330 }),
+    runOn(100, { paceS: 260 }),
+    twelveKm(),
+  ]);
+  await press('tab', 'Records');
+  await press('button', '5 km: history');
+  expect(await screen.findByTestId('best-of-year')).toHaveTextContent(/^22:303 Jan 2027/);
+  expect(screen.getByTestId('successive-bests')).toHaveTextContent(
+    /^21:405 min faster28 Sep.* 2026.*26:402 Dec 2025[^:]*5:20 \/km$/,
+  );
+
+  await press('button', /^22 minutes 30 seconds/);
+  await screen.findByTestId('workout-page');
+  const { id, marked } = screen.UNSAFE_getByType(SummaryScreen).props.route.params;
+  expect([id, marked.toM - marked.fromM]).toEqual(['run-3', 5000]);
+  expect(marked.fromM).toBeGreaterThanOrEqual(1000);
+});
+
+test('a ride has 42.2 km and 21.1 km, where a run has marathons', async () => {
+  await launchWith([ride(), twelveKm()]);
+  await press('tab', 'Records');
+  expect(await screen.findByTestId('records-marathon')).toHaveTextContent(/^Marathon/);
+  await press('tab', 'Cycling');
+  expect(screen.getByTestId('records-marathon')).toHaveTextContent(/^42\.2 km/);
+  expect(screen.getByTestId('records-half')).toHaveTextContent(/^21\.1 km/);
 });
 
 test('a filter on another sport shows running, and stays as it is', async () => {
