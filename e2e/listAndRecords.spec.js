@@ -13,7 +13,7 @@ test('acceptance 5: 10 km lists the fast stretch of a 12 km run, and that run ha
   page,
 }) => {
   await open(page, 'hot-afternoon', 'Records');
-  const podium = page.getByTestId('records-10k').getByRole('button');
+  const podium = page.getByTestId('records-10k').getByTestId('record-row');
   await expect(podium).toHaveCount(3);
   // The run is 12.04 km in 59:48, so an even 10 km of it would take 49:40.
   const seconds = secondsOf((await podium.first().innerText()).match(/^\d+:\d\d/)[0]);
@@ -48,7 +48,7 @@ test('a distance typed with a decimal comma filters, survives a reload, and its 
   await page.getByLabel('From (km)').fill('21,1');
   await page.getByLabel('To (km)').fill('25');
   await page.keyboard.press('Enter');
-  await expect(page.getByTestId('distance-filter')).toHaveText('21.1–25 km');
+  await expect(page.getByTestId('filters-on')).toHaveText('21.1–25 km');
 
   await reloadOnceSaved(page, '"minKm":21.1');
   await openTab(page, 'List');
@@ -57,12 +57,48 @@ test('a distance typed with a decimal comma filters, survives a reload, and its 
   await expect(page.getByTestId('workout-page').getByTestId('large-figure')).toContainText('21.40');
 });
 
-test('of 3,000 workouts only a few are mounted, and the oldest is one jump away', async ({ page }) => {
+test('a distance opens its successive bests, and each of those its workout', async ({ page }) => {
+  await open(page, 'hot-afternoon', 'Records');
+  await page.getByRole('button', { name: '5 km: history', exact: true }).tap();
+  const bests = page.getByTestId('successive-bests').getByTestId('record-row');
+  await expect(bests.first()).toContainText('faster');
+  await expect(bests.last()).toContainText('25:50');
+  await bests.last().tap();
+  await expect(page.getByTestId('workout-page').getByTestId('large-figure')).toContainText('5.21');
+});
+
+test('a workout is three taps away by its name, whatever the case', async ({ page }) => {
+  await open(page, 'hot-afternoon', 'List');
+  await page.getByRole('button', { name: 'Search' }).tap();
+  await page.keyboard.type('TRÉADMILL');
+  await expect(page.getByTestId('workout-row')).toHaveCount(1);
+  await page.getByTestId('workout-row').tap();
+  await expect(page.getByTestId('workout-page').getByTestId('large-figure')).toContainText('5.00');
+});
+
+test('of 3,000 workouts only a few are mounted, and any month’s are four taps away', async ({ page }) => {
   await page.clock.setSystemTime('2027-01-06T12:00+01:00');
   await open(page, 'many-workouts', 'List');
   const progress = page.getByTestId('workout-list').getByTestId('import-progress');
   await expect(progress).toBeVisible();
   await expect(progress).toBeHidden({ timeout: 100_000 });
+
+  const pinned = page.getByTestId('pinned-month');
+  const race = page
+    .getByTestId('workout-row')
+    .and(page.getByLabel(/ (30|31) October 2023/))
+    .first();
+  await page.getByTestId('month-heading').first().tap();
+  await page.getByRole('button', { name: 'October 2023', exact: true }).tap();
+  await expect(pinned).toContainText('October 2023');
+  await expect(race).toBeInViewport();
+  await race.tap();
+  await expect(page.getByTestId('workout-page').getByTestId('workout-date')).toContainText(/Oct\w* 2023/);
+
+  await openTab(page, 'List');
+  await pinned.getByRole('button').tap();
+  await expect(page.getByRole('button', { name: 'October 2023', exact: true })).toBeInViewport();
+  await page.getByRole('button', { name: 'Close' }).tap();
 
   await page.getByTestId('workout-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
   const oldest = page.getByTestId('workout-row').last();

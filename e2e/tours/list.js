@@ -11,6 +11,20 @@ module.exports = async ({ page, look, word }) => {
   for (const index of [2, 4, 7]) await rows.nth(index).scrollIntoViewIfNeeded();
   await look('rows');
 
+  await page.getByTestId('month-heading').first().tap();
+  await page.getByText(word('list:month.pick')).waitFor();
+  await look('months');
+  await press('button', 'common:close');
+
+  await page.getByTestId('workout-list').evaluate((list) => (list.scrollTop = 0));
+  await press('radio', 'common:sport.run');
+  await look('running');
+  await press('button', 'list:search.open');
+  await page.getByTestId('search-field').fill('Zürich');
+  await page.getByText(word('list:search.noMatch')).waitFor();
+  await look('search');
+  await press('button', 'list:search.showAll');
+
   await page.getByTestId('distance-filter').tap();
   await page.getByTestId('distance-from').fill('100,25');
   await page.getByTestId('distance-to').fill('5');

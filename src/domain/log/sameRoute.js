@@ -30,7 +30,7 @@ function createRouteTest({ id, sport, distanceM, routePoints }) {
   };
 }
 
-/** @returns {import('./scan').LogScan<RouteHistory>} */
+/** @returns {import('./scan').LogScan<RouteHistory | null>} Null where no other workout took its route */
 export function createSameRouteScan(workout) {
   const isOnRoute = createRouteTest(workout);
   const history = { workoutId: workout.id, others: [], nth: 1, gainS: null };
@@ -43,7 +43,7 @@ export function createSameRouteScan(workout) {
       // In whole seconds, so that it is the difference of the two times as they are shown.
       history.gainS ??= Math.round(other.activeSeconds) - Math.round(workout.activeSeconds);
     },
-    finish: () => history,
+    finish: () => (history.others.length > 0 ? history : null),
   };
 }
 

@@ -27,7 +27,7 @@ function square(
 }
 
 const findHistory = (workout, log) => runScan(createSameRouteScan(workout), log);
-const areOnOneRoute = (a, b) => [findHistory(a, [a, b]).others.length, findHistory(b, [a, b]).others.length];
+const areOnOneRoute = (a, b) => [a, b].map((each) => findHistory(each, [a, b])?.others.length ?? 0);
 
 test.each([
   ['at another pace', {}, { paceS: 400 }, 1],

@@ -26,7 +26,7 @@ export function RecordHistoryScreen({ navigation, route }) {
   );
 
   return (
-    <ScreenFrame>
+    <ScreenFrame full>
       <ScrollingPage testID="record-history">
         <TitleRow title={nameRecordDistance(distanceKey, sport)} onBack={navigation.goBack}>
           <AppText variant="small">{t(`common:sport.${sport}`)}</AppText>

@@ -13,5 +13,5 @@ export function useSameRoute({ id, sport, start, distanceM, activeSeconds, route
     [id, sport, start, distanceM, activeSeconds, routePoints],
   );
   const history = useLogScan(createScan);
-  return history?.workoutId === id && history.others.length > 0 ? history : null;
+  return history?.workoutId === id ? history : null;
 }

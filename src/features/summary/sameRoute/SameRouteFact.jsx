@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/shared/components/AppText';
+import { Tappable } from '@/shared/components/controls/Tappable';
+import { Icon } from '@/shared/components/Icon';
+import { useFormat } from '@/shared/hooks/useFormat';
+import { amber, space } from '@/shared/theme';
+import { SameRouteSheet } from './SameRouteSheet';
+import { wordSameRoute } from './sameRouteText';
+
+/**
+ * The story's line about this route. It opens the other workouts on it.
+ * @param {{history: import('@/domain/log/sameRoute').RouteHistory}} props From `useSameRoute`
+ */
+export function SameRouteFact({ entry, history }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Tappable
+        testID="same-route"
+        aria-label={wordSameRoute(history, 'spoken', format, t)}
+        style={styles.row}
+        onPress={() => setOpen(true)}
+      >
+        <AppText style={styles.text}>{wordSameRoute(history, 'text', format, t)}</AppText>
+        <Icon name="right" size={16} color={amber.deep} />
+      </Tappable>
+      <SameRouteSheet visible={isOpen} entry={entry} history={history} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  text: { flex: 1 },
+});
