@@ -38,7 +38,7 @@ const COLUMNS = {
   routePoints: optional(v.nullable(v.string())),
   /** Its `IntervalOutline`, for its row in List. */
   intervals: {
-    ...optional(v.nullable(v.tuple([v.number(), figure, figure, v.nullable(v.string())]))),
+    ...optional(v.nullable(v.tuple([v.number(), figure, figure, figure, v.nullable(v.string())]))),
     pack: packIntervals,
     unpack: unpackIntervals,
   },
@@ -88,15 +88,15 @@ function unpackWeather(hours, { start }, { hourColumns }) {
 }
 
 function packIntervals(outline) {
-  return (
-    outline && [outline.count, outline.speedMs, outline.size?.amount ?? null, outline.size?.unit ?? null]
-  );
+  if (!outline) return null;
+  const { count, speedMs, powerW, size } = outline;
+  return [count, speedMs, powerW, size?.amount ?? null, size?.unit ?? null];
 }
 
 function unpackIntervals(packed) {
   if (!packed) return null;
-  const [count, speedMs, amount, unit] = packed;
-  return { count, speedMs, size: unit && { amount, unit } };
+  const [count, speedMs, powerW, amount, unit] = packed;
+  return { count, speedMs, powerW, size: unit && { amount, unit } };
 }
 
 const packRow = (workout, columns = NAMES) =>

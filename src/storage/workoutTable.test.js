@@ -16,7 +16,7 @@ const weather = [
   },
   { hour: '2027-01-05T11:30:00.000Z', tempC: 5, windMs: 2, windFromDeg: 80 },
 ];
-const intervals = { count: 5, size: { amount: 800, unit: 'm' }, speedMs: 4.2 };
+const intervals = { count: 5, size: { amount: 800, unit: 'm' }, speedMs: 4.2, powerW: 280 };
 const WORKOUT = { ...summarise(runOn(1), true).workout, weather, intervals };
 
 function withColumns(pick) {
@@ -39,7 +39,7 @@ test.each([
 });
 
 test('efforts of no one size or speed come back as they were', () => {
-  const workout = { ...WORKOUT, intervals: { count: 4, size: null, speedMs: null } };
+  const workout = { ...WORKOUT, intervals: { count: 4, size: null, speedMs: null, powerW: null } };
   expect(v.is(WorkoutTableShape, packMonth([workout]))).toBe(true);
   expect(unpackWorkouts(packMonth([workout]))).toEqual([workout]);
 });

@@ -1,3 +1,5 @@
+import { getSportTraits } from '../sports';
+
 /** Metres by distance key. */
 export const RECORD_METRES = {
   '1k': 1000,
@@ -25,3 +27,7 @@ export const getRecordStretch = ({ distanceKey, startOffsetM }) => ({
 
 /** From the shortest to the longest. */
 export const DISTANCE_KEYS = Object.keys(RECORD_METRES);
+
+/** Whether a distance goes by the name of a race. Only on foot are there marathons: a ride has 42.2 km. */
+export const hasRaceName = (distanceKey, sport) =>
+  getSportTraits(sport).onFoot && (distanceKey === 'half' || distanceKey === 'marathon');

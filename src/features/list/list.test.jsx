@@ -70,8 +70,8 @@ test('filters combine and are remembered, and an empty result offers to clear th
   expect(rows()).toHaveLength(1);
   expect(rows()[0]).toHaveTextContent(/7\.46 mi/);
 
-  await press('checkbox', 'Favourites');
-  expect(screen.getByRole('checkbox', { name: 'Favourites' })).toBeChecked();
+  await press('checkbox', 'Favorites');
+  expect(screen.getByRole('checkbox', { name: 'Favorites' })).toBeChecked();
   expect(rows()).toHaveLength(0);
   await press('button', 'Clear filters');
   expect(rows()).toHaveLength(3);
@@ -94,6 +94,18 @@ test('totals are in time for all sports and in distance for one, by the device�
   screen.unmount();
   await openList(testServices(phone), 'en-US');
   expect(screen.getByTestId('week-totals')).toHaveTextContent('This week6.2miLast week 0 mi');
+});
+
+test('a row gives intervals in one line, as its page does', async () => {
+  const rep = [
+    { distanceM: 800, paceS: 236 },
+    { seconds: 120, paceS: 420, rest: true },
+  ];
+  const legs = [{ distanceM: 2000, paceS: 340 }, ...Array(5).fill(rep).flat()];
+  await openList(testServices(newPhone([runOn(1, { legs, lapPerLeg: true, stepS: 5 })])));
+  expect(rows()[0]).toHaveTextContent(/5 × 800 m at 3:56$/);
+  await press('button', /5 × 800 metres at 3 minutes 56 per kilometre/);
+  expect(await screen.findByTestId('story-card')).toHaveTextContent(/^5 × 800 m at 3:56/);
 });
 
 test('a search finds titles, notes and the names that rows show, and closing it shows all again', async () => {
@@ -120,7 +132,7 @@ test('a month’s heading opens the picker, which offers the months that have wo
   const scroll = jest.spyOn(FlatList.prototype, 'scrollToOffset');
   await press('button', /^January 2027: 1 workout, 25 minutes/);
   expect(screen.queryByRole('button', { name: 'November 2026' })).toBeNull();
-  await press('button', 'December 2026');
+  await act(async () => fireEvent.press(screen.getByLabelText('December 2026')));
 
   const [[{ offset }]] = scroll.mock.calls;
   fireEvent.scroll(screen.getByTestId('workout-list'), {

@@ -1,7 +1,6 @@
 import { foldText, hasWords, splitQuery } from '@/domain/log/search';
 import { createTotalsScan } from '@/domain/log/totals';
 import { SPORTS } from '@/domain/sports';
-import { memoiseByRef } from '@/domain/workout/columns';
 import { nameWorkout } from '@/locale/nameWorkout';
 import { createFilter } from './filters';
 
@@ -10,8 +9,6 @@ import { createFilter } from './filters';
  *   shows: the entries that pass the filters and the search, by month, with their totals.
  */
 
-const foldOwnText = memoiseByRef(({ title, note }) => foldText(`${title ?? ''}\n${note ?? ''}`));
-
 /** A workout without a title is found by the name that its row shows. */
 function createSearch(query, t) {
   const words = splitQuery(query);
@@ -19,9 +16,9 @@ function createSearch(query, t) {
   const foldNames = (indoor) =>
     Object.fromEntries(SPORTS.map((sport) => [sport, foldText(nameWorkout({ sport, indoor }, t))]));
   const [indoorNames, outdoorNames] = [foldNames(true), foldNames(false)];
-  return (entry) => {
-    const name = entry.title ? '' : (entry.indoor ? indoorNames : outdoorNames)[entry.sport];
-    return hasWords(name + foldOwnText(entry), words);
+  return ({ title, note, sport, indoor }) => {
+    const name = title ? foldText(title) : (indoor ? indoorNames : outdoorNames)[sport];
+    return hasWords(note ? `${name}\n${foldText(note)}` : name, words);
   };
 }
 

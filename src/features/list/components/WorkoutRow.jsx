@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeIntervals } from '@/locale/describeIntervals';
 import { t } from '@/locale/i18n';
 import { nameWorkout } from '@/locale/nameWorkout';
 import { AppText } from '@/shared/components/AppText';
@@ -11,6 +12,17 @@ import { amber, corner, ground, space } from '@/shared/theme';
 export const getRowHeight = ({ textScale, isCompact }) =>
   Math.ceil((isCompact ? 96 : 42) * Math.max(1, textScale)) + 22;
 
+/** The distance, and then the intervals or else the time and pace. Without a distance, the time leads. */
+function listFigures({ sport, distanceM, activeSeconds, intervals }, format) {
+  const duration = format.duration(activeSeconds);
+  const lead = distanceM ? format.distance(distanceM, sport) : duration;
+  if (intervals) {
+    const word = (form) => describeIntervals({ ...intervals, sport }, form, format, t);
+    return [lead, { text: word('text'), spoken: word('spoken') }];
+  }
+  return distanceM ? [lead, duration, format.tempo(distanceM / activeSeconds, sport)] : [lead];
+}
+
 /** `format` is a prop, not a store subscription, because a fast scroll mounts hundreds of rows. */
 export const WorkoutRow = memo(function WorkoutRow({
   entry,
@@ -21,13 +33,10 @@ export const WorkoutRow = memo(function WorkoutRow({
   isLast,
   onOpen,
 }) {
-  const { sport, start, utcOffsetMin, distanceM, activeSeconds, favourite } = entry;
+  const { start, utcOffsetMin, favourite } = entry;
   const hasMedal = entry.medals.length > 0;
   const name = nameWorkout(entry, t);
-  const duration = format.duration(activeSeconds);
-  const [lead, ...details] = distanceM
-    ? [format.distance(distanceM, sport), duration, format.tempo(distanceM / activeSeconds, sport)]
-    : [duration];
+  const [lead, ...details] = listFigures(entry, format);
   const spoken = [
     name,
     format.dayInYear(start, utcOffsetMin),

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { unpackRoutePoints } from '@/domain/log/routePoints';
@@ -7,32 +6,22 @@ import { ListRow } from '@/shared/components/layout/ListRow';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { amber, ink, space } from '@/shared/theme';
 import { useWorkoutWeather } from '@/state/detail/useWorkoutWeather';
+import { describeWeather } from '../weather/describeWeather';
 
 function wordWeather({ status, hours }, form, format, t) {
   if (status === 'loading') return t('common:loading');
   if (status === 'unavailable') return t('summary:weather.unavailable');
   if (!hours) return t('list:sameRoute.noWeather');
-  const [{ tempC, windMs, windFromDeg, precipMm }] = hours;
-  const wind = format.wind(windMs)[form];
-  const hasDirection = windMs > 0 && Number.isFinite(windFromDeg);
-  const direction = hasDirection && format.compass(windFromDeg)[form];
-  const wordWind = () =>
-    form === 'spoken'
-      ? t('summary:weather.spokenWind', { value: wind, from: direction || '' })
-      : direction
-        ? t('list:sameRoute.wind', { wind, point: direction })
-        : wind;
-  return [
-    format.temperature(tempC)[form],
-    Number.isFinite(windMs) && wordWind(),
-    precipMm > 0 && t('list:sameRoute.rain'),
-  ]
-    .filter(Boolean)
-    .join(form === 'spoken' ? ', ' : ' · ');
+  const { temperature, wind, sky } = describeWeather(hours[0], form, format, t);
+  const [rain] = hours[0].precipMm > 0 ? sky : [];
+  return [temperature, wind, rain].filter(Boolean).join(form === 'spoken' ? ', ' : ' · ');
 }
 
-/** One time on the route, with the weather of its start. That is fetched if its page was never opened. */
-export const RouteWorkoutRow = memo(function RouteWorkoutRow({ entry, rank, isOwn, onOpen }) {
+/**
+ * One time on the route, with the weather of its start. That is fetched if its page was never opened.
+ * No `memo`: inside one, React 19.2 leaves the loader's effect event stale, and it would fetch twice.
+ */
+export function RouteWorkoutRow({ entry, rank, isOwn, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { sport, start, utcOffsetMin, distanceM, activeSeconds } = entry;
@@ -72,7 +61,7 @@ export const RouteWorkoutRow = memo(function RouteWorkoutRow({ entry, rank, isOw
       </View>
     </ListRow>
   );
-});
+}
 
 const styles = StyleSheet.create({
   own: { backgroundColor: amber.tint },

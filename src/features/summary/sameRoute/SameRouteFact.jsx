@@ -5,15 +5,15 @@ import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { Icon } from '@/shared/components/Icon';
 import { useFormat } from '@/shared/hooks/useFormat';
-import { amber, space } from '@/shared/theme';
+import { amber } from '@/shared/theme';
 import { SameRouteSheet } from './SameRouteSheet';
 import { wordSameRoute } from './sameRouteText';
 
 /**
- * The story's line about this route. It opens the other workouts on it.
+ * The story's line about this route. It opens the other workouts on it. `style` is that of the card's rows.
  * @param {{history: import('@/domain/log/sameRoute').RouteHistory}} props From `useSameRoute`
  */
-export function SameRouteFact({ entry, history }) {
+export function SameRouteFact({ entry, history, style }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
@@ -22,7 +22,7 @@ export function SameRouteFact({ entry, history }) {
       <Tappable
         testID="same-route"
         aria-label={wordSameRoute(history, 'spoken', format, t)}
-        style={styles.row}
+        style={style}
         onPress={() => setOpen(true)}
       >
         <AppText style={styles.text}>{wordSameRoute(history, 'text', format, t)}</AppText>
@@ -34,6 +34,5 @@ export function SameRouteFact({ entry, history }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   text: { flex: 1 },
 });

@@ -46,7 +46,7 @@ test('the line opens the route’s workouts, fastest first, and fetches the weat
   expect(weather.history).not.toHaveBeenCalled();
 
   await press(screen.getByTestId('same-route'));
-  expect(await screen.findAllByText('4° · 14.0 m/s from N · rain')).toHaveLength(3);
+  expect(await screen.findAllByText('4° · 14.0 m/s from N · 2.0 mm of rain')).toHaveLength(3);
   expect(rows()[0]).toHaveTextContent(/^122 Dec 202624:10/);
   expect(rows()[1]).toHaveTextContent(/^2This workout25:00/);
   expect(rows()[2]).toHaveTextContent(/^329 Dec 202625:40/);

@@ -11,7 +11,7 @@ const renderTick = () => <Icon name="check" size={14} color={amber.deep} />;
 /**
  * A chip that is on or off; a tick shows which, besides the colour.
  * Paper's Chip cannot tell a browser that it is checked, so the touchable around it has the role and the state.
- * @param {{role?: 'radio' | 'checkbox' | 'button'}} props A button opens a choice, and its label says what was chosen
+ * @param {{role?: 'radio' | 'checkbox'}} props
  */
 export function ChoiceChip({ label, checked, role = 'radio', testID, onPress }) {
   return (
@@ -20,7 +20,7 @@ export function ChoiceChip({ label, checked, role = 'radio', testID, onPress }) 
       role={role}
       testID={testID}
       aria-label={label}
-      aria-checked={role === 'button' ? undefined : checked}
+      aria-checked={checked}
       style={styles.target}
       onPress={() => {
         hapticTick();
