@@ -1,4 +1,5 @@
 import { byStart } from '@/domain/records/dateOrder';
+import { DISTANCE_KEYS } from '@/domain/records/distances';
 import { findRecordEfforts } from '@/domain/records/recordEfforts';
 import { buildStandings } from '@/domain/records/standings';
 import { analyse } from '@/domain/workout/analysis/analyse';
@@ -8,7 +9,15 @@ import { buildSplits } from '@/domain/workout/splits/splits';
 import { sumStops } from '@/domain/workout/story/facts';
 import { findIntervals } from '@/domain/workout/story/intervals';
 
-const TOTALS = ['activeSeconds', 'distanceM', 'avgHr', 'elevationGainM'];
+const FIGURES = [
+  'activeSeconds',
+  'distanceM',
+  'avgHr',
+  'avgCadence',
+  'elevationGainM',
+  'hasRoute',
+  'endsEarly',
+];
 const SPLIT_FIELDS = [
   'distanceM',
   'seconds',
@@ -38,7 +47,6 @@ function reportStory(recording, detail, view) {
   const intervals = findIntervals(detail);
   return {
     title: recording.title ?? null,
-    endsEarly: Boolean(recording.endsEarly),
     halvesS: detail.halves?.map((half) => half.seconds) ?? null,
     walkedS: detail.profile && sumStops(detail.stops, 'walking'),
     stoodS: detail.profile && sumStops(detail.stops, 'standing'),
@@ -62,8 +70,14 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
     const { summary } = analysis;
     // Each split takes the nearest hour's weather, so one hour serves for them all.
     const hours = wind && [{ hour: new Date(summary.start).toISOString(), ...wind }];
-    const story = reportStory(recording, buildDetail(analysis), { unitM, hours });
-    byId.set(summary.id, { ...summary, efforts: findRecordEfforts(analysis), story });
+    const detail = buildDetail(analysis);
+    byId.set(summary.id, {
+      ...summary,
+      avgCadence: detail.overviews.cadence?.average,
+      endsEarly: recording.endsEarly === true,
+      efforts: findRecordEfforts(analysis),
+      story: reportStory(recording, detail, { unitM, hours }),
+    });
   }
 
   const workouts = [...byId.values()].sort(byStart).reverse();
@@ -73,7 +87,8 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
       id: workout.id,
       sport: workout.sport,
       start: new Date(workout.start).toISOString(),
-      ...pick(workout, TOTALS),
+      ...pick(workout, FIGURES),
+      bestSeconds: Object.fromEntries(workout.efforts.map(([seconds], k) => [DISTANCE_KEYS[k], seconds])),
       isDuplicate: originalOf.has(workout.id),
       hasMedal: medals.has(workout.id),
       ...workout.story,
