@@ -1,3 +1,5 @@
+import { outlineIntervals } from '@/domain/log/intervalOutline';
+import { packRoutePoints } from '@/domain/log/routePoints';
 import { findRecordEfforts } from '@/domain/records/recordEfforts';
 import { analyse } from '@/domain/workout/analysis/analyse';
 import { ANALYSIS_VERSION } from '@/domain/workout/detail/buildDetail';
@@ -18,6 +20,8 @@ export const summariseUnread = (header) => ({
   endsEarly: false,
   title: null,
   efforts: [],
+  routePoints: null,
+  intervals: null,
   kept: false,
   unread: true,
   partial: false,
@@ -46,6 +50,8 @@ export function summarise(recording, kept) {
       roundForStorage(seconds),
       Math.round(offsetM),
     ]),
+    routePoints: packRoutePoints(analysis),
+    intervals: outlineIntervals(analysis),
     kept,
     unread: false,
     partial: recording.partial === true,
