@@ -25,6 +25,9 @@ export function MonthList({ listing, header, empty, onOpen }) {
   const layout = useMemo(() => layOutMonths(months, { heading, row }), [months, heading, row]);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [pickedFrom, setPickedFrom] = useState(null);
+  // A browser gives the focus back to the heading that opened the picker, and would scroll back to it.
+  // So a jump mounts the headings anew.
+  const [jumpCount, setJumpCount] = useState(0);
   const list = useRef(null);
   const pinned = useRef(null);
   useScrollToTop(list);
@@ -32,6 +35,7 @@ export function MonthList({ listing, header, empty, onOpen }) {
   const jumpToMonth = useCallback(
     (number) => {
       setPickedFrom(null);
+      setJumpCount((count) => count + 1);
       list.current.scrollToOffset({ offset: headerHeight + layout.getMonthOffset(number), animated: false });
     },
     [headerHeight, layout],
@@ -40,7 +44,7 @@ export function MonthList({ listing, header, empty, onOpen }) {
   const headingProps = { sportFilter: listing?.sportFilter, format, height: heading, onPress: setPickedFrom };
   const renderLine = ({ item, index }) =>
     isMonth(item) ? (
-      <MonthHeading month={item} {...headingProps} />
+      <MonthHeading key={jumpCount} month={item} {...headingProps} />
     ) : (
       <WorkoutRow
         entry={item}

@@ -44,6 +44,12 @@ export const WorkoutRow = memo(function WorkoutRow({
     hasMedal && t('list:medal'),
     favourite && t('list:favourite'),
   ];
+  const marks = (
+    <>
+      {hasMedal && <Icon name="medal" size={16} color={amber.deep} />}
+      {favourite && <Icon name="star" size={15} color={amber.line} filled />}
+    </>
+  );
   const line = stacked ? null : styles.line;
 
   return (
@@ -60,12 +66,14 @@ export const WorkoutRow = memo(function WorkoutRow({
           <AppText variant="strong" numberOfLines={1} style={styles.shrinking}>
             {name}
           </AppText>
-          {hasMedal && <Icon name="medal" size={16} color={amber.deep} />}
-          {favourite && <Icon name="star" size={15} color={amber.line} filled />}
+          {!stacked && marks}
         </View>
-        <AppText variant="strong" style={styles.figure}>
-          {lead.text}
-        </AppText>
+        <View style={styles.lead}>
+          <AppText variant="strong" style={styles.figure}>
+            {lead.text}
+          </AppText>
+          {stacked && marks}
+        </View>
       </View>
       <View style={line}>
         <AppText variant="small" style={styles.figure}>
@@ -93,6 +101,7 @@ const styles = StyleSheet.create({
   last: { borderBottomWidth: 1, borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   marked: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  lead: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },
   figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   details: { flexShrink: 1, fontVariant: ['tabular-nums'] },
