@@ -11,7 +11,7 @@ export function wordTotal({ distanceM, activeSeconds }, sportFilter, format) {
   const figures = coversDistance
     ? [inPool ? format.distance(distanceM, sportFilter) : roundToTenth(distanceM, format)]
     : splitHours(activeSeconds, format);
-  const join = (form) => figures.map((figure) => figure[form]).join(' ');
+  const join = (form) => figures.map((figure) => figure[form]).join(form === 'text' ? '\u00a0' : ' ');
   return {
     size: coversDistance ? distanceM : activeSeconds,
     figures,

@@ -8,9 +8,9 @@ import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/layout/ListRow';
 import { amber, corner, ground, space } from '@/shared/theme';
 
-/** Two lines of text, or up to five when stacked, plus padding. */
+/** Two lines of text, or up to six when stacked, plus padding. */
 export const getRowHeight = ({ textScale, isCompact }) =>
-  Math.ceil((isCompact ? 96 : 42) * Math.max(1, textScale)) + 22;
+  Math.ceil((isCompact ? 108 : 42) * Math.max(1, textScale)) + 22;
 
 /** The distance, and then the intervals or else the time and pace. Without a distance, the time leads. */
 function listFigures({ sport, distanceM, activeSeconds, intervals }, format) {
@@ -63,7 +63,7 @@ export const WorkoutRow = memo(function WorkoutRow({
     >
       <View style={line}>
         <View style={styles.marked}>
-          <AppText variant="strong" numberOfLines={1} style={styles.shrinking}>
+          <AppText variant="strong" numberOfLines={stacked ? 2 : 1} style={styles.shrinking}>
             {name}
           </AppText>
           {!stacked && marks}
