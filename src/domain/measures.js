@@ -1,4 +1,13 @@
-export const METRES_IN = { m: 1, km: 1000, mi: 1609.344, yd: 0.9144, ft: 0.3048 };
+export const METRES_IN = {
+  mm: 0.001,
+  cm: 0.01,
+  m: 1,
+  km: 1000,
+  mi: 1609.344,
+  yd: 0.9144,
+  ft: 0.3048,
+  in: 0.0254,
+};
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

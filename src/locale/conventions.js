@@ -5,13 +5,25 @@ import { LANGUAGES } from './languages';
  * @property {string} language
  * @property {string} tag The language with the device's region, for dates
  * @property {'km' | 'mi'} distanceUnit
+ * @property {'m' | 'yd'} poolUnit
+ * @property {'mm' | 'in'} rainUnit
  * @property {'C' | 'F'} temperatureUnit
  * @property {boolean} clock24
  * @property {string} decimalMark
  * @property {number} firstWeekday 0 is Sunday
  */
 
-const MILE_REGIONS = ['US', 'GB', 'LR', 'MM', 'PR', 'GU', 'VI', 'AS', 'MP', 'IM', 'JE', 'GG'];
+/** The British run in miles, but swim in metres and measure rain in millimetres. */
+const MEASUREMENT_SYSTEMS = {
+  metric: { distanceUnit: 'km', poolUnit: 'm', rainUnit: 'mm' },
+  uk: { distanceUnit: 'mi', poolUnit: 'm', rainUnit: 'mm' },
+  us: { distanceUnit: 'mi', poolUnit: 'yd', rainUnit: 'in' },
+};
+/** For browsers, which name no system. Elsewhere it is metric. */
+const SYSTEM_REGIONS = { uk: 'GB IM JE GG', us: 'US LR MM PR GU VI AS MP' };
+
+const findByRegion = (table, region) =>
+  Object.keys(table).find((key) => table[key].split(' ').includes(region));
 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 /** For browsers, which name no first weekday. Elsewhere it is Monday. */
@@ -31,9 +43,7 @@ function pickFirstWeekday(languageTag, calendar, region) {
   if (chosen >= 0) return chosen;
   // A phone counts from 1, for Sunday.
   if (calendar?.firstWeekday) return calendar.firstWeekday - 1;
-  return WEEKDAYS.indexOf(
-    WEEKDAYS.find((day) => WEEK_START_REGIONS[day]?.split(' ').includes(region)) ?? 'mon',
-  );
+  return WEEKDAYS.indexOf(findByRegion(WEEK_START_REGIONS, region) ?? 'mon');
 }
 
 const usesClock24 = (tag) =>
@@ -53,15 +63,13 @@ export function resolveConventions(locales, calendar) {
   const language =
     locales.map((locale) => locale.languageCode).find((code) => LANGUAGES.includes(code)) ?? LANGUAGES[0];
   const tag = region ? `${language}-${region}` : language;
-  const usesMiles = device.measurementSystem
-    ? device.measurementSystem !== 'metric'
-    : MILE_REGIONS.includes(region);
+  const system = device.measurementSystem ?? findByRegion(SYSTEM_REGIONS, region) ?? 'metric';
   const temperature =
     readChoice(device.languageTag, 'mu') ?? device.temperatureUnit ?? regional.temperatureUnit;
   return {
     language,
     tag,
-    distanceUnit: usesMiles ? 'mi' : 'km',
+    ...MEASUREMENT_SYSTEMS[system],
     temperatureUnit: temperature?.startsWith('fahrenhe') ? 'F' : 'C',
     clock24: calendar?.uses24hourClock ?? usesClock24(device.languageTag ?? tag),
     decimalMark: device.decimalSeparator ?? new Intl.NumberFormat(tag).format(1.5)[1],

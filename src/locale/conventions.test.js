@@ -14,8 +14,8 @@ test.each([
   expect(conventionsOf(...tags).language).toBe(language);
 });
 
-test('en-GB has miles and °C', () => {
-  const expected = { distanceUnit: 'mi', temperatureUnit: 'C' };
+test('en-GB has miles and °C, metres in the pool and millimetres of rain', () => {
+  const expected = { distanceUnit: 'mi', poolUnit: 'm', rainUnit: 'mm', temperatureUnit: 'C' };
   expect(conventionsOf('en-GB')).toMatchObject(expected);
   expect(resolveConventions([deviceLocale('en-GB', { measurementSystem: 'uk' })])).toMatchObject(expected);
 });
@@ -34,6 +34,8 @@ test('each of the device’s own settings beats its region', () => {
     language: 'en',
     tag: 'en-US',
     distanceUnit: 'km',
+    poolUnit: 'm',
+    rainUnit: 'mm',
     temperatureUnit: 'C',
     clock24: true,
     decimalMark: ',',

@@ -104,3 +104,18 @@ describe('dates', () => {
     expect(plain(format.time(instant, 0))).toBe('11:00 PM');
   });
 });
+
+test.each([
+  ['en-IE', '1500 m', '2:00 /100 m', '2.5 mm', '8.9 cm'],
+  ['en-GB', '1500 m', '2:00 /100 m', '2.5 mm', '3.5 in'],
+  ['en-US', '1640 yd', '1:50 /100 yd', '0.10 in', '3.5 in'],
+])('%s has its own units for a swim, rain and oscillation', async (tag, ...expected) => {
+  const format = await speak(tag);
+  const figures = [
+    format.distance(1500, 'swim'),
+    format.tempo(100 / 120, 'swim'),
+    format.rain(2.54),
+    format.metric('vertOsc', 8.9, 'run'),
+  ];
+  expect(figures.map(({ text }) => text.replace(/\s/g, ' '))).toEqual(expected);
+});

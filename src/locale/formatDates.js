@@ -17,7 +17,9 @@ export function createDateFormat({ tag, clock24 }, t) {
     return `${padTwoDigits(clock.getUTCHours())}:${padTwoDigits(clock.getUTCMinutes())}`;
   }
 
-  const time = clock24 ? time24 : createDateStyle({ hour: 'numeric', minute: '2-digit', hour12: true });
+  const time12 = createDateStyle({ hour: 'numeric', minute: '2-digit', hour12: true });
+  // A line must not break between a time and its PM.
+  const time = clock24 ? time24 : (...moment) => time12(...moment).replace(/\s/g, '\u00a0');
   const wholeHour = clock24
     ? (instant) => time24(instant).slice(0, 2)
     : createDateStyle({ hour: 'numeric', hour12: true });

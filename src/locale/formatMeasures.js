@@ -15,7 +15,6 @@ const DASH = '–';
 const MINUS = '−';
 const NO_BREAK = '\u00a0';
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
-const MM_IN_INCH = 25.4;
 const LONGEST_IN_SECONDS = 100;
 
 /** 4:58, or 1:02:03. It rounds first, so there is never a 4:60. */
@@ -26,11 +25,10 @@ function writeClockTime(seconds) {
   return `${lead}:${padTwoDigits(whole % 60)}`;
 }
 
-export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark }, t) {
+export function createMeasureFormat({ distanceUnit, poolUnit, rainUnit, temperatureUnit, decimalMark }, t) {
   const inMiles = distanceUnit === 'mi';
   const unitM = METRES_IN[distanceUnit];
   const heightUnit = inMiles ? 'ft' : 'm';
-  const poolUnit = inMiles ? 'yd' : 'm';
   const symbols = t('units:symbol', { returnObjects: true });
 
   function number(value, digits = 0) {
@@ -119,16 +117,24 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
   /** Pace or speed, whichever the sport shows. */
   function tempo(metresPerSecond, sport) {
     const { inPool, showsPace } = getSportTraits(sport);
-    if (inPool) return timePer(poolSplitM / metresPerSecond, inMiles ? 'per100yd' : 'per100m');
+    if (inPool) return timePer(poolSplitM / metresPerSecond, `per100${poolUnit}`);
     return showsPace ? pace(METRES_IN.km / metresPerSecond) : speed(metresPerSecond);
+  }
+
+  /** The unit in which a metric other than tempo is shown, and the factor from its recorded value. */
+  function getMetricScale(name) {
+    const { unit, imperialUnit } = METRIC_TRAITS[name];
+    return inMiles && imperialUnit
+      ? { unit: imperialUnit, factor: METRES_IN[unit] / METRES_IN[imperialUnit] }
+      : { unit, factor: 1 };
   }
 
   /** @param {import('@/domain/metrics').Metric} name */
   function metric(name, value, sport) {
-    const { kind, unit, digits } = METRIC_TRAITS[name];
+    const { kind, digits } = METRIC_TRAITS[name];
     if (kind === 'tempo') return tempo(value, sport);
-    if (kind === 'length') return inUnit(value, heightUnit, digits);
-    return amount(value, getSportTraits(sport).metricWords[name]?.unit ?? unit, digits);
+    const { unit, factor } = getMetricScale(name);
+    return amount((value ?? NaN) * factor, getSportTraits(sport).metricWords[name]?.unit ?? unit, digits);
   }
 
   function temperature(celsius) {
@@ -159,6 +165,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     /** The unit of a sport's distances, a key of `METRES_IN` */
     getDistanceUnit,
     heightUnit,
+    getMetricScale,
     number,
     shortNumber,
     /** A value that is already in `unit`, a key of `units:symbol` */
@@ -182,7 +189,7 @@ export function createMeasureFormat({ distanceUnit, temperatureUnit, decimalMark
     wind: (metresPerSecond) => amount(metresPerSecond, 'mps', 1),
     /** The same wind in whole km/h or mph */
     windSpeed: speedTo(0),
-    rain: (mm) => (inMiles ? amount((mm ?? NaN) / MM_IN_INCH, 'in', 2) : amount(mm, 'mm', 1)),
+    rain: (mm) => inUnit((mm ?? NaN) * METRES_IN.mm, rainUnit, rainUnit === 'in' ? 2 : 1),
     /** Takes a share from 0 to 1 */
     percent,
     compass,

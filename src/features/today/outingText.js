@@ -14,8 +14,7 @@ const SHORTEST_IN_HOURS_MIN = 120;
 const joinSentences = (sentences) => sentences.filter(Boolean).join(' ');
 const nameDay = (isTomorrow) => (isTomorrow ? 'tomorrow' : 'today');
 
-/** A line may break at the dash, but never inside "3:15 PM". */
-export const formatRange = ({ start, end }) => currentFormat().timeRange(start, end).replace(/ /g, '\u00a0');
+export const formatRange = ({ start, end }) => currentFormat().timeRange(start, end);
 
 export function describeLength(minutes) {
   const format = currentFormat();

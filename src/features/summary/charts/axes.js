@@ -29,7 +29,7 @@ function getConversion(metric, sport, format) {
   }
   const { kind } = METRIC_TRAITS[metric];
   if (kind === 'tempo') return scaled(3600 / format.unitM);
-  return scaled(kind === 'length' ? 1 / METRES_IN[format.heightUnit] : 1);
+  return scaled(format.getMetricScale(metric).factor);
 }
 
 /**

@@ -57,7 +57,6 @@ export const WorkoutSections = memo(function WorkoutSections({
       {hasOnlyTotals && !routeNeedsConsent && <QuietNote icon="pulse" text={t('summary:note.totalsOnly')} />}
       <RouteCard
         weather={weather}
-        hours={hours}
         detail={detail}
         selection={selection}
         onOpen={() => navigation.navigate('Route', { id, selection })}
