@@ -3,15 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/controls/Tappable';
+import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, ink, space } from '@/shared/theme';
 
 export const TAB_BAR_ROW = 60;
+/** On a narrower screen a long label takes room from the short ones. */
+const ROOM_FOR_EQUAL_TABS = 360;
 
 const ICONS = { Summary: 'pulse', List: 'list', Records: 'medal', Today: 'sun', Plans: 'bars' };
 
 /** The five tabs. It leaves the whole screen to whatever a tab has opened on top of its first screen. */
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  const { width } = useLayoutMetrics();
   if (state.routes[state.index].state?.index > 0) return null;
 
   return (
@@ -25,7 +29,7 @@ export function TabBar({ state, navigation, insets }) {
             role="tab"
             aria-selected={chosen}
             testID={`tab-${route.name}`}
-            style={[styles.tab, chosen && styles.chosen]}
+            style={[styles.tab, width >= ROOM_FOR_EQUAL_TABS && styles.equal, chosen && styles.chosen]}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: route.key });
               if (!chosen) navigation.navigate(route.name);
@@ -55,5 +59,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 2,
     borderColor: 'transparent',
   },
+  equal: { flexBasis: 0 },
   chosen: { borderColor: amber.line },
 });
