@@ -31,6 +31,7 @@ export function ImportFilesSheet() {
   return (
     <BottomSheet
       visible={visible}
+      step={step === 'asking' ? question.id : step}
       title={getTitle(state, t)}
       footer={step === 'result' && <ActionButton label={t('common:done')} onPress={close} />}
       onClose={close}
