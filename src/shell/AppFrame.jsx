@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ExportFilesSheet } from '@/features/data/components/ExportFilesSheet';
 import { ImportFilesSheet } from '@/features/data/components/ImportFilesSheet';
+import { Deferred } from '@/shared/components/layout/Deferred';
 import { TapShield } from '@/shared/doubleTap/TapShield';
 import { noteTap } from '@/shared/doubleTap/tapShieldStore';
 import { ground, COLUMN_WIDTH } from '@/shared/theme';
@@ -32,9 +33,15 @@ export function AppFrame({ services }) {
       <View style={styles.window} {...TAP_LISTENER}>
         <View role="main" style={styles.column}>
           <RootNavigator />
-          <NoticeBar />
-          <ImportFilesSheet />
-          <ExportFilesSheet />
+          <Deferred
+            render={() => (
+              <>
+                <NoticeBar />
+                <ImportFilesSheet />
+                <ExportFilesSheet />
+              </>
+            )}
+          />
         </View>
         <TapShield />
       </View>

@@ -29,8 +29,8 @@ function PageContent({ entry, position, isOldest, isShown, marked, onMark, onTur
   const isViewed = useIsViewed() && isShown;
   const { status, detail, routeNeedsConsent, retry } = useWorkoutDetail(entry, isViewed);
   const weather = useWorkoutWeather(entry, detail, isViewed);
-  // What arrives later is drawn in slices, so that a swipe goes on meanwhile.
-  const drawnDetail = useDeferredValue(detail);
+  // The figures show first. The rest is drawn in slices, so that a swipe goes on meanwhile.
+  const drawnDetail = useDeferredValue(detail, null);
   const drawnWeather = useDeferredValue(weather);
   const isWaiting = !drawnDetail && status !== 'failed';
   const scroller = useRef(null);
@@ -69,7 +69,7 @@ function PageContent({ entry, position, isOldest, isShown, marked, onMark, onTur
           {weather.hours && <RouteCard detail={null} weather={weather} />}
         </>
       )}
-      {isWaiting && <Spinner />}
+      {isWaiting && !detail && <Spinner />}
       {drawnDetail && (
         // An opened kilometre means nothing once the splits are miles.
         <ErrorBoundary key={unitM}>

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { Deferred } from '@/shared/components/layout/Deferred';
 import { ScreenFrame } from '@/shared/components/layout/ScreenFrame';
 import { useOnForeground } from '@/shared/hooks/useOnForeground';
 import { standsFor } from '@/state/workouts/entries';
@@ -42,11 +43,15 @@ export function SummaryScreen({ navigation }) {
         )}
       />
       <ImportProgress />
-      <WorkoutSheets
-        entry={sheetEntry ?? entries[index]}
-        sheet={sheetEntry ? opened.sheet : null}
-        onOpen={openSheet}
-        onClose={() => setOpened(null)}
+      <Deferred
+        render={() => (
+          <WorkoutSheets
+            entry={sheetEntry ?? entries[index]}
+            sheet={sheetEntry ? opened.sheet : null}
+            onOpen={openSheet}
+            onClose={() => setOpened(null)}
+          />
+        )}
       />
     </ScreenFrame>
   );
