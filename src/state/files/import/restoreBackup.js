@@ -21,7 +21,7 @@ import { getSourceIdFromName, isRouteName } from '../keptBytes';
 import { listWantedIds } from '../reconcileImports';
 import { createFileBatch } from './fileBatch';
 
-async function readJson(entry, parse) {
+async function parseEntry(entry, parse) {
   const bytes = await entry.read();
   try {
     return parse(decodeJson(bytes));
@@ -104,7 +104,7 @@ export async function restoreBackup(
     result = { added: 0, known: 0, plans: 0, skipped: [] },
   } = {},
 ) {
-  const manifest = await readJson(
+  const manifest = await parseEntry(
     entries.find(({ name }) => name === MANIFEST_NAME),
     parseManifest,
   );
@@ -130,7 +130,7 @@ export async function restoreBackup(
   const weather = {};
   for (const entry of inFolder(WEATHER_FOLDER)) {
     const parse = (value) => v.parse(WeatherById, value);
-    await attempt(entry.name, async () => Object.assign(weather, await readJson(entry, parse)));
+    await attempt(entry.name, async () => Object.assign(weather, await parseEntry(entry, parse)));
   }
   await applyRestoredWeather(services, weather);
   await getBackupStatusStore(services).getState().markBackedUp(restoredIds);
