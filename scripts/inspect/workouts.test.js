@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { zipSync } from 'fflate';
 import { DISTANCE_KEYS } from '@/domain/records/distances';
+import { writeTcx } from '@/domain/tcx/writeTcx';
 import { fitOf } from '@test/fitFiles';
 import { describeWithOutsideFiles, outsidePath } from '@test/outsideFiles';
 import { buildRecording } from '@test/recordings';
@@ -39,6 +40,10 @@ test('prints workouts, newest first, with their splits and records, and a file g
     hrAvg: expect.closeTo(150),
     bearingDeg: 0,
     windComponentMs: 4,
+    climbM: 0,
+    inVehicle: false,
+    lostS: 0,
+    causesS: { hill: 0, wind: 0, walking: 0, standing: 0 },
   });
   expect(workouts).toEqual([
     expect.objectContaining({ start: '2026-05-11T07:00:00.000Z', avgHr: null }),
@@ -56,6 +61,11 @@ test('prints workouts, newest first, with their splits and records, and a file g
       bestSeconds: { '1k': expect.closeTo(300, 1), '2k': expect.closeTo(600, 1) },
       isDuplicate: false,
       hasMedal: true,
+      title: null,
+      halvesS: [375, 375].map((seconds) => expect.closeTo(seconds, 1)),
+      walkedS: 0,
+      stoodS: 0,
+      intervals: null,
       splits: [split(1000, 300), split(1000, 300), split(500, 150)],
     },
   ]);
@@ -67,6 +77,38 @@ test('prints workouts, newest first, with their splits and records, and a file g
     seconds: expect.closeTo(400, 1),
     workoutId: workouts[0].id,
     startOffsetM: expect.any(Number),
+  });
+});
+
+test('prints what a stop cost, a gain as negative, and the reps of intervals', async () => {
+  const legs = [
+    { distanceM: 1500 },
+    { seconds: 40, speedMs: 0 },
+    { distanceM: 1500 },
+    { distanceM: 1000, paceS: 270, gradient: -0.01 },
+  ];
+  const rep = [
+    { distanceM: 400, paceS: 225 },
+    { distanceM: 200, paceS: 450 },
+  ];
+  const reps = buildRecording({ legs: [...rep, ...rep, rep[0]], lapPerLeg: true, start: NEXT_DAY.start });
+  const [intervals, stopped] = reportOn(
+    saved('stop.tcx', tcxOf(buildRecording({ legs }))),
+    saved('reps.tcx', await writeTcx(reps, { unitM: 1000 })),
+  ).workouts;
+  expect(stopped).toMatchObject({ stoodS: 40, walkedS: 0, intervals: null });
+  expect(stopped.splits[1]).toMatchObject({
+    lostS: 40,
+    causesS: { hill: 0, wind: 0, walking: 0, standing: 40 },
+  });
+  expect(stopped.splits[3]).toMatchObject({
+    climbM: expect.closeTo(-10, 0),
+    lostS: -30,
+    causesS: { hill: -15 },
+  });
+  expect(intervals.intervals).toEqual({
+    by: 'distance',
+    reps: Array(3).fill({ distanceM: 400, seconds: 90 }),
   });
 });
 

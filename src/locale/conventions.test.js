@@ -14,8 +14,8 @@ test.each([
   expect(conventionsOf(...tags).language).toBe(language);
 });
 
-test('en-GB has miles and °C', () => {
-  const expected = { distanceUnit: 'mi', temperatureUnit: 'C' };
+test('en-GB has miles and °C, metres in the pool and millimetres of rain', () => {
+  const expected = { distanceUnit: 'mi', poolUnit: 'm', rainUnit: 'mm', temperatureUnit: 'C' };
   expect(conventionsOf('en-GB')).toMatchObject(expected);
   expect(resolveConventions([deviceLocale('en-GB', { measurementSystem: 'uk' })])).toMatchObject(expected);
 });
@@ -34,10 +34,26 @@ test('each of the device’s own settings beats its region', () => {
     language: 'en',
     tag: 'en-US',
     distanceUnit: 'km',
+    poolUnit: 'm',
+    rainUnit: 'mm',
     temperatureUnit: 'C',
     clock24: true,
     decimalMark: ',',
+    firstWeekday: 0,
   });
+});
+
+test.each([
+  ['en-US', undefined, 0],
+  ['es-MX', { firstWeekday: null }, 0],
+  ['de-DE', undefined, 1],
+  ['ar-EG', undefined, 6],
+  ['en', undefined, 1],
+  ['en-US', { firstWeekday: 2 }, 1],
+  ['nl-NL', { firstWeekday: 1 }, 0],
+  ['en-US-u-fw-sat-mu-celsius', { firstWeekday: 1 }, 6],
+])('in %s with the calendar %j, the week starts on day %i', (tag, calendar, day) => {
+  expect(resolveConventions([deviceLocale(tag)], calendar).firstWeekday).toBe(day);
 });
 
 test.each([

@@ -1,3 +1,5 @@
+import { getSportTraits } from '../sports';
+
 /** Metres by distance key. */
 export const RECORD_METRES = {
   '1k': 1000,
@@ -14,5 +16,18 @@ export const RECORD_METRES = {
   '50k': 50_000,
 };
 
+/**
+ * The part of its workout that a medal or a record was set on.
+ * @returns {import('../workout/shapes').Selection}
+ */
+export const getRecordStretch = ({ distanceKey, startOffsetM }) => ({
+  fromM: startOffsetM,
+  toM: startOffsetM + RECORD_METRES[distanceKey],
+});
+
 /** From the shortest to the longest. */
 export const DISTANCE_KEYS = Object.keys(RECORD_METRES);
+
+/** Whether a distance goes by the name of a race. Only on foot are there marathons: a ride has 42.2 km. */
+export const hasRaceName = (distanceKey, sport) =>
+  getSportTraits(sport).onFoot && (distanceKey === 'half' || distanceKey === 'marathon');

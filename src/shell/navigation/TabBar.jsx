@@ -7,6 +7,8 @@ import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, ink, space } from '@/shared/theme';
 
 export const TAB_BAR_ROW = 60;
+/** On a narrower screen a long label takes room from the short ones. */
+const ROOM_FOR_EQUAL_TABS = 360;
 
 const ICONS = { Summary: 'pulse', List: 'list', Records: 'medal', Today: 'sun', Plans: 'bars' };
 
@@ -27,14 +29,14 @@ export function TabBar({ state, navigation, insets }) {
             role="tab"
             aria-selected={chosen}
             testID={`tab-${route.name}`}
-            style={[styles.tab, chosen && styles.chosen]}
+            style={[styles.tab, width >= ROOM_FOR_EQUAL_TABS && styles.equal, chosen && styles.chosen]}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: route.key });
               if (!chosen) navigation.navigate(route.name);
             }}
           >
             <Icon name={ICONS[route.name]} color={color} />
-            <AppText variant="tabLabel" color={color} style={width >= 360 && styles.capitals}>
+            <AppText variant="tabLabel" color={color}>
               {t(`common:tab.${route.name}`)}
             </AppText>
           </Tappable>
@@ -57,6 +59,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 2,
     borderColor: 'transparent',
   },
+  equal: { flexBasis: 0 },
   chosen: { borderColor: amber.line },
-  capitals: { textTransform: 'uppercase', letterSpacing: 0.6 },
 });
