@@ -89,7 +89,11 @@ test('several files open from the blocker, and each that does not says why', asy
 
 test('the sport of a file that names none is chosen by keyboard, and remembered', async ({ page }) => {
   await page.goto('/?scenario=empty');
-  await openByButton(page, gpxUpload('route.gpx', { sport: null }));
+  // Without a title, the sport is the heading.
+  const untitled = gpxUpload('', { sport: null })
+    .buffer.toString()
+    .replace(/<name>.*<\/name>/, '');
+  await openByButton(page, asUpload('route.gpx', untitled));
   await page.getByRole('button', { name: 'Walking' }).press('Enter');
   await expect(shownWorkout(page).getByRole('heading', { name: 'Walk' })).toBeVisible();
   await page.reload();
