@@ -33,7 +33,6 @@ export function ImportFilesSheet() {
       visible={visible}
       step={step === 'asking' ? question.id : step}
       title={getTitle(state, t)}
-      footer={step === 'result' && <ActionButton label={t('common:done')} onPress={close} />}
       onClose={close}
     >
       {step === 'opening' && (
@@ -43,7 +42,12 @@ export function ImportFilesSheet() {
         </>
       )}
       {step === 'asking' && <Question key={question.id} question={question} onAnswer={answer} />}
-      {step === 'result' && <ImportResult result={result} />}
+      {step === 'result' && (
+        <>
+          <ImportResult result={result} />
+          <ActionButton label={t('common:done')} onPress={close} />
+        </>
+      )}
     </BottomSheet>
   );
 }
