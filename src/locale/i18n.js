@@ -34,7 +34,7 @@ export async function applyConventions(conventions) {
     });
   }
   for (const [namespace, words] of Object.entries(catalogue)) {
-    i18n.addResourceBundle(language, namespace, words);
+    i18n.addResourceBundle(language, namespace, words, false, false, { skipCopy: true });
   }
   await i18n.changeLanguage(language);
   localeStore.setState({ format: createFormat(conventions, i18n.getFixedT(language)) });

@@ -3,6 +3,9 @@ import { announceWrite, lastWriteArrives, watchOtherWindows, withLock } from './
 import { migrateValue, SCHEMA_VERSION } from './migrations';
 import { wrapStorageErrors, StorageError } from './StorageError';
 
+/** Android would store a longer row, and then fail to read it. */
+const MAX_ROW_BYTES = 2_000_000;
+
 /**
  * @template Value
  * @typedef {object} Row Every call rejects with a StorageError rather than guess.
@@ -30,7 +33,9 @@ export function openJsonRows(backend, space) {
     );
   }
 
-  function writeText(name, text) {
+  async function writeText(name, text) {
+    if (text?.length > MAX_ROW_BYTES / 3 && new TextEncoder().encode(text).length > MAX_ROW_BYTES)
+      throw new StorageError('unwritable');
     const write = () => (text === null ? backend.removeItem(name) : backend.setItem(name, text));
     return wrapStorageErrors('unwritable', () => write().catch(() => dropDetails().then(write)));
   }

@@ -1,7 +1,7 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { createTimeSlicer, FILE_SLICE_MS } from '@/lib/scheduling';
 import { assembleRecording } from './assembleRecording';
 import { FileError, refuseIfTooLarge } from './FileError';
+import { createSourceId } from './sourceId';
 
 const MAX_SOURCE_NAME = 80;
 
@@ -15,12 +15,6 @@ async function readActivities(bytes, pause) {
   if (isFit(bytes)) return (await import('./fit/readFit')).readFit(bytes, pause);
   if (isWatchRun(bytes)) return (await import('./watchRun/readWatchRun')).readWatchRun(bytes);
   return (await import('./xml/readXml')).readXml(bytes, pause);
-}
-
-/** The same for the same bytes, under any name and on any device. */
-async function createSourceId(bytes) {
-  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes), 0, 10);
-  return `file-${Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('')}`;
 }
 
 /**
