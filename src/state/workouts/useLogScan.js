@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useLogbook } from './logbook';
 import { scanInSlices } from './scanInSlices';
 
@@ -16,7 +16,9 @@ export function useLogScan(createScan) {
   useEffect(() => {
     if (!entries) return;
     let isCurrent = true;
-    scanInSlices(createScan(), entries, () => isCurrent).then((found) => isCurrent && setAnswer(found));
+    // As a transition, the answer is drawn in slices too.
+    const show = (found) => isCurrent && startTransition(() => setAnswer(found));
+    scanInSlices(createScan(), entries, () => isCurrent).then(show);
     return () => void (isCurrent = false);
   }, [createScan, entries]);
 

@@ -1,5 +1,5 @@
 import { group } from 'd3-array';
-import { memo, useMemo, useRef } from 'react';
+import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { splitMonthNumber } from '@/domain/log/calendar';
@@ -10,6 +10,9 @@ import { BottomSheet } from '@/shared/components/sheets/BottomSheet';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, corner, ground, ink, space, TOUCH_TARGET } from '@/shared/theme';
+
+/** These show at once, and the rest follow in slices. */
+const FIRST_YEARS = 4;
 
 /**
  * Every year with its months, so that any month is one tap away. It opens at the year of `current`.
@@ -28,6 +31,7 @@ export function MonthPicker({ months, current, onPick, onClose }) {
 const Years = memo(function Years({ months, current, scroll, onPick }) {
   const format = useFormat();
   const { room } = useLayoutMetrics();
+  const shownYears = useDeferredValue(Infinity, FIRST_YEARS);
   const names = useMemo(() => listShortMonthNames(format.conventions.tag), [format]);
   const cell = { width: `${100 / (room >= 320 ? 6 : room >= 220 ? 4 : 3) - 0.01}%` };
   const years = group(
@@ -38,7 +42,7 @@ const Years = memo(function Years({ months, current, scroll, onPick }) {
   const scrollToYear = ({ nativeEvent }) =>
     scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
 
-  return [...years].map(([year, byIndex]) => (
+  return [...years].slice(0, shownYears).map(([year, byIndex]) => (
     <View key={year} onLayout={year === splitMonthNumber(current).year ? scrollToYear : undefined}>
       <AppText variant="statement" role="heading" aria-level={3} style={styles.year}>
         {year}
