@@ -27,7 +27,7 @@ test('two tabs keep, and show, each other’s changes', async ({ context }) => {
   await expect.poll(() => storedIn(one, 'two-runs', 'choices').then(Object.keys)).toHaveLength(2);
 
   await Promise.all(tabs.map((tab) => openTab(tab, 'List')));
-  await one.getByText('Favourites', { exact: true }).tap();
+  await one.getByRole('checkbox', { name: 'Favourites' }).tap();
   await expect(other.getByTestId('workout-row')).toHaveCount(2);
   await other.getByText('Cycling', { exact: true }).tap();
   await expect(one.getByText('No workout matches these filters')).toBeVisible();

@@ -1,3 +1,6 @@
+import { packRoutePoints } from '@/domain/log/routePoints';
+import { createSameRouteScan } from '@/domain/log/sameRoute';
+import { runScan } from '@/domain/log/scan';
 import { byStart } from '@/domain/records/dateOrder';
 import { DISTANCE_KEYS } from '@/domain/records/distances';
 import { findRecordEfforts } from '@/domain/records/recordEfforts';
@@ -72,6 +75,7 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
     const hours = wind && [{ hour: new Date(summary.start).toISOString(), ...wind }];
     const detail = buildDetail(analysis);
     byId.set(summary.id, {
+      routePoints: packRoutePoints(analysis),
       ...summary,
       avgCadence: detail.overviews.cadence?.average,
       endsEarly: recording.endsEarly === true,
@@ -91,6 +95,7 @@ export async function buildWorkoutReport(recordings, { unitM, wind }) {
       bestSeconds: Object.fromEntries(workout.efforts.map(([seconds], k) => [DISTANCE_KEYS[k], seconds])),
       isDuplicate: originalOf.has(workout.id),
       hasMedal: medals.has(workout.id),
+      sameRouteAs: runScan(createSameRouteScan(workout), workouts)?.others.map(({ id }) => id) ?? [],
       ...workout.story,
     })),
     records: records.map((record) => pick(record, RECORD_FIELDS)),

@@ -61,6 +61,7 @@ test('prints workouts, newest first, with their splits and records, and a file g
       bestSeconds: { '1k': expect.closeTo(300, 1), '2k': expect.closeTo(600, 1) },
       isDuplicate: false,
       hasMedal: true,
+      sameRouteAs: [],
       title: null,
       halvesS: [375, 375].map((seconds) => expect.closeTo(seconds, 1)),
       walkedS: 0,

@@ -50,7 +50,7 @@ test('later openings read only what is new, and leave other entries as they are'
   const phone = newPhone([runOn(2), runOn(3)]);
   await openApp(phone);
   phone.health.getSamples.mockClear();
-  const app = await startApp(phone);
+  const app = await openApp(phone);
   const before = app.entry('run-2');
   phone.health.put(runOn(1));
   await app.logbook().refresh();

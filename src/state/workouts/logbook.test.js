@@ -15,7 +15,9 @@ test('a launch shows the newest workouts and the first page from one small read'
   const app = await startApp(phone);
 
   expect(app.logbook()).toMatchObject({ status: 'ready', complete: false, access: 'granted' });
-  expect(app.logbook().entries).toEqual(entries.slice(0, 3));
+  expect(app.logbook().entries).toEqual(
+    entries.slice(0, 3).map((entry) => ({ ...entry, routePoints: null })),
+  );
   expect(getDetailStore(app.services).getState().peek(entries[0]).detail.distanceM).toBeCloseTo(5000);
   expect(reads.mock.calls.flat().sort()).toEqual(['user/head', 'user/settings']);
   expect(phone.health.getAccess).not.toHaveBeenCalled();

@@ -47,7 +47,7 @@ export const WorkoutSections = memo(function WorkoutSections({
 
   return (
     <>
-      <StoryCard detail={detail} hours={hours} splits={splits} picked={picked} onPick={pick} />
+      <StoryCard entry={entry} detail={detail} hours={hours} splits={splits} picked={picked} onPick={pick} />
       {intervals && <RepsCard detail={detail} intervals={intervals} picked={picked} onPick={pick} />}
       {routeNeedsConsent && (
         <QuietNote icon="place" text={t('summary:note.routeConsent')}>

@@ -10,7 +10,7 @@ import { describeMedals } from './describeMedals';
 export function MarkedStretch({ entry, marked, onClear }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const medal = describeMedals(entry.medals, format, t).find(
+  const medal = describeMedals(entry, format, t).find(
     ({ stretch }) => stretch.fromM === marked.fromM && stretch.toM === marked.toM,
   );
   const [from, to] = [marked.fromM, marked.toM].map((metres) => format.distance(metres, entry.sport));

@@ -12,11 +12,11 @@ import { amber, space } from '@/shared/theme';
 import { describeMedals } from './describeMedals';
 
 /** The workout's proudest medal. It opens a sheet with all of them, where a tap marks a medal's stretch. */
-export function MedalChip({ medals, onMark }) {
+export function MedalChip({ entry, onMark }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
-  const described = describeMedals(medals, format, t);
+  const described = describeMedals(entry, format, t);
   const names = described.map(({ name }) => name);
 
   function mark(stretch) {

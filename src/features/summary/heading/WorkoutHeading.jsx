@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { wallClock } from '@/domain/measures';
+import { toInlineText } from '@/locale/inlineText';
 import { nameWorkout } from '@/locale/nameWorkout';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
@@ -28,8 +29,10 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu, onMark }) {
   const name = nameWorkout(entry, t);
 
   const origin = [
+    // A title takes the sport's place as the name.
+    entry.title && t(`common:workout.${entry.sport}`),
     format.time(start, utcOffsetMin),
-    entry.sample ? t('common:sampleWorkouts') : entry.sourceName,
+    entry.sample ? t('common:sampleWorkouts') : toInlineText(entry.sourceName),
     entry.leftOut && t('summary:leftOut'),
   ];
 
@@ -65,7 +68,7 @@ export function WorkoutHeading({ entry, onNewer, onOlder, onMenu, onMark }) {
             </AccessibleGroup>
           )}
         </View>
-        {entry.medals.length > 0 && <MedalChip medals={entry.medals} onMark={onMark} />}
+        {entry.medals.length > 0 && <MedalChip entry={entry} onMark={onMark} />}
       </View>
     </View>
   );

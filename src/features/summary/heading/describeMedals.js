@@ -1,4 +1,4 @@
-import { getRecordStretch, RECORD_METRES } from '@/domain/records/distances';
+import { getRecordStretch, hasRaceName, RECORD_METRES } from '@/domain/records/distances';
 
 const proudestFirst = (a, b) =>
   a.rank - b.rank || RECORD_METRES[b.distanceKey] - RECORD_METRES[a.distanceKey];
@@ -11,15 +11,14 @@ function wordMargin({ rank, marginS }, format, t, form) {
 
 /**
  * Medals in words, the proudest first.
- * @param {import('@/domain/records/standings').Medal[]} medals
+ * @param {import('@/state/workouts/entries').Entry} entry
  */
-export function describeMedals(medals, format, t) {
+export function describeMedals({ medals, sport }, format, t) {
   return [...medals].sort(proudestFirst).map((medal) => {
     const { distanceKey, rank } = medal;
-    const isNamed = distanceKey === 'half' || distanceKey === 'marathon';
-    const distance = isNamed
+    const distance = hasRaceName(distanceKey, sport)
       ? t(`summary:medal.distance.${distanceKey}`)
-      : format.roundDistance(RECORD_METRES[distanceKey], 'km').text;
+      : format.roundDistance(RECORD_METRES[distanceKey], 'km', 1).text;
     const name = t(`summary:medal.rank${rank}`, { distance });
     const time = format.duration(medal.seconds);
     return {

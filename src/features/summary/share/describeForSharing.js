@@ -13,7 +13,7 @@ function wordWeather(hour, format, t) {
 /** What the picture and the text both say. It names no place, and no source, whose name may be the user's own. */
 export function describeForSharing({ entry, detail, hours }, format, t) {
   const { start, utcOffsetMin } = entry;
-  const [medal] = describeMedals(entry.medals, format, t);
+  const [medal] = describeMedals(entry, format, t);
   return {
     name: nameWorkout(entry, t),
     when: joinParts([format.shortDayInYear(start, utcOffsetMin), format.time(start, utcOffsetMin)]),

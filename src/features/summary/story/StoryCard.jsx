@@ -10,19 +10,25 @@ import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber, ground, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
+import { SameRouteFact } from '../sameRoute/SameRouteFact';
+import { useSameRoute } from '../sameRoute/useSameRoute';
 import { pickRow } from '../splits/splitTables';
 import { findStory, wordStory } from './storyText';
 
 /** How the workout went. A fact about a place picks it out on the route, the table and the charts. */
-export function StoryCard({ detail, hours, splits, picked, onPick }) {
+export function StoryCard({ entry, detail, hours, splits, picked, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { facts, shown, heard } = useMemo(() => {
+  const routeHistory = useSameRoute(entry);
+  const { told, shown, heard } = useMemo(() => {
     const story = findStory(detail, hours, splits);
     const word = (form) => wordStory(story, splits, form, format, t);
-    return { facts: story.facts, shown: word('text'), heard: word('spoken') };
+    return { told: story.facts, shown: word('text'), heard: word('spoken') };
   }, [detail, hours, splits, format, t]);
-  if (!shown.headline && facts.length === 0) return null;
+  if (!shown.headline && told.length === 0 && !routeHistory) return null;
+  // The route's line is one of the card's three.
+  const facts = routeHistory ? told.slice(0, 2) : told;
+  const getRowStyle = (k) => [styles.fact, (k > 0 || shown.headline) && styles.ruled];
 
   const isPicked = (fact) => picked?.of === 'facts' && picked.index === fact.kind;
   function pick(fact) {
@@ -46,7 +52,7 @@ export function StoryCard({ detail, hours, splits, picked, onPick }) {
       )}
       {facts.map((fact, k) => {
         const label = heard.facts[k].sentence ?? heard.facts[k].label;
-        const style = [styles.fact, (k > 0 || shown.headline) && styles.ruled];
+        const style = getRowStyle(k);
         const words = <FactWords {...shown.facts[k]} />;
         return fact.place ? (
           <Tappable
@@ -65,6 +71,9 @@ export function StoryCard({ detail, hours, splits, picked, onPick }) {
           </AccessibleGroup>
         );
       })}
+      {routeHistory && (
+        <SameRouteFact entry={entry} history={routeHistory} style={getRowStyle(facts.length)} />
+      )}
     </Card>
   );
 }
