@@ -24,4 +24,7 @@ module.exports = async ({ page, look, word }) => {
   await shown.getByTestId('older-workout').tap();
   await shown.getByRole('button', { name: word('story:splits.later') }).tap();
   await lookAt('ride', 'split-28');
+
+  await page.goto('/?scenario=guided-run');
+  await lookAt('guided', 'rep-5');
 };

@@ -1,15 +1,17 @@
 import { extent, sum } from 'd3-array';
+import { sameJson } from '@/lib/sameJson';
 import { clamp, METRES_IN } from '../measures';
 import { getSportTraits } from '../sports';
 import { findMedian } from '../workout/columns';
-import { intervalsFor, measured, notAfterLast, timed, times } from './classics';
+import { nameGoal } from '../workout/story/repSize';
+import { intervalsFor, measured, notAfterLast, timed, times, untilTap } from './classics';
 import { fitsIn, shortenUntil } from './names';
 import { groupNeighbours, listBlocks } from './sets';
 import { NO_TARGET } from './shapes';
 import { KMH_IN_MPS } from './targets';
 import { LIMITS } from './validate';
 
-/** @typedef {{distanceM: number | null, seconds: number}} Stretch */
+/** @typedef {{distanceM: number | null, seconds: number, step?: import('./shapes').LapStep}} Stretch */
 
 /** Up to each amount, the step that a coach rounds it to. */
 const STEPS = {
@@ -85,15 +87,46 @@ function buildTarget(reps, sport) {
   return isPossible ? { targetKind, targetLow, targetHigh } : NO_TARGET;
 }
 
+function repeatWork(work, count, following) {
+  const repeats = Math.min(count, LIMITS.repeats);
+  const recoveries = following.filter(Boolean);
+  if (recoveries.length === 0) return times(repeats, work);
+  const recovery = buildBlock('recovery', recoveries);
+  return times(repeats, work, recoveries.length < repeats ? notAfterLast(recovery) : recovery);
+}
+
 function buildSet(reps, recoveries, sport, by, size) {
   const target = buildTarget(reps, sport);
   const work = size
     ? buildNamedWork(size, target)
     : buildBlock('work', reps, target, reps.every(hasDistance) ? by : 'time');
-  const repeats = Math.min(reps.length, LIMITS.repeats);
-  if (recoveries.length === 0) return times(repeats, work);
-  const recovery = buildBlock('recovery', recoveries);
-  return times(repeats, work, recoveries.length < repeats ? notAfterLast(recovery) : recovery);
+  return repeatWork(work, reps.length, recoveries);
+}
+
+function restoreTarget({ kind, low, high }) {
+  const openEnd = low === null ? 'low' : high === null && 'high';
+  return {
+    targetKind: kind,
+    targetLow: low ?? LIMITS[kind].low,
+    targetHigh: high ?? LIMITS[kind].high,
+    ...(openEnd && { openEnd }),
+  };
+}
+
+/** A guided run's reps become what its plan asked of them, whatever came of it. */
+function buildGuidedSets(reps, recoveries) {
+  const asked = reps.map(({ step: { goal, target, label } }, index) => {
+    const band = target ? restoreTarget(target) : NO_TARGET;
+    const work = goal ? buildNamedWork(nameGoal(goal).size, band) : untilTap('work', band);
+    return { work: { ...work, ...(label && { label }) }, recovery: recoveries[index] };
+  });
+  return groupNeighbours(asked, (a, b) => sameJson(a.work, b.work)).map((run) =>
+    repeatWork(
+      run[0].work,
+      run.length,
+      run.map(({ recovery }) => recovery),
+    ),
+  );
 }
 
 /** Unlike reps become a set for each run of neighbours that round to the same length. */
@@ -103,6 +136,11 @@ function buildUnlikeSets(reps, recoveries, sport) {
     const [from, to] = [run[0].index, run.at(-1).index + 1];
     return buildSet(reps.slice(from, to), recoveries.slice(from, to), sport, run[0].measure);
   });
+}
+
+function buildSets({ sport, by, size, reps, recoveries }) {
+  if (reps.every((rep) => rep.step)) return buildGuidedSets(reps, recoveries);
+  return by ? [buildSet(reps, recoveries, sport, by, size)] : buildUnlikeSets(reps, recoveries, sport);
 }
 
 /**
@@ -116,14 +154,14 @@ function buildUnlikeSets(reps, recoveries, sport) {
  * @param {'time' | 'distance' | null} intervals.by What the reps are alike in
  * @param {{amount: number, unit: 's' | 'm' | 'mi'} | null} [intervals.size] What alike reps are called, if that is known
  * @param {Stretch[]} intervals.reps
- * @param {Stretch[]} intervals.recoveries Each follows the rep at its index
+ * @param {(Stretch | null)[]} intervals.recoveries Each follows the rep at its index
  * @returns {Omit<import('./shapes').Plan, 'id'> | null} Null without reps, or for a sport that has no plans
  */
 export function planFromIntervals({ sport, name, warmUp, coolDown, by, size, reps, recoveries }) {
   if (!getSportTraits(sport).plan || reps.length === 0) return null;
   const buildEnd = (kind, stretch) => (stretch?.seconds > 0 ? [times(1, buildBlock(kind, [stretch]))] : []);
   const [first, last] = [buildEnd('warmup', warmUp), buildEnd('cooldown', coolDown)];
-  const sets = by ? [buildSet(reps, recoveries, sport, by, size)] : buildUnlikeSets(reps, recoveries, sport);
+  const sets = buildSets({ sport, by, size, reps, recoveries });
   while (listBlocks([...first, ...sets, ...last]).length > LIMITS.blocks) sets.pop();
   return {
     ...intervalsFor(sport, ...first, ...sets, ...last),

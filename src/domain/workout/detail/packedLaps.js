@@ -20,6 +20,7 @@ import { toTenths } from './spans';
  * @property {number | null} hrPeak
  * @property {number | null} powerW
  * @property {number | null} cadence
+ * @property {import('../../plan/shapes').LapStep} [step] In a guided run. It is packed last, and only there
  */
 
 const FIELDS = [
@@ -62,13 +63,14 @@ function findPulseRange({ activeS, v }, fromS, toS) {
   return hrLow <= hrPeak && { hrLow: Math.round(hrLow), hrPeak: Math.round(hrPeak) };
 }
 
-/** Packs the workout's own laps for a WorkoutDetail. One lap says nothing, and is left out. */
+/** Packs the workout's own laps for a WorkoutDetail. One lap says nothing, unless a plan asked for it. */
 export function packLaps(analysis) {
   const { summary, track, clock, series } = analysis;
   const laps = analysis.laps
-    .filter((lap) => lap.endS - lap.startS >= SHORTEST_LAP_S && Number.isFinite(lap.startS))
+    .filter((lap) => (lap.step || lap.endS - lap.startS >= SHORTEST_LAP_S) && Number.isFinite(lap.startS))
     .sort((a, b) => a.startS - b.startS);
-  if (laps.length < 2 || laps.length > MOST_LAPS) return [];
+  const isGuided = laps.some((lap) => lap.step);
+  if (!isGuided && (laps.length < 2 || laps.length > MOST_LAPS)) return [];
 
   const edgesS = clock.activeTimes(
     laps.flatMap((lap, k) => [lap.startS, Math.min(lap.endS, laps[k + 1]?.startS ?? Infinity)]),
@@ -97,7 +99,8 @@ export function packLaps(analysis) {
       powerW: Math.round(power?.[from]) || null,
       cadence: Math.round(cadence?.[from]) || null,
     };
-    return FIELDS.map((name) => measured[name] ?? null);
+    const packed = FIELDS.map((name) => measured[name] ?? null);
+    return lap.step ? [...packed, lap.step] : packed;
   });
 }
 
@@ -105,7 +108,8 @@ export function packLaps(analysis) {
 export const unpackLaps = memoiseByRef((detail) =>
   detail.laps.map((packed) => {
     const lap = Object.fromEntries(FIELDS.map((name, k) => [name, packed[k]]));
-    return { ...lap, rest: lap.rest === 1 };
+    const step = packed[FIELDS.length];
+    return { ...lap, rest: lap.rest === 1, ...(step && { step }) };
   }),
 );
 

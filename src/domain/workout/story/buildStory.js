@@ -1,24 +1,42 @@
 import { getSportTraits } from '@/domain/sports';
 import { findHeadwindStretches } from '../charts/headwindStretches';
-import { findRepsFact, findSlowSplitFact, findStopsFact, findVehicleFact, findWindFact } from './facts';
+import { unpackLaps } from '../detail/packedLaps';
+import {
+  findCutShortFact,
+  findRepsFact,
+  findSlowSplitFact,
+  findStopsFact,
+  findVehicleFact,
+  findWindFact,
+} from './facts';
+import { findSteadyLap } from './guidedReps';
 import { chooseRepMeasure, findIntervals } from './intervals';
 import { describePacing } from './pacing';
+import { countOnTarget, judgeRep } from './verdicts';
 
 /**
  * @typedef {object} Story
  * @property {import('./pacing').Pacing | {kind: 'intervals', measure: 'speedMs' | 'powerW',
- *   intervals: import('./intervals').Intervals} | null} headline
+ *   intervals: import('./intervals').Intervals, met: number, judged: number} | {kind: 'target',
+ *   lap: import('../detail/packedLaps').MeasuredLap, verdict: import('./verdicts').Verdict} | null} headline
  * @property {import('./facts').Fact[]} facts
  */
 
 const MOST_FACTS = 3;
 
-function tellIntervals(detail, intervals) {
+function tellIntervals(detail, intervals, { unitM }) {
   const measure = chooseRepMeasure(intervals, detail.sport);
-  return { headline: { kind: 'intervals', measure, intervals }, facts: [findRepsFact(intervals, measure)] };
+  return {
+    headline: { kind: 'intervals', measure, intervals, ...countOnTarget(intervals.reps, unitM) },
+    facts: [
+      findCutShortFact(intervals, 'skipped'),
+      findCutShortFact(intervals, 'unfinished'),
+      findRepsFact(intervals, measure),
+    ],
+  };
 }
 
-function tellSteadyWorkout(detail, { splits, explanations, hours }) {
+function tellSteadyWorkout(detail, { splits, explanations, hours, unitM }) {
   const headline = describePacing(detail, splits, hours);
   const isEven = headline?.kind === 'even' || headline?.kind === 'evenHalves';
   const slowSplit = findSlowSplitFact(splits, explanations);
@@ -31,18 +49,27 @@ function tellSteadyWorkout(detail, { splits, explanations, hours }) {
     slowSplit,
     !isOneBreak && stops,
   ];
-  return { headline, facts };
+  const lap = findSteadyLap(unpackLaps(detail));
+  const verdict = lap && judgeRep(lap, unitM);
+  if (!verdict) return { headline, facts };
+  return {
+    headline: verdict.kind === 'unmeasured' ? headline : { kind: 'target', lap, verdict },
+    facts: [{ kind: 'target', target: lap.step.target, verdict }, ...facts],
+  };
 }
 
 /**
  * How a workout went: a headline and at most three facts, each only where there is something to say.
  * @param {import('../shapes').WorkoutDetail} detail
- * @param {{splits: import('../splits/splits').Split[], explanations: object[], hours: object[] | null}} view
+ * @param {{splits: import('../splits/splits').Split[], explanations: object[], hours: object[] | null,
+ *   unitM: number}} view
  * @returns {Story}
  */
 export function buildStory(detail, view) {
   const intervals = findIntervals(detail);
-  const { headline, facts } = intervals ? tellIntervals(detail, intervals) : tellSteadyWorkout(detail, view);
+  const { headline, facts } = intervals
+    ? tellIntervals(detail, intervals, view)
+    : tellSteadyWorkout(detail, view);
   const wind =
     getSportTraits(detail.sport).splitCauses &&
     findWindFact(detail, findHeadwindStretches(detail, view.hours));

@@ -6,7 +6,8 @@ import { sumOverlaps } from '../detail/spans';
  * @typedef {import('../splits/splits').Split} Split
  *
  * @typedef {object} Fact One line of the story. Each kind adds its own figures.
- * @property {'vehicle' | 'halves' | 'slowSplit' | 'stops' | 'wind' | 'repRange' | 'repTrend'} kind
+ * @property {'vehicle' | 'halves' | 'slowSplit' | 'stops' | 'wind' | 'repRange' | 'repTrend' | 'skipped' |
+ *   'unfinished' | 'target'} kind
  * @property {import('../shapes').Selection} [place] Where it happened
  * @property {Split} [split] The split that tells more
  */
@@ -65,6 +66,19 @@ export function findWindFact({ vehicles }, stretches) {
   return { kind: 'wind', distanceM, place: greatest(stretches, getOwnLength) };
 }
 
+/** The reps of a guided run that were `skipped`, or `unfinished`. Its place is the first of them. */
+export function findCutShortFact({ started }, kind) {
+  const reps = started.filter((rep) => rep.step?.outcome === kind);
+  if (reps.length === 0) return null;
+  const [first] = reps;
+  return {
+    kind,
+    count: reps.length,
+    index: first.index,
+    ...(getLength(first) > 0 && { place: toPlace(first) }),
+  };
+}
+
 /**
  * How the reps compare: the last with the first, or else the range of them all. Unlike reps are not compared.
  * @param {import('./intervals').Intervals} intervals
@@ -72,7 +86,7 @@ export function findWindFact({ vehicles }, stretches) {
  */
 export function findRepsFact({ by, reps }, measure) {
   const values = reps.map((rep) => rep[measure]);
-  if (!values.every(Boolean)) return null;
+  if (values.length < 2 || !values.every(Boolean)) return null;
   const [first, last] = [values[0], lastItem(values)];
   return by && Math.abs(last / first - 1) >= LEAST_TREND
     ? { kind: 'repTrend', measure, first, last }

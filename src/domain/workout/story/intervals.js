@@ -1,23 +1,27 @@
-import { max, min, sum } from 'd3-array';
+import { min } from 'd3-array';
 import { METRES_IN } from '@/domain/measures';
 import { getSportTraits } from '@/domain/sports';
 import { lastItem, memoiseByRef } from '../columns';
 import { areLapsOf, unpackLaps } from '../detail/packedLaps';
 import { sumOverlaps } from '../detail/spans';
+import { isGuided, readGuidedReps } from './guidedReps';
+import { getSpeed, joinLaps } from './joinLaps';
 import { findRepSize } from './repSize';
+import { getTargetMeasure } from './verdicts';
 
 /**
- * @typedef {Omit<import('../detail/packedLaps').MeasuredLap, 'rest' | 'pausedS'> & {speedMs: number | null,
- *   lapIndexes: number[]}} Part Neighbouring laps as one. `lapIndexes` count from 0
+ * @typedef {import('./joinLaps').Part} Part
  *
- * @typedef {Part & {index: number, recovery: Part | null}} Rep `index` counts from 1. The recovery follows it
+ * @typedef {Part & {index: number, recovery: Part | null, step?: import('../../plan/shapes').LapStep}} Rep
+ *   `index` counts from 1. The recovery follows it
  *
  * @typedef {object} Intervals
  * @property {'time' | 'distance' | null} by What the reps are alike in
  * @property {import('./repSize').RepSize | null} size
  * @property {number | null} speedMs Over all reps
  * @property {number | null} powerW
- * @property {Rep[]} reps
+ * @property {Rep[]} reps The finished ones, which all of the above is about
+ * @property {Rep[]} started With those that a guided run skipped or left unfinished
  * @property {Part | null} warmUp
  * @property {Part | null} coolDown
  */
@@ -29,36 +33,8 @@ const RECOVERY_PACE = 1.15;
 const STILL_MS = 0.5;
 const MOST_LAPS_IN_RECOVERY = 3;
 
-const getSpeed = ({ distanceM, seconds }) => (seconds > 0 ? distanceM / seconds : 0);
 const isMuchSlower = (lap, other) =>
   getSpeed(other) > 0 && getSpeed(lap) * RECOVERY_PACE <= getSpeed(other) + 1e-9;
-
-function averageByTime(laps, name) {
-  const known = laps.filter((lap) => lap[name] !== null && lap.seconds > 0);
-  return known.length
-    ? sum(known, (lap) => lap[name] * lap.seconds) / sum(known, (lap) => lap.seconds)
-    : null;
-}
-
-/** @returns {Part | null} */
-function joinLaps(laps) {
-  if (laps.length === 0) return null;
-  const totals = { distanceM: sum(laps, (lap) => lap.distanceM), seconds: sum(laps, (lap) => lap.seconds) };
-  return {
-    ...totals,
-    lapIndexes: laps.map((lap) => lap.lapIndex),
-    fromM: laps[0].fromM,
-    toM: lastItem(laps).toM,
-    fromS: laps[0].fromS,
-    toS: lastItem(laps).toS,
-    speedMs: getSpeed(totals) || null,
-    hrAvg: averageByTime(laps, 'hrAvg'),
-    hrLow: min(laps, (lap) => lap.hrLow) ?? null,
-    hrPeak: max(laps, (lap) => lap.hrPeak) ?? null,
-    powerW: averageByTime(laps, 'powerW'),
-    cadence: averageByTime(laps, 'cadence'),
-  };
-}
 
 /** For each lap, whether it is marked as a recovery, or is much slower than the laps on both sides. */
 function findRecoveries(laps) {
@@ -111,18 +87,13 @@ function looksDeliberate(reps, by, laps) {
   return areAutomatic ? areSingleLaps && reps.length >= FEWEST_AUTOMATIC_REPS : areSingleLaps || by !== null;
 }
 
-/**
- * The workout as reps and recoveries, or null if its laps are none.
- * @type {(detail: Pick<import('../shapes').WorkoutDetail, 'sport' | 'laps'>) => Intervals | null}
- */
-export const findIntervals = memoiseByRef((detail) => {
-  const laps = unpackLaps(detail).map((lap, lapIndex) => ({ ...lap, lapIndex }));
+function recogniseReps(laps, sport) {
   const isRecovery = findRecoveries(laps);
   const blocks = findWorkBlocks(laps, isRecovery);
-  const parts = blocks.length >= FEWEST_REPS ? pickReps(blocks, laps, detail.sport) : [];
+  const parts = blocks.length >= FEWEST_REPS ? pickReps(blocks, laps, sport) : [];
   if (parts.length < FEWEST_REPS) return null;
-  const { by, size } = findRepSize(parts, detail.sport);
-  const areStated = laps.some((lap) => lap.rest) || getSportTraits(detail.sport).inPool;
+  const { by, size } = findRepSize(parts, sport);
+  const areStated = laps.some((lap) => lap.rest) || getSportTraits(sport).inPool;
   if (!areStated && !looksDeliberate(parts, by, laps)) return null;
 
   const reps = parts.map((part, k) => {
@@ -139,14 +110,29 @@ export const findIntervals = memoiseByRef((detail) => {
     speedMs,
     powerW,
     reps,
+    started: reps,
     warmUp: joinLaps(laps.slice(0, reps[0].lapIndexes[0])),
     coolDown: joinLaps(laps.slice(lastItem((last.recovery ?? last).lapIndexes) + 1)),
   };
+}
+
+/**
+ * The workout as reps and recoveries, or null if its laps are none.
+ * @type {(detail: Pick<import('../shapes').WorkoutDetail, 'sport' | 'laps'>) => Intervals | null}
+ */
+export const findIntervals = memoiseByRef((detail) => {
+  const laps = unpackLaps(detail).map((lap, lapIndex) => ({ ...lap, lapIndex }));
+  return isGuided(laps) ? readGuidedReps(laps, detail.sport) : recogniseReps(laps, detail.sport);
 });
 
-/** What reps are compared by. Hills and wind decide a ride's speed, so it goes by power where there is any. */
-export const chooseRepMeasure = ({ reps }, sport) =>
-  !getSportTraits(sport).showsPace && reps.every((rep) => rep.powerW) ? 'powerW' : 'speedMs';
+/**
+ * What reps are compared by. Hills and wind decide a ride's speed, so it goes by power where there is any, unless
+ * its plan asked for a speed.
+ */
+export function chooseRepMeasure({ started }, sport) {
+  const goesByPower = (rep) => rep.powerW && getTargetMeasure(rep.step?.target) !== 'speedMs';
+  return !getSportTraits(sport).showsPace && started.every(goesByPower) ? 'powerW' : 'speedMs';
+}
 
 /**
  * How most of a recovery was taken.

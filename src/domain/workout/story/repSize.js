@@ -51,3 +51,14 @@ export function findRepSize(reps, sport) {
     ? { by: best.by, size: { amount: best.name.amount, unit: best.name.unit } }
     : { by: null, size: null };
 }
+
+/** A plan's goal is exact. It does not keep its unit, but only miles come to whole twentieths of a mile. */
+export function nameGoal({ seconds, distanceM }) {
+  if (seconds) return { by: 'time', size: { amount: seconds, unit: 's' } };
+  const miles = Math.round((distanceM / METRES_IN.mi) * 20) / 20;
+  const isInMiles = Math.abs(miles * METRES_IN.mi - distanceM) < 0.001;
+  return {
+    by: 'distance',
+    size: isInMiles ? { amount: miles, unit: 'mi' } : { amount: distanceM, unit: 'm' },
+  };
+}

@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { chooseRepMeasure, findRecoveryStyle } from '@/domain/workout/story/intervals';
 import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/controls/Tappable';
+import { Icon } from '@/shared/components/Icon';
 import { Card } from '@/shared/components/layout/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
-import { amber, ground, panels, space } from '@/shared/theme';
+import { amber, ground, ink, panels, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
 import { pickRow } from '../splits/splitTables';
 import { ROW_PADDING, tableStyles } from '../splits/tableLayout';
 import { TableCell, TableHeadings, useRowPages } from '../splits/TableParts';
-import { buildRepColumns, describeRecovery } from './repColumns';
+import { buildRepColumns, describeRecovery, describeStep } from './repColumns';
 import { RepProfile } from './RepProfile';
+import { describeBand } from './verdictText';
 
 /** An interval workout rep by rep. Tapping a rep picks it out on the route, the table and the charts. */
 export function RepsCard({ detail, intervals, picked, onPick }) {
@@ -25,11 +27,16 @@ export function RepsCard({ detail, intervals, picked, onPick }) {
     [intervals, detail.sport, width, textScale, format, t],
   );
   const pickedIndex = picked?.of === 'reps' ? picked.index : null;
-  const { shown, pager } = useRowPages(intervals.reps);
+  const { shown, pager } = useRowPages(intervals.started);
 
   return (
     <Card testID="reps-card" style={tableStyles.card}>
       <View style={[tableStyles.inset, styles.profile]}>
+        {columns.sharedTarget && (
+          <AppText aria-hidden variant="smallStrong" color={amber.deep}>
+            {describeBand(columns.sharedTarget, 'text', format, t)}
+          </AppText>
+        )}
         <RepProfile
           intervals={intervals}
           measure={chooseRepMeasure(intervals, detail.sport)}
@@ -59,11 +66,14 @@ const RepRow = memo(function RepRow({ rep, detail, columns, isPicked, onPick }) 
   const style = rep.recovery && findRecoveryStyle(rep.recovery, detail);
   const wordRecovery = (form) => style && describeRecovery(rep, style, form, format, t);
   const heard = columns.list.filter(({ name }) => rep[name]).map(({ getCell }) => getCell(rep).spoken);
+  const stepNote = rep.step && describeStep(rep, columns, format, t);
+  // The Target column says a step aloud. Without one, its note does.
+  const heardStep = columns.headings.step ? rep.step.label : stepNote;
 
   return (
     <Tappable
       testID={`rep-${rep.index}`}
-      aria-label={[...heard, wordRecovery('spoken')].filter(Boolean).join(', ')}
+      aria-label={[...heard, heardStep, wordRecovery('spoken')].filter(Boolean).join(', ')}
       style={[styles.row, isPicked && styles.picked]}
       onPress={() => {
         hapticTick();
@@ -74,13 +84,16 @@ const RepRow = memo(function RepRow({ rep, detail, columns, isPicked, onPick }) 
         {columns.list
           .filter(({ name }) => columns.styles[name])
           .map(({ name, isStrong, getCell }) => (
-            <TableCell key={name} isStrong={isStrong} style={columns.styles[name]}>
-              {getCell(rep).value}
-            </TableCell>
+            <RepCell key={name} cell={getCell(rep)} isStrong={isStrong} style={columns.styles[name]} />
           ))}
       </View>
+      {Boolean(stepNote) && (
+        <AppText variant="small" color={ink.full} style={[tableStyles.inset, styles.note]}>
+          {stepNote}
+        </AppText>
+      )}
       {style && (
-        <AppText variant="small" style={[tableStyles.inset, styles.recovery]}>
+        <AppText variant="small" style={[tableStyles.inset, styles.note]}>
           {wordRecovery('text')}
         </AppText>
       )}
@@ -88,8 +101,20 @@ const RepRow = memo(function RepRow({ rep, detail, columns, isPicked, onPick }) 
   );
 });
 
+function RepCell({ cell, isStrong, style }) {
+  return cell.isTick ? (
+    <View testID="on-target" style={style}>
+      <Icon name="check" size={18} color={amber.deep} />
+    </View>
+  ) : (
+    <TableCell isStrong={isStrong} style={style}>
+      {cell.value}
+    </TableCell>
+  );
+}
+
 const styles = StyleSheet.create({
-  profile: { paddingVertical: space.sm },
+  profile: { gap: space.xs, paddingVertical: space.sm },
   row: {
     justifyContent: 'center',
     paddingVertical: space.xs,
@@ -97,5 +122,5 @@ const styles = StyleSheet.create({
     borderTopColor: ground.rule,
   },
   picked: { backgroundColor: amber.tint },
-  recovery: { marginLeft: space.lg, paddingBottom: 2 },
+  note: { marginLeft: space.lg, paddingBottom: 2 },
 });

@@ -9,6 +9,7 @@ import { useImportStore } from '@/state/files/importFiles';
 import { useServices } from '@/state/slice';
 import { getLogbookStore } from '@/state/workouts/logbook';
 import { countCopies } from './RemoveSheet';
+import { useMakePlan } from './useMakePlan';
 
 /** @param {{onOpen: (sheet: string) => void}} props Opens another of the workout's sheets */
 export function WorkoutMenu({ entry, visible, onOpen, onClose }) {
@@ -19,6 +20,7 @@ export function WorkoutMenu({ entry, visible, onOpen, onClose }) {
   const pickFiles = useImportStore((files) => files.pick);
   const { setFavourite, setLeftOut } = getLogbookStore(services).getState();
   const { exportWorkout } = getExportStore(services).getState();
+  const makePlan = useMakePlan(entry);
   const { id, favourite, leftOut } = entry;
   const { keptCount, isInHealth } = countCopies(entry);
 
@@ -33,6 +35,7 @@ export function WorkoutMenu({ entry, visible, onOpen, onClose }) {
       },
     },
     { icon: 'share', label: t('summary:share.title'), onPress: () => onOpen('share') },
+    makePlan && { icon: 'bars', label: t('story:makePlan'), onPress: makePlan },
     { icon: 'copy', label: t('summary:menu.export'), onPress: () => exportWorkout(id) },
     { icon: 'grip', label: t('summary:menu.reorder'), onPress: () => navigation.navigate('ChartOrder') },
     entry.kept && { icon: 'refresh', label: t('summary:sport.title'), onPress: () => onOpen('sport') },

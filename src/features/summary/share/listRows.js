@@ -1,6 +1,8 @@
 import { getSportTraits } from '@/domain/sports';
 import { buildSplits } from '@/domain/workout/splits/splits';
 import { findIntervals } from '@/domain/workout/story/intervals';
+import { findSharedTarget, judgeRep } from '@/domain/workout/story/verdicts';
+import { describeBand, describeVerdict } from '../intervals/verdictText';
 
 /** A marathon still goes by the kilometre; anything longer in larger steps. */
 const MOST_ROWS = 43;
@@ -15,14 +17,23 @@ const wordEffort = ({ speedMs, hrAvg }, sport, format) => [
   hrAvg && format.heartRate(hrAvg).text,
 ];
 
-function listReps(reps, sport, format) {
-  return reps.map((rep) => {
+function listReps(reps, sport, format, t) {
+  const shared = findSharedTarget(reps);
+  const wordBand = (target) => target && describeBand(target, 'text', format, t);
+  const lines = reps.map((rep) => {
+    const { label, target } = rep.step ?? {};
+    const verdict = judgeRep(rep, format.unitM);
+    const planned = [
+      !shared && wordBand(target),
+      verdict && describeVerdict(verdict, target, 'text', format, t),
+    ];
     const length = [
       rep.distanceM && format.distance(rep.distanceM, sport).text,
       format.duration(rep.seconds).text,
     ];
-    return `${rep.index}. ${joinParts([...length, ...wordEffort(rep, sport, format)])}`;
+    return `${rep.index}. ${joinParts([label, ...length, ...wordEffort(rep, sport, format), ...planned])}`;
   });
+  return shared ? [wordBand(shared), ...lines] : lines;
 }
 
 function listSplits(detail, format) {
@@ -38,7 +49,7 @@ function listSplits(detail, format) {
 /** The lines of a message that give an interval workout's reps, or else the splits, under their heading. */
 export function listRows(detail, format, t) {
   const intervals = findIntervals(detail);
-  if (intervals) return [t('summary:share.reps'), ...listReps(intervals.reps, detail.sport, format)];
+  if (intervals) return [t('summary:share.reps'), ...listReps(intervals.started, detail.sport, format, t)];
   const splits = listSplits(detail, format);
   return splits.length > 1 ? [t('summary:share.splits'), ...splits] : [];
 }

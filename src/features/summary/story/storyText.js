@@ -1,6 +1,8 @@
+import { METRES_IN } from '@/domain/measures';
 import { getSportTraits } from '@/domain/sports';
 import { buildStory } from '@/domain/workout/story/buildStory';
 import { describeIntervals } from '@/locale/describeIntervals';
+import { describeBand, describeVerdict, formatMean } from '../intervals/verdictText';
 import { createSpanWording, formatRoughLength } from '../splits/roughFigures';
 import { buildSplitTable } from '../splits/splitTables';
 
@@ -14,17 +16,39 @@ import { buildSplitTable } from '../splits/splitTables';
 /** From here, a total of walking or standing is told in whole minutes. */
 const IN_WHOLE_MINUTES_S = 120;
 const LEAST_TOLD_S = 10;
+const MOST_SPELLED_OUT = 9;
 
 const roundTotal = (seconds) =>
   seconds >= IN_WHOLE_MINUTES_S ? Math.round(seconds / 60) * 60 : Math.round(seconds / 5) * 5;
 
-function wordHeadline(headline, { sport, form, format, t }) {
-  const { kind, intervals, measure, cause, slowerHalf, atM, seconds } = headline;
-  if (kind === 'intervals') {
-    const { reps, size, speedMs, powerW } = intervals;
-    const brief = { sport, count: reps.length, size, speedMs, ...(measure === 'powerW' && { powerW }) };
-    return describeIntervals(brief, form, format, t);
-  }
+function chooseTally(met, judged, count) {
+  if (judged < count) return 'partly';
+  if (count === 1) return met ? 'hit' : 'missed';
+  if (met === count) return count === 2 ? 'both' : 'all';
+  return met === 0 ? 'none' : 'some';
+}
+
+function wordIntervals({ intervals, measure, met, judged }, { sport, form, format, t }) {
+  const { size, speedMs, powerW } = intervals;
+  const count = intervals.reps.length;
+  const brief = { sport, count, size, speedMs, ...(measure === 'powerW' && { powerW }) };
+  const reps = describeIntervals(brief, form, format, t);
+  if (judged === 0) return reps;
+  const number = met > 0 && met <= MOST_SPELLED_OUT ? t(`story:target.number.${met}`) : met;
+  return t(`story:target.tally.${chooseTally(met, judged, count)}`, { reps, number, met, count: judged });
+}
+
+const wordSteadyTarget = ({ lap, verdict }, { form, format, t }) =>
+  t('story:target.steady', {
+    mean: formatMean(lap, format)[form],
+    verdict: describeVerdict(verdict, lap.step.target, form, format, t),
+  });
+
+function wordHeadline(headline, wording) {
+  const { sport, form, format, t } = wording;
+  const { kind, cause, slowerHalf, atM, seconds } = headline;
+  if (kind === 'intervals') return wordIntervals(headline, wording);
+  if (kind === 'target') return wordSteadyTarget(headline, wording);
   if (kind === 'cause') return t(`story:headline.cause.${cause}.${slowerHalf}`);
   return t(`story:headline.${kind}`, {
     distance: atM && format.roundDistance(atM, format.getDistanceUnit(sport))[form],
@@ -87,6 +111,15 @@ function wordRepRange({ measure, least, most }, wording) {
   };
 }
 
+const wordCutShort = ({ kind, count, index }, { t }) => ({
+  label: t(`story:fact.reps.${kind}`, { count, number: index }),
+});
+
+function wordTarget({ target, verdict }, { form, format, t }) {
+  const band = describeBand(target, form, format, t);
+  return { label: verdict.kind === 'unmeasured' ? t('story:target.unmeasured', { band }) : band };
+}
+
 const wordLength =
   (key) =>
   ({ distanceM }, { form, format, t }) => ({
@@ -102,6 +135,9 @@ const FACT_WORDING = {
   wind: wordLength('story:fact.wind'),
   repTrend: wordRepTrend,
   repRange: wordRepRange,
+  skipped: wordCutShort,
+  unfinished: wordCutShort,
+  target: wordTarget,
 };
 
 /**
@@ -118,8 +154,8 @@ export function wordStory({ headline, facts }, { sport, kind }, form, format, t)
   };
 }
 
-export const findStory = (detail, hours, { rows, explanations }) =>
-  buildStory(detail, { splits: rows, explanations, hours });
+export const findStory = (detail, hours, { kind, rows, explanations }) =>
+  buildStory(detail, { splits: rows, explanations, hours, unitM: METRES_IN[kind] });
 
 /**
  * The story as plain lines, for sharing as text.
