@@ -36,7 +36,7 @@ test('a workout’s intervals become a plan', async ({ page }) => {
   await page.getByRole('menuitem', { name: 'Make a plan from this' }).tap();
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue(/^6 × 800\sm$/);
   await page.getByRole('button', { name: 'Save' }).tap();
-  await expect(page.getByText(/6 × 800\sm at \d:\d\d–/)).toBeVisible();
+  await expect(page.getByText(/6\s×\s800\sm\sat\s\d:\d\d–/)).toBeVisible();
 });
 
 test('groups of 5 km open into their own splits, and stay after a reload', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { greatest, least, max, min, sum } from 'd3-array';
+import { sameJson } from '@/lib/sameJson';
 import { lastItem } from '../columns';
 import { sumOverlaps } from '../detail/spans';
 
@@ -80,7 +81,8 @@ export function findCutShortFact({ started }, kind) {
 }
 
 /**
- * How the reps compare: the last with the first, or else the range of them all. Unlike reps are not compared.
+ * How the reps compare: the last with the first, or else the range of them all. Reps that differ in length or
+ * target are not compared.
  * @param {import('./intervals').Intervals} intervals
  * @param {'speedMs' | 'powerW'} measure
  */
@@ -88,7 +90,8 @@ export function findRepsFact({ by, reps }, measure) {
   const values = reps.map((rep) => rep[measure]);
   if (values.length < 2 || !values.every(Boolean)) return null;
   const [first, last] = [values[0], lastItem(values)];
-  return by && Math.abs(last / first - 1) >= LEAST_TREND
+  const wereAskedAlike = sameJson(reps[0].step?.target, lastItem(reps).step?.target);
+  return by && wereAskedAlike && Math.abs(last / first - 1) >= LEAST_TREND
     ? { kind: 'repTrend', measure, first, last }
     : { kind: 'repRange', measure, least: min(values), most: max(values) };
 }

@@ -111,7 +111,7 @@ test('a progression has no recoveries, and a band for each step', async () => {
     step: { goal: { distanceM: 2000 }, target: band('pace', low, low + 10) },
   });
   const { story, rows } = await read([step(305, 300), step(285, 280), step(280, 260)]);
-  expect(story[0]).toBe('3 × 2 km at 4:50, two of them on target.');
+  expect(story).toEqual(['3 × 2 km at 4:50, two of them on target.', 'All were between 4:40 and 5:05 /km']);
   expect(rows.at(-1)).toBe('3. 2.00 km · 9:20 · 4:40 /km · Target: 4:20–4:30 /km · 10 s/km too slow');
 });
 
