@@ -31,8 +31,8 @@ export function ImportFilesSheet() {
   return (
     <BottomSheet
       visible={visible}
+      step={step === 'asking' ? question.id : step}
       title={getTitle(state, t)}
-      footer={step === 'result' && <ActionButton label={t('common:done')} onPress={close} />}
       onClose={close}
     >
       {step === 'opening' && (
@@ -42,7 +42,12 @@ export function ImportFilesSheet() {
         </>
       )}
       {step === 'asking' && <Question key={question.id} question={question} onAnswer={answer} />}
-      {step === 'result' && <ImportResult result={result} />}
+      {step === 'result' && (
+        <>
+          <ImportResult result={result} />
+          <ActionButton label={t('common:done')} onPress={close} />
+        </>
+      )}
     </BottomSheet>
   );
 }

@@ -47,7 +47,7 @@ export const WorkoutSections = memo(function WorkoutSections({
 
   return (
     <>
-      <StoryCard detail={detail} hours={hours} splits={splits} picked={picked} onPick={pick} />
+      <StoryCard entry={entry} detail={detail} hours={hours} splits={splits} picked={picked} onPick={pick} />
       {intervals && <RepsCard detail={detail} intervals={intervals} picked={picked} onPick={pick} />}
       {routeNeedsConsent && (
         <QuietNote icon="place" text={t('summary:note.routeConsent')}>
@@ -57,7 +57,6 @@ export const WorkoutSections = memo(function WorkoutSections({
       {hasOnlyTotals && !routeNeedsConsent && <QuietNote icon="pulse" text={t('summary:note.totalsOnly')} />}
       <RouteCard
         weather={weather}
-        hours={hours}
         detail={detail}
         selection={selection}
         onOpen={() => navigation.navigate('Route', { id, selection })}
