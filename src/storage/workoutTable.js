@@ -28,6 +28,8 @@ const COLUMNS = {
   avgHr: optional(figure),
   indoor: flag,
   fromWatch: flag,
+  /** Its laps hold the steps of a plan. */
+  guided: flag,
   hasRoute: flag,
   endsEarly: flag,
   /** The source's own; the user's is among their choices. */

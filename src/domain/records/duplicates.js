@@ -5,7 +5,9 @@ const DISTANCE_TOLERANCE = 0.03;
 
 /** @typedef {import('../workout/shapes').Summary} Summary */
 
+// Only a guided run's own file holds its plan.
 const byPreference = (a, b) =>
+  Boolean(b.guided) - Boolean(a.guided) ||
   b.fromWatch - a.fromWatch ||
   b.hasRoute - a.hasRoute ||
   (b.avgHr !== null) - (a.avgHr !== null) ||

@@ -1,15 +1,12 @@
-import { METRES_IN } from '@/domain/measures';
 import { groupIntoSets, tallyBlocks } from '@/domain/plan/sets';
 import { getPlanTarget } from '@/domain/plan/shapes';
-import { getTargetEnds, ONE_SIDED } from '@/domain/plan/targets';
+import { getTargetEnds } from '@/domain/plan/targets';
 import { shortenLabel } from '@/domain/plan/watchMessage';
+import { describeTarget as wordEnds } from '@/locale/describeTarget';
 import { t } from '@/locale/i18n';
 
 /** @typedef {{text: string, spoken: string}} Phrase */
 
-const NO_BREAK = '\u00a0';
-/** Keeps a line from breaking after a range's dash. */
-const WORD_JOINER = '\u2060';
 const MAX_LISTED = 7;
 
 /** `spoken`, for screen readers, is only worked out when it is read. */
@@ -21,14 +18,6 @@ const buildPhrase = (describe) => ({
 });
 
 const isWork = (block) => block.kind === 'work';
-const isWhole = (value) => Math.abs(value - Math.round(value)) < 0.001;
-
-/** A target's km/h in the user's unit, with a second decimal only where one was typed. */
-export function formatTargetSpeed(kmh, format) {
-  const value = (kmh * METRES_IN.km) / format.unitM;
-  const digits = isWhole(value * 100) && !isWhole(value * 10) ? 2 : 1;
-  return format.amount(value, format.conventions.distanceUnit === 'mi' ? 'mph' : 'kmh', digits);
-}
 
 /** Describes the parts of a plan in words, for both the screens and the watch. */
 export function planWords(format) {
@@ -40,24 +29,10 @@ export function planWords(format) {
     return size % 60 === 0 ? format.amount(size / 60, 'min') : format.duration(size);
   }
 
-  function formatEnd(kind, value) {
-    if (kind === 'pace') return format.pace(value);
-    return kind === 'hr' ? format.heartRate(value) : formatTargetSpeed(value, format);
-  }
-
   /** As it stands inside a sentence: 3:50–4:00 /km, or under 145 bpm */
   function wordTarget(target, voice) {
-    const { targetKind, openEnd } = target;
-    if (!targetKind) return t('plans:target.none');
-    const { low, high } = getTargetEnds(target);
-    if (openEnd) {
-      const value = formatEnd(targetKind, low ?? high)[voice];
-      return t(`plans:oneSided.${ONE_SIDED[targetKind][openEnd]}`, { value });
-    }
-    const [from, to] = [low, high].map((end) => formatEnd(targetKind, end));
-    return voice === 'text'
-      ? t('units:range', { from: from.value, to: WORD_JOINER + to.value }) + NO_BREAK + to.unit
-      : t('plans:line.spokenRange', { from: from.spoken, to: to.spoken });
+    if (!target.targetKind) return t('plans:target.none');
+    return wordEnds({ kind: target.targetKind, ...getTargetEnds(target) }, voice, format, t);
   }
 
   const describeTarget = (target) =>

@@ -3,6 +3,7 @@ import { packRoutePoints } from '@/domain/log/routePoints';
 import { findRecordEfforts } from '@/domain/records/recordEfforts';
 import { analyse } from '@/domain/workout/analysis/analyse';
 import { ANALYSIS_VERSION } from '@/domain/workout/detail/buildDetail';
+import { isGuided } from '@/domain/workout/story/guidedReps';
 import { roundForStorage } from '@/storage/workoutTable';
 import { fingerprintRecording } from './fingerprint';
 import { parseHeader } from './workoutHeader';
@@ -16,6 +17,7 @@ export const summariseUnread = (header) => ({
   distanceM: header.distanceM || null,
   avgHr: header.avgHr || null,
   elevationGainM: null,
+  guided: false,
   hasRoute: false,
   endsEarly: false,
   title: null,
@@ -43,6 +45,7 @@ export function summarise(recording, kept) {
     distanceM: roundForStorage(summary.distanceM),
     elevationGainM: roundForStorage(summary.elevationGainM),
     avgHr: roundForStorage(summary.avgHr),
+    guided: isGuided(analysis.laps),
     hasRoute: summary.hasRoute,
     endsEarly: recording.endsEarly === true,
     title: recording.title || null,

@@ -22,7 +22,7 @@ const UNPLACED = {
 export function buildLapRows(detail, { unitM = METRES_IN.km, hours }) {
   const laps = unpackLaps(detail);
   const intervals = findIntervals(detail);
-  if (!intervals && areLapsOf(laps, unitM)) return [];
+  if (laps.length < 2 || (!intervals && areLapsOf(laps, unitM))) return [];
   const recoveries = new Set(intervals?.reps.flatMap((rep) => rep.recovery?.lapIndexes ?? []));
   const rows = laps.map((lap, k) => ({
     ...(lap.fromM === null ? UNPLACED : measureBetween(detail, lap.fromM, lap.toM, hours)),

@@ -46,8 +46,11 @@ async function buildHealthCopy(changes) {
   return { ...run, ...early, id: 'copy', sourceId: 'other.app', laps: [], ...changes };
 }
 
-test('and shows in place of another app’s copy in the health store', async () => {
-  const phone = phoneWith([await buildHealthCopy({ fromWatch: false })]);
-  await keepGuidedRun(phone);
-  expect(await tellLog(phone)).toEqual([TOLD]);
-});
+test.each([false, true])(
+  'and shows in place of the health store’s copy (from a watch: %s)',
+  async (fromWatch) => {
+    const phone = phoneWith([await buildHealthCopy({ fromWatch })]);
+    await keepGuidedRun(phone);
+    expect(await tellLog(phone)).toEqual([TOLD]);
+  },
+);
