@@ -8,7 +8,7 @@ import { gpxFile, openAll } from '../test/support/logbook';
 import { speak } from '../test/support/locales';
 import { memoryBackend } from '../test/support/memoryBackend';
 import { memoryFiles } from '../test/support/memoryFiles';
-import { eightHundreds, steadyPlan } from '../test/support/plans';
+import { eightHundreds, roundsPlan, steadyPlan } from '../test/support/plans';
 import { TEST_NOW } from '../test/support/services';
 
 /** A run and another app's copy of it, and an older run whose route needs consent. */
@@ -40,15 +40,21 @@ async function main() {
     distanceFilter: { minKm: 5, maxKm: null },
     favouritesOnly: true,
     todayActivity: 'walk',
+    hiddenCharts: ['gct'],
+    groupsSplits: true,
+    outingMinutes: { walk: 90 },
+    wakingHours: { fromMin: 420, toMin: 1260 },
   });
   await app.plans().save(eightHundreds());
   await app.plans().save(steadyPlan({ name: 'Côte & “tempo” 🏃' }));
+  await app.plans().save(roundsPlan());
 
   const file = await gpxFile(['2026-03-01', '2026-04-01', '2026-05-01'], { sport: 'cycle' });
   const { ids } = await app.logbook().keepFile(file);
   await app.logbook().removeKept(ids[1]);
   await app.logbook().setLeftOut(ids[0], true);
   await app.logbook().setFavourite('sample-0', true);
+  await app.logbook().setTitleAndNote('sample-0', { title: 'Canal loop', note: 'Calf tight\nafter 8 km' });
   await app.logbook().requestRoute('sample-1');
   await getWorkoutWeatherStore(app.services).getState().fetchFor(app.entry('sample-0'), { lat: 52, lon: 5 });
   await app.logbook().refresh();
