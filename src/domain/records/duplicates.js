@@ -19,7 +19,7 @@ function isSameDistance(a, b) {
 }
 
 /** @type {(a: Summary, b: Summary) => boolean} */
-export const areDuplicates = (a, b) =>
+const areDuplicates = (a, b) =>
   a.sourceId !== b.sourceId &&
   a.sport === b.sport &&
   Math.abs(a.start - b.start) <= MOST_APART_MS &&

@@ -2,7 +2,7 @@ import { CAUTIONS, PENALTIES } from './shapes';
 
 export const TOP_SCORE = 10;
 export const LOWEST_SCORE = 1;
-export const EASY_WIND_MS = 5;
+const EASY_WIND_MS = 5;
 
 const ON_FOOT = { easyFeelsC: 22, windStepMs: 3 };
 

@@ -11,7 +11,7 @@ export const ANY_DISTANCE = { minKm: null, maxKm: null };
 /** @type {Filters} */
 export const NO_FILTERS = { sportFilter: 'all', distanceFilter: ANY_DISTANCE, favouritesOnly: false };
 
-export const isLimited = ({ minKm, maxKm }) => minKm !== null || maxKm !== null;
+const isLimited = ({ minKm, maxKm }) => minKm !== null || maxKm !== null;
 
 /**
  * Gives the test of whether an entry passes every filter. Distances are compared as they are shown, to a hundredth

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 /** Longer than a double tap's gap, and shorter than reading a new screen takes. */
-export const SHIELD_MS = 400;
+const SHIELD_MS = 400;
 /** A screen that changes later than this was not changed by the tap. */
-export const CAUSED_WITHIN_MS = 1500;
+const CAUSED_WITHIN_MS = 1500;
 
 /** `spot` is where taps are swallowed now, in window coordinates, or null. */
 export const tapShieldStore = createStore(() => ({ spot: null }));
