@@ -8,7 +8,7 @@ test('"Your data" opens from the menu, tells what is true in a browser, and lead
   const policy = page.getByTestId('your-data');
   await expect(policy).toContainText('Only in this browser');
   await expect(policy).not.toContainText(/Apple|Google|Health Connect/);
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await expect(shownWorkout(page)).toContainText('8.05');
 });
 

@@ -1,6 +1,7 @@
 const { centreOf, dragByTouch } = require('./support/phone');
 const { button, openPlans, sheetOf } = require('./support/plans');
 const { expect, test } = require('./support/test');
+const { waitUntilStill } = require('./support/waits');
 
 const EIGHT_HUNDREDS = [
   /Warm-upNo target15:00/,
@@ -33,6 +34,8 @@ async function startFrom(page, classic) {
   await openPlans(page);
   await button(page, 'New').tap();
   await page.getByTestId(`classic-${classic}`).tap();
+  // The sets are drawn in slices.
+  await waitUntilStill(page);
 }
 
 async function expectEightHundredsAfterReload(page) {

@@ -1,4 +1,4 @@
-const { waitForFrames } = require('./waits');
+const { waitForFrames, waitForTapShield } = require('./waits');
 
 /** The phone that browser tests, benchmarks and screenshots use: English, kilometres, °C, 24 hours. */
 const PHONE = {
@@ -18,6 +18,7 @@ const REST_FRAMES = 10;
  * @param {boolean} [options.fling] False rests the finger before lifting it, since a fling swallows the next tap
  */
 async function dragByTouch(page, from, to, { holdUntil, fling = true, steps = 12 } = {}) {
+  await waitForTapShield(page);
   const session = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', [from]);

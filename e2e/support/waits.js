@@ -40,4 +40,8 @@ const waitUntilStill = (page) =>
     observer.disconnect();
   });
 
-module.exports = { waitForFrames, waitUntilStill };
+/** A raw touch would land on the shield, which Playwright's own taps wait out. */
+const waitForTapShield = (page) =>
+  page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
+
+module.exports = { waitForFrames, waitForTapShield, waitUntilStill };
