@@ -23,7 +23,7 @@ test.describe('in German on a small phone', () => {
 
   test('a start without its catalogue says so, and Retry fetches it again', async ({ page }) => {
     await page.route('**/index-*.js', async (route) => {
-      const isCatalogue = (await (await route.fetch()).text()).includes('Zugriff auf Gesundheit erlauben');
+      const isCatalogue = (await (await route.fetch()).text()).includes('Zugriff erlauben');
       return isCatalogue ? route.abort() : route.continue();
     });
     await page.goto('/');
@@ -32,6 +32,6 @@ test.describe('in German on a small phone', () => {
 
     await page.unroute('**/index-*.js');
     await page.getByRole('button', { name: 'Erneut versuchen' }).tap();
-    await expect(page.getByRole('button', { name: 'Zugriff auf Gesundheit erlauben' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Zugriff erlauben' })).toBeVisible();
   });
 });

@@ -285,18 +285,18 @@ test.describe('in German, with miles', () => {
     await typeAtCursor(page, 'targetLow-0', '3:13');
     await page.getByLabel('Langsamste, Minuten').fill('7');
     await button(page, 'Fertig').tap();
-    await expect(sheetOf(page).getByRole('alert')).toHaveText('Gib 3:14 /mi bis 32:11 /mi ein.');
+    await expect(sheetOf(page).getByRole('alert')).toHaveText('Erlaubt sind 3:14 /mi bis 32:11 /mi.');
     await sheetOf(page).getByRole('tab', { name: 'Tempo' }).tap();
     await typeAtCursor(page, 'targetLow-0', '8,5');
     await page.getByLabel('Schnellste, Meilen pro Stunde').fill('9,5');
     await button(page, 'Fertig').tap();
     await button(page, 'Erholung hinzufügen').tap();
-    await page.getByRole('tab', { name: 'Strecke' }).tap();
+    await page.getByRole('tab', { name: 'Distanz' }).tap();
     await typeAtCursor(page, 'amount-0', '800');
     await button(page, 'Fertig').tap();
     await button(page, 'Speichern').tap();
 
-    await page.getByTestId('plan').getByText('1,5 mi bei 8,5–\u20609,5 mph').tap();
+    await page.getByTestId('plan').getByText('1,5 mi mit 8,5–\u20609,5 mph').tap();
     await expect(page.getByTestId('block').last()).toContainText('800 m');
   });
 });

@@ -2,6 +2,7 @@
 const SPELLINGS = [
   [/(fav|col|neighb)our/gi, '$1or'],
   [/(met|cent)re(?=s?\b)/gi, '$1er'],
+  [/(north|south)-(?=east|west)/gi, '$1'],
   [/(cancel|travel|label)l(?=ed|ing)/gi, '$1'],
 ];
 

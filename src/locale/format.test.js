@@ -98,6 +98,15 @@ describe('dates', () => {
     expect(format.time(instant, null)).toBe('00:00');
   });
 
+  test('have 1er in French, on the first of the month only', async () => {
+    const format = await speak('fr-FR');
+    const first = Date.UTC(2027, 0, 1);
+    expect(plain(format.date(first, 0))).toBe('1er janv. 2027');
+    expect(plain(format.day(first, 0))).toBe('vendredi 1er janvier');
+    expect(plain(format.date(Date.UTC(2027, 0, 21), 0))).toBe('21 janv. 2027');
+    expect(plain((await speak('nl-NL')).day(first, 0))).toBe('vrijdag 1 januari');
+  });
+
   test('follow the region’s order and clock', async () => {
     const format = await speak('en-US');
     expect(format.date(instant, 0)).toBe('Dec 31, 2024');

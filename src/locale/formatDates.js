@@ -2,13 +2,17 @@ import { wallClock } from '@/domain/measures';
 
 export const padTwoDigits = (number) => String(number).padStart(2, '0');
 
+/** French writes the first of a month as "1er", which Intl does not. */
+const writeFrenchFirst = (date) => date.replace(/(^|\s)1(?=\s)/, (one) => `${one}er`);
+
 /** Each function takes an instant and, for a workout, its own zone's offset. */
 export function createDateFormat({ tag, clock24 }, t) {
   function createDateStyle(options) {
     let formatter;
     return (instant, utcOffsetMin) => {
       formatter ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
-      return formatter.format(wallClock(instant, utcOffsetMin));
+      const text = formatter.format(wallClock(instant, utcOffsetMin));
+      return options.day && tag.startsWith('fr') ? writeFrenchFirst(text) : text;
     };
   }
 

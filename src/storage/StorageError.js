@@ -1,7 +1,10 @@
 export class StorageError extends Error {
   name = 'StorageError';
 
-  /** @param {'unreadable' | 'unwritable' | 'newer'} code 'newer' is a row that a later version of the app wrote */
+  /**
+   * @param {'unreadable' | 'unwritable' | 'tooLarge' | 'newer'} code 'newer' is a row that a later version of the
+   *   app wrote
+   */
   constructor(code, cause) {
     super(`Storage is ${code}`, { cause });
     this.code = code;

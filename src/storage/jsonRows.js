@@ -35,7 +35,7 @@ export function openJsonRows(backend, space) {
 
   async function writeText(name, text) {
     if (text?.length > MAX_ROW_BYTES / 3 && new TextEncoder().encode(text).length > MAX_ROW_BYTES)
-      throw new StorageError('unwritable');
+      throw new StorageError('tooLarge');
     const write = () => (text === null ? backend.removeItem(name) : backend.setItem(name, text));
     return wrapStorageErrors('unwritable', () => write().catch(() => dropDetails().then(write)));
   }

@@ -74,6 +74,6 @@ test('rows that cannot be listed are a fault, not none', async () => {
 test('a row that Android could not read back is refused, and the one before it stays', async () => {
   const { row } = open();
   await row.update(() => ['a'.repeat(1_900_000)]);
-  await expect(row.update(() => ['é'.repeat(1_000_000)])).rejects.toMatchObject({ code: 'unwritable' });
+  await expect(row.update(() => ['é'.repeat(1_000_000)])).rejects.toMatchObject({ code: 'tooLarge' });
   expect((await row.read())[0]).toHaveLength(1_900_000);
 });

@@ -1,7 +1,7 @@
 import { foldText, hasWords, splitQuery } from '@/domain/log/search';
 import { createTotalsScan } from '@/domain/log/totals';
 import { SPORTS } from '@/domain/sports';
-import { nameWorkout } from '@/locale/nameWorkout';
+import { nameWorkout } from '@/locale/words/nameWorkout';
 import { createFilter } from './filters';
 
 /**

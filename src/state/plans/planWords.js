@@ -2,7 +2,7 @@ import { groupIntoSets, tallyBlocks } from '@/domain/plan/sets';
 import { getPlanTarget } from '@/domain/plan/shapes';
 import { getTargetEnds } from '@/domain/plan/targets';
 import { shortenLabel } from '@/domain/plan/watchMessage';
-import { describeTarget as wordEnds } from '@/locale/describeTarget';
+import { describeTarget as wordEnds } from '@/locale/words/describeTarget';
 import { t } from '@/locale/i18n';
 
 /** @typedef {{text: string, spoken: string}} Phrase */

@@ -3,7 +3,7 @@ import { gpxFile, newPhone, openApp, startApp } from '@test/logbook';
 import { runOn } from '@test/scriptedHealth';
 import { isTooLong } from '@/domain/workout/titleAndNote';
 import { t } from '@/locale/i18n';
-import { nameWorkout } from '@/locale/nameWorkout';
+import { nameWorkout } from '@/locale/words/nameWorkout';
 
 const DAY = '2026-03-01';
 const WRITTEN = { title: 'Hill day', note: 'Windy.\nNew shoes.' };

@@ -51,7 +51,7 @@ export function DayQuestion({ question: { name, seconds }, onAnswer }) {
               inputMode="numeric"
               maxLength={field === 'year' ? 4 : 2}
               selectTextOnFocus
-              style={styles.field}
+              style={[styles.field, field === 'year' && styles.wide]}
               onChangeText={(text) => change(field, text)}
               onSubmitEditing={submit}
             />
@@ -69,4 +69,5 @@ const styles = StyleSheet.create({
   about: { gap: space.xs, marginBottom: space.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   field: { flex: 1, minWidth: 0 },
+  wide: { flex: 1.4 },
 });

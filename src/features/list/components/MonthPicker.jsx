@@ -3,7 +3,7 @@ import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { splitMonthNumber } from '@/domain/log/calendar';
-import { listShortMonthNames } from '@/locale/monthNames';
+import { listShortMonthNames } from '@/locale/words/monthNames';
 import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { BottomSheet } from '@/shared/components/sheets/BottomSheet';

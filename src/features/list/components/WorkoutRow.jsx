@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeIntervals } from '@/locale/describeIntervals';
+import { describeIntervals } from '@/locale/words/describeIntervals';
 import { t } from '@/locale/i18n';
-import { nameWorkout } from '@/locale/nameWorkout';
+import { nameWorkout } from '@/locale/words/nameWorkout';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/layout/ListRow';

@@ -1,6 +1,6 @@
 import { KMH_IN_MPS } from '@/domain/plan/targets';
 import { joinClock, parseDecimal, parseDistance, parseDuration, parsePace, parseSpeed } from '@/locale/parse';
-import { formatTargetSpeed } from '@/locale/describeTarget';
+import { formatTargetSpeed } from '@/locale/words/describeTarget';
 
 /**
  * @typedef {object} Entry A value in the editor. It stays exactly as it was saved unless its text is changed.

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { nameRecordDistance } from '@/locale/recordNames';
+import { nameRecordDistance } from '@/locale/words/recordNames';
 import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { Icon } from '@/shared/components/Icon';

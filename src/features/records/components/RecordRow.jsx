@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getRecordStretch, RECORD_METRES } from '@/domain/records/distances';
-import { nameRecordDistance } from '@/locale/recordNames';
+import { nameRecordDistance } from '@/locale/words/recordNames';
 import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { Icon } from '@/shared/components/Icon';

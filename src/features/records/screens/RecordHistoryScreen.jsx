@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createRecordHistoryScan } from '@/domain/records/recordHistory';
-import { nameRecordDistance } from '@/locale/recordNames';
+import { nameRecordDistance } from '@/locale/words/recordNames';
 import { AppText } from '@/shared/components/AppText';
 import { LogbookPending } from '@/shared/components/feedback/LogbookPending';
 import { ScreenFrame } from '@/shared/components/layout/ScreenFrame';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { wallClock } from '@/domain/measures';
 import { toInlineText } from '@/locale/inlineText';
-import { nameWorkout } from '@/locale/nameWorkout';
+import { nameWorkout } from '@/locale/words/nameWorkout';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { RoundButton } from '@/shared/components/controls/RoundButton';

@@ -1,4 +1,4 @@
-import { describeTarget } from '@/locale/describeTarget';
+import { describeTarget } from '@/locale/words/describeTarget';
 
 /** @typedef {import('@/domain/workout/story/verdicts').Verdict} Verdict */
 

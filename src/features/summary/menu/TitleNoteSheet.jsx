@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isTooLong, TEXT_LIMITS, tidyTitleAndNote } from '@/domain/workout/titleAndNote';
-import { nameWorkout } from '@/locale/nameWorkout';
+import { nameWorkout } from '@/locale/words/nameWorkout';
 import { AppText } from '@/shared/components/AppText';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { LabelledField } from '@/shared/components/controls/LabelledField';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getSportTraits } from '@/domain/sports';
 import { findIntervals } from '@/domain/workout/story/intervals';
-import { describeIntervals } from '@/locale/describeIntervals';
+import { describeIntervals } from '@/locale/words/describeIntervals';
 import { useEditNewPlan } from '@/shared/hooks/useEditNewPlan';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { getDetailStore } from '@/state/detail/detailStore';

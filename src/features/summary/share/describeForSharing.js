@@ -1,4 +1,4 @@
-import { nameWorkout } from '@/locale/nameWorkout';
+import { nameWorkout } from '@/locale/words/nameWorkout';
 import { describeFigures } from '../heading/describeFigures';
 import { describeMedals } from '../heading/describeMedals';
 import { describeStory } from '../story/storyText';

@@ -65,7 +65,7 @@ test('a pause, a crosswind and a turn are told', async () => {
 
 test('it reads as whole sentences in German', async () => {
   expect(await storyOf([{ distanceM: 1000, paceS: 335, gradient: 0.02 }], { wind: 0, locale: 'de-DE' })).toBe(
-    '35 s langsamer als ein typischer km dieses Trainings. Der Anstieg von 20 m kostete etwa 35 s.',
+    '35 s langsamer als ein typischer Kilometer dieses Trainings. Der Anstieg von 20 m kostete etwa 35 s.',
   );
 });
 

@@ -1,7 +1,7 @@
 import { METRES_IN } from '@/domain/measures';
 import { getSportTraits } from '@/domain/sports';
 import { buildStory } from '@/domain/workout/story/buildStory';
-import { describeIntervals } from '@/locale/describeIntervals';
+import { describeIntervals } from '@/locale/words/describeIntervals';
 import { describeBand, describeVerdict, formatMean } from '../intervals/verdictText';
 import { createSpanWording, formatRoughLength } from '../splits/roughFigures';
 import { buildSplitTable } from '../splits/splitTables';

@@ -92,7 +92,7 @@ describe('intervals', () => {
 
   test.each([
     [undefined, ['3 × 3 min at 3:57', 'The last was 14 s/km slower than the first']],
-    ['de-DE', ['3 × 3 min mit 3:57', 'Das letzte war 14 s/km langsamer als das erste']],
+    ['de-DE', ['3 × 3 min mit 3:57', 'Das letzte Intervall war 14 s/km langsamer als das erste']],
   ])('are the headline (%s)', async (locale, lines) => {
     expect(await linesOf(timed, { lapPerLeg: true, locale })).toEqual(lines);
   });

@@ -19,12 +19,12 @@ function describeNextStep(problem, t) {
 }
 
 /** Shows that Retry did try, when all else on the screen stays as it was. */
-function RetryOutcome({ failedRetries }) {
+function RetryOutcome({ failedRetries, style }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (!failedRetries) return null;
   return (
-    <AppText variant="small" aria-live="polite">
+    <AppText variant="small" aria-live="polite" style={style}>
       {t('today:retryFailed', { count: failedRetries.count, time: format.time(failedRetries.lastAt) })}
     </AppText>
   );
@@ -59,7 +59,7 @@ export function NoForecast({ problem, ranOut, failedRetries, ...buttonProps }) {
       body={describeNextStep(problem, t)}
     >
       <RecoveryButtons problem={problem} look="filled" {...buttonProps} />
-      <RetryOutcome failedRetries={failedRetries} />
+      <RetryOutcome failedRetries={failedRetries} style={styles.centred} />
     </EmptyView>
   );
 }
@@ -84,6 +84,7 @@ export function StaleForecastNote({ problem, failedRetries, ...buttonProps }) {
 }
 
 const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
   note: {
     flexDirection: 'row',
     flexWrap: 'wrap',

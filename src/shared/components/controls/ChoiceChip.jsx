@@ -1,16 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import { Chip, TouchableRipple } from 'react-native-paper';
-import { amber, ground, ink, space, TEXT_PRESETS, TOUCH_TARGET } from '@/shared/theme';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { amber, ground, ink, space, TOUCH_TARGET } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
+import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-const { maxScale, style: LABEL } = TEXT_PRESETS.smallStrong;
-
-const renderTick = () => <Icon name="check" size={14} color={amber.deep} />;
-
 /**
- * A chip that is on or off; a tick shows which, besides the colour.
- * Paper's Chip cannot tell a browser that it is checked, so the touchable around it has the role and the state.
+ * A chip that is on or off; a tick shows which, besides the colour. It stands on Paper's ripple, since Paper's
+ * Chip cuts a long label short, and cannot tell a browser that it is checked.
  * @param {{role?: 'radio' | 'checkbox'}} props
  */
 export function ChoiceChip({ label, checked, role = 'radio', testID, onPress }) {
@@ -21,40 +18,36 @@ export function ChoiceChip({ label, checked, role = 'radio', testID, onPress }) 
       testID={testID}
       aria-label={label}
       aria-checked={checked}
-      style={styles.target}
+      style={[styles.chip, checked && styles.checked]}
       onPress={() => {
         hapticTick();
         onPress();
       }}
     >
-      <View importantForAccessibility="no-hide-descendants" pointerEvents="none">
-        <Chip
-          mode="outlined"
-          accessibilityRole="none"
-          icon={checked ? renderTick : undefined}
-          maxFontSizeMultiplier={maxScale}
-          style={[styles.chip, checked && styles.checked]}
-          textStyle={[LABEL, styles.label, checked && styles.checkedLabel]}
-        >
+      <>
+        {checked && <Icon name="check" size={14} color={amber.deep} />}
+        <AppText variant="smallStrong" color={checked ? amber.deep : ink.soft} style={styles.label}>
           {label}
-        </Chip>
-      </View>
+        </AppText>
+      </>
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%', borderRadius: TOUCH_TARGET / 2 },
   chip: {
-    flexDirection: 'column',
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
-    paddingLeft: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderWidth: 1,
     borderRadius: TOUCH_TARGET / 2,
     borderColor: ground.rule,
     backgroundColor: ground.card,
   },
-  checked: { backgroundColor: amber.tint, borderColor: amber.tint },
-  label: { marginLeft: 12, color: ink.soft },
-  checkedLabel: { marginLeft: space.xs, color: amber.deep },
+  checked: { paddingLeft: 12, backgroundColor: amber.tint, borderColor: amber.tint },
+  label: { flexShrink: 1 },
 });

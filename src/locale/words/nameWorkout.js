@@ -1,4 +1,4 @@
-import { toInlineText } from './inlineText';
+import { toInlineText } from '../inlineText';
 
 /**
  * What a workout is called wherever it shows: its title, else "Treadmill run", else its sport.

@@ -1,5 +1,5 @@
 import { hasRaceName, RECORD_METRES } from '@/domain/records/distances';
-import { currentFormat, t } from './i18n';
+import { currentFormat, t } from '../i18n';
 
 /** "10 km", "Marathon", or for a ride "42.2 km". */
 export const nameRecordDistance = (distanceKey, sport) =>
