@@ -17,9 +17,20 @@ import { RootNavigator } from './navigation/RootNavigator';
 /** Phones send no pointer events, and a mouse sends no touches. */
 const TAP_LISTENER = Platform.OS === 'web' ? { onPointerDown: noteTap } : { onTouchStart: noteTap };
 
+/** What the first page does not need: the background work, and the notices and sheets that lie over every screen. */
+function AfterFirstPage({ services }) {
+  useEffect(() => afterFirstPage(services), [services]);
+  return (
+    <>
+      <NoticeBar />
+      <ImportFilesSheet />
+      <ExportFilesSheet />
+    </>
+  );
+}
+
 /** The whole app on the given services, as a phone-width column. */
 export function AppFrame({ services }) {
-  useEffect(() => afterFirstPage(services), [services]);
   useOnForeground(() => onForeground(services));
 
   const { language } = useFormat().conventions;
@@ -33,15 +44,7 @@ export function AppFrame({ services }) {
       <View style={styles.window} {...TAP_LISTENER}>
         <View role="main" style={styles.column}>
           <RootNavigator />
-          <Deferred
-            render={() => (
-              <>
-                <NoticeBar />
-                <ImportFilesSheet />
-                <ExportFilesSheet />
-              </>
-            )}
-          />
+          <Deferred render={() => <AfterFirstPage services={services} />} />
         </View>
         <TapShield />
       </View>

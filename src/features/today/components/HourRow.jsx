@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { HOUR_MS } from '@/domain/measures';
 import { TOP_SCORE } from '@/domain/score/judgeHour';
@@ -28,7 +28,7 @@ const touches = (outing, hour) => hour.start < outing?.end && hour.start + HOUR_
  * @param {import('@/domain/score/shapes').HourScore[]} props.hours
  * @param {import('@/domain/score/shapes').Outing | null} props.outing
  */
-export function HourRow({ hours, outing, onOpen }) {
+export const HourRow = memo(function HourRow({ hours, outing, onOpen }) {
   const format = useFormat();
   const { width, textScale } = useLayoutMetrics();
   const labels = hours.map(({ start }) => (format.conventions.clock24 ? format.time : format.hour)(start));
@@ -71,7 +71,7 @@ export function HourRow({ hours, outing, onOpen }) {
       </ScrollView>
     </Card>
   );
-}
+});
 
 function HourColumn({ hour, label, width, isInOuting, hasCautionRow, onOpen }) {
   const format = useFormat();

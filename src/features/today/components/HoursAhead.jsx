@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { adviseOuting } from '@/domain/score/outing';
@@ -21,7 +21,13 @@ export const HoursAhead = memo(function HoursAhead({ outlook, activity, now, pla
   const todayIsOver = Boolean(outlook.best?.tomorrow);
   const day = todayIsOver || wantsTomorrow ? 'tomorrow' : 'today';
 
-  const advice = adviseOuting(outlook, { activity, minutes, wakingHours, now });
+  const advice = useMemo(
+    () => adviseOuting(outlook, { activity, minutes, wakingHours, now }),
+    [outlook, activity, minutes, wakingHours, now],
+  );
+  // The row is the costly part, so it follows the card in slices.
+  const rowHours = useDeferredValue(outlook[day].hours);
+  const rowOuting = useDeferredValue(advice[day].outing);
 
   return (
     <>
@@ -36,7 +42,7 @@ export const HoursAhead = memo(function HoursAhead({ outlook, activity, now, pla
           />
         )}
       </SectionHeading>
-      <HourRow hours={outlook[day].hours} outing={advice[day].outing} onOpen={onOpenHour} />
+      <HourRow hours={rowHours} outing={rowOuting} onOpen={onOpenHour} />
     </>
   );
 });
