@@ -48,7 +48,7 @@ test.each([
 });
 
 test.each([
-  ['de-DE', '5 × 800 m mit 3:56, vier davon im Zielbereich.'],
+  ['de-DE', '5 × 800 m mit 3:56, davon vier im Zielbereich.'],
   ['fr-FR', '5 × 800 m à 3:56, dont quatre dans la cible.'],
   ['en-US', '5 × 800 m at 6:20, four of them on target.'],
 ])('in %s it is “%s”', async (locale, headline) => {
