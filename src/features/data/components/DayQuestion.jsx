@@ -51,7 +51,7 @@ export function DayQuestion({ question: { name, seconds }, onAnswer }) {
               inputMode="numeric"
               maxLength={field === 'year' ? 4 : 2}
               selectTextOnFocus
-              style={[styles.field, field === 'year' && styles.wide]}
+              style={[styles.field, styles[field]]}
               onChangeText={(text) => change(field, text)}
               onSubmitEditing={submit}
             />
@@ -69,5 +69,7 @@ const styles = StyleSheet.create({
   about: { gap: space.xs, marginBottom: space.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   field: { flex: 1, minWidth: 0 },
-  wide: { flex: 1.4 },
+  // At twice the text size, the month's label and the year's digits need what the day can spare.
+  day: { flex: 0.7 },
+  year: { flex: 1.15 },
 });
