@@ -1,4 +1,5 @@
 const { dragByTouch } = require('./phone');
+const { waitForTapShield } = require('./waits');
 
 const shownWorkout = (page) => page.getByTestId('workout-page');
 
@@ -10,7 +11,7 @@ function swipe(page, direction, options) {
 
 /** A tap that meets the double-tap shield is tried again after scrolling, which would turn the page. */
 async function tapOnPage(page, testId) {
-  await page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+  await waitForTapShield(page);
   await shownWorkout(page).getByTestId(testId).tap();
 }
 

@@ -1,11 +1,6 @@
+import { speak } from '@test/locales';
 import { toAmericanSpelling } from './americanSpelling';
-import { resolveConventions } from './conventions';
-import { applyConventions, currentFormat, i18n, t } from './i18n';
-
-const speak = (languageTag) => {
-  const [languageCode, regionCode] = languageTag.split('-');
-  return applyConventions(resolveConventions([{ languageTag, languageCode, regionCode }]));
-};
+import { currentFormat, i18n, t } from './i18n';
 
 describe('spelling', () => {
   test('follows the region, also when it changes', async () => {

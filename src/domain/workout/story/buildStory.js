@@ -22,7 +22,7 @@ import { countOnTarget, judgeRep } from './verdicts';
  * @property {import('./facts').Fact[]} facts
  */
 
-const MOST_FACTS = 3;
+export const MOST_FACTS = 3;
 
 function tellIntervals(detail, intervals, { unitM }) {
   const measure = chooseRepMeasure(intervals, detail.sport);

@@ -4,7 +4,7 @@ import { t } from '@/locale/i18n';
 import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { Icon } from '@/shared/components/Icon';
-import { ground, ink, space } from '@/shared/theme';
+import { ground, ink, panels, space } from '@/shared/theme';
 import { wordTotal } from '../totalText';
 
 /** Room for the totals to wrap under the month, and onto a third line where text is large. */
@@ -43,12 +43,8 @@ export const MonthHeading = memo(function MonthHeading({ month, sportFilter, for
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.md, backgroundColor: ground.paper },
   parts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...panels.headingRow,
     alignContent: 'flex-end',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
     paddingBottom: 10,
   },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },

@@ -6,7 +6,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { Icon } from '@/shared/components/Icon';
 import { SectionHeading } from '@/shared/components/layout/SectionHeading';
-import { amber, space } from '@/shared/theme';
+import { amber, panels, space } from '@/shared/theme';
 import { RecordCard } from './RecordCard';
 
 /** One distance's best times, from the fastest. Its heading opens its past. */
@@ -45,12 +45,8 @@ export function DistancePodium({ sport, distanceKey, records }) {
 const styles = StyleSheet.create({
   empty: { gap: space.sm },
   heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    ...panels.headingRow,
     alignContent: 'flex-end',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
     paddingBottom: space.sm,
   },
   name: { flexShrink: 1 },

@@ -77,7 +77,6 @@ function PageContent({ entry, position, isOldest, isShown, marked, onMark, onTur
             entry={entry}
             detail={drawnDetail}
             weather={drawnWeather}
-            hours={drawnWeather.hours}
             marked={marked}
             routeNeedsConsent={routeNeedsConsent}
             onScrollTo={scrollTo}

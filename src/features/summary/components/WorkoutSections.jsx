@@ -3,6 +3,7 @@ import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findIntervals } from '@/domain/workout/story/intervals';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
+import { Deferred } from '@/shared/components/layout/Deferred';
 import { useLogbook } from '@/state/workouts/logbook';
 import { ChartList } from '../charts/ChartList';
 import { RepsCard } from '../intervals/RepsCard';
@@ -17,7 +18,6 @@ import { QuietNote } from './QuietNote';
 export const WorkoutSections = memo(function WorkoutSections({
   entry,
   detail,
-  hours,
   weather,
   marked,
   routeNeedsConsent,
@@ -26,6 +26,7 @@ export const WorkoutSections = memo(function WorkoutSections({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestRoute = useLogbook((logbook) => logbook.requestRoute);
+  const { hours } = weather;
   const splits = useSplitTable(detail, hours);
   const intervals = findIntervals(detail);
   // A stretch that is marked from elsewhere takes the place of what was picked before it.
@@ -33,8 +34,6 @@ export const WorkoutSections = memo(function WorkoutSections({
   const picked = latest && (!marked || latest.marked === marked) ? latest.picked : null;
   const pick = useCallback((next) => setLatest({ picked: next, marked }), [marked]);
   const selection = picked?.place ?? marked ?? null;
-  // The charts lie below the fold, so they follow once the rest is on screen.
-  const showsCharts = useDeferredValue(true, false);
   const chartSelection = useDeferredValue(selection);
 
   const { id } = entry;
@@ -71,9 +70,12 @@ export const WorkoutSections = memo(function WorkoutSections({
         onPick={pick}
         onScrollTo={onScrollTo}
       />
-      {showsCharts && (
-        <ChartList entry={entry} detail={detail} selection={chartSelection} onOpen={openChart} />
-      )}
+      {/* The charts lie below the fold. */}
+      <Deferred
+        render={() => (
+          <ChartList entry={entry} detail={detail} selection={chartSelection} onOpen={openChart} />
+        )}
+      />
     </>
   );
 });

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MOST_FACTS } from '@/domain/workout/story/buildStory';
 import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/controls/Tappable';
 import { Icon } from '@/shared/components/Icon';
@@ -27,7 +28,7 @@ export function StoryCard({ entry, detail, hours, splits, picked, onPick }) {
   }, [detail, hours, splits, format, t]);
   if (!shown.headline && told.length === 0 && !routeHistory) return null;
   // The route's line is one of the card's three.
-  const facts = routeHistory ? told.slice(0, 2) : told;
+  const facts = routeHistory ? told.slice(0, MOST_FACTS - 1) : told;
   const getRowStyle = (k) => [styles.fact, (k > 0 || shown.headline) && styles.ruled];
 
   const isPicked = (fact) => picked?.of === 'facts' && picked.index === fact.kind;

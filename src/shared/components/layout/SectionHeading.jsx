@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/shared/theme';
+import { panels, space } from '@/shared/theme';
 import { AppText } from '../AppText';
 
 /** An uppercase label over a group of cards, with room for a control beside it. */
@@ -16,11 +16,7 @@ export function SectionHeading({ title, children }) {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
+    ...panels.headingRow,
     marginTop: space.md,
   },
   title: { flexShrink: 1 },
