@@ -1,10 +1,9 @@
-import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/shared/components/controls/ActionButton';
 import { ErrorBoundary } from '@/shared/components/feedback/ErrorBoundary';
 import { ScrollingPage } from '@/shared/components/layout/ScrollingPage';
 import { Spinner } from '@/shared/components/feedback/Spinner';
-import { useReducedMotion } from '@/shared/hooks/useReducedMotion';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useWorkoutDetail } from '@/state/detail/useWorkoutDetail';
 import { useWorkoutWeather } from '@/state/detail/useWorkoutWeather';
@@ -13,6 +12,7 @@ import { WorkoutFigures } from '../heading/WorkoutFigures';
 import { WorkoutHeading } from '../heading/WorkoutHeading';
 import { WorkoutNote } from '../heading/WorkoutNote';
 import { useIsViewed } from '../hooks/useIsViewed';
+import { PageScrollContext, usePageScroll } from '../hooks/usePageScroll';
 import { RouteCard } from '../route/RouteCard';
 import { CopiesNote } from './CopiesNote';
 import { QuietNote } from './QuietNote';
@@ -33,19 +33,17 @@ function PageContent({ entry, position, isOldest, isShown, marked, onMark, onTur
   const drawnDetail = useDeferredValue(detail, null);
   const drawnWeather = useDeferredValue(weather);
   const isWaiting = !drawnDetail && status !== 'failed';
-  const scroller = useRef(null);
   const { unitM } = useFormat();
-  const animated = !useReducedMotion();
-  const scrollTo = useCallback((y) => scroller.current.scrollTo({ y, animated }), [animated]);
+  const { pageScroll, scrollViewProps } = usePageScroll();
   // A stretch that is marked from elsewhere is named at the top, wherever the page was left.
   useEffect(() => {
-    if (marked) scrollTo(0);
-  }, [marked, scrollTo]);
+    if (marked) pageScroll.scrollTo(0);
+  }, [marked, pageScroll]);
   const hold = () => isShown && onTurn(position);
 
   return (
     <ScrollingPage
-      ref={scroller}
+      {...scrollViewProps}
       testID={isShown && !isWaiting ? 'workout-page' : undefined}
       onPointerDown={hold}
       onTouchStart={hold}
@@ -73,14 +71,15 @@ function PageContent({ entry, position, isOldest, isShown, marked, onMark, onTur
       {drawnDetail && (
         // An opened kilometre means nothing once the splits are miles.
         <ErrorBoundary key={unitM}>
-          <WorkoutSections
-            entry={entry}
-            detail={drawnDetail}
-            weather={drawnWeather}
-            marked={marked}
-            routeNeedsConsent={routeNeedsConsent}
-            onScrollTo={scrollTo}
-          />
+          <PageScrollContext value={pageScroll}>
+            <WorkoutSections
+              entry={entry}
+              detail={drawnDetail}
+              weather={drawnWeather}
+              marked={marked}
+              routeNeedsConsent={routeNeedsConsent}
+            />
+          </PageScrollContext>
         </ErrorBoundary>
       )}
       {!isWaiting && <CopiesNote copies={entry.copies} />}

@@ -21,7 +21,6 @@ export const WorkoutSections = memo(function WorkoutSections({
   weather,
   marked,
   routeNeedsConsent,
-  onScrollTo,
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -68,7 +67,6 @@ export const WorkoutSections = memo(function WorkoutSections({
         picked={picked}
         selection={selection}
         onPick={pick}
-        onScrollTo={onScrollTo}
       />
       {/* The charts lie below the fold. */}
       <Deferred

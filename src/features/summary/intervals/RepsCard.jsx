@@ -12,7 +12,8 @@ import { amber, ground, ink, panels, space } from '@/shared/theme';
 import { hapticTick } from '@/shared/touchFeedback';
 import { pickRow } from '../splits/splitTables';
 import { ROW_PADDING, tableStyles } from '../splits/tableLayout';
-import { TableCell, TableHeadings, useRowPages } from '../splits/TableParts';
+import { TableCell, TableHeadings } from '../splits/TableParts';
+import { VirtualRows } from '../splits/VirtualRows';
 import { buildRepColumns, describeRecovery, describeStep } from './repColumns';
 import { RepProfile } from './RepProfile';
 import { describeBand } from './verdictText';
@@ -27,7 +28,6 @@ export function RepsCard({ detail, intervals, picked, onPick }) {
     [intervals, detail.sport, width, textScale, format, t],
   );
   const pickedIndex = picked?.of === 'reps' ? picked.index : null;
-  const { shown, pager } = useRowPages(intervals.started);
 
   return (
     <Card testID="reps-card" style={tableStyles.card}>
@@ -44,18 +44,20 @@ export function RepsCard({ detail, intervals, picked, onPick }) {
           width={width - 2 * (panels.page.padding + panels.card.borderWidth + ROW_PADDING)}
         />
       </View>
-      {pager}
       <TableHeadings columns={columns} />
-      {shown.map((rep) => (
-        <RepRow
-          key={rep.index}
-          rep={rep}
-          detail={detail}
-          columns={columns}
-          isPicked={rep.index === pickedIndex}
-          onPick={onPick}
-        />
-      ))}
+      <VirtualRows
+        rows={intervals.started}
+        renderRow={(rep) => (
+          <RepRow
+            key={rep.index}
+            rep={rep}
+            detail={detail}
+            columns={columns}
+            isPicked={rep.index === pickedIndex}
+            onPick={onPick}
+          />
+        )}
+      />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { Fragment, use, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { measureOverlap } from '@/domain/workout/detail/spans';
@@ -6,11 +6,16 @@ import { Card } from '@/shared/components/layout/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useLayoutMetrics } from '@/shared/hooks/useLayoutMetrics';
 import { amber } from '@/shared/theme';
+import { PageScrollContext } from '../hooks/usePageScroll';
 import { buildSplitColumns } from './splitColumns';
 import { SplitRow } from './SplitRow';
 import { pickRow, SPLITS_IN_GROUP } from './splitTables';
 import { tableStyles } from './tableLayout';
-import { TableHeadings, useRowPages } from './TableParts';
+import { TableHeadings } from './TableParts';
+import { VirtualRows } from './VirtualRows';
+
+/** Room above a row that a fact scrolls to, so that its neighbours show too. */
+const ABOVE_ROW = 200;
 
 const findGroupIndex = (splitIndex) => Math.ceil(splitIndex / SPLITS_IN_GROUP);
 
@@ -25,7 +30,7 @@ function isSelected({ fromM, toM }, selection) {
  * A table's rows. Where they are groups, `members` are the splits that they open into.
  * @param {{table: import('./splitTables').SplitTable, picked: import('./splitTables').Pick | null}} props
  */
-export function SplitRows({ table, members, picked, selection, pickedRef, onPick }) {
+export function SplitRows({ table, members, picked, selection, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { width, textScale } = useLayoutMetrics();
@@ -38,7 +43,15 @@ export function SplitRows({ table, members, picked, selection, pickedRef, onPick
   const memberIndex = getPickedIndex(members);
   const openIndex = memberIndex ? findGroupIndex(memberIndex) : getPickedIndex(table);
   const isMarked = (row) => !openIndex && isSelected(row, selection);
-  const { shown, pager } = useRowPages(table.rows, selection, openIndex ?? table.rows.find(isMarked)?.index);
+
+  const pageScroll = use(PageScrollContext);
+  // As the picked row's ref, this runs once that row is drawn, and again for each new pick.
+  const scrollToPicked = useCallback(
+    (view) => {
+      if (view && picked?.isFromAfar) pageScroll.scrollToView(view, ABOVE_ROW);
+    },
+    [picked, pageScroll],
+  );
 
   const toggle = useCallback(
     (of, row, opens) => {
@@ -50,7 +63,7 @@ export function SplitRows({ table, members, picked, selection, pickedRef, onPick
   const drawRow = (of, row, isOpen) => (
     <SplitRow
       key={row.index}
-      ref={row.index === getPickedIndex(of) ? pickedRef : undefined}
+      ref={row.index === getPickedIndex(of) ? scrollToPicked : undefined}
       row={row}
       table={of}
       columns={columns}
@@ -63,18 +76,23 @@ export function SplitRows({ table, members, picked, selection, pickedRef, onPick
 
   return (
     <Card style={tableStyles.card}>
-      {pager}
       <TableHeadings columns={columns} />
-      {shown.flatMap((row) => [
-        drawRow(table, row, row.index === openIndex),
-        members && row.index === openIndex && (
-          <View key="members" style={styles.members}>
-            {members.rows
-              .filter((split) => findGroupIndex(split.index) === openIndex)
-              .map((split) => drawRow(members, split, split.index === memberIndex))}
-          </View>
-        ),
-      ])}
+      <VirtualRows
+        rows={table.rows}
+        keptRow={table.rows[openIndex - 1]}
+        renderRow={(row) => (
+          <Fragment key={row.index}>
+            {drawRow(table, row, row.index === openIndex)}
+            {members && row.index === openIndex && (
+              <View style={styles.members}>
+                {members.rows
+                  .filter((split) => findGroupIndex(split.index) === openIndex)
+                  .map((split) => drawRow(members, split, split.index === memberIndex))}
+              </View>
+            )}
+          </Fragment>
+        )}
+      />
     </Card>
   );
 }

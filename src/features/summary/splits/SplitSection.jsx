@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChoiceTabs } from '@/shared/components/controls/ChoiceTabs';
 import { SectionHeading } from '@/shared/components/layout/SectionHeading';
 import { useFormat } from '@/shared/hooks/useFormat';
@@ -9,8 +9,6 @@ import { useSettingsSlice } from '@/state/settings/settings';
 import { SplitRows } from './SplitRows';
 import { buildGroupTable, buildLapTable, SPLITS_IN_GROUP } from './splitTables';
 
-/** Room above a row that a fact scrolls to, so that its neighbours show too. */
-const ABOVE_ROW = 200;
 /** With fewer splits, groups would be a row or two. */
 const FEWEST_GROUPED = 2 * SPLITS_IN_GROUP + 1;
 const TAB_WIDTH = 68;
@@ -19,7 +17,7 @@ const TAB_WIDTH = 68;
  * The table of splits, of groups of them, or of the workout's own laps.
  * @param {{splits: import('./splitTables').SplitTable, picked: import('./splitTables').Pick | null}} props
  */
-export function SplitSection({ detail, hours, splits, picked, selection, onPick, onScrollTo }) {
+export function SplitSection({ detail, hours, splits, picked, selection, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { textScale } = useLayoutMetrics();
@@ -35,15 +33,6 @@ export function SplitSection({ detail, hours, splits, picked, selection, onPick,
     [canGroup, wantsGroups, detail, hours, format, splits],
   );
   const table = wantsLaps || splits.rows.length === 0 ? laps : (groups ?? splits);
-
-  const box = useRef(null);
-  const pickedRow = useRef(null);
-  useEffect(() => {
-    if (!picked?.isFromAfar) return;
-    box.current?.measure((x, boxY, width, height, pageX, boxPageY) =>
-      pickedRow.current?.measure((...row) => onScrollTo(boxY + row[5] - boxPageY - ABOVE_ROW)),
-    );
-  }, [picked, onScrollTo]);
 
   if (table.rows.length === 0) return null;
 
@@ -79,17 +68,14 @@ export function SplitSection({ detail, hours, splits, picked, selection, onPick,
           />
         )}
       </SectionHeading>
-      <View ref={box} collapsable={false}>
-        <SplitRows
-          key={table.name}
-          table={table}
-          members={table === groups ? splits : undefined}
-          picked={picked}
-          selection={selection}
-          pickedRef={pickedRow}
-          onPick={onPick}
-        />
-      </View>
+      <SplitRows
+        key={table.name}
+        table={table}
+        members={table === groups ? splits : undefined}
+        picked={picked}
+        selection={selection}
+        onPick={onPick}
+      />
     </>
   );
 }

@@ -86,7 +86,7 @@ test('groups of 5 km open into their own splits, and are remembered after a rest
   expect(page.getByTestId('split-7')).toBeExpanded();
 });
 
-test('a long table draws a page of rows, and turns to the split that a fact names', async () => {
+test('a long table mounts its first rows, and those around the split that a fact names', async () => {
   const flat = (distanceM) => ({ distanceM, speedMs: 8, cyclePower: 180 });
   const legs = [
     flat(150_000),
@@ -94,10 +94,9 @@ test('a long table draws a page of rows, and turns to the split that a fact name
     flat(49_000),
   ];
   const page = await openRun({ sport: 'cycle', legs, stepS: 20 });
-  expect(page.getAllByTestId(/^split-\d/)).toHaveLength(20);
-  await press(page.getByRole('button', { name: 'Later rows' }));
-  expect(page.getByText('21–40 of 200')).toBeOnTheScreen();
-  expect(page.getByTestId('split-21')).toHaveAccessibleName(/180 watts/);
+  expect(page.getAllByTestId(/^split-\d/)).toHaveLength(10);
+  expect(page.getByTestId('split-10')).toHaveAccessibleName(/180 watts/);
+  fireEvent(page.getByTestId('row-block'), 'layout', { nativeEvent: { layout: { height: 440 } } });
   await press(page.getByTestId('slowest-split'));
   expect(page.getByTestId('split-151')).toBeExpanded();
   expect(page.getAllByTestId(/^split-\d/)).toHaveLength(20);
