@@ -64,6 +64,19 @@ describeOnHermes('on the Hermes VM, as on Node', () => {
     expect(entry.end - entry.start).toBe(1_000_000);
   });
 
+  test('points that lack a time cost only themselves, also in the middle of a file', async () => {
+    const withoutTimes = (day, isLacking) => {
+      let row = 0;
+      return fileOf(
+        gpxOf(runOn(day)).replace(/<time>.*?<\/time>/g, (time) => (isLacking(row++) ? '' : time)),
+      );
+    };
+    const lacking = [(row) => row > 90 && row < 110, (row) => row % 3 === 1 && row < 200 && row > 3];
+    const log = await onBothEngines('files', { files: lacking.map((each, k) => withoutTimes(k + 1, each)) });
+    expect(log.refusals).toEqual([]);
+    expect(log.workouts.map(({ entry }) => entry.activeSeconds)).toEqual([1000, 1000]);
+  });
+
   test('exports are packed into a ZIP that opens again', async () => {
     const sizes = files.map(({ name, bytes }) => [name, bytes.length]);
     expect(await onBothEngines('packing', { files })).toEqual(sizes);

@@ -5,6 +5,7 @@ test.each([
   ['a typed array from a Set', () => Float64Array.from(new Set([1]))],
   ['a typed array of an iterator', () => new Uint8Array([1].values())],
   ['the same inside a library', () => median([1, 2, 3])],
+  ['sorting a typed array that holds NaN', () => Float64Array.of(2, NaN, 1).sort()],
   ['month 13', () => Date.parse('2026-13-01T00:00:00Z')],
   ['hour 25', () => new Date('2026-01-01T25:00:00Z')],
 ])('%s fails a test, as Hermes gets it wrong', (_, mistake) => {

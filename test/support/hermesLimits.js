@@ -58,6 +58,13 @@ for (const name of TYPED_ARRAYS) {
   });
 }
 
+const sortTyped = TypedArray.prototype.sort;
+TypedArray.prototype.sort = function sort(compare) {
+  if (!compare && this.includes(NaN))
+    fail('Hermes leaves a typed array that holds NaN out of order. Drop those first.');
+  return sortTyped.call(this, compare);
+};
+
 const parseDate = Date.parse;
 
 function checkDate(text) {

@@ -28,8 +28,16 @@ export function divideEvenly(total, parts) {
   return edges;
 }
 
+/** A typed column's numbers in order: the column itself if they are. NaN is left out, as Hermes cannot sort it. */
+function sortNumbers(column) {
+  const count = column.length;
+  let i = 0;
+  for (let before = -Infinity, value; i < count && (value = column[i]) >= before; i++) before = value;
+  return i === count ? column : column.filter((value) => !Number.isNaN(value)).sort();
+}
+
 export function findMedian(values) {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = sortNumbers(Float64Array.from(values));
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }
 
@@ -68,3 +76,6 @@ export function memoiseByRef(work) {
     return known.get(subject);
   };
 }
+
+/** The numbers of a column that no longer changes, sorted once for all who ask. */
+export const sortColumn = memoiseByRef(sortNumbers);

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/measures';
 import { mendTimes } from '@/domain/workout/analysis/1-times/mendTimes';
 import { pullInStrayEnds } from '@/domain/workout/analysis/1-times/strayEnds';
+import { lastItem, sortColumn } from '@/domain/workout/columns';
 import { withSport } from './fileSports';
 
 /** Route planners, and devices whose clock is not set, write the year 1, 1970 or 9999. */
@@ -18,7 +19,7 @@ const positiveOrNull = (value) => (value > 0 && value < Infinity ? value : null)
 
 function findMiddleInstant({ points, start }) {
   for (const { time } of points) {
-    const sorted = time.slice().sort();
+    const sorted = sortColumn(time);
     const first = sorted.findIndex(isInstant);
     if (first < 0) continue;
     let last = sorted.length - 1;
@@ -31,18 +32,12 @@ function findMiddleInstant({ points, start }) {
 /** The rows of a table whose time lies in a span, with the first and last of those times. */
 function keepRowsWithin(points, from, to) {
   const { time } = points;
-  let [first, last, count] = [Infinity, -Infinity, 0];
-  for (let i = 0, rows = time.length; i < rows; i++) {
-    const instant = time[i];
-    if (!(instant >= from && instant <= to)) continue;
-    if (instant < first) first = instant;
-    if (instant > last) last = instant;
-    count++;
-  }
-  if (count === time.length) return { points, first, last };
+  const sorted = sortColumn(time);
+  const [first = Infinity, last = -Infinity] = [sorted[0], lastItem(sorted)];
+  if (sorted.length === time.length && first >= from && last <= to) return { points, first, last };
   const keep = (column) => column.filter((_, i) => time[i] >= from && time[i] <= to);
   const columns = Object.entries(points).map(([name, column]) => [name, keep(column)]);
-  return { points: Object.fromEntries(columns), first, last };
+  return keepRowsWithin(Object.fromEntries(columns), -Infinity, Infinity);
 }
 
 /** Gives faulty times their right values. A row that echoes a fix at another time keeps only its sensors' readings. */

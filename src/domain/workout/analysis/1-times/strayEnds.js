@@ -1,16 +1,8 @@
-import { findTypicalStep } from '../../columns';
+import { findTypicalStep, sortColumn } from '../../columns';
 
 const APART_S = 3600;
 /** A device sets its clock within this long. */
 const LONGEST_STRAY_S = 120;
-
-function hasLeap(t, least) {
-  for (let i = 1, count = t.length; i < count; i++) {
-    const step = t[i] - t[i - 1];
-    if (step >= least || step <= -least) return true;
-  }
-  return false;
-}
 
 /**
  * The first or last moments of a recording, hours or days from all the rest, come from a clock that was not set.
@@ -20,8 +12,7 @@ function hasLeap(t, least) {
  * @returns {Float64Array} The same column if there are none
  */
 export function pullInStrayEnds(t, second) {
-  if (!hasLeap(t, APART_S * second)) return t;
-  const sorted = t.slice().sort();
+  const sorted = sortColumn(t);
   const last = sorted.length - 1;
   const findStray = (end, direction) => {
     const isStray = (k) =>
