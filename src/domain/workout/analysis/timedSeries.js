@@ -57,24 +57,27 @@ export function averageBetween({ activeS, runs, v }, metric, edgesS) {
   const rows = findSamplesAt(edgesS)(activeS);
   const means = new Float64Array(rows.length - 1);
   let [i, run, sum, seconds, sumBefore, secondsBefore] = [0, 0, 0, 0, 0, 0];
-  for (let k = 0; k < rows.length; k++) {
+  let [runEnd, holdS] = [ends[0], heldS[0]];
+  for (let k = 0, count = rows.length; k < count; k++) {
     for (const row = rows[k]; i < row;) {
-      const to = ends[run] < row ? ends[run] : row;
+      const to = runEnd < row ? runEnd : row;
       let total = 0;
       let known = to - i;
-      for (; i < to; i++) {
+      do {
         const value = v[i];
         if (value >= low && value <= high) total += value;
         else known--;
-      }
-      sum += total * heldS[run];
-      seconds += known * heldS[run];
-      if (i === ends[run]) run++;
+      } while (++i < to);
+      sum += total * holdS;
+      seconds += known * holdS;
+      if (i < runEnd) break;
+      runEnd = ends[++run];
+      holdS = heldS[run];
     }
     // The sample at the edge counts for as long as it has been held there.
     const value = v[i];
     const sinceS = value >= low && value <= high ? edgesS[k] - activeS[i] : 0;
-    const partS = sinceS > 0 ? (sinceS < heldS[run] ? sinceS : heldS[run]) : 0;
+    const partS = sinceS > 0 ? (sinceS < holdS ? sinceS : holdS) : 0;
     const sumHere = partS > 0 ? sum + partS * value : sum;
     const knownS = seconds + partS - secondsBefore;
     if (k > 0) means[k - 1] = knownS > NO_TIME_S ? (sumHere - sumBefore) / knownS : NaN;

@@ -1,3 +1,4 @@
+import { bisectLeft, bisectRight } from 'd3-array';
 import { METRES_IN } from '@/domain/measures';
 import { getSportTraits, POOL_SPLIT } from '@/domain/sports';
 import { lastItem, memoiseByRef, packColumn, unpackColumn, interpolateAt } from '../columns';
@@ -96,21 +97,26 @@ export const unpackProfile = memoiseByRef((detail) => {
   return profile;
 });
 
+/** `ys` at `x`, on the step that ends at `row`. Outside that step, it is the nearer end's. */
+function interpolateStep(xs, ys, row, x) {
+  if (x <= xs[row - 1]) return ys[row - 1];
+  return x >= xs[row]
+    ? ys[row]
+    : ys[row] - ((ys[row] - ys[row - 1]) * (xs[row] - x)) / (xs[row] - xs[row - 1]);
+}
+
 /** The part of a profile between two distances, with a mark at each of them. */
 export function sliceProfile(profile, fromM, toM) {
   const { distanceM } = profile;
-  let first = 0;
-  while (first < distanceM.length - 2 && distanceM[first + 1] <= fromM) first++;
-  let last = first + 1;
-  while (last < distanceM.length - 1 && distanceM[last] < toM) last++;
-  const around = distanceM.slice(first, last + 1);
-  const marks = [fromM, ...around.slice(1, -1), toM];
-  const cut = ([name, column]) => {
-    const near = column?.slice(first, last + 1) ?? null;
-    return [
-      name,
-      near && !MEAN_COLUMNS.includes(name) ? Array.from(interpolateAt(around, near, marks)) : near,
-    ];
-  };
-  return Object.fromEntries(Object.entries(profile).map(cut));
+  const first = bisectRight(distanceM, fromM, 1, distanceM.length - 1) - 1;
+  const last = bisectLeft(distanceM, toM, first + 1, distanceM.length - 1);
+  const part = {};
+  for (const name in profile) {
+    const column = profile[name];
+    part[name] = column && column.slice(first, last + 1);
+    if (!column || MEAN_COLUMNS.includes(name)) continue;
+    part[name][0] = interpolateStep(distanceM, column, first + 1, fromM);
+    part[name][last - first] = interpolateStep(distanceM, column, last, toM);
+  }
+  return part;
 }

@@ -24,22 +24,26 @@ function cutInTwo(spans, halfM) {
   return halves;
 }
 
-function measureHalf(spans, { summary, track, series }) {
-  const findTime = (atM) =>
-    atM < summary.distanceM ? interpolateAt(track.distanceM, track.activeS, [atM])[0] : summary.activeSeconds;
-  const parts = spans.map(([fromM, toM]) => ({ fromM, toM, fromS: findTime(fromM), toS: findTime(toM) }));
-  const pulses = parts
-    .map(({ fromS, toS }) => [
-      series.hr && averageBetween(series.hr, 'hr', [fromS, toS]).means[0],
-      toS - fromS,
-    ])
-    .filter(([mean]) => mean);
+/** The spans of both halves with their active times and mean heart rate, from one pass over the samples. */
+function measureSpans(spans, { summary, track, series }) {
+  const edgesM = spans.flat();
+  const edgesS = interpolateAt(track.distanceM, track.activeS, edgesM).map((time, k) =>
+    edgesM[k] < summary.distanceM ? time : summary.activeSeconds,
+  );
+  const pulses = series.hr && averageBetween(series.hr, 'hr', edgesS).means;
+  return spans.map(([fromM, toM], k) => ({
+    part: { fromM, toM, fromS: edgesS[2 * k], toS: edgesS[2 * k + 1] },
+    hrAvg: pulses?.[2 * k],
+  }));
+}
+
+function joinSpans(measured) {
+  const getSeconds = ({ part }) => part.toS - part.fromS;
+  const pulsed = measured.filter(({ hrAvg }) => hrAvg);
   return {
-    parts,
-    seconds: sum(parts, ({ fromS, toS }) => toS - fromS),
-    hrAvg:
-      toTenths(sum(pulses, ([mean, seconds]) => mean * seconds) / sum(pulses, ([, seconds]) => seconds)) ||
-      null,
+    parts: measured.map(({ part }) => part),
+    seconds: sum(measured, getSeconds),
+    hrAvg: toTenths(sum(pulsed, (span) => span.hrAvg * getSeconds(span)) / sum(pulsed, getSeconds)) || null,
   };
 }
 
@@ -49,5 +53,7 @@ export function measureHalves(analysis) {
   const spans = track ? invertSpans(vehicles, summary.distanceM) : [];
   const ownM = sum(spans, ([fromM, toM]) => toM - fromM);
   if (Math.round(ownM) < SHORTEST_HALVED_M) return null;
-  return cutInTwo(spans, ownM / 2).map((half) => measureHalf(half, analysis));
+  const [first, second] = cutInTwo(spans, ownM / 2);
+  const measured = measureSpans([...first, ...second], analysis);
+  return [measured.slice(0, first.length), measured.slice(first.length)].map(joinSpans);
 }

@@ -54,13 +54,14 @@ const preferStated = (stated, measured) =>
 
 function findPulseRange({ activeS, v }, fromS, toS) {
   const { low, high } = METRIC_TRAITS.hr;
-  let [hrLow, hrPeak] = [Infinity, 0];
+  let hrLow = Infinity;
+  let hrPeak = 0;
   for (let i = bisectLeft(activeS, fromS), end = bisectRight(activeS, toS); i < end; i++) {
     const value = v[i];
     if (value < hrLow && value >= low) hrLow = value;
     if (value > hrPeak && value <= high) hrPeak = value;
   }
-  return hrLow <= hrPeak && { hrLow: Math.round(hrLow), hrPeak: Math.round(hrPeak) };
+  return hrLow <= hrPeak ? { hrLow: Math.round(hrLow), hrPeak: Math.round(hrPeak) } : null;
 }
 
 /** Packs the workout's own laps for a WorkoutDetail. One lap says nothing, unless a plan asked for it. */
@@ -81,13 +82,17 @@ export function packLaps(analysis) {
   const [hr, power, cadence] = ['hr', metrics.powerW, metrics.cadence].map(
     (metric) => series[metric] && averageBetween(series[metric], metric, edgesS).means,
   );
+  const statesDistances = laps.some((lap) => lap.distanceM > 0);
   return laps.map((lap, k) => {
-    const [from, to] = [2 * k, 2 * k + 1];
+    const from = 2 * k;
+    const to = from + 1;
     const measureLap = (edges) => edges[to] - edges[from];
     const statedM = lap.distanceM > 0 && lap.distanceM < Infinity ? lap.distanceM : 0;
-    const isStill = lap.distanceM === 0 && laps.some((other) => other.distanceM > 0);
+    const isStill = lap.distanceM === 0 && statesDistances;
+    const pulses = hr && findPulseRange(series.hr, edgesS[from], edgesS[to]);
     const measured = {
-      ...(edgesM && { fromM: Math.round(edgesM[from]), toM: Math.round(edgesM[to]) }),
+      fromM: edgesM && Math.round(edgesM[from]),
+      toM: edgesM && Math.round(edgesM[to]),
       fromS: toTenths(edgesS[from]),
       toS: toTenths(edgesS[to]),
       distanceM: toTenths(edgesM && !isStill ? preferStated(statedM, measureLap(edgesM)) : statedM),
@@ -95,7 +100,8 @@ export function packLaps(analysis) {
       pausedS: Math.round(measureLap(pausedS)),
       rest: lap.rest ? 1 : 0,
       hrAvg: toTenths(hr?.[from]) || null,
-      ...(hr && findPulseRange(series.hr, edgesS[from], edgesS[to])),
+      hrLow: pulses?.hrLow,
+      hrPeak: pulses?.hrPeak,
       powerW: Math.round(power?.[from]) || null,
       cadence: Math.round(cadence?.[from]) || null,
     };

@@ -75,7 +75,8 @@ function findWalks({ track, series: { cadence }, vehicles }, stands) {
   const { activeS, distanceM } = track;
   const last = activeS.length - 1;
   const slowSpm = cadence && findWalkingCadence(cadence);
-  const slowMs = Math.min(WALKING_MS, findTypicalSpeed(track, vehicles) * SHARE_OF_TYPICAL_SPEED);
+  let slowMs;
+  const isSlow = (a, b) => distanceM[b] - distanceM[a] < slowMs * (activeS[b] - activeS[a]);
   const { activeS: sampledS = [], v: steps = [] } = cadence ?? {};
   const walks = [];
   let [walk, sample, stand, before, after] = [null, 0, 0, 0, 0];
@@ -90,9 +91,9 @@ function findWalks({ track, series: { cadence }, vehicles }, stands) {
     const spm = Math.abs(time - sampledS[sample]) <= CADENCE_HOLD_S ? steps[sample] : NaN;
     if (spm >= slowSpm && slowSpm > 0) continue;
     if (!isCadence(spm)) {
+      slowMs ??= Math.min(WALKING_MS, findTypicalSpeed(track, vehicles) * SHARE_OF_TYPICAL_SPEED);
       while (activeS[before + 1] <= time - SPEED_REACH_S) before++;
       while (after < last && (after <= i || activeS[after] < time + SPEED_REACH_S)) after++;
-      const isSlow = (a, b) => distanceM[b] - distanceM[a] < slowMs * (activeS[b] - activeS[a]);
       // Looking to each side on its own keeps a walk's first and last steps.
       if (!(isSlow(before, i + 1) || isSlow(i, after)) || !isSlow(i, i + 1)) continue;
     }
