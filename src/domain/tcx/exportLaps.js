@@ -74,7 +74,7 @@ export function buildExportLaps(analysis, points, unitM) {
   const { startsS, edgesS, edgesM, rests, trigger } =
     cutAtOwnLaps(analysis) ?? cutAtSplits(analysis, points, unitM) ?? keepAsOneLap(summary);
   const heartRates =
-    startsS.length === 1 ? [summary.avgHr] : series.hr && averageBetween(series.hr, 'hr', edgesS).means;
+    startsS.length === 1 ? [summary.avgHr] : series.hr && averageBetween(series.hr, edgesS).means;
   return startsS.map((startS, index) => ({
     startS,
     seconds: measureLap(edgesS, index),

@@ -3,22 +3,38 @@ export function interpolateAt(xs, ys, targets) {
   const count = targets.length;
   const values = new Float64Array(count);
   const last = xs.length - 1;
-  for (let k = 0, i = 0, leap = 0; k < count; k++) {
+  for (let k = 0, i = 0, leap = 0, after = xs[0]; k < count; k++) {
     const x = targets[k];
     const from = i;
     // Targets tend to be evenly spaced, so nearly the last advance is a good first guess.
     while (leap > 1 && !(xs[i + leap] < x)) leap >>= 1;
-    if (leap > 1) i += leap;
-    while (i < last && xs[i] < x) i++;
+    if (leap > 1) after = xs[(i += leap)];
+    while (after < x && i < last) after = xs[++i];
     leap = i - from - 2;
-    const after = xs[i];
-    if (i === 0 || after <= x) values[k] = ys[i];
-    else values[k] = ys[i] - ((ys[i] - ys[i - 1]) * (after - x)) / (after - xs[i - 1]);
+    const y = ys[i];
+    values[k] = i === 0 || after <= x ? y : y - ((y - ys[i - 1]) * (after - x)) / (after - xs[i - 1]);
   }
   return values;
 }
 
+/** Caches a function's result for each object that it is given. */
+export function memoiseByRef(work) {
+  const known = new WeakMap();
+  return (subject) => {
+    if (!known.has(subject)) known.set(subject, work(subject));
+    return known.get(subject);
+  };
+}
+
 export const lastItem = (column) => column[column.length - 1];
+
+/** Each value less `offset`, over `divisor`. Hermes takes three times as long for a typed array's own `map`. */
+export function rescaleColumn(column, offset, divisor) {
+  const count = column.length;
+  const values = new Float64Array(count);
+  for (let i = 0; i < count; i++) values[i] = (column[i] - offset) / divisor;
+  return values;
+}
 
 /** The edges of `parts` equal parts of 0 to `total`. */
 export function divideEvenly(total, parts) {
@@ -44,12 +60,12 @@ export function findMedian(values) {
 const STEPS_SAMPLED = 63;
 
 /** The median step of a column of times, judged from a spread of its steps. */
-export function findTypicalStep(t) {
+export const findTypicalStep = memoiseByRef((t) => {
   const stride = Math.ceil(t.length / STEPS_SAMPLED);
   const steps = [];
-  for (let i = 1; i < t.length; i += stride) if (t[i] > t[i - 1]) steps.push(t[i] - t[i - 1]);
+  for (let i = 1, count = t.length; i < count; i += stride) if (t[i] > t[i - 1]) steps.push(t[i] - t[i - 1]);
   return steps.length ? findMedian(steps) : Infinity;
-}
+});
 
 /** Rounds to `1 / per` and keeps only each change, which is short in JSON. */
 export function packColumn(column, per) {
@@ -57,7 +73,7 @@ export function packColumn(column, per) {
   const changes = [];
   for (let i = 0, count = column.length, before = 0; i < count; i++) {
     const value = round(column[i] * per);
-    changes[i] = value - before || 0;
+    changes.push(value - before || 0);
     before = value;
   }
   return changes;
@@ -66,15 +82,6 @@ export function packColumn(column, per) {
 export function unpackColumn(changes, per) {
   let value = 0;
   return changes.map((change) => (value += change) / per);
-}
-
-/** Caches a function's result for each object that it is given. */
-export function memoiseByRef(work) {
-  const known = new WeakMap();
-  return (subject) => {
-    if (!known.has(subject)) known.set(subject, work(subject));
-    return known.get(subject);
-  };
 }
 
 /** The numbers of a column that no longer changes, sorted once for all who ask. */

@@ -74,8 +74,12 @@
  * @typedef {Progress & {lat: Float64Array, lon: Float64Array}} Path The fixes that are no GPS faults.
  *   `lon` runs on past ±180°, so that the line stays whole.
  *
- * @typedef {Series & {activeS: Float64Array, runs: {ends: number[], heldS: number[]}}} TimedSeries With each
- *   sample's active time. A run is the samples, up to its end, that each stand for the same active seconds.
+ * @typedef {Series & {metric: Metric, activeS: Float64Array, runs: Runs}} TimedSeries With each sample's active time.
+ *
+ * @typedef {object} Runs Samples in a row that each stand for the same active seconds. Series with the same times share them.
+ * @property {number[]} starts Each run's first row, and then the number of rows
+ * @property {number[]} heldS
+ * @property {Float64Array} activeS
  *
  * @typedef {{activeS: Float64Array, heightM: Float64Array, gainM: number}} Relief
  *

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/measures';
 import { mendTimes } from '@/domain/workout/analysis/1-times/mendTimes';
 import { pullInStrayEnds } from '@/domain/workout/analysis/1-times/strayEnds';
-import { lastItem, sortColumn } from '@/domain/workout/columns';
+import { lastItem, rescaleColumn, sortColumn } from '@/domain/workout/columns';
 import { withSport } from './fileSports';
 
 /** Route planners, and devices whose clock is not set, write the year 1, 1970 or 9999. */
@@ -113,7 +113,7 @@ export function assembleRecording(activity) {
   let route = null;
   for (const { points } of tables) {
     const { time, lat, lon, ...columns } = points;
-    const t = time.map(toElapsedSeconds);
+    const t = rescaleColumn(time, start, 1000);
     if (lat && lon) route = assembleRoute(t, lat, lon);
     for (const [name, v] of Object.entries(columns)) if (blankInvalidValues(name, v)) series[name] = { t, v };
   }

@@ -15,7 +15,7 @@ import { sortByTime, measureSpan } from './timeOrder';
 
 function pickAverageHeartRate(statedHr, series, activeSeconds) {
   if (statedHr >= METRIC_TRAITS.hr.low && statedHr <= METRIC_TRAITS.hr.high) return statedHr;
-  return series ? averageBetween(series, 'hr', [0, activeSeconds]).mean : null;
+  return series ? averageBetween(series, [0, activeSeconds]).mean : null;
 }
 
 const pickFullest = (tables) => tables.reduce((a, b) => (b.t.length > (a?.t.length ?? 1) ? b : a), null);

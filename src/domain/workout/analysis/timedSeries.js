@@ -5,6 +5,8 @@ import { memoiseByRef, findTypicalStep } from '../columns';
 const LONGEST_HOLD_S = 60;
 const NO_TIME_S = 1e-3;
 const SAME_STEP_S = 1e-6;
+/** A mean adds up no more than this many samples at each of its edges. */
+const LONGEST_RUN = 16;
 
 /**
  * Places each series on the active clock.
@@ -15,74 +17,97 @@ export function buildTimedSeries(series, clock, activeSeconds) {
     const activeS = clock.activeTimes(t);
     const last = t.length - 1;
     const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * findTypicalStep(t) : 0);
-    const runs = { ends: [], heldS: [] };
-    for (let i = 0, time = activeS[0], least = 0, most = -1; i <= last; i++) {
+    const runs = { activeS, starts: [], heldS: [] };
+    const { starts, heldS } = runs;
+    for (let i = 0, time = activeS[0], least = 0, most = 0, limit = 0; i <= last; i++) {
       const next = i < last ? activeS[i + 1] : activeSeconds;
       const step = next - time;
       time = next;
-      if (step >= least && step <= most) continue;
-      if (i > 0) runs.ends.push(i);
-      runs.heldS.push(step < longestS ? step : longestS);
+      if (step >= least && step <= most && i < limit) continue;
+      starts.push(i);
+      heldS.push(step < longestS ? step : longestS);
       least = step - SAME_STEP_S;
       most = step + SAME_STEP_S;
+      limit = i + LONGEST_RUN;
     }
-    runs.ends.push(last + 1);
+    starts.push(last + 1);
     return { activeS, runs };
   });
   const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_TRAITS);
-  return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { t, v, ...getTiming(t) }]));
+  return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { metric, t, v, ...getTiming(t) }]));
 }
 
-/** The last sample at or before each edge. Metrics that share their times share this too. */
+/** What the readings before each run add up to: their seconds, and their values weighed by those. */
+const sumRuns = memoiseByRef(({ metric, runs: { starts, heldS }, v }) => {
+  const { low, high } = METRIC_TRAITS[metric];
+  const count = heldS.length;
+  const [sums, seconds] = [new Float64Array(count), new Float64Array(count)];
+  for (let run = 1, i = 0, sum = 0, knownS = 0; run < count; run++) {
+    const end = starts[run];
+    let total = 0;
+    let known = end - i;
+    for (; i < end; i++) {
+      const value = v[i];
+      if (value >= low && value <= high) total += value;
+      else known--;
+    }
+    const holdS = heldS[run - 1];
+    sums[run] = sum += total * holdS;
+    seconds[run] = knownS += known * holdS;
+  }
+  return { sums, seconds };
+});
+
+/** The last sample at or before each edge, and its run. Metrics that share their times share this too. */
 const findSamplesAt = memoiseByRef((edgesS) =>
-  memoiseByRef((activeS) => {
-    const rows = [];
-    for (let k = 0, i = 0, last = activeS.length - 1; k < edgesS.length; k++) {
+  memoiseByRef(({ activeS, starts }) => {
+    const found = { rows: [], runs: [] };
+    for (let k = 0, i = 0, run = 0, last = activeS.length - 1, count = edgesS.length; k < count; k++) {
       const edge = edgesS[k];
       while (i + 8 < last && activeS[i + 8] <= edge) i += 8;
       while (i < last && activeS[i + 1] <= edge) i++;
-      rows.push(i);
+      while (starts[run + 8] <= i) run += 8;
+      while (starts[run + 1] <= i) run++;
+      found.rows.push(i);
+      found.runs.push(run);
     }
-    return rows;
+    return found;
   }),
 );
 
 /**
  * A metric's mean by active time between each edge and the next (NaN where it is unknown), and over them all.
+ * @param {import('../shapes').TimedSeries} series
  * @param {ArrayLike<number>} edgesS Rising active times
  */
-export function averageBetween({ activeS, runs, v }, metric, edgesS) {
+export function averageBetween(series, edgesS) {
+  const { metric, activeS, v } = series;
   const { low, high } = METRIC_TRAITS[metric];
-  const { ends, heldS } = runs;
-  const rows = findSamplesAt(edgesS)(activeS);
+  const { starts, heldS } = series.runs;
+  const { sums, seconds } = sumRuns(series);
+  const { rows, runs } = findSamplesAt(edgesS)(series.runs);
   const means = new Float64Array(rows.length - 1);
-  let [i, run, sum, seconds, sumBefore, secondsBefore] = [0, 0, 0, 0, 0, 0];
-  let [runEnd, holdS] = [ends[0], heldS[0]];
+  let [sumBefore, secondsBefore] = [0, 0];
   for (let k = 0, count = rows.length; k < count; k++) {
-    for (const row = rows[k]; i < row;) {
-      const to = runEnd < row ? runEnd : row;
-      let total = 0;
-      let known = to - i;
-      do {
-        const value = v[i];
-        if (value >= low && value <= high) total += value;
-        else known--;
-      } while (++i < to);
-      sum += total * holdS;
-      seconds += known * holdS;
-      if (i < runEnd) break;
-      runEnd = ends[++run];
-      holdS = heldS[run];
+    const row = rows[k];
+    const run = runs[k];
+    const holdS = heldS[run];
+    let sum = sums[run];
+    let knownS = seconds[run];
+    for (let i = starts[run]; i <= row; i++) {
+      const value = v[i];
+      if (!(value >= low && value <= high)) continue;
+      // The sample at the edge counts for as long as it has been held there.
+      const sinceS = i < row ? holdS : edgesS[k] - activeS[i];
+      const partS = sinceS < holdS ? sinceS : holdS;
+      if (!(partS > 0)) continue;
+      sum += value * partS;
+      knownS += partS;
     }
-    // The sample at the edge counts for as long as it has been held there.
-    const value = v[i];
-    const sinceS = value >= low && value <= high ? edgesS[k] - activeS[i] : 0;
-    const partS = sinceS > 0 ? (sinceS < holdS ? sinceS : holdS) : 0;
-    const sumHere = partS > 0 ? sum + partS * value : sum;
-    const knownS = seconds + partS - secondsBefore;
-    if (k > 0) means[k - 1] = knownS > NO_TIME_S ? (sumHere - sumBefore) / knownS : NaN;
-    sumBefore = sumHere;
-    secondsBefore += knownS;
+    if (k > 0)
+      means[k - 1] = knownS - secondsBefore > NO_TIME_S ? (sum - sumBefore) / (knownS - secondsBefore) : NaN;
+    sumBefore = sum;
+    secondsBefore = knownS;
   }
   return { means, mean: secondsBefore > NO_TIME_S ? sumBefore / secondsBefore : null };
 }

@@ -63,8 +63,7 @@ export function buildReadings(analysis, metric) {
   const distance = track && interpolateAt(track.activeS, track.distanceM, time);
   const lengths = { time: summary.activeSeconds, distance: track && summary.distanceM };
   const average =
-    METRIC_TRAITS[metric].getAverage?.(summary) ??
-    averageBetween(series[metric], metric, [0, lengths.time]).mean;
+    METRIC_TRAITS[metric].getAverage?.(summary) ?? averageBetween(series[metric], [0, lengths.time]).mean;
   return { values, time, distance, afterGap, lengths, min, average, max };
 }
 

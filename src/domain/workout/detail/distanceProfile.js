@@ -32,11 +32,13 @@ function chooseMarkSpacings({ sport, distanceM }) {
 }
 
 function placeMarks(workout) {
-  const marks = new Set([0, workout.distanceM]);
+  const marks = [0, workout.distanceM];
   for (const step of chooseMarkSpacings(workout)) {
-    for (let k = 1; k * step < workout.distanceM; k++) marks.add(k * step);
+    for (let k = 1; k * step < workout.distanceM; k++) marks.push(k * step);
   }
-  return Float64Array.from([...marks]).sort();
+  return Float64Array.from(marks)
+    .sort()
+    .filter((mark, k, all) => mark !== all[k - 1]);
 }
 
 /** The active time at each distance. Standing about after the last metre belongs to the end. */
@@ -51,7 +53,7 @@ export function sumPausesBefore({ clock, summary }, activeTimesS) {
   const { pauses } = clock;
   const startsS = clock.activeTimes(pauses.map(([from]) => from));
   let [next, total] = [0, 0];
-  return Array.from(activeTimesS, (time) => {
+  return activeTimesS.map((time) => {
     for (; next < pauses.length && startsS[next] < Math.min(time, summary.activeSeconds - 1); next++) {
       if (startsS[next] > 0) total += pauses[next][1] - pauses[next][0];
     }
@@ -67,7 +69,7 @@ export function packProfile(analysis) {
   const averageSinceMark = (metric) =>
     series[metric] && [
       -1,
-      ...averageBetween(series[metric], metric, activeS).means.map((mean) => (mean >= 0 ? mean : -1)),
+      ...averageBetween(series[metric], activeS).means.map((mean) => (mean >= 0 ? mean : -1)),
     ];
   const columns = {
     activeS,

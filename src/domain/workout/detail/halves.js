@@ -30,7 +30,7 @@ function measureSpans(spans, { summary, track, series }) {
   const edgesS = interpolateAt(track.distanceM, track.activeS, edgesM).map((time, k) =>
     edgesM[k] < summary.distanceM ? time : summary.activeSeconds,
   );
-  const pulses = series.hr && averageBetween(series.hr, 'hr', edgesS).means;
+  const pulses = series.hr && averageBetween(series.hr, edgesS).means;
   return spans.map(([fromM, toM], k) => ({
     part: { fromM, toM, fromS: edgesS[2 * k], toS: edgesS[2 * k + 1] },
     hrAvg: pulses?.[2 * k],

@@ -33,7 +33,7 @@ export function packOverviews({ summary, track, series }) {
     if (!fromTrack && !series[metric]) continue;
     const { means, mean } = fromTrack
       ? calculateSpeeds(edgesS, summary)
-      : averageBetween(series[metric], metric, edgesS);
+      : averageBetween(series[metric], edgesS);
     const values = [];
     let known = 0;
     for (let k = 0; k < parts; k++) {

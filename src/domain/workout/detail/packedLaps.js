@@ -80,7 +80,7 @@ export function packLaps(analysis) {
   const pausedS = sumPausesBefore(analysis, edgesS);
   const metrics = getLapMetrics(summary.sport);
   const [hr, power, cadence] = ['hr', metrics.powerW, metrics.cadence].map(
-    (metric) => series[metric] && averageBetween(series[metric], metric, edgesS).means,
+    (metric) => series[metric] && averageBetween(series[metric], edgesS).means,
   );
   const statesDistances = laps.some((lap) => lap.distanceM > 0);
   return laps.map((lap, k) => {

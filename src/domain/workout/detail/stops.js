@@ -52,8 +52,9 @@ const isCadence = (value) => value >= METRIC_TRAITS.cadence.low && value <= METR
 
 function findWalkingCadence({ v }) {
   const sampled = [];
-  for (let i = 0; i < v.length; i += Math.ceil(v.length / VALUES_SAMPLED))
-    if (isCadence(v[i])) sampled.push(v[i]);
+  const count = v.length;
+  const stride = Math.ceil(count / VALUES_SAMPLED);
+  for (let i = 0; i < count; i += stride) if (isCadence(v[i])) sampled.push(v[i]);
   const own = quantileSorted(Float64Array.from(sampled).sort(), OWN_QUANTILE) ?? 0;
   return Math.min(WALKING_SPM, own * SHARE_OF_OWN_CADENCE);
 }
@@ -63,7 +64,7 @@ function findTypicalSpeed({ activeS, distanceM }, vehicles) {
   const edgesM = divideEvenly(lastItem(distanceM), VALUES_SAMPLED);
   const edgesS = interpolateAt(distanceM, activeS, edgesM);
   const speeds = [];
-  for (let k = 1; k < edgesM.length; k++) {
+  for (let k = 1; k <= VALUES_SAMPLED; k++) {
     if (!vehicles.some(([fromM, toM]) => edgesM[k] > fromM && edgesM[k - 1] < toM))
       speeds.push(edgesM[1] / (edgesS[k] - edgesS[k - 1]));
   }
@@ -80,15 +81,17 @@ function findWalks({ track, series: { cadence }, vehicles }, stands) {
   const { activeS: sampledS = [], v: steps = [] } = cadence ?? {};
   const walks = [];
   let [walk, sample, stand, before, after] = [null, 0, 0, 0, 0];
-  for (let i = 0; i < last; i++) {
-    if (i === stands[stand]?.[0]) {
+  for (let i = 0, standFrom = stands[0]?.[0]; i < last; i++) {
+    if (i === standFrom) {
       i = stands[stand++][1] - 1;
+      standFrom = stands[stand]?.[0];
       walk = null;
       continue;
     }
     const time = activeS[i];
     while (sampledS[sample + 1] <= time) sample++;
-    const spm = Math.abs(time - sampledS[sample]) <= CADENCE_HOLD_S ? steps[sample] : NaN;
+    const ageS = time - sampledS[sample];
+    const spm = ageS <= CADENCE_HOLD_S && ageS >= -CADENCE_HOLD_S ? steps[sample] : NaN;
     if (spm >= slowSpm && slowSpm > 0) continue;
     if (!isCadence(spm)) {
       slowMs ??= Math.min(WALKING_MS, findTypicalSpeed(track, vehicles) * SHARE_OF_TYPICAL_SPEED);

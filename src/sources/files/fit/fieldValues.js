@@ -70,14 +70,22 @@ export function readMessage(view, at, { fields, kind, isLittleEndian }, seconds)
   return message;
 }
 
+/** Reads a field's number at a place. Most are a byte or two, for which a call to the DataView is the slow way. */
+function createReader(view, { type, isPacked }, isLittleEndian) {
+  const bytes = viewBytes(view, 0, view.byteLength);
+  if (isPacked) return (at) => bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16);
+  if (type.getter === 'getUint8') return (at) => bytes[at];
+  if (type.getter === 'getUint16' && isLittleEndian) return (at) => bytes[at] + bytes[at + 1] * 256;
+  return view[type.getter].bind(view);
+}
+
 /**
  * Puts one field of all records of a layout into its column.
  * @param {import('./layout').Layout} layout
  */
 export function fillColumn(column, view, field, { rows, starts, isLittleEndian }) {
   const { at, scale, offset, isPacked } = field;
-  const readThreeBytes = (from) => view.getUint16(from, true) | (view.getUint8(from + 2) << 16);
-  const read = isPacked ? readThreeBytes : view[field.type.getter].bind(view);
+  const read = createReader(view, field, isLittleEndian);
   const invalid = isPacked ? 0xffffff : field.type.invalid;
   // Dividing last gives the same number as its decimals do in an export.
   const shift = offset * scale;

@@ -51,9 +51,9 @@ function planColumn({ number, size, at, code, isDevelopers }, descriptions) {
   return isPacked && size !== 3 ? [] : { at, type, column, isPacked, scale: scale || 1, offset, rank };
 }
 
-function planProperty({ number, size, at, code, isDevelopers }, kind) {
-  const known = !isDevelopers && kind?.fields[number];
-  const type = known && findBaseType(code, size);
+function planProperty({ number, size, at, code }, kind) {
+  const known = kind.fields[number];
+  const type = findBaseType(code, size);
   return type ? { at, size, type, name: known[0], convert: known[1] } : [];
 }
 
@@ -79,7 +79,9 @@ export function readLayout(definition, descriptions) {
       ? fields
           .flatMap((field) => planColumn(field, descriptions))
           .sort((a, b) => a.rank - b.rank || a.at - b.at)
-      : fields.flatMap((field) => planProperty(field, kind)),
+      : fields
+          .filter((field) => !field.isDevelopers && kind?.fields[field.number])
+          .flatMap((field) => planProperty(field, kind)),
     rows: [],
     starts: [],
   };

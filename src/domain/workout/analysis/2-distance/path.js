@@ -6,6 +6,8 @@ import { measureWithinReach } from './reach';
 const FEWEST_FIXES = 10;
 /** Among tall buildings, the whole route can shift by this much. */
 const SHIFT_M = 500;
+/** A step this short has not crossed the date line, or gone to 0, 0. */
+const NEAR_M = 100;
 /** How many earlier groups of fixes the route may rejoin after a fault. */
 const LOOK_BACK = 8;
 /** A leap undoes at most one fix for this many of its metres, so that a slight one costs no real route. */
@@ -29,7 +31,9 @@ function measurePath(route, { anyStepM, getMetres }, spanS) {
     let east = (x - lastLon) * eastScale;
     let step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
     // Nearly every fix is a short step from the last, and needs no other check.
-    if (step > 0 && step <= anyStepM && heldAt < 0 && y > southLat && y < northLat) total += step;
+    const isOnward = step > 0 && heldAt < 0 && y > southLat && y < northLat;
+    if (isOnward && (step <= anyStepM || (step < NEAR_M && step <= getMetres(t[count - 1], time))))
+      total += step;
     else {
       if (!isFix(y, x)) continue;
       if (!(y > southLat && y < northLat))

@@ -21,6 +21,7 @@ const getReachM = ({ burst, lasting }, seconds) =>
 /** @returns {Reach} */
 function createReach(limits, drives = []) {
   const isDriven = (fromS, toS) =>
+    drives.length > 0 &&
     drives.some(([startS, endS]) => toS > startS - PULLING_AWAY_S && fromS < endS + PULLING_AWAY_S);
   return {
     anyStepM: limits.burst,

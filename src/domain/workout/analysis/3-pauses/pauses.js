@@ -56,7 +56,7 @@ function findGaps({ t, distanceM }, { overS, breaks, spanS, unplacedM }) {
 /** Where samples kept coming while the runner stood, as some devices do during a pause. */
 function findStandstills({ t, distanceM }, overS, stillMs) {
   const stands = [];
-  for (let i = 1, from = 0; i <= t.length; i++) {
+  for (let i = 1, from = 0, count = t.length; i <= count; i++) {
     const seconds = t[i] - t[i - 1];
     if (seconds <= overS && distanceM[i] - distanceM[i - 1] <= stillMs * seconds) continue;
     if (t[i - 1] - t[from] >= SHORTEST_STANDSTILL_S) stands.push([t[from], t[i - 1]]);

@@ -8,7 +8,7 @@ const SHORTEST_REST_S = 5;
  */
 export function findRests({ activeS, distanceM }) {
   const rests = [];
-  for (let row = 1, arrived = 0; row <= activeS.length; row++) {
+  for (let row = 1, arrived = 0, count = activeS.length; row <= count; row++) {
     if (distanceM[row] - distanceM[arrived] < 1e-6) continue;
     const seconds = activeS[row - 1] - activeS[arrived];
     if (seconds >= SHORTEST_REST_S) rests.push([distanceM[arrived], seconds]);

@@ -1,4 +1,4 @@
-import { findMedian } from '../../columns';
+import { findMedian, rescaleColumn } from '../../columns';
 
 /** No one takes more strides a minute than this, so a higher value counts single steps. */
 const MOST_STRIDES = { run: 125, walk: 80 };
@@ -54,6 +54,6 @@ export function convertToSteps(cadence, sport) {
   const { t, v } = cadence;
   const most = MOST_STRIDES[sport];
   let balance = 0;
-  for (let i = 0; i < v.length; i++) if (v[i] > 0) balance += v[i] > most ? 1 : -1;
-  return balance > 0 ? cadence : { t, v: v.map((strides) => strides * 2) };
+  for (let i = 0, count = v.length; i < count; i++) if (v[i] > 0) balance += v[i] > most ? 1 : -1;
+  return balance > 0 ? cadence : { t, v: rescaleColumn(v, 0, 1 / 2) };
 }
