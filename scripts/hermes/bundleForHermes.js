@@ -5,9 +5,11 @@ const { build } = require('esbuild');
 const { ROOT } = require('../lib/run');
 
 const CACHE = path.join(ROOT, 'node_modules/.cache/hermes');
+/** The packaged VM needs the older syntax. Phones get `hermes-stable`. */
+const PROFILE = process.env.HERMES_PROFILE ?? 'hermes-v0';
 const PRESET = [
   'babel-preset-expo',
-  { unstable_transformProfile: 'hermes-v0', disableImportExportTransform: true },
+  { unstable_transformProfile: PROFILE, disableImportExportTransform: true },
 ];
 
 /** Babel takes seconds, so each file's result is kept until the file changes. */
@@ -38,7 +40,7 @@ const babel = {
 };
 
 /** One script for the Hermes VM that runs the entry's `main`. Packages are picked as Metro does for a phone. */
-async function bundleForHermes(entry) {
+async function bundleForHermes(entry, { alias } = {}) {
   fs.mkdirSync(CACHE, { recursive: true });
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
@@ -57,7 +59,9 @@ async function bundleForHermes(entry) {
     mainFields: ['react-native', 'browser', 'module', 'main'],
     conditions: ['react-native'],
     resolveExtensions: ['.js', '.ts', '.json'],
+    nodePaths: [path.join(ROOT, 'node_modules')],
     alias: {
+      ...alias,
       'expo-crypto': './scripts/hermes/standIns/expoCrypto.js',
       'expo-linking': './scripts/hermes/standIns/expoLinking.js',
     },

@@ -14,15 +14,16 @@ function withBytesAsText(key, value) {
 /**
  * Runs a module's exported `main(input)` on the Hermes VM, and gives what it resolves with.
  * @param {unknown} input JSON, in which Uint8Arrays may stand
+ * @param {{alias?: Record<string, string>}} options Packages that lie outside the project
  */
-async function runOnHermes(entry, input = null) {
+async function runOnHermes(entry, input = null, options = {}) {
   const vm = findHermes();
   if (!vm) throw new Error('Hermes has no build for this machine. Name one with HERMES_BIN.');
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'hermes-'));
   try {
     const script = path.join(folder, 'script.js');
     const inputText = JSON.stringify(JSON.stringify(input, withBytesAsText));
-    fs.writeFileSync(script, `var HERMES_INPUT = ${inputText};\n${await bundleForHermes(entry)}`);
+    fs.writeFileSync(script, `var HERMES_INPUT = ${inputText};\n${await bundleForHermes(entry, options)}`);
     const { stdout, stderr, error } = spawnSync(vm, [script], { encoding: 'utf8', maxBuffer: Infinity });
     if (error) throw error;
     const answer = stdout.trimEnd().split('\n').at(-1);

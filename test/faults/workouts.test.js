@@ -41,7 +41,7 @@ function figuresOf(recording) {
     expect(seconds).toBeGreaterThanOrEqual(getWorldBestS(summary.sport, DISTANCE_KEYS[k])),
   );
   const cadence =
-    series.cadence && averageBetween(series.cadence, 'cadence', [0, summary.activeSeconds]).mean;
+    series.cadence && averageBetween(series.cadence, [0, summary.activeSeconds]).mean;
   return { ...summary, analysis, cadence, best1kS: efforts[0], efforts };
 }
 
