@@ -15,6 +15,9 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
+/** To the nearest `1 / per`. */
+export const roundTo = (value, per) => Math.round(value * per) / per;
+
 /** Two decimals are about a kilometre: enough for weather, too little to find a house. */
 export const roundCoordinate = (degrees) => Math.round(degrees * 100) / 100;
 

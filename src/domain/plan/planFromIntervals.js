@@ -33,13 +33,13 @@ const BANDS = { pace: { step: 5, leastWidth: 10 }, speed: { step: 1, leastWidth:
 const MILE_TOLERANCE = 0.004;
 const FIELDS = { time: 'seconds', distance: 'distanceM' };
 
-const roundTo = (value, step) => Math.round(value / step) * step;
+const roundToStep = (value, step) => Math.round(value / step) * step;
 const clampAmount = (value, measure) => clamp(value, LIMITS[measure].low, LIMITS[measure].high);
 const hasDistance = ({ distanceM, seconds }) => distanceM > 0 && seconds > 0;
 
 function roundAmount(value, measure) {
   const [, step] = STEPS[measure].find(([upTo]) => value <= upTo);
-  return clampAmount(roundTo(value, step), measure);
+  return clampAmount(roundToStep(value, step), measure);
 }
 
 /** The measure in which the stretches lie nearer to one round number: the one that they were run by. */
@@ -62,7 +62,7 @@ function buildNamedWork({ amount, unit }, target) {
 function buildBlock(kind, stretches, target = NO_TARGET, measure = guessMeasure(stretches)) {
   const typical = findMedian(stretches.map((stretch) => stretch[FIELDS[measure]]));
   if (measure === 'time') return timed(kind, roundAmount(typical, measure), target);
-  const inMiles = roundTo(typical, METRES_IN.mi);
+  const inMiles = roundToStep(typical, METRES_IN.mi);
   if (Math.abs(typical - inMiles) < inMiles * MILE_TOLERANCE && inMiles <= LIMITS.distance.high)
     return { ...measured(kind, inMiles, target), unit: 'mi' };
   const metres = roundAmount(typical, measure);
@@ -80,8 +80,8 @@ function buildTarget(reps, sport) {
     .sort((a, b) => a - b);
   const [least, most] = extent(values.length >= 5 ? values.slice(1, -1) : values);
   const { step, leastWidth } = BANDS[targetKind];
-  const width = Math.max(leastWidth, roundTo(most - least, step));
-  const targetLow = roundTo((least + most - width) / 2, step);
+  const width = Math.max(leastWidth, roundToStep(most - least, step));
+  const targetLow = roundToStep((least + most - width) / 2, step);
   const targetHigh = targetLow + width;
   const isPossible = targetLow >= LIMITS[targetKind].low && targetHigh <= LIMITS[targetKind].high;
   return isPossible ? { targetKind, targetLow, targetHigh } : NO_TARGET;

@@ -1,3 +1,4 @@
+import { roundTo } from '../measures';
 import { CAUTIONS, PENALTIES } from './shapes';
 
 export const TOP_SCORE = 10;
@@ -23,7 +24,7 @@ const UV_STEPS = [6, 8, 11];
 const keepWithin = (value, low, high) =>
   Number.isFinite(value) && value >= low && value <= high ? value : null;
 const ifKnown = (value, derive) => (value === null ? null : derive(value));
-const roundTo = (parts, value) => ifKnown(value, () => Math.round(value * parts) / parts);
+const roundIfKnown = (per, value) => ifKnown(value, () => roundTo(value, per));
 const keepBoolean = (value) => (typeof value === 'boolean' ? value : null);
 const countStepsOver = (value, easy, step) => Math.max(0, Math.ceil((value - easy) / step));
 
@@ -31,12 +32,12 @@ function roundFigures(hour) {
   return {
     // Left unrounded, or °F would be rounded twice.
     feelsC: keepWithin(hour.feelsC, -100, 100),
-    windMs: roundTo(10, keepWithin(hour.windMs, 0, 150)),
-    gustMs: roundTo(10, keepWithin(hour.gustMs, 0, 150)),
+    windMs: roundIfKnown(10, keepWithin(hour.windMs, 0, 150)),
+    gustMs: roundIfKnown(10, keepWithin(hour.gustMs, 0, 150)),
     windFromDeg: keepWithin(hour.windFromDeg, 0, 360),
-    rainChance: roundTo(100, keepWithin(hour.rainChance, 0, 1)),
+    rainChance: roundIfKnown(100, keepWithin(hour.rainChance, 0, 1)),
     precipMm: keepWithin(hour.precipMm, 0, Infinity),
-    uvIndex: roundTo(1, keepWithin(hour.uvIndex, 0, 50)),
+    uvIndex: roundIfKnown(1, keepWithin(hour.uvIndex, 0, 50)),
     daylight: keepBoolean(hour.daylight),
     thunder: keepBoolean(hour.thunder),
   };
@@ -65,7 +66,7 @@ export const rankPenalties = (penalties) =>
 export function judgeHour(hour, activity) {
   const { easyFeelsC, windStepMs } = TOLERANCES[activity];
   const weather = roundFigures(hour);
-  const wholeFeelsC = roundTo(1, weather.feelsC);
+  const wholeFeelsC = roundIfKnown(1, weather.feelsC);
   const penalties = {
     heat: ifKnown(wholeFeelsC, (feels) => countStepsOver(feels, easyFeelsC, HEAT_STEP_C)),
     wind: ifKnown(weather.windMs, (wind) => calculateWindPenalty(wind, weather.gustMs, windStepMs)),

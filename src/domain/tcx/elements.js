@@ -1,3 +1,5 @@
+import { roundTo } from '../measures';
+
 const ESCAPES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 /** XML cannot hold control characters or half a surrogate pair, even escaped. */
 const NOT_XML = /[^\t\n\r\x20-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
@@ -10,8 +12,6 @@ export const writeText = (name, text) =>
     name,
     (text ?? '').replace(NOT_XML, '').replace(/[&<>]/g, (sign) => ESCAPES[sign]),
   );
-
-export const roundTo = (value, per) => Math.round(value * per) / per;
 
 /**
  * A hair decides whether a step of one metre counts as climb, so the 32-bit numbers that devices write stay whole.

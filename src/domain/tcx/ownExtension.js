@@ -1,4 +1,5 @@
-import { roundAltitude, roundTo, writeElement, writeNumber, writeText } from './elements';
+import { roundTo } from '../measures';
+import { roundAltitude, writeElement, writeNumber, writeText } from './elements';
 
 export const OWN_NAMESPACE = 'urn:running-log-watch:tcx:1';
 

@@ -99,26 +99,19 @@ export const unpackProfile = memoiseByRef((detail) => {
   return profile;
 });
 
-/** `ys` at `x`, on the step that ends at `row`. Outside that step, it is the nearer end's. */
-function interpolateStep(xs, ys, row, x) {
-  if (x <= xs[row - 1]) return ys[row - 1];
-  return x >= xs[row]
-    ? ys[row]
-    : ys[row] - ((ys[row] - ys[row - 1]) * (xs[row] - x)) / (xs[row] - xs[row - 1]);
-}
-
 /** The part of a profile between two distances, with a mark at each of them. */
 export function sliceProfile(profile, fromM, toM) {
   const { distanceM } = profile;
   const first = bisectRight(distanceM, fromM, 1, distanceM.length - 1) - 1;
   const last = bisectLeft(distanceM, toM, first + 1, distanceM.length - 1);
+  const around = distanceM.slice(first, last + 1);
   const part = {};
   for (const name in profile) {
-    const column = profile[name];
-    part[name] = column && column.slice(first, last + 1);
+    const column = (part[name] = profile[name] && profile[name].slice(first, last + 1));
     if (!column || MEAN_COLUMNS.includes(name)) continue;
-    part[name][0] = interpolateStep(distanceM, column, first + 1, fromM);
-    part[name][last - first] = interpolateStep(distanceM, column, last, toM);
+    const ends = interpolateAt(around, column, [fromM, toM]);
+    column[0] = ends[0];
+    column[last - first] = ends[1];
   }
   return part;
 }

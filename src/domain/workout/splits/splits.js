@@ -2,7 +2,7 @@ import { lastItem } from '../columns';
 import { measureLine } from '../geo';
 import { sliceProfile, unpackProfile } from '../detail/distanceProfile';
 import { sumOverlaps } from '../detail/spans';
-import { hasWind, findHourAt, resolveWind } from './wind';
+import { hasWind, findNearestHour, resolveWind } from './wind';
 
 /**
  * @typedef {object} Split A kilometre, a mile or a lap.
@@ -51,7 +51,7 @@ function averageByTime(means, activeS) {
 /** The weather at the middle of a part of the profile. */
 export function findHourDuring({ activeS, pausedS }, detail, hours) {
   const middleS = (activeS[0] + pausedS[0] + lastItem(activeS) + lastItem(pausedS)) / 2;
-  return findHourAt(hours, detail.movingStart + middleS * 1000);
+  return findNearestHour(hours, detail.movingStart + middleS * 1000);
 }
 
 /** Time, heart rate, bearing and weather between two distances. */

@@ -31,7 +31,7 @@ export function resolveWind({ windMs, windFromDeg }, bearingDeg) {
 }
 
 /** The hour that holds an instant, or else the nearest. */
-export function findHourAt(hours, instant) {
+export function findNearestHour(hours, instant) {
   let [nearest, least] = [null, Infinity];
   for (const hour of hours ?? []) {
     const away = Math.abs(Date.parse(hour.hour) + HOUR_MS / 2 - instant);

@@ -8,7 +8,7 @@ import { lastItem } from '../columns';
 
 export const getSpeed = ({ distanceM, seconds }) => (seconds > 0 ? distanceM / seconds : 0);
 
-function averageByTime(laps, name) {
+function averageLaps(laps, name) {
   const known = laps.filter((lap) => lap[name] !== null && lap.seconds > 0);
   return known.length
     ? sum(known, (lap) => lap[name] * lap.seconds) / sum(known, (lap) => lap.seconds)
@@ -27,10 +27,10 @@ export function joinLaps(laps) {
     fromS: laps[0].fromS,
     toS: lastItem(laps).toS,
     speedMs: getSpeed(totals) || null,
-    hrAvg: averageByTime(laps, 'hrAvg'),
+    hrAvg: averageLaps(laps, 'hrAvg'),
     hrLow: min(laps, (lap) => lap.hrLow) ?? null,
     hrPeak: max(laps, (lap) => lap.hrPeak) ?? null,
-    powerW: averageByTime(laps, 'powerW'),
-    cadence: averageByTime(laps, 'cadence'),
+    powerW: averageLaps(laps, 'powerW'),
+    cadence: averageLaps(laps, 'cadence'),
   };
 }

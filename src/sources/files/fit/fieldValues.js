@@ -35,16 +35,16 @@ export function findBaseType(number, size) {
   return type && size > 0 && size % type.size === 0 ? type : null;
 }
 
-const viewBytes = (view, at, size) => new Uint8Array(view.buffer, view.byteOffset + at, size);
+const getBytes = (view, at, size) => new Uint8Array(view.buffer, view.byteOffset + at, size);
 
 function readText(view, at, size) {
-  const bytes = viewBytes(view, at, size);
+  const bytes = getBytes(view, at, size);
   const end = bytes.indexOf(0);
   return new TextDecoder().decode(bytes.subarray(0, end < 0 ? size : end));
 }
 
 function readList(view, at, { size, type }, isLittleEndian) {
-  if (type.size === 1) return viewBytes(view, at, size);
+  if (type.size === 1) return getBytes(view, at, size);
   const list = [];
   for (let i = 0; i < size; i += type.size) list.push(view[type.getter](at + i, isLittleEndian));
   return list;
@@ -72,7 +72,7 @@ export function readMessage(view, at, { fields, kind, isLittleEndian }, seconds)
 
 /** Reads a field's number at a place. Most are a byte or two, for which a call to the DataView is the slow way. */
 function createReader(view, { type, isPacked }, isLittleEndian) {
-  const bytes = viewBytes(view, 0, view.byteLength);
+  const bytes = getBytes(view, 0, view.byteLength);
   if (isPacked) return (at) => bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16);
   if (type.getter === 'getUint8') return (at) => bytes[at];
   if (type.getter === 'getUint16' && isLittleEndian) return (at) => bytes[at] + bytes[at + 1] * 256;
