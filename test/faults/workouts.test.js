@@ -40,8 +40,7 @@ function figuresOf(recording) {
   efforts.forEach((seconds, k) =>
     expect(seconds).toBeGreaterThanOrEqual(getWorldBestS(summary.sport, DISTANCE_KEYS[k])),
   );
-  const cadence =
-    series.cadence && averageBetween(series.cadence, [0, summary.activeSeconds]).mean;
+  const cadence = series.cadence && averageBetween(series.cadence, [0, summary.activeSeconds]).mean;
   return { ...summary, analysis, cadence, best1kS: efforts[0], efforts };
 }
 
