@@ -49,7 +49,8 @@ function sortNumbers(column) {
   const count = column.length;
   let i = 0;
   for (let before = -Infinity, value; i < count && (value = column[i]) >= before; i++) before = value;
-  return i === count ? column : column.filter((value) => !Number.isNaN(value)).sort();
+  if (i === count) return column;
+  return (column.includes(NaN) ? column.filter((value) => !Number.isNaN(value)) : column.slice()).sort();
 }
 
 export function findMedian(values) {
@@ -70,10 +71,11 @@ export const findTypicalStep = memoiseByRef((t) => {
 /** Rounds to `1 / per` and keeps only each change, which is short in JSON. */
 export function packColumn(column, per) {
   const { round } = Math;
-  const changes = [];
-  for (let i = 0, count = column.length, before = 0; i < count; i++) {
+  const count = column.length;
+  const changes = new Array(count);
+  for (let i = 0, before = 0; i < count; i++) {
     const value = round(column[i] * per);
-    changes.push(value - before || 0);
+    changes[i] = value - before || 0;
     before = value;
   }
   return changes;

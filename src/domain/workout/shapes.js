@@ -77,8 +77,8 @@
  * @typedef {Series & {metric: Metric, activeS: Float64Array, runs: Runs}} TimedSeries With each sample's active time.
  *
  * @typedef {object} Runs Samples in a row that each stand for the same active seconds. Series with the same times share them.
- * @property {number[]} starts Each run's first row, and then the number of rows
- * @property {number[]} heldS
+ * @property {Int32Array} starts Each run's first row, and then the number of rows
+ * @property {Float64Array} heldS
  * @property {Float64Array} activeS
  *
  * @typedef {{activeS: Float64Array, heightM: Float64Array, gainM: number}} Relief

@@ -17,21 +17,22 @@ export function buildTimedSeries(series, clock, activeSeconds) {
     const activeS = clock.activeTimes(t);
     const last = t.length - 1;
     const longestS = Math.max(LONGEST_HOLD_S, last > 0 ? 3 * findTypicalStep(t) : 0);
-    const runs = { activeS, starts: [], heldS: [] };
-    const { starts, heldS } = runs;
+    const starts = new Int32Array(last + 2);
+    const heldS = new Float64Array(last + 1);
+    let count = 0;
     for (let i = 0, time = activeS[0], least = 0, most = 0, limit = 0; i <= last; i++) {
       const next = i < last ? activeS[i + 1] : activeSeconds;
       const step = next - time;
       time = next;
       if (step >= least && step <= most && i < limit) continue;
-      starts.push(i);
-      heldS.push(step < longestS ? step : longestS);
+      starts[count] = i;
+      heldS[count++] = step < longestS ? step : longestS;
       least = step - SAME_STEP_S;
       most = step + SAME_STEP_S;
       limit = i + LONGEST_RUN;
     }
-    starts.push(last + 1);
-    return { activeS, runs };
+    starts[count] = last + 1;
+    return { activeS, runs: { activeS, starts: starts.slice(0, count + 1), heldS: heldS.slice(0, count) } };
   });
   const known = Object.entries(series).filter(([metric, table]) => table?.v && metric in METRIC_TRAITS);
   return Object.fromEntries(known.map(([metric, { t, v }]) => [metric, { metric, t, v, ...getTiming(t) }]));
@@ -61,17 +62,19 @@ const sumRuns = memoiseByRef(({ metric, runs: { starts, heldS }, v }) => {
 /** The last sample at or before each edge, and its run. Metrics that share their times share this too. */
 const findSamplesAt = memoiseByRef((edgesS) =>
   memoiseByRef(({ activeS, starts }) => {
-    const found = { rows: [], runs: [] };
-    for (let k = 0, i = 0, run = 0, last = activeS.length - 1, count = edgesS.length; k < count; k++) {
+    const count = edgesS.length;
+    const rows = new Int32Array(count);
+    const runs = new Int32Array(count);
+    for (let k = 0, i = 0, run = 0, last = activeS.length - 1; k < count; k++) {
       const edge = edgesS[k];
       while (i + 8 < last && activeS[i + 8] <= edge) i += 8;
       while (i < last && activeS[i + 1] <= edge) i++;
       while (starts[run + 8] <= i) run += 8;
       while (starts[run + 1] <= i) run++;
-      found.rows.push(i);
-      found.runs.push(run);
+      rows[k] = i;
+      runs[k] = run;
     }
-    return found;
+    return { rows, runs };
   }),
 );
 
