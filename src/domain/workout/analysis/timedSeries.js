@@ -59,22 +59,18 @@ const sumRuns = memoiseByRef(({ metric, runs: { starts, heldS }, v }) => {
   return { sums, seconds };
 });
 
-/** The last sample at or before each edge, and its run. Metrics that share their times share this too. */
-const findSamplesAt = memoiseByRef((edgesS) =>
+/** The run in which each edge lies. Metrics that share their times share this too. */
+const findRunsAt = memoiseByRef((edgesS) =>
   memoiseByRef(({ activeS, starts }) => {
     const count = edgesS.length;
-    const rows = new Int32Array(count);
     const runs = new Int32Array(count);
-    for (let k = 0, i = 0, run = 0, last = activeS.length - 1; k < count; k++) {
+    for (let k = 0, run = 0, lastRun = starts.length - 2; k < count; k++) {
       const edge = edgesS[k];
-      while (i + 8 < last && activeS[i + 8] <= edge) i += 8;
-      while (i < last && activeS[i + 1] <= edge) i++;
-      while (starts[run + 8] <= i) run += 8;
-      while (starts[run + 1] <= i) run++;
-      rows[k] = i;
+      while (run + 8 < lastRun && activeS[starts[run + 8]] <= edge) run += 8;
+      while (run < lastRun && activeS[starts[run + 1]] <= edge) run++;
       runs[k] = run;
     }
-    return { rows, runs };
+    return runs;
   }),
 );
 
@@ -88,22 +84,22 @@ export function averageBetween(series, edgesS) {
   const { low, high } = METRIC_TRAITS[metric];
   const { starts, heldS } = series.runs;
   const { sums, seconds } = sumRuns(series);
-  const { rows, runs } = findSamplesAt(edgesS)(series.runs);
-  const means = new Float64Array(rows.length - 1);
+  const runs = findRunsAt(edgesS)(series.runs);
+  const means = new Float64Array(runs.length - 1);
   let [sumBefore, secondsBefore] = [0, 0];
-  for (let k = 0, count = rows.length; k < count; k++) {
-    const row = rows[k];
+  for (let k = 0, count = runs.length; k < count; k++) {
+    const edge = edgesS[k];
     const run = runs[k];
     const holdS = heldS[run];
     let sum = sums[run];
     let knownS = seconds[run];
-    for (let i = starts[run]; i <= row; i++) {
+    for (let i = starts[run], end = starts[run + 1]; i < end; i++) {
+      // The sample at the edge counts for as long as it has been held there.
+      const sinceS = edge - activeS[i];
+      const partS = sinceS < holdS ? sinceS : holdS;
+      if (!(partS > 0)) break;
       const value = v[i];
       if (!(value >= low && value <= high)) continue;
-      // The sample at the edge counts for as long as it has been held there.
-      const sinceS = i < row ? holdS : edgesS[k] - activeS[i];
-      const partS = sinceS < holdS ? sinceS : holdS;
-      if (!(partS > 0)) continue;
       sum += value * partS;
       knownS += partS;
     }

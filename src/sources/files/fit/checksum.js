@@ -14,12 +14,13 @@ for (let low = 0; low < 0x100; low++) {
 
 /** Continues FIT's CRC-16 over more bytes. Bytes that end in their own right checksum give 0. */
 export function addToChecksum(before, bytes) {
-  const count = bytes.length >> 1;
-  const words = new Uint16Array(new Uint8Array(bytes).buffer, 0, count);
+  const count = bytes.length >> 2;
+  const wordPairs = new Int32Array(new Uint8Array(bytes).buffer, 0, count);
   const steps = WORD_STEPS;
-  let [crc, i] = [before, 0];
-  for (const last = count - 3; i < last; i += 4)
-    crc = steps[steps[steps[steps[crc ^ words[i]] ^ words[i + 1]] ^ words[i + 2]] ^ words[i + 3]];
-  for (; i < count; i++) crc = steps[crc ^ words[i]];
-  return bytes.length % 2 ? addByte(crc, bytes[bytes.length - 1]) : crc;
+  let crc = before;
+  for (let i = 0; i < count; i++) {
+    const pair = crc ^ wordPairs[i];
+    crc = steps[steps[pair & 0xffff] ^ (pair >>> 16)];
+  }
+  return bytes.subarray(count * 4).reduce(addByte, crc);
 }
