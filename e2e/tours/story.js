@@ -18,8 +18,11 @@ module.exports = async ({ page, look, word }) => {
   await lookAt('reps', 'rep-3');
 
   await shown.getByTestId('older-workout').tap();
-  await shown.getByTestId('split-2').waitFor();
+  await shown.getByTestId('chart-speed').waitFor();
   await waitForWeather();
+  // A long table mounts its rows only as they come near.
+  await tabs.first().scrollIntoViewIfNeeded();
+  for (const index of [1, 6, 12]) await shown.getByTestId(`split-${index}`).scrollIntoViewIfNeeded();
   await lookAt('ride', 'split-18');
   await tabs.nth(1).tap();
   await shown.getByTestId('group-1').tap();
