@@ -49,8 +49,7 @@ function sortNumbers(column) {
   const count = column.length;
   let i = 0;
   for (let before = -Infinity, value; i < count && (value = column[i]) >= before; i++) before = value;
-  if (i === count) return column;
-  return (column.includes(NaN) ? column.filter((value) => !Number.isNaN(value)) : column.slice()).sort();
+  return i === count ? column : column.filter((value) => !Number.isNaN(value)).sort();
 }
 
 export function findMedian(values) {
