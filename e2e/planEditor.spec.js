@@ -1,7 +1,5 @@
-const { centreOf, dragByTouch } = require('./support/phone');
-const { button, openPlans, sheetOf } = require('./support/plans');
+const { button, openPlans, sheetOf, startFrom } = require('./support/plans');
 const { expect, test } = require('./support/test');
-const { waitUntilStill } = require('./support/waits');
 
 const EIGHT_HUNDREDS = [
   /Warm-upNo target15:00/,
@@ -29,14 +27,6 @@ async function typeOver(field, text) {
 
 const typeAtCursor = (page, testID, text) => typeOver(page.getByTestId(testID), text);
 const typeInto = (field, text) => field.tap().then(() => typeOver(field, text));
-
-async function startFrom(page, classic) {
-  await openPlans(page);
-  await button(page, 'New').tap();
-  await page.getByTestId(`classic-${classic}`).tap();
-  // The sets are drawn in slices.
-  await waitUntilStill(page);
-}
 
 async function expectEightHundredsAfterReload(page) {
   await expect(page.getByTestId('plan')).toContainText('Sent to the sample watch');
@@ -139,19 +129,6 @@ for (const [locale, width] of [
   });
 }
 
-test('a lone block is moved and dragged past a set, never into it', async ({ page }) => {
-  await page.setViewportSize({ width: 390, height: 1200 });
-  await startFrom(page, 'strides');
-  const sets = page.getByTestId('set');
-  const grip = page.getByRole('button', { name: /^Easy in set/ });
-  await grip.tap();
-  await page.getByRole('menuitem', { name: 'Move down' }).tap();
-  await expect(sets).toHaveText([/Strides/, /^Easy/]);
-  await expect(sheetOf(page)).toHaveCount(0);
-  await dragByTouch(page, await centreOf(grip), await centreOf(page.getByTestId('grip').first()));
-  await expect(sets).toHaveText([/^Easy/, /Strides/]);
-});
-
 test('the same plan takes at most 5 taps from a template', async ({ page }) => {
   await openPlans(page);
   const taps = await countTaps(page);
@@ -188,46 +165,6 @@ test('a pyramid is built as sets of one, with one target for all of its work', a
   await expect(page.getByTestId('plan')).toContainText('400 m + 800 m + 400 m at 3:40–\u20603:55 /km');
 });
 
-test('blocks and sets are dragged by their grips, within a set and into another', async ({ page }) => {
-  await page.setViewportSize({ width: 390, height: 1700 });
-  await startFrom(page, 'pyramid');
-  const [sets, grips] = [page.getByTestId('set'), page.getByTestId('grip')];
-  const drag = async (from, to) =>
-    dragByTouch(page, await centreOf(grips.nth(from)), await centreOf(grips.nth(to)));
-
-  await drag(0, 1);
-  await expect(sets.first()).toHaveText(/Recovery.*Work/);
-  await drag(4, 1);
-  await expect(sets.first().getByTestId('block')).toHaveText([/Recovery/, /Recovery/, /Work/]);
-  await drag(7, 0);
-  await expect(sets.first()).toContainText('1200 m');
-  await expect(sheetOf(page)).toHaveCount(0);
-});
-
-test('the page scrolls by touch, and by itself under a block that is held at its edge', async ({ page }) => {
-  await startFrom(page, 'pyramid');
-  const scrolled = () => page.getByTestId('editor').evaluate((view) => view.scrollTop);
-  const { x, y } = await centreOf(page.getByTestId('grip').first());
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x, 830, { steps: 8 });
-  await expect.poll(scrolled).toBeGreaterThan(500);
-  await page.mouse.up();
-  await expect(page.getByTestId('set').last().getByTestId('block')).toHaveCount(3);
-  await expect(sheetOf(page)).toHaveCount(0);
-
-  const before = await scrolled();
-  await dragByTouch(page, { x: 150, y: 300 }, { x: 150, y: 600 });
-  await expect.poll(scrolled).toBeLessThan(before - 100);
-});
-
-test('the keyboard alone moves a block', async ({ page }) => {
-  await startFrom(page, 'eightHundreds');
-  await page.getByRole('button', { name: /^Work in set 1: move/ }).press('Enter');
-  await page.getByRole('menuitem', { name: 'Move down' }).press('Enter');
-  await expect(page.getByTestId('set')).toHaveText(/Recovery.*Work/);
-});
-
 test('on a screen as low as an open keyboard leaves it, a field and its error are both in sight', async ({
   page,
 }) => {
@@ -242,33 +179,6 @@ test('on a screen as low as an open keyboard leaves it, a field and its error ar
   await page.getByLabel('Slowest, minutes').focus();
   await button(page, 'Done').tap();
   await expect(page.getByText('Enter 10 m to 200 km.')).toBeInViewport({ ratio: 1 });
-});
-
-test('the preview follows the effort slider, taps, and fast-forwards to the end', async ({ page }) => {
-  await page.clock.install();
-  await startFrom(page, 'eightHundreds');
-  await button(page, 'Preview on watch').tap();
-  await button(page, 'Skip this step').tap();
-  await page.clock.runFor(6000);
-  await expect(page.getByTestId('watch')).toContainText('On target');
-
-  const slider = page.getByRole('slider', { name: 'Effort' });
-  const middle = await centreOf(slider);
-  await dragByTouch(page, middle, { ...middle, x: 30 });
-  await expect(slider).toHaveAttribute('aria-valuenow', '-10');
-  await page.clock.runFor(6000);
-  await expect(page.getByTestId('watch')).toContainText('Too slow');
-  await slider.press('ArrowRight');
-  await expect(slider).toHaveAttribute('aria-valuenow', '-9');
-  await slider.press('End');
-  await page.clock.runFor(6000);
-  await expect(page.getByTestId('watch')).toContainText('Too fast');
-
-  await page.getByRole('tablist', { name: 'Pages of the watch' }).getByText('Intervals').tap();
-  await expect(page.getByTestId('watch')).toHaveText(/Repeat 1 of 6.*Next: Recovery, 2\smin/);
-  await page.getByRole('tab', { name: '60×' }).tap();
-  await page.clock.runFor(45_000);
-  await expect(button(page, 'Play again')).toBeVisible();
 });
 
 test.describe('in German, with miles', () => {

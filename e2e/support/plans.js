@@ -1,4 +1,5 @@
 const { openTab } = require('./phone');
+const { waitUntilStill } = require('./waits');
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const sheetOf = (page) => page.getByRole('dialog');
@@ -9,4 +10,12 @@ async function openPlans(page, scenario = 'two-runs') {
   await page.getByTestId('plans').waitFor();
 }
 
-module.exports = { button, openPlans, sheetOf };
+async function startFrom(page, classic) {
+  await openPlans(page);
+  await button(page, 'New').tap();
+  await page.getByTestId(`classic-${classic}`).tap();
+  // The sets are drawn in slices.
+  await waitUntilStill(page);
+}
+
+module.exports = { button, openPlans, sheetOf, startFrom };

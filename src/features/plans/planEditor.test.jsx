@@ -1,58 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { MOST_EFFORT } from '@/domain/plan/simulation';
-import { impactAsync } from 'expo-haptics';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { memoryBackend } from '@test/memoryBackend';
-import {
-  eightHundreds,
-  inRounds,
-  intervalPlan,
-  measured,
-  paceTarget,
-  roundsPlan,
-  steadyPlan,
-  timed,
-  times,
-  untilTap,
-} from '@test/plans';
-import { renderInApp } from '@test/renderApp';
-import { testServices } from '@test/services';
-import { createSampleWatch } from '@/sources/watch/sampleWatch';
-import { NoticeBar } from '@/shell/NoticeBar';
-import { getPlanStore } from '@/state/plans/plans';
-import { PlansStack } from './PlansStack';
+import { eightHundreds, intervalPlan, measured, roundsPlan, timed, times, untilTap } from '@test/plans';
+import { openPlans, pass, press } from '@test/plansTab';
 
-jest.mock('expo-haptics', () => ({
-  ImpactFeedbackStyle: {},
-  impactAsync: jest.fn(async () => {}),
-  selectionAsync: async () => {},
-}));
-
-// Phones run the library's source. In its CommonJS build the worklets are not found, and it complains.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass(0);
-}
-
-async function openPlans({ plan, locale, ...options } = {}) {
-  const services = testServices(options);
-  if (plan) await getPlanStore(services).getState().save(plan);
-  await renderInApp(
-    <>
-      <PlansStack />
-      <NoticeBar />
-    </>,
-    { services, locale },
-  );
-  await pass(0);
-  return () => getPlanStore(services).getState().plans;
-}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -66,27 +17,6 @@ test('acceptance 10: an interval plan with no work block shows an error and is n
   expect(screen.getByText('Add at least one work block.')).toBeOnTheScreen();
   expect(screen.getByText('Give the plan a name.')).toBeOnTheScreen();
   expect(plans()).toEqual([]);
-});
-
-test('acceptance 11: with the watch unreachable three times, the plan is failed and Retry shows', async () => {
-  const watch = createSampleWatch({ behaviour: 'unreachable' });
-  await openPlans({ plan: steadyPlan(), watch });
-  await pass(2000);
-  expect(screen.getByText('Pending: waiting for the watch')).toBeOnTheScreen();
-  await pass(4000);
-  expect(screen.getByText('Failed to reach the watch')).toBeOnTheScreen();
-
-  watch.behave('acknowledge');
-  await press('Retry');
-  await pass(1000);
-  expect(screen.getByText('Sent to the sample watch')).toBeOnTheScreen();
-});
-
-test('where no watch can pair, it says that a plan needs an Apple Watch, and shows no sync state', async () => {
-  await openPlans({ plan: steadyPlan(), watch: { kind: 'none' } });
-  await pass(60_000);
-  expect(screen.getByText(/needs an Apple Watch/)).toBeOnTheScreen();
-  expect(screen.queryByText(/Pending|Failed|Sent/)).toBeNull();
 });
 
 test('changing the type and changing back loses nothing, and only heart rate can be indoor', async () => {
@@ -166,26 +96,6 @@ test('a block is duplicated and deleted in its sheet, which asks before it drops
   await press(/^Warm-up, 15 minutes/);
   await press('Delete');
   expect(screen.getByLabelText('19 steps')).toBeOnTheScreen();
-});
-
-test('the preview knocks once on leaving the band, and not again within 15 seconds', async () => {
-  await openPlans({ plan: steadyPlan() });
-  await press(/^Steady/);
-  await press('Preview on watch');
-  await pass(6000);
-  expect(screen.getByText('On target')).toBeOnTheScreen();
-  impactAsync.mockClear();
-
-  fireEvent(screen.getByLabelText('Effort'), 'change', { nativeEvent: { value: MOST_EFFORT - 5 } });
-  await pass(2000);
-  expect(screen.getByText('Too slow')).toBeOnTheScreen();
-  expect(screen.getByText('Wrist tap: speed up')).toBeOnTheScreen();
-  await pass(13_000);
-  expect(impactAsync).toHaveBeenCalledTimes(1);
-  await pass(2000);
-  expect(impactAsync).toHaveBeenCalledTimes(2);
-  await press('Pause');
-  expect(screen.getByText('Paused')).toBeOnTheScreen();
 });
 
 describe('the editor never changes a workout behind the user’s back', () => {
@@ -278,19 +188,4 @@ test('with miles the total is in miles, and says what it leaves out', async () =
   expect(screen.getByLabelText('Takes more than 4 minutes')).toBeOnTheScreen();
   expect(screen.getByText('Not counted: 1 step that ends when you tap.')).toBeOnTheScreen();
   expect(screen.getByText('The time leaves out 0.99 mi with no pace or speed.')).toBeOnTheScreen();
-});
-
-test('the preview waits for a tap in an open step, names the round, and counts a mile down in miles', async () => {
-  const mile = { ...measured('work', 1609.344, paceTarget(230, 240)), unit: 'mi' };
-  const sets = [times(1, untilTap('warmup')), inRounds(2, [times(1, mile)])];
-  await openPlans({ plan: intervalPlan(sets), locale: 'en-US' });
-  await press(/^Tuesday 800s/);
-  await press('Preview on watch');
-  await press('Intervals', 'tab');
-  await press('End this step');
-  expect(screen.getByText('Round 1 of 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('1.00 mile')).toBeOnTheScreen();
-  await press('60×', 'tab');
-  await pass(5000);
-  expect(screen.getByLabelText(/^0\.2\d miles$/)).toBeOnTheScreen();
 });
