@@ -1,26 +1,42 @@
-const BYTE_STEPS = new Uint16Array(0x100).map((_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? (crc >> 1) ^ 0xa001 : crc >> 1;
-  return crc;
-});
-const addByte = (crc, byte) => (crc >> 8) ^ BYTE_STEPS[(crc ^ byte) & 0xff];
+// FIT's CRC-16 is right if the bits, checksum included, divide by x^16 + x^15 + x^2 + 1 = (x^15 + x + 1)(x + 1).
+// Dividing by each factor takes a few shifts for four bytes. A table as fast has 128 KB, and takes longer to fill
+// than a short run takes to read.
 
-/** Two bytes a step, since without a JIT the loop costs more than the sum. */
-const WORD_STEPS = new Uint16Array(0x10000);
-for (let low = 0; low < 0x100; low++) {
-  const step = addByte(addByte(low, 0), 0);
-  for (let high = 0; high < 0x100; high++) WORD_STEPS[(high << 8) | low] = step ^ BYTE_STEPS[high];
+/** A multiple of 4, so that only the last step is padded. Zeros at the end change nothing. */
+const STEP_BYTES = 65_536;
+
+function hasEvenBits(word) {
+  let folded = word;
+  for (let width = 16; width > 0; width >>= 1) folded ^= folded >>> width;
+  return (folded & 1) === 0;
 }
 
-/** Continues FIT's CRC-16 over more bytes. Bytes that end in their own right checksum give 0. */
-export function addToChecksum(before, bytes) {
-  const count = bytes.length >> 2;
-  const wordPairs = new Int32Array(new Uint8Array(bytes).buffer, 0, count);
-  const steps = WORD_STEPS;
-  let crc = before;
+/** Divides by the first factor's square, x^30 + x^2 + 1, whose terms lie nearly a word apart. */
+function divideOn(before, bytes) {
+  const count = Math.ceil(bytes.length / 4);
+  const words = new Int32Array(count);
+  new Uint8Array(words.buffer).set(bytes);
+  let { quotient, parity } = before;
   for (let i = 0; i < count; i++) {
-    const pair = crc ^ wordPairs[i];
-    crc = steps[steps[pair & 0xffff] ^ (pair >>> 16)];
+    const word = words[i];
+    parity ^= word;
+    quotient = word ^ (quotient >>> 2) ^ (quotient >>> 4);
+    quotient ^= (quotient << 28) ^ (quotient << 30);
   }
-  return bytes.subarray(count * 4).reduce(addByte, crc);
+  return { quotient, parity };
+}
+
+/**
+ * Whether the last two bytes are the checksum of those before them.
+ * @param {() => Promise<void>} pause
+ */
+export async function endsInChecksum(bytes, pause) {
+  let division = { quotient: 0, parity: 0 };
+  for (let from = 0; from < bytes.length; from += STEP_BYTES) {
+    if (from > 0) await pause();
+    division = divideOn(division, bytes.subarray(from, from + STEP_BYTES));
+  }
+  const { quotient, parity } = division;
+  // Times the factor, this is the quotient by the factor alone. Without a remainder it ends in 15 zeros.
+  return (quotient ^ (quotient << 14) ^ (quotient << 15)) >>> 17 === 0 && hasEvenBits(parity);
 }

@@ -1,8 +1,8 @@
+import { DAY_MS } from '@/domain/measures';
 import { createEmptyColumn } from '../activity';
 import { FileError } from '../FileError';
-import { addToChecksum } from './checksum';
+import { endsInChecksum } from './checksum';
 import { fillColumn } from './fieldValues';
-import { toInstant } from './profile';
 import { startWalk, walkMessages } from './walkMessages';
 
 /**
@@ -27,20 +27,21 @@ const hasHeaderAt = (bytes, at) =>
   String.fromCharCode(...bytes.subarray(at + 8, at + 12)) === '.FIT';
 
 /** Where a file's messages begin and end. A device writes their size last of all, so it may still be 0. */
-function readHeader(bytes, view, start) {
+async function readHeader(bytes, view, start, pause) {
   const from = start + bytes[start];
   if (from > bytes.length) throw new FileError('cutOff');
   const size = view.getUint32(start + 4, true);
   const hasChecksum = size > 0 && bytes[start] > SHORTEST_HEADER && view.getUint16(from - 2) !== 0;
-  if (hasChecksum && addToChecksum(0, bytes.subarray(start, from)) !== 0) throw new FileError('damaged');
+  if (hasChecksum && !(await endsInChecksum(bytes.subarray(start, from), pause)))
+    throw new FileError('damaged');
   const isEmpty = hasHeaderAt(bytes, from + 2);
   return { from, statedEnd: size > 0 || isEmpty ? from + size : null };
 }
 
 /** A flipped bit can also make the last message seem cut, but hardly ever one that is laid out like earlier records. */
-function stopsWhileRecording({ ending, cutLayout, messages, recordSeconds }) {
-  const [before, last] = recordSeconds.slice(-2);
-  const isSteady = last >= before && last - before < 86_400;
+function stopsWhileRecording({ ending, cutLayout, messages, recordTimes }) {
+  const [before, last] = recordTimes.slice(-2);
+  const isSteady = last >= before && last - before < DAY_MS;
   // Without a `kind`, it is a record or one of the unread messages that watches write between records.
   return ending === 'cut' && isSteady && !messages.session && Boolean(cutLayout) && !cutLayout.kind;
 }
@@ -53,11 +54,11 @@ function findWrittenEnd(bytes) {
   return bytes.length - end > LONGEST_BLANK ? end : bytes.length;
 }
 
-async function readRecords({ recordSeconds, recordLayouts }, view, pause) {
-  const records = { time: new Float64Array(recordSeconds).map(toInstant) };
+async function readRecords({ recordTimes, recordLayouts }, view, pause) {
+  const records = { time: Float64Array.from(recordTimes) };
   for (const layout of recordLayouts.filter(({ rows }) => rows.length > 0)) {
     for (const field of layout.fields) {
-      fillColumn((records[field.column] ??= createEmptyColumn(recordSeconds.length)), view, field, layout);
+      fillColumn((records[field.column] ??= createEmptyColumn(recordTimes.length)), view, field, layout);
       if (layout.rows.length > MANY_ROWS) await pause();
     }
     await pause();
@@ -76,26 +77,25 @@ export async function decodeFit(bytes, pause) {
   const files = [];
   let [start, count] = [0, 0];
   while (hasHeaderAt(bytes, start)) {
-    const { from, statedEnd } = readHeader(bytes, view, start);
+    const { from, statedEnd } = await readHeader(bytes, view, start, pause);
     const end = Math.min(statedEnd ?? findWrittenEnd(bytes), bytes.length);
     const walk = startWalk(from);
-    let checksum = 0;
     while (!walk.ending) {
       walkMessages(walk, bytes, view, end, STEP_BYTES);
       if (count + walk.count > MAX_MESSAGES) throw new FileError('tooLong');
-      const summedTo = walk.ending ? end + 2 : walk.at;
-      checksum = addToChecksum(checksum, bytes.subarray(start, summedTo));
-      start = summedTo;
       await pause();
     }
 
-    const hasChecksum =
-      statedEnd !== null && start <= bytes.length && (checksum === 0 || view.getUint16(end) !== 0);
-    const isClosed = hasChecksum && !(start === bytes.length && stopsWhileRecording(walk));
-    if (isClosed && (checksum !== 0 || walk.ending === 'nonsense')) throw new FileError('damaged');
+    const next = end + 2;
+    const hasRoom = statedEnd !== null && next <= bytes.length;
+    const isIntact = hasRoom && (await endsInChecksum(bytes.subarray(start, next), pause));
+    const hasChecksum = isIntact || (hasRoom && view.getUint16(end) !== 0);
+    const isClosed = hasChecksum && !(next === bytes.length && stopsWhileRecording(walk));
+    if (isClosed && (!isIntact || walk.ending === 'nonsense')) throw new FileError('damaged');
     const isCut = walk.ending !== 'whole' || statedEnd > bytes.length;
     files.push({ messages: walk.messages, records: await readRecords(walk, view, pause), isClosed, isCut });
     count += walk.count + 1;
+    start = next;
   }
   return files;
 }

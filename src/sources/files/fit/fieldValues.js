@@ -70,27 +70,31 @@ export function readMessage(view, at, { fields, kind, isLittleEndian }, seconds)
   return message;
 }
 
-/** Reads a field's number at a place. Most are a byte or two, for which a call to the DataView is the slow way. */
-function createReader(view, { type, isPacked }, isLittleEndian) {
-  const bytes = getBytes(view, 0, view.byteLength);
-  if (isPacked) return (at) => bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16);
-  if (type.getter === 'getUint8') return (at) => bytes[at];
-  if (type.getter === 'getUint16' && isLittleEndian) return (at) => bytes[at] + bytes[at + 1] * 256;
-  return view[type.getter].bind(view);
-}
+/** Reads a field's number at a place. */
+const createReader = (view, { type, isPacked }) =>
+  isPacked ? (at) => view.getUint16(at, true) | (view.getUint8(at + 2) << 16) : view[type.getter].bind(view);
 
 /**
  * Puts one field of all records of a layout into its column.
  * @param {import('./layout').Layout} layout
  */
 export function fillColumn(column, view, field, { rows, starts, isLittleEndian }) {
-  const { at, scale, offset, isPacked } = field;
-  const read = createReader(view, field, isLittleEndian);
-  const invalid = isPacked ? 0xffffff : field.type.invalid;
+  const { at, type, scale, offset, isPacked } = field;
+  const bytes = getBytes(view, 0, view.byteLength);
+  const read = createReader(view, field);
+  // Most fields are a byte or two, for which any call is the slow way.
+  const isByte = !isPacked && type.getter === 'getUint8';
+  const isWord = !isPacked && type.getter === 'getUint16' && isLittleEndian;
+  const invalid = isPacked ? 0xffffff : type.invalid;
   // Dividing last gives the same number as its decimals do in an export.
   const shift = offset * scale;
   for (let i = 0, count = rows.length; i < count; i++) {
-    const value = read(starts[i] + at, isLittleEndian);
+    const from = starts[i] + at;
+    const value = isByte
+      ? bytes[from]
+      : isWord
+        ? bytes[from] + bytes[from + 1] * 256
+        : read(from, isLittleEndian);
     if (value !== invalid && value === value) column[rows[i]] = (value - shift) / scale;
   }
 }

@@ -24,18 +24,26 @@ export function findDefinitionEnd(bytes, at) {
   return bytes[at] & DEVELOPER_FIELDS ? end + 1 + 3 * bytes[end] : end;
 }
 
-/** A definition's fields, the developers' last. Each is three bytes: its number, its size, and its type or developer. */
-function listFields(definition) {
+/**
+ * The wanted ones of a definition's fields, and the size and timestamp of its messages. A field is three bytes: its
+ * number, its size, and its type or developer. The developers' come last.
+ */
+function listFields(definition, isRecord, kind) {
   const fields = [];
   const ownEnd = FIRST_FIELD + 3 * definition[FIRST_FIELD - 1];
   let at = 0;
-  for (let i = FIRST_FIELD; i + 2 < definition.length; i += 3) {
+  let timeAt = -1;
+  for (let i = FIRST_FIELD, end = definition.length - 2; i < end; i += 3) {
     if (i === ownEnd) i++;
+    const number = definition[i];
     const size = definition[i + 1];
-    fields.push({ number: definition[i], size, at, code: definition[i + 2], isDevelopers: i > ownEnd });
+    const isDevelopers = i > ownEnd;
+    if (number === TIMESTAMP && size === 4 && !isDevelopers && timeAt < 0) timeAt = at;
+    if (isRecord || (kind?.fields[number] && !isDevelopers))
+      fields.push({ number, size, at, code: definition[i + 2], isDevelopers });
     at += size;
   }
-  return { fields, size: at };
+  return { fields, size: at, timeAt };
 }
 
 function planColumn({ number, size, at, code, isDevelopers }, descriptions) {
@@ -65,23 +73,20 @@ function planProperty({ number, size, at, code }, kind) {
 export function readLayout(definition, descriptions) {
   const isLittleEndian = definition[2] === 0;
   const number = isLittleEndian ? definition[3] | (definition[4] << 8) : (definition[3] << 8) | definition[4];
-  const { fields, size } = listFields(definition);
-  const time = fields.find((field) => field.number === TIMESTAMP && field.size === 4 && !field.isDevelopers);
   const [isRecord, kind] = [number === RECORD, MESSAGES[number]];
+  const { fields, size, timeAt } = listFields(definition, isRecord, kind);
   return {
     definition,
     size,
     isLittleEndian,
     isRecord,
-    timeAt: time?.at ?? -1,
+    timeAt,
     kind,
     fields: isRecord
       ? fields
           .flatMap((field) => planColumn(field, descriptions))
           .sort((a, b) => a.rank - b.rank || a.at - b.at)
-      : fields
-          .filter((field) => !field.isDevelopers && kind?.fields[field.number])
-          .flatMap((field) => planProperty(field, kind)),
+      : fields.flatMap((field) => planProperty(field, kind)),
     rows: [],
     starts: [],
   };

@@ -1,6 +1,7 @@
 import { FileError } from '../FileError';
 import { readMessage } from './fieldValues';
 import { dropTimestamp, findDefinitionEnd, readLayout } from './layout';
+import { toInstant } from './profile';
 
 const [COMPRESSED, DEFINITION, NO_TIME] = [0x80, 0x40, 0xffffffff];
 /** Real files have under a thousand different definitions. */
@@ -13,7 +14,7 @@ const MAX_LAYOUTS = 20_000;
  * @property {'whole' | 'cut' | 'nonsense' | null} ending Null until the walk ends. `cut` is inside a message
  * @property {import('./layout').Layout} [cutLayout] That message's, unless it is a definition
  * @property {Record<string, object[]>} messages By their names in the profile, each with its `recordsBefore`
- * @property {number[]} recordSeconds Each record's timestamp
+ * @property {number[]} recordTimes Each record's instant
  * @property {import('./layout').Layout[]} recordLayouts Each knows where its records lie
  */
 
@@ -23,7 +24,7 @@ export const startWalk = (at) => ({
   count: 0,
   ending: null,
   messages: {},
-  recordSeconds: [],
+  recordTimes: [],
   recordLayouts: [],
   seconds: NaN,
   layouts: new Array(16).fill(null),
@@ -48,7 +49,7 @@ function define(walk, definition) {
 }
 
 function keepMessage(walk, name, message) {
-  message.recordsBefore = walk.recordSeconds.length;
+  message.recordsBefore = walk.recordTimes.length;
   (walk.messages[name] ??= []).push(message);
   if (name !== 'developerField') return;
   walk.descriptions.set(`${message.developer} ${message.number}`, message);
@@ -59,7 +60,7 @@ function keepMessage(walk, name, message) {
 
 /** Walks on over the messages that begin in the next `byteCount` bytes. None may reach past `end`. */
 export function walkMessages(walk, bytes, view, end, byteCount) {
-  const { layouts, recordSeconds } = walk;
+  const { layouts, recordTimes } = walk;
   let { at, count, seconds } = walk;
   for (const stop = Math.min(end, at + byteCount); at < stop; count++) {
     const header = bytes[at];
@@ -91,7 +92,7 @@ export function walkMessages(walk, bytes, view, end, byteCount) {
       time = seconds = stamp === NO_TIME ? NaN : stamp;
     }
     if (layout.isRecord) {
-      layout.rows.push(recordSeconds.push(time) - 1);
+      layout.rows.push(recordTimes.push(toInstant(time)) - 1);
       layout.starts.push(at);
     } else if (layout.kind) keepMessage(walk, layout.kind.name, readMessage(view, at, layout, time));
     at += layout.size;
