@@ -3,14 +3,12 @@ export function interpolateAt(xs, ys, targets) {
   const count = targets.length;
   const values = new Float64Array(count);
   const last = xs.length - 1;
-  for (let k = 0, i = 0, leap = 0, after = xs[0]; k < count; k++) {
+  // Where targets are few, this many rows a leap make the fewest leaps and steps together.
+  const leap = Math.floor(Math.sqrt(last / count));
+  for (let k = 0, i = 0, after = xs[0]; k < count; k++) {
     const x = targets[k];
-    const from = i;
-    // Targets tend to be evenly spaced, so nearly the last advance is a good first guess.
-    while (leap > 1 && !(xs[i + leap] < x)) leap >>= 1;
-    if (leap > 1) after = xs[(i += leap)];
+    while (leap > 1 && xs[i + leap] < x) i += leap;
     while (after < x && i < last) after = xs[++i];
-    leap = i - from - 2;
     const y = ys[i];
     values[k] = i === 0 || after <= x ? y : y - ((y - ys[i - 1]) * (after - x)) / (after - xs[i - 1]);
   }
@@ -44,16 +42,26 @@ export function divideEvenly(total, parts) {
   return edges;
 }
 
-/** A typed column's numbers in order: the column itself if they are. NaN is left out, as Hermes cannot sort it. */
-function sortNumbers(column) {
+/** A sorted copy. NaN is left out, as Hermes cannot sort it. */
+function sortNumbers(values) {
+  const numbers = new Float64Array(values.length);
+  let kept = 0;
+  for (let i = 0, count = values.length; i < count; i++) {
+    const value = +values[i];
+    if (value === value) numbers[kept++] = value;
+  }
+  return numbers.subarray(0, kept).sort();
+}
+
+function isSorted(column) {
   const count = column.length;
   let i = 0;
   for (let before = -Infinity, value; i < count && (value = column[i]) >= before; i++) before = value;
-  return i === count ? column : column.filter((value) => !Number.isNaN(value)).sort();
+  return i === count;
 }
 
 export function findMedian(values) {
-  const sorted = sortNumbers(Float64Array.from(values));
+  const sorted = sortNumbers(values);
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }
 
@@ -71,10 +79,10 @@ export const findTypicalStep = memoiseByRef((t) => {
 export function packColumn(column, per) {
   const { round } = Math;
   const count = column.length;
-  const changes = new Array(count);
+  const changes = [];
   for (let i = 0, before = 0; i < count; i++) {
     const value = round(column[i] * per);
-    changes[i] = value - before || 0;
+    changes.push(value - before || 0);
     before = value;
   }
   return changes;
@@ -86,4 +94,4 @@ export function unpackColumn(changes, per) {
 }
 
 /** The numbers of a column that no longer changes, sorted once for all who ask. */
-export const sortColumn = memoiseByRef(sortNumbers);
+export const sortColumn = memoiseByRef((column) => (isSorted(column) ? column : sortNumbers(column)));

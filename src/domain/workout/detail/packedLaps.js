@@ -1,4 +1,3 @@
-import { bisectLeft, bisectRight } from 'd3-array';
 import { METRIC_TRAITS } from '@/domain/metrics';
 import { averageBetween } from '../analysis/timedSeries';
 import { interpolateAt, memoiseByRef } from '../columns';
@@ -52,16 +51,23 @@ export const getLapMetrics = (sport) =>
 const preferStated = (stated, measured) =>
   stated > measured / 2 && stated < measured * 2 ? stated : measured;
 
-function findPulseRange({ activeS, v }, fromS, toS) {
+/** The lowest and the highest pulse of each lap. One lap's last sample may be the next one's first. */
+function findPulseRanges({ activeS, v }, edgesS) {
   const { low, high } = METRIC_TRAITS.hr;
-  let hrLow = Infinity;
-  let hrPeak = 0;
-  for (let i = bisectLeft(activeS, fromS), end = bisectRight(activeS, toS); i < end; i++) {
-    const value = v[i];
-    if (value < hrLow && value >= low) hrLow = value;
-    if (value > hrPeak && value <= high) hrPeak = value;
+  const ranges = [];
+  for (let k = 0, i = 0; k < edgesS.length; k += 2) {
+    while (i > 0 && activeS[i - 1] >= edgesS[k]) i--;
+    while (activeS[i] < edgesS[k]) i++;
+    let hrLow = Infinity;
+    let hrPeak = 0;
+    for (const toS = edgesS[k + 1]; activeS[i] <= toS; i++) {
+      const value = v[i];
+      if (value < hrLow && value >= low) hrLow = value;
+      if (value > hrPeak && value <= high) hrPeak = value;
+    }
+    ranges.push(hrLow <= hrPeak ? { hrLow: Math.round(hrLow), hrPeak: Math.round(hrPeak) } : null);
   }
-  return hrLow <= hrPeak ? { hrLow: Math.round(hrLow), hrPeak: Math.round(hrPeak) } : null;
+  return ranges;
 }
 
 /** Packs the workout's own laps for a WorkoutDetail. One lap says nothing, unless a plan asked for it. */
@@ -82,6 +88,7 @@ export function packLaps(analysis) {
   const [hr, power, cadence] = ['hr', metrics.powerW, metrics.cadence].map(
     (metric) => series[metric] && averageBetween(series[metric], edgesS).means,
   );
+  const pulses = hr && findPulseRanges(series.hr, edgesS);
   const statesDistances = laps.some((lap) => lap.distanceM > 0);
   return laps.map((lap, k) => {
     const from = 2 * k;
@@ -89,7 +96,6 @@ export function packLaps(analysis) {
     const measureLap = (edges) => edges[to] - edges[from];
     const statedM = lap.distanceM > 0 && lap.distanceM < Infinity ? lap.distanceM : 0;
     const isStill = lap.distanceM === 0 && statesDistances;
-    const pulses = hr && findPulseRange(series.hr, edgesS[from], edgesS[to]);
     const measured = {
       fromM: edgesM && Math.round(edgesM[from]),
       toM: edgesM && Math.round(edgesM[to]),
@@ -100,8 +106,8 @@ export function packLaps(analysis) {
       pausedS: Math.round(measureLap(pausedS)),
       rest: lap.rest ? 1 : 0,
       hrAvg: toTenths(hr?.[from]) || null,
-      hrLow: pulses?.hrLow,
-      hrPeak: pulses?.hrPeak,
+      hrLow: pulses?.[k]?.hrLow,
+      hrPeak: pulses?.[k]?.hrPeak,
       powerW: Math.round(power?.[from]) || null,
       cadence: Math.round(cadence?.[from]) || null,
     };

@@ -1,4 +1,4 @@
-import { quantileSorted } from 'd3-array';
+import { bisectLeft, bisectRight, quantileSorted } from 'd3-array';
 import { getSportTraits } from '@/domain/sports';
 import { METRIC_TRAITS } from '@/domain/metrics';
 import { divideEvenly, findMedian, interpolateAt, lastItem } from '../columns';
@@ -63,11 +63,11 @@ function findWalkingCadence({ v }) {
 function findTypicalSpeed({ activeS, distanceM }, vehicles) {
   const edgesM = divideEvenly(lastItem(distanceM), VALUES_SAMPLED);
   const edgesS = interpolateAt(distanceM, activeS, edgesM);
-  const speeds = [];
-  for (let k = 1; k <= VALUES_SAMPLED; k++) {
-    if (!vehicles.some(([fromM, toM]) => edgesM[k] > fromM && edgesM[k - 1] < toM))
-      speeds.push(edgesM[1] / (edgesS[k] - edgesS[k - 1]));
-  }
+  const partM = edgesM[1];
+  const speeds = new Float64Array(VALUES_SAMPLED);
+  for (let k = 0; k < VALUES_SAMPLED; k++) speeds[k] = partM / (edgesS[k + 1] - edgesS[k]);
+  for (const [fromM, toM] of vehicles)
+    speeds.fill(NaN, bisectRight(edgesM, fromM) - 1, bisectLeft(edgesM, toM));
   return findMedian(speeds);
 }
 

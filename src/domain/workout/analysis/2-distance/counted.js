@@ -4,7 +4,7 @@ import { measureWithinReach } from './reach';
 const CORRECTION_M = 50;
 
 /** Sums the count's steps. An impossibly fast one adds nothing, and its index is listed in `jumps`. */
-function measureCount({ t: times, v }, { anyStepM, getMetres }, spanS) {
+function measureCount({ t: times, v }, { anyStepM, anySpeed, getMetres }, spanS) {
   const rows = times.length;
   const t = new Float64Array(rows + 1);
   const distanceM = new Float64Array(rows + 1);
@@ -20,7 +20,7 @@ function measureCount({ t: times, v }, { anyStepM, getMetres }, spanS) {
     if (step < 0) {
       if (step > -CORRECTION_M && value > reading / 2) continue;
       step = value <= getMetres(lastT, time) ? value : 0;
-    } else if (step > anyStepM && step > getMetres(lastT, time)) {
+    } else if (step > anyStepM && step > anySpeed * (time - lastT) && step > getMetres(lastT, time)) {
       // A count that stood still and then catches up, as in a tunnel, moved all along.
       if (step <= getMetres(t[movedAt], time) + (time > 0 ? CORRECTION_M : 0)) count = movedAt + 1;
       else {

@@ -14,7 +14,7 @@ const LOOK_BACK = 8;
 const LEAP_PER_FIX_M = 2;
 
 /** Sums the distance along the fixes. An impossibly fast step adds none, and its index is listed in `jumps`. */
-function measurePath(route, { anyStepM, getMetres }, spanS) {
+function measurePath(route, { anyStepM, anySpeed, getMetres }, spanS) {
   const { t: times, lat: lats, lon: lons } = route;
   const rows = times.length;
   const [t, lat, lon, distanceM] = [0, 0, 0, 0].map(() => new Float64Array(rows));
@@ -32,7 +32,7 @@ function measurePath(route, { anyStepM, getMetres }, spanS) {
     let step = sqrt(north * north + east * east) * METRES_PER_DEGREE;
     // Nearly every fix is a short step from the last, and needs no other check.
     const isOnward = step > 0 && heldAt < 0 && y > southLat && y < northLat;
-    if (isOnward && (step <= anyStepM || (step < NEAR_M && step <= getMetres(t[count - 1], time))))
+    if (isOnward && (step <= anyStepM || (step < NEAR_M && step <= anySpeed * (time - t[count - 1]))))
       total += step;
     else {
       if (!isFix(y, x)) continue;

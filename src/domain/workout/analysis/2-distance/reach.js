@@ -11,6 +11,7 @@ const FEWEST_DRIVEN_FIXES = 3;
 /**
  * @typedef {object} Reach What tells movement from a fault.
  * @property {number} anyStepM A step this short is always possible
+ * @property {number} anySpeed So is one this slow
  * @property {(fromS: number, toS: number) => number} getMetres How far anyone can get between two times
  */
 
@@ -25,6 +26,7 @@ function createReach(limits, drives = []) {
     drives.some(([startS, endS]) => toS > startS - PULLING_AWAY_S && fromS < endS + PULLING_AWAY_S);
   return {
     anyStepM: limits.burst,
+    anySpeed: limits.lasting,
     getMetres: (fromS, toS) => getReachM(isDriven(fromS, toS) ? VEHICLE_LIMITS : limits, toS - fromS),
   };
 }
