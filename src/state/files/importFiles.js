@@ -4,7 +4,7 @@ import { getNoticeStore } from '../notices';
 import { defineSlice } from '../slice';
 import { createTimeLeftEstimator } from './import/timeLeft';
 
-/** @typedef {import('./import/runImport').ImportResult} ImportResult */
+/** @typedef {import('./import/importResult').ImportResult} ImportResult */
 
 const NO_PROGRESS = { done: 0, total: 0, name: '', secondsLeft: null };
 

@@ -42,7 +42,7 @@ function Reason({ reason, files }) {
   );
 }
 
-/** @param {{result: import('@/state/files/import/runImport').ImportResult}} props */
+/** @param {{result: import('@/state/files/import/importResult').ImportResult}} props */
 export function ImportResult({ result }) {
   const { t } = useTranslation();
   const { added, plans, known, copies, passedOver, skipped, wasStopped, error } = result;

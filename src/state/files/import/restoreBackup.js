@@ -20,6 +20,7 @@ import { getWorkoutWriter } from '../../workouts/workoutWriter';
 import { getSourceIdFromName, isRouteName } from '../keptBytes';
 import { listWantedIds } from '../reconcileImports';
 import { createFileBatch } from './fileBatch';
+import { countWorkouts, createImportResult } from './importResult';
 
 async function parseEntry(entry, parse) {
   const bytes = await entry.read();
@@ -63,11 +64,9 @@ async function restoreFiles(services, entries, files, { result, attempt, onProgr
   const sourceIds = Object.keys(files).filter((id) => byId.has(id) && listWantedIds(files[id]).length > 0);
   const stored = await getWorkoutWriter(services).getState().reload();
   const restoredIds = [];
-  const batch = createFileBatch(services, result.skipped, ({ recordings }, { added, known }) => {
-    result.added += added;
-    result.known += known;
-    restoredIds.push(recordings[0].sourceId);
-  });
+  const batch = createFileBatch(services, result, ({ recordings }) =>
+    restoredIds.push(recordings[0].sourceId),
+  );
 
   try {
     for (const [done, sourceId] of sourceIds.entries()) {
@@ -76,7 +75,10 @@ async function restoreFiles(services, entries, files, { result, attempt, onProgr
       const file = files[sourceId];
       const wantedIds = listWantedIds(file);
       if (wantedIds.every((id) => stored.has(id))) {
-        result.known += wantedIds.length;
+        countWorkouts(
+          result,
+          wantedIds.map((id) => stored.get(id)),
+        );
         restoredIds.push(sourceId);
         continue;
       }
@@ -93,16 +95,12 @@ async function restoreFiles(services, entries, files, { result, attempt, onProgr
  * edit of. So twice is the same as once, and a restore that was cut short is finished by the next.
  * @param {{entries: import('@/sources/files/archive/listContents').ListedFile[]}} archive
  * @param {object} [options] Its `result` is counted up as the restore goes, so that it holds after an early end too
- * @returns {Promise<{added: number, known: number, plans: number, skipped: {name: string, code: string}[]}>}
+ * @returns {Promise<import('./importResult').ImportResult>}
  */
 export async function restoreBackup(
   services,
   { entries },
-  {
-    onProgress = () => {},
-    isStopped = () => false,
-    result = { added: 0, known: 0, plans: 0, skipped: [] },
-  } = {},
+  { onProgress = () => {}, isStopped = () => false, result = createImportResult() } = {},
 ) {
   const manifest = await parseEntry(
     entries.find(({ name }) => name === MANIFEST_NAME),

@@ -6,32 +6,12 @@ import { getWorkoutWriter } from '../../workouts/workoutWriter';
 import { createAnswers } from './answers';
 import { createFileBatch } from './fileBatch';
 import { createKeptFinder } from './findKept';
+import { countWorkouts, createImportResult } from './importResult';
 import { restoreBackup } from './restoreBackup';
-
-/**
- * @typedef {object} ImportResult
- * @property {number} added Workouts that are new
- * @property {number} copies Workouts that duplicate one in the log
- * @property {number} known Workouts that were there already
- * @property {number} plans Restored from a backup
- * @property {number} passedOver An archive's files that were never meant to be workouts
- * @property {import('@/sources/files/FileError').SkippedFile[]} skipped
- * @property {boolean} hasRestored
- * @property {boolean} wasStopped
- * @property {Error | null} error What ended it early, such as full storage
- * @property {{id: string, start: number, isNew: boolean} | null} newest New workouts come before known ones
- */
 
 const NEVER_WORKOUTS = ['route', 'noTimes', 'planned', 'deviceData'];
 
 class Stopped extends Error {}
-
-function noteNewest(result, workouts, isNew) {
-  for (const { id, start } of workouts) {
-    const { newest } = result;
-    if (!newest || (isNew - newest.isNew || start - newest.start) > 0) result.newest = { id, start, isNew };
-  }
-}
 
 /** A bad file costs only itself. Only Stop and storage end the whole. */
 async function attempt(result, { name, isInArchive }, job) {
@@ -72,22 +52,14 @@ async function openWorkoutFiles(services, files, { result, pause, onProgress, as
   const stored = await getWorkoutWriter(services).getState().reload();
   const findKept = await createKeptFinder(services, stored);
   const answers = createAnswers(stored);
-  const batch = createFileBatch(services, result.skipped, ({ recordings }, { added, copies, known }) => {
-    result.added += added;
-    result.copies += copies;
-    result.known += known;
-    noteNewest(result, recordings, added + copies > 0);
-  });
+  const batch = createFileBatch(services, result);
   const waiting = [];
 
   async function open(file) {
     const { name, title, note } = file;
     const bytes = await file.read();
     const known = file.isInArchive && (await findKept(bytes));
-    if (known) {
-      result.known += known.length;
-      return noteNewest(result, known, false);
-    }
+    if (known) return countWorkouts(result, known);
     const recordings = await readWorkoutFile({ name, bytes });
     const open = answers.listOpen(file, recordings);
     if (open.length > 0) waiting.push({ file, open });
@@ -126,11 +98,10 @@ async function openWorkoutFiles(services, files, { result, pause, onProgress, as
  * @param {(progress: {done: number, total: number, name: string}) => void} screen.onProgress A total of 0 is unknown
  * @param {(question: import('./answers').Question) => Promise<any>} screen.ask
  * @param {() => boolean} screen.isStopped
- * @returns {Promise<ImportResult>}
+ * @returns {Promise<import('./importResult').ImportResult>}
  */
 export async function runImport(services, pickedFiles, screen) {
-  const counts = { added: 0, copies: 0, known: 0, plans: 0, passedOver: 0 };
-  const result = { ...counts, skipped: [], hasRestored: false, wasStopped: false, error: null, newest: null };
+  const result = createImportResult();
   const slice = createTimeSlicer();
   async function pause() {
     await slice();

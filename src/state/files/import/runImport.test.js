@@ -178,6 +178,16 @@ test('a backup is restored whichever way it is picked, also from a folder', asyn
   }
 });
 
+test('a restore accounts for every workout, a copy too, and names the newest', async () => {
+  const used = await openAll(emptyPhone());
+  await open(used, runsZip(3));
+  await open(used, fitOf(shortRun(2)));
+  const [backup, app] = [await pack(used, 'saveBackup'), await openAll(emptyPhone())];
+  const newest = { id: used.ids()[0] };
+  expect(await open(app, backup)).toMatchObject({ added: 3, copies: 1, known: 0, newest });
+  expect(await open(app, backup)).toMatchObject({ added: 0, copies: 0, known: 4, newest });
+});
+
 test('a restore that is stopped counts what it added, and the next one adds the rest', async () => {
   const used = await openAll(emptyPhone());
   await open(used, runsZip(4));
