@@ -131,8 +131,10 @@ test('a backup brings workouts, favourites and plans into an empty app', async (
   const sheet = page.getByRole('dialog', { name: 'Backup restored' });
   await expect(sheet).toContainText(/2 workouts added\s*1 plan restored/);
   await sheet.getByRole('button', { name: 'Done' }).tap();
+  const allow = page.getByRole('button', { name: 'Allow health access' });
+  await expect(allow).toBeVisible();
   await page.reload();
-  await page.getByRole('button', { name: 'Allow health access' }).tap();
+  await allow.tap();
   await expect(largeFigure(page)).toHaveText('4.00km');
   await expect(favourite(page)).toBeVisible();
 });

@@ -128,3 +128,14 @@ test.each([
   ];
   expect(figures.map(({ text }) => text.replace(/\s/g, ' '))).toEqual(expected);
 });
+
+test.each([
+  ['es-ES', true, 1, /^la 01:30$/],
+  ['es-ES', true, 13, /^las 13:30$/],
+  ['es-MX', false, 13, /^la 0?1:30 p/],
+  ['es-MX', false, 12, /^las 12:30 p/],
+  ['en-IE', true, 1, /^01:30$/],
+])('in a sentence in %s (24 hours: %s), half past %d is %s', async (tag, uses24hourClock, hour, words) => {
+  const format = await speak(tag, {}, { uses24hourClock });
+  expect(plain(format.timeInSentence(new Date(2027, 0, 3, hour, 30).getTime()))).toMatch(words);
+});

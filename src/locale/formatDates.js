@@ -31,6 +31,12 @@ export function createDateFormat({ tag, clock24 }, t) {
   return {
     /** 08:12, or 8:12 AM */
     time,
+    /** After "at" or "until". In Spanish it has an article, which agrees with the hour: la 01:30, las 02:30 */
+    timeInSentence: (instant) =>
+      t('units:timeInSentence', {
+        time: time(instant),
+        count: wallClock(instant).getUTCHours() % (clock24 ? 24 : 12),
+      }),
     /** 08, or 8 AM; with minutes in a zone where the forecast's hours start on the half hour */
     hour: (instant) => (wallClock(instant).getUTCMinutes() === 0 ? wholeHour(instant) : time(instant)),
     /** 17:00–19:00 */

@@ -40,7 +40,9 @@ export function describeConditions({ feelsC, rainChance, cautions }, sunEvents) 
   const figures = { feels: format.temperature(feelsC).text, chance: format.percent(rainChance).text };
   return joinSentences([
     rainChance > HIGHEST_DRY_CHANCE ? t('today:go.mayRain', figures) : t('today:go.dry', figures),
-    ...sunEvents.map(({ name, when, at }) => t(`today:go.${name}.${when}`, { time: format.time(at) })),
+    ...sunEvents.map(({ name, when, at }) =>
+      t(`today:go.${name}.${when}`, { time: format.timeInSentence(at) }),
+    ),
     cautions.includes('dark') && sunEvents.length === 0 && t('today:advice.dark'),
     cautions.includes('frost') && t('today:advice.frost'),
   ]);
@@ -67,7 +69,7 @@ export const describeStorms = (storms, isTomorrow) =>
   t(`today:go.storms.${nameDay(isTomorrow)}`, { ranges: storms.map(formatRange).join(', ') });
 
 export const describeNowAsBest = ({ start, score }) =>
-  t('today:go.nowIsBest', { score, time: currentFormat().time(start + HOUR_MS) });
+  t('today:go.nowIsBest', { score, time: currentFormat().timeInSentence(start + HOUR_MS) });
 
 /**
  * The day's longest run at its top score, with its cautions, or why there is none.
