@@ -1,4 +1,5 @@
 const { readFileSync } = require('node:fs');
+const { gpxUpload, pickFiles } = require('./support/files');
 const { openTab } = require('./support/phone');
 const { chooseInMenu, shownWorkout, swipe } = require('./support/summary');
 const { expect, test } = require('./support/test');
@@ -57,6 +58,20 @@ test('the keyboard turns pages and opens a split, and keeps its place', async ({
   await expect(largeFigure(page)).toHaveText('12.04km');
   await shownWorkout(page).getByTestId('split-2').press('Enter');
   await expect(page.getByTestId('split-story')).toContainText('typical km');
+});
+
+test('a page that nobody has touched gives way to a newer workout', async ({ context, page }) => {
+  const other = await context.newPage();
+  await Promise.all([page, other].map((tab) => tab.goto('/?scenario=two-runs')));
+  for (const km of [3, 4]) {
+    const file = gpxUpload('run.gpx', { day: km, km });
+    await pickFiles(other, file, () => chooseInMenu(other, 'Open a workout file'));
+    await expect(shownWorkout(page).getByTestId(`split-${km}`)).toBeAttached();
+    for (const tab of [other, page]) await expect(largeFigure(tab)).toHaveText(`${km}.00km`);
+  }
+  await expect(largeFigure(page)).toBeInViewport({ ratio: 1 });
+  await swipe(page, 'left');
+  await expect(largeFigure(page)).toHaveText('3.00km');
 });
 
 test('a favourite is still one after a reload', async ({ page }) => {

@@ -9,20 +9,28 @@ import { shownPage } from '@test/summaryPage';
 import { getLogbookStore } from '@/state/workouts/logbook';
 
 const runOf = (km, daysAgo) => runOn(daysAgo, { legs: [{ distanceM: km * 1000 }] });
-const pageCount = () => Children.count(screen.UNSAFE_getByType(PagerView).props.children);
+const getPager = () => screen.UNSAFE_getByType(PagerView);
+const pageCount = () => Children.count(getPager().props.children);
 const report = (event, nativeEvent) => fireEvent(screen.getByTestId('workout-pager'), event, { nativeEvent });
 const scrollState = (pageScrollState) => report('pageScrollStateChanged', { pageScrollState });
 const selectSecond = () => report('pageSelected', { position: 1 });
 
-/** Shows runs of 3, 4 and 5 km, and changes the health store once a swipe has begun. */
-async function importUnderSwipe(change) {
+/** Shows runs of 3, 4 and 5 km. Returns a way to change the health store and import it. */
+async function showThreeRuns() {
   const phone = newPhone([runOf(3, 3), runOf(4, 4), runOf(5, 5)]);
   const services = await renderApp({ services: testServices(phone) });
   const refresh = () => act(() => getLogbookStore(services).getState().refresh());
   await refresh();
+  return (change) => {
+    change(phone.health);
+    return refresh();
+  };
+}
+
+async function importUnderSwipe(change) {
+  const importChange = await showThreeRuns();
   scrollState('dragging');
-  change(phone.health);
-  await refresh();
+  await importChange(change);
 }
 
 test.each([
@@ -46,4 +54,16 @@ test('a page that is named just after the pager has come to rest is still the ri
   selectSecond();
   await waitFor(() => expect(pageCount()).toBe(4));
   expect((await shownPage()).getByLabelText('4.00 kilometres')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a newer workout', (health) => health.put(runOf(2, 1)), '2.00', true],
+  ['its deletion', (health) => health.delete('run-3'), '4.00', true],
+  ['an older workout', (health) => health.put(runOf(9, 9)), '3.00', false],
+])('the pager starts anew only if the shown page is replaced: %s', async (_, change, km, isNew) => {
+  const importChange = await showThreeRuns();
+  const before = getPager().instance;
+  await importChange(change);
+  expect((await shownPage()).getByLabelText(`${km} kilometres`)).toBeOnTheScreen();
+  expect(getPager().instance !== before).toBe(isNew);
 });

@@ -15,6 +15,14 @@ function usePageIndex(entries, id) {
   return last.id === id ? Math.max(0, Math.min(last.index, entries.length - 1)) : 0;
 }
 
+/** Changes when another workout takes the shown place. A pager that stayed would follow the old page to its new one. */
+function usePagerKey(index, id) {
+  const [last, setLast] = useState({ index, id, key: 0 });
+  if (last.index !== index) setLast({ index, id, key: last.key });
+  else if (last.id !== id) setLast({ index, id, key: last.key + 1 });
+  return last.key;
+}
+
 /**
  * The pager's workouts and its place, which is the route's `id`. iOS rebuilds its pager whenever the number of
  * pages changes, which breaks off a swipe, so what an import adds or removes waits until the pager is at rest.
@@ -25,6 +33,7 @@ export function usePager() {
   const [held, setHeld] = useState(null);
   const entries = useLogbook((state) => held ?? state.entries);
   const index = usePageIndex(entries, id);
+  const pagerKey = usePagerKey(index, entries[index]?.id);
   const drawn = useRef({ entries, id });
   const release = useRef(null);
 
@@ -56,5 +65,5 @@ export function usePager() {
 
   // A neighbour that took a removed workout's place does not take its mark.
   const isMarked = Boolean(marked) && index < entries.length && standsFor(entries[index], id);
-  return { entries, index, marked: isMarked ? marked : null, turnTo, mark, onMoving };
+  return { entries, index, pagerKey, marked: isMarked ? marked : null, turnTo, mark, onMoving };
 }

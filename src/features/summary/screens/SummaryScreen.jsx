@@ -11,7 +11,7 @@ import { usePager } from '../hooks/usePager';
 import { WorkoutSheets } from '../menu/WorkoutSheets';
 
 export function SummaryScreen({ navigation }) {
-  const { entries, index, marked, turnTo, mark, onMoving } = usePager();
+  const { entries, index, pagerKey, marked, turnTo, mark, onMoving } = usePager();
   // A sheet stays with the workout that it was opened for, whatever an import does to the pager meanwhile.
   const [opened, setOpened] = useState(null);
   const sheetEntry = opened && entries.find((entry) => standsFor(entry, opened.id));
@@ -25,6 +25,7 @@ export function SummaryScreen({ navigation }) {
   return (
     <ScreenFrame>
       <WorkoutPager
+        key={pagerKey}
         entries={entries}
         index={index}
         onTurn={turnTo}
