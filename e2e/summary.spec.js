@@ -69,6 +69,7 @@ test('a page that nobody has touched gives way to a newer workout', async ({ con
     await expect(shownWorkout(page).getByTestId(`split-${km}`)).toBeAttached();
     for (const tab of [other, page]) await expect(largeFigure(tab)).toHaveText(`${km}.00km`);
   }
+  await page.bringToFront();
   await expect(largeFigure(page)).toBeInViewport({ ratio: 1 });
   await swipe(page, 'left');
   await expect(largeFigure(page)).toHaveText('3.00km');
