@@ -178,7 +178,18 @@ test('what was made on this device stays, and a later edit of a plan wins', asyn
   ]);
   const app = await openAll({ ...phone, now: () => Date.UTC(2030, 0) });
   await app.plans().save(steadyPlan({ name: 'Later' }));
-  expect(await restore(app, files)).toMatchObject({ added: 2, copies: 0, known: 0, plans: 0, skipped: [] });
+  expect(await restore(app, files)).toEqual({
+    added: 2,
+    copies: 0,
+    known: 0,
+    plans: 0,
+    passedOver: 0,
+    skipped: [],
+    hasRestored: false,
+    wasStopped: false,
+    error: null,
+    newest: { id: expect.any(String), start: expect.any(Number), isNew: true },
+  });
   expect([app.ids().length, app.settings().sportFilter, app.plans().plans[0].name]).toEqual([
     6,
     'walk',
