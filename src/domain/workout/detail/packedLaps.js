@@ -56,6 +56,7 @@ function findPulseRanges({ activeS, v }, edgesS) {
   const { low, high } = METRIC_TRAITS.hr;
   const ranges = [];
   for (let k = 0, i = 0; k < edgesS.length; k += 2) {
+    // A lap starts where the last one ended, so a step or two is faster than a search.
     while (i > 0 && activeS[i - 1] >= edgesS[k]) i--;
     while (activeS[i] < edgesS[k]) i++;
     let hrLow = Infinity;
