@@ -1,3 +1,4 @@
+import { speak } from './locales';
 import { createSampleWatch } from '@/sources/watch/sampleWatch';
 import { getNoticeStore } from '@/state/notices';
 import { getPlanStore } from '@/state/plans/plans';
@@ -40,4 +41,18 @@ export async function launch({
       return launch({ backend: memoryBackend(new Map(backend.rows)), ...options });
     },
   };
+}
+
+export const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+/** Starts each test of a file in English, with timers that only `pass` moves. */
+export function setUpPlanTests() {
+  beforeEach(async () => {
+    await speak();
+    jest.useFakeTimers();
+  });
+  afterEach(() => {
+    jest.clearAllTimers();
+    jest.useRealTimers();
+  });
 }

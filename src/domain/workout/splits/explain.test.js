@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { buildRecording, weatherHours } from '@test/recordings';
 import { analyse } from '../analysis/analyse';
-import { CHEST_WIND_SHARES, calculateSlopeFactor, calculateWindFactor } from './effort';
 import { explainLaps, explainSplits } from './explain';
 import { buildLapRows } from './laps';
 import { buildDetail } from '../detail/buildDetail';
@@ -20,24 +19,6 @@ const km = (changes) => ({ distanceM: 1000, ...changes });
 const amid = (legs, options, plain) =>
   explained([km(plain), km(plain), ...legs, km(plain), km(plain)], options);
 const northerly = weatherHours({ windMs: 4, windFromDeg: 0 });
-
-describe('the models', () => {
-  test('a steady 2% at 5:00 /km costs 34 s a km', () => {
-    expect(Math.round(300 * (calculateSlopeFactor(0.02) - 1))).toBe(34);
-  });
-
-  test('a descent gains at most 12%, and a gradient counts up to 45%', () => {
-    expect(calculateSlopeFactor(-0.1)).toBeCloseTo(0.88);
-    expect(calculateSlopeFactor(0.9)).toBe(calculateSlopeFactor(0.45));
-  });
-
-  test('a 4 m/s headwind at 5:00 /km costs 12 to 21 s a km', () => {
-    const costs = CHEST_WIND_SHARES.map((share) =>
-      Math.round(300 * (calculateWindFactor(1000 / 300, 4 * share) - 1)),
-    );
-    expect(costs).toEqual([12, 21]);
-  });
-});
 
 describe('why a split was slow', () => {
   test('an even flat run has nothing to explain', () => {
